@@ -1,0 +1,50 @@
+"""Settings, read from environment variables."""
+
+from pathlib import Path
+from typing import Annotated
+
+from flask import current_app
+from pydantic import AfterValidator, Field, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str
+    redis_url: str
+    secret_key: Annotated[str, Field(min_length=32)]
+    public_url: BaseUrl
+    upload_directory: Path
+    mail_server: str
+    mail_default_sender: str
+
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: str | None = None
+    push_gateway_url: BaseUrl | None = None
+    cors_origins: str = ""
+    trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
+    user_requests_per_minute: Annotated[int, Field(gt=0)] = 1200
+    redis_key_prefix: str = "sadyba"
+
+    @property
+    def cors_origin_list(self) -> list[str]:
+        return [origin.strip() for origin in self.cors_origins.split(",") if origin.strip()]
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with the name of each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("Invalid environment variables:\n" + "\n".join(problems)) from None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.config["SETTINGS"]
+    return settings

@@ -1,0 +1,65 @@
+"""Roles, the authenticated caller, and the access rules that routes declare."""
+
+from dataclasses import dataclass
+from enum import Enum, StrEnum
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sadyba.core.errors import ForbiddenError
+from sadyba.core.i18n import Language
+
+
+class Role(StrEnum):
+    RESIDENT = "resident"
+    OWNER = "owner"
+    MANAGER = "manager"
+    GUARD = "guard"
+
+
+class Anonymous(Enum):
+    """Access without a session token."""
+
+    PUBLIC = "public"
+    # The view authenticates the request itself, by a webhook signature or a token in the path.
+    SIGNED = "signed"
+
+
+Roles = frozenset[Role]
+
+OWNERS: Roles = frozenset({Role.OWNER})
+HOUSEHOLD: Roles = frozenset({Role.RESIDENT, Role.OWNER})
+MANAGERS: Roles = frozenset({Role.MANAGER})
+GUARDS: Roles = frozenset({Role.GUARD})
+ALL_ROLES: Roles = frozenset(Role)
+
+
+@dataclass(frozen=True, slots=True)
+class Actor:
+    """The authenticated caller, loaded from the database on every request."""
+
+    id: UUID
+    session_id: UUID
+    role: Role
+    language: Language
+    email: str
+    display_name: str
+    phone: str | None
+    town_id: UUID
+    town_name: str
+    town_timezone: str
+    house_id: UUID | None
+    house_number: str | None
+    household_id: UUID | None
+
+    @property
+    def is_manager(self) -> bool:
+        return self.role is Role.MANAGER
+
+    @property
+    def timezone(self) -> ZoneInfo:
+        return ZoneInfo(self.town_timezone)
+
+
+def require_role(actor: Actor, roles: Roles) -> None:
+    if actor.role not in roles:
+        raise ForbiddenError

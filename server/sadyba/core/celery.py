@@ -1,0 +1,49 @@
+"""The Celery application that runs stored jobs and periodic tasks."""
+
+from collections.abc import Callable
+from uuid import UUID
+
+from celery import Celery
+from flask import Flask
+
+from sadyba.config import Settings
+from sadyba.core.error_handlers import log_exception
+from sadyba.core.jobs import RUN_JOB_TASK, periodic_tasks, run_job
+from sadyba.core.redis import REDIS_CLIENT_OPTIONS
+from sadyba.core.transaction import commit_transaction
+
+
+def add_task(celery: Celery, app: Flask, name: str, function: Callable[..., None]) -> None:
+    @celery.task(name=name, shared=False)
+    def run_task(*arguments: str) -> None:
+        with app.app_context():
+            try:
+                function(*arguments)
+                commit_transaction()
+            except Exception as error:
+                log_exception(f"Task {name}", error)
+
+
+def init_celery(app: Flask, settings: Settings) -> None:
+    celery = Celery("sadyba", broker=settings.redis_url)
+    celery.conf.update(
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            **REDIS_CLIENT_OPTIONS,
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "max_retries": 0,
+        },
+        worker_enable_remote_control=False,
+        worker_prefetch_multiplier=1,
+    )
+    add_task(celery, app, RUN_JOB_TASK, lambda job_id: run_job(UUID(job_id)))
+    for task, interval in periodic_tasks.items():
+        name = f"{task.__module__}.{task.__name__}"
+        add_task(celery, app, name, task)
+        celery.conf.beat_schedule[name] = {
+            "task": name,
+            "schedule": interval,
+            "options": {"expires": interval.total_seconds()},
+        }
+    app.extensions["celery"] = celery

@@ -1,0 +1,23 @@
+"""Formats values for user-facing text, in the current language."""
+
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
+from babel import dates
+from flask_babel import get_locale
+
+NO_BREAK_SPACE = "\u00a0"
+
+
+def format_money(kopecks: int) -> str:
+    hryvnias, remainder = divmod(abs(kopecks), 100)
+    sign = "-" if kopecks < 0 else ""
+    return f"{sign}{hryvnias:_},{remainder:02}_₴".replace("_", NO_BREAK_SPACE)
+
+
+def format_day(day: date) -> str:
+    return dates.format_date(day, "d MMMM", locale=get_locale())
+
+
+def format_instant(instant: datetime, timezone: ZoneInfo) -> str:
+    return dates.format_datetime(instant, "d MMMM, HH:mm", tzinfo=timezone, locale=get_locale())

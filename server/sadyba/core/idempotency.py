@@ -1,0 +1,25 @@
+"""Makes a repeated create return the first record."""
+
+from typing import NamedTuple
+from uuid import UUID, uuid5
+
+from sqlalchemy import exists, select
+
+from sadyba.core.access import Actor
+from sadyba.core.database import Record, acquire_lock, db
+
+
+class RecordClaim(NamedTuple):
+    record_id: UUID
+    is_retry: bool
+
+
+def claim_record_id(model: type[Record], actor: Actor, client_id: str) -> RecordClaim:
+    """Derive a record's id from `actor`, `model` and `client_id`. Call it before any rule check.
+
+    A concurrent request with the same `client_id` blocks here until this transaction ends.
+    """
+    record_id = uuid5(actor.id, f"{model.__tablename__}:{client_id}")
+    acquire_lock(str(record_id))
+    is_retry = db.session.scalar(select(exists().where(model.id == record_id)))
+    return RecordClaim(record_id, bool(is_retry))

@@ -1,0 +1,45 @@
+"""The spectree instance that validates requests and describes them in OpenAPI."""
+
+from typing import Any
+
+from flask import Request
+from pydantic import ValidationError
+from spectree import SpecTree
+
+from sadyba.core.schemas import ErrorResponse
+from sadyba.core.validation import convert_validation_error
+
+BEARER_SCHEME = "sessionToken"
+
+
+def raise_validation_error(
+    _request: Request, _response: object, error: Exception | None, *_arguments: object
+) -> None:
+    if isinstance(error, ValidationError):
+        raise convert_validation_error(error)
+
+
+def get_schema_name(model: type) -> str:
+    """Name `Page[PostResponse]` as `PostPage`, and any other model as its class."""
+    generic_name, _bracket, item_name = model.__name__.rstrip("]").partition("[")
+    return item_name.removesuffix("Response") + generic_name
+
+
+spec = SpecTree(
+    "flask",
+    title="Sadyba API",
+    before=raise_validation_error,
+    validation_error_model=ErrorResponse,
+    naming_strategy=get_schema_name,
+    nested_naming_strategy=lambda _parent, child: child,
+    security_schemes=[{"name": BEARER_SCHEME, "data": {"type": "http", "scheme": "bearer"}}],
+)
+
+
+def build_openapi_document() -> dict[str, Any]:
+    document: dict[str, Any] = spec.spec
+    for path_item in document["paths"].values():
+        for operation in path_item.values():
+            responses = operation["responses"]
+            responses["default"] = {**responses["422"], "description": "Any other error"}
+    return document
