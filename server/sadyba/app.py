@@ -1,0 +1,54 @@
+"""The application factory."""
+
+from typing import Literal
+
+from flask import Flask
+from flask_cors import CORS
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from sadyba.cli import export_openapi, towns_commands
+from sadyba.config import Settings, load_settings
+from sadyba.core import health
+from sadyba.core.api import MAX_JSON_BYTES, check_access_rules
+from sadyba.core.celery import init_celery
+from sadyba.core.database import init_database
+from sadyba.core.error_handlers import init_error_handlers
+from sadyba.core.i18n import init_i18n
+from sadyba.core.rate_limits import init_rate_limits
+from sadyba.core.realtime import init_realtime
+from sadyba.features import register_features
+from sadyba.features.accounts.sessions import init_sessions
+from sadyba.integrations.mail import init_mail
+
+
+def create_app(
+    settings: Settings | None = None,
+    socket_async_mode: Literal["gevent", "threading"] = "threading",
+) -> Flask:
+    settings = settings or load_settings()
+    app = Flask("sadyba", static_folder=None)
+    app.config.update(
+        SETTINGS=settings, SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_JSON_BYTES
+    )
+
+    app.register_blueprint(health.routes.blueprint)
+    register_features(app)
+    check_access_rules(app)
+
+    init_database(app, settings)
+    init_i18n(app)
+    init_error_handlers(app)
+    init_sessions(app)
+    init_rate_limits(app, settings)
+    init_mail(app, settings)
+    init_celery(app, settings)
+    init_realtime(app, settings, socket_async_mode)
+
+    if settings.cors_origin_list:
+        CORS(app, origins=settings.cors_origin_list, max_age=3600)
+    if proxy_count := settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    app.cli.add_command(towns_commands)
+    app.cli.add_command(export_openapi)
+    return app

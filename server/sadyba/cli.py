@@ -1,0 +1,103 @@
+"""The operator's commands."""
+
+import json
+from collections.abc import Callable
+from pathlib import Path
+from typing import Any
+from uuid import UUID
+
+import click
+from flask.cli import AppGroup, with_appcontext
+from pydantic import ValidationError
+
+from sadyba.core.database import db
+from sadyba.core.openapi import build_openapi_document
+from sadyba.core.transaction import commit_transaction
+from sadyba.features.accounts.invites import create_manager_invite
+from sadyba.features.towns import operations
+from sadyba.features.towns.models import Town
+from sadyba.features.towns.schemas import TownConfiguration
+
+towns_commands = AppGroup("towns", help="Create and configure towns.")
+
+URL_OPTIONS = {
+    "--payment-url-template": "The payment page, with {paymentId} and {amount} (kopecks).",
+    "--hub-gateway-url": "The alarm hub gateway.",
+    "--camera-gateway-url": "The HLS camera gateway.",
+    "--security-company-url": "The endpoint that receives panics and alarms.",
+}
+
+
+def add_url_options(command: Callable[..., None]) -> Callable[..., None]:
+    for name, description in URL_OPTIONS.items():
+        command = click.option(name, metavar="URL", help=description)(command)
+    return command
+
+
+def parse_configuration(options: dict[str, str | None]) -> TownConfiguration:
+    values = {name: value or None for name, value in options.items() if value is not None}
+    try:
+        return TownConfiguration.model_validate(values)
+    except ValidationError as error:
+        problem = error.errors()[0]
+        option = "--" + str(problem["loc"][0]).replace("_", "-")
+        raise click.BadParameter(problem["msg"], param_hint=option) from None
+
+
+def get_town(town_id: UUID) -> Town:
+    town = db.session.get(Town, town_id)
+    if town is None:
+        raise click.BadParameter(f"no town has the id {town_id}", param_hint="TOWN_ID")
+    return town
+
+
+def print_town(town: Town, **extra_fields: Any) -> None:
+    secrets = {
+        "payments": town.payments_webhook_secret,
+        "hubs": town.hubs_webhook_secret,
+        "securityCompany": town.security_company_webhook_secret,
+    }
+    click.echo(json.dumps({"townId": str(town.id), **extra_fields, "webhookSecrets": secrets}))
+
+
+@towns_commands.command("create")
+@click.option("--name", required=True)
+@click.option("--timezone", required=True, help="An IANA name, such as Europe/Kyiv.")
+@add_url_options
+def create_town(**options: str | None) -> None:
+    """Create a town and print its id, the first manager's invite and the webhook secrets."""
+    town = operations.create_town(parse_configuration(options))
+    invite = create_manager_invite(town.id)
+    commit_transaction()
+    print_town(town, managerInviteCode=invite.code)
+
+
+@towns_commands.command("configure")
+@click.argument("town_id", type=click.UUID)
+@click.option("--name")
+@click.option("--timezone")
+@add_url_options
+def configure_town(town_id: UUID, **options: str | None) -> None:
+    """Change the given settings of a town. An empty URL removes that integration."""
+    town = get_town(town_id)
+    operations.configure_town(town, parse_configuration(options))
+    commit_transaction()
+    print_town(town)
+
+
+@towns_commands.command("invite-manager")
+@click.argument("town_id", type=click.UUID)
+def invite_manager(town_id: UUID) -> None:
+    """Issue a manager invite and print its code."""
+    invite = create_manager_invite(get_town(town_id).id)
+    commit_transaction()
+    click.echo(json.dumps({"managerInviteCode": invite.code}))
+
+
+@click.command("openapi")
+@click.argument("output_path", type=click.Path(path_type=Path))
+@with_appcontext
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI document to OUTPUT_PATH."""
+    document = json.dumps(build_openapi_document(), indent=2, sort_keys=True, ensure_ascii=False)
+    output_path.write_text(document + "\n", encoding="utf-8")

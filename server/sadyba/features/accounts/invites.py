@@ -1,0 +1,120 @@
+"""Issues, revokes and redeems invites."""
+
+import secrets
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from flask_babel import gettext as _
+from sqlalchemy import select
+
+from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, Role, require_role
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.errors import ConflictError, InvalidFieldError
+from sadyba.core.i18n import Language
+from sadyba.core.idempotency import claim_record_id
+from sadyba.core.queries import load_record
+from sadyba.features.accounts.models import Invite, User
+from sadyba.features.accounts.queries import IS_MEMBER, build_invite_scope
+from sadyba.features.accounts.schemas import InviteCreate
+from sadyba.features.towns.models import House
+from sadyba.features.towns.operations import load_house
+
+# Omits 0, O, 1, I and L, which are easily confused.
+INVITE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+INVITE_CODE_LENGTH = 8
+INVITE_LIFETIME = timedelta(days=14)
+MAX_MEMBERS_PER_HOUSE = 30
+
+
+def build_invite(
+    town_id: UUID, role: Role, house: House | None = None, created_by: UUID | None = None
+) -> Invite:
+    return Invite(
+        id=uuid4(),
+        town_id=town_id,
+        code="".join(secrets.choice(INVITE_ALPHABET) for _index in range(INVITE_CODE_LENGTH)),
+        role=role,
+        house_id=house.id if house else None,
+        household_id=house.household_id if house else None,
+        created_by=created_by,
+        expires_at=get_now() + INVITE_LIFETIME,
+    )
+
+
+def create_manager_invite(town_id: UUID) -> Invite:
+    invite = build_invite(town_id, Role.MANAGER)
+    db.session.add(invite)
+    return invite
+
+
+def check_house_vacancy(house_id: UUID, role: Role) -> None:
+    roles = db.session.scalars(select(User.role).where(User.house_id == house_id, IS_MEMBER)).all()
+    if role is Role.OWNER and Role.OWNER in roles:
+        raise ConflictError("owner_exists", _("This house already has an owner."))
+    if len(roles) >= MAX_MEMBERS_PER_HOUSE:
+        message = _("A house can have up to %(count)s members.", count=MAX_MEMBERS_PER_HOUSE)
+        raise ConflictError("house_full", message)
+
+
+def create_invite(actor: Actor, fields: InviteCreate) -> UUID:
+    claim = claim_record_id(Invite, actor, fields.client_id)
+    if claim.is_retry:
+        return claim.record_id
+    if fields.role is not Role.RESIDENT:
+        require_role(actor, MANAGERS)
+
+    house = None
+    if fields.role in HOUSEHOLD:
+        house_id = fields.house_id or actor.house_id
+        if house_id is None:
+            raise InvalidFieldError("houseId", _("Choose a house."))
+        house = load_house(actor, house_id, lock=True)
+        check_house_vacancy(house.id, fields.role)
+    elif fields.house_id:
+        raise InvalidFieldError("houseId", _("Staff don't belong to a house."))
+
+    invite = build_invite(actor.town_id, fields.role, house, actor.id)
+    invite.id = claim.record_id
+    db.session.add(invite)
+    return invite.id
+
+
+def revoke_invite(actor: Actor, invite_id: UUID) -> None:
+    scope = build_invite_scope(actor.role)
+    invite = load_record(Invite, actor, Invite.id == invite_id, scope, lock=True)
+    if invite.used_by:
+        raise ConflictError("invite_used", _("This invite has already been used."))
+    invite.revoked_at = invite.revoked_at or get_now()
+
+
+def find_invite(code: str) -> Invite | None:
+    return db.session.scalar(select(Invite).where(Invite.code == code))
+
+
+def redeem_invite(invite: Invite, *, email: str, display_name: str, language: Language) -> User:
+    # Every change of a household locks its house first, then its invites.
+    if invite.house_id:
+        db.session.get(House, invite.house_id, with_for_update={"key_share": True})
+    db.session.refresh(invite, with_for_update=True)
+    if invite.used_by:
+        raise ConflictError("invite_used", _("This invite has already been used."))
+    if invite.revoked_at or invite.expires_at <= get_now():
+        raise ConflictError(
+            "invite_expired", _("This invite is no longer valid. Ask for a new one.")
+        )
+    if invite.house_id:
+        check_house_vacancy(invite.house_id, invite.role)
+
+    user = User(
+        town_id=invite.town_id,
+        house_id=invite.house_id,
+        role=invite.role,
+        email=email,
+        display_name=display_name,
+        language=language,
+    )
+    db.session.add(user)
+    db.session.flush()
+    invite.used_by = user.id
+    return user

@@ -1,0 +1,23 @@
+from flask_babel import gettext as _
+
+from sadyba.core.access import Actor
+from sadyba.core.database import db
+from sadyba.core.errors import InvalidFieldError
+from sadyba.core.updates import apply_changes
+from sadyba.features.accounts.models import User, UserSession
+from sadyba.features.accounts.schemas import ProfileUpdate
+from sadyba.features.accounts.sessions import end_sessions, set_push_token
+
+
+def update_profile(actor: Actor, changes: ProfileUpdate) -> None:
+    if "push_token" in changes.model_fields_set:
+        if changes.push_token and changes.push_platform is None:
+            raise InvalidFieldError("pushPlatform", _("Fill in this field."))
+        set_push_token(actor.session_id, changes.push_token, changes.push_platform)
+    user = db.session.get_one(User, actor.id)
+    apply_changes(user, changes, exclude={"push_token", "push_platform"})
+    db.session.flush()
+
+
+def sign_out(actor: Actor) -> None:
+    end_sessions(UserSession.id == actor.session_id)

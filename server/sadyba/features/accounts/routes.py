@@ -1,0 +1,79 @@
+from uuid import UUID
+
+from sadyba.core.access import ALL_ROLES, MANAGERS, OWNERS, Actor, Anonymous
+from sadyba.core.api import Router
+from sadyba.core.pagination import Page
+from sadyba.core.rate_limits import limiter
+from sadyba.features.accounts import invites, operations, queries, sessions, sign_in
+from sadyba.features.accounts.schemas import (
+    InviteCreate,
+    InviteListQuery,
+    InviteResponse,
+    ProfileUpdate,
+    SignInCodeRequest,
+    SignInCodeResponse,
+    SignInResponse,
+    SignInVerification,
+    UserResponse,
+)
+
+# High, because the residents of a town often share one address.
+CODE_REQUESTS_PER_ADDRESS = "600/hour"
+
+routes = Router("accounts")
+
+
+def describe_actor(actor: Actor | None) -> UserResponse:
+    return UserResponse.model_validate(actor, from_attributes=True)
+
+
+@routes.post("/auth/request", access=Anonymous.PUBLIC)
+@limiter.limit(CODE_REQUESTS_PER_ADDRESS)
+def request_sign_in_code(json: SignInCodeRequest) -> SignInCodeResponse:
+    sign_in.request_code(json.email)
+    return SignInCodeResponse(expires_in_seconds=sign_in.CODE_LIFETIME.seconds)
+
+
+@routes.post("/auth/verify", access=Anonymous.PUBLIC)
+def verify_sign_in_code(json: SignInVerification) -> SignInResponse:
+    """Answers 409 `invite_required`, without spending the code, if the e-mail has no account."""
+    session = sign_in.verify_code(json)
+    user = describe_actor(sessions.load_actor(session.id))
+    return SignInResponse(token=sessions.create_token(session), user=user)
+
+
+@routes.post("/auth/sign-out", access=ALL_ROLES)
+def sign_out(actor: Actor) -> None:
+    operations.sign_out(actor)
+
+
+@routes.get("/me", access=ALL_ROLES)
+def get_profile(actor: Actor) -> UserResponse:
+    return describe_actor(actor)
+
+
+@routes.patch("/me", access=ALL_ROLES)
+def update_profile(actor: Actor, json: ProfileUpdate) -> UserResponse:
+    operations.update_profile(actor, json)
+    return describe_actor(sessions.load_actor(actor.session_id))
+
+
+@routes.get("/invites", access=OWNERS | MANAGERS)
+def list_invites(actor: Actor, query: InviteListQuery) -> Page[InviteResponse]:
+    return queries.list_invites(actor, query)
+
+
+@routes.post("/invites", access=OWNERS | MANAGERS, status=201)
+def create_invite(actor: Actor, json: InviteCreate) -> InviteResponse:
+    return queries.get_invite(actor, invites.create_invite(actor, json))
+
+
+@routes.get("/invites/<uuid:invite_id>", access=OWNERS | MANAGERS)
+def get_invite(actor: Actor, invite_id: UUID) -> InviteResponse:
+    return queries.get_invite(actor, invite_id)
+
+
+@routes.post("/invites/<uuid:invite_id>/revoke", access=OWNERS | MANAGERS)
+def revoke_invite(actor: Actor, invite_id: UUID) -> InviteResponse:
+    invites.revoke_invite(actor, invite_id)
+    return queries.get_invite(actor, invite_id)

@@ -1,0 +1,113 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from email_validator import EmailNotValidError, validate_email
+from flask_babel import gettext as _
+from pydantic import AfterValidator
+
+from sadyba.core.access import Role
+from sadyba.core.i18n import Language
+from sadyba.core.pagination import PageQuery
+from sadyba.core.schemas import (
+    BlankAsNone,
+    CreateSchema,
+    Name,
+    OptionalName,
+    OptionalPhone,
+    Schema,
+    build_value_error,
+    limit_text,
+)
+from sadyba.core.text import normalize_code
+from sadyba.integrations.push_gateway import PushPlatform
+
+
+def normalize_email(email: str) -> str:
+    try:
+        address = validate_email(
+            email, check_deliverability=False, allow_smtputf8=False, test_environment=True
+        )
+    except EmailNotValidError:
+        raise build_value_error(_("Check the e-mail address.")) from None
+    return str(address.ascii_email).lower()
+
+
+Email = Annotated[str, limit_text(254), AfterValidator(normalize_email)]
+Code = Annotated[str, limit_text(40), AfterValidator(normalize_code)]
+
+
+class SignInCodeRequest(Schema):
+    email: Email
+
+
+class SignInCodeResponse(Schema):
+    expires_in_seconds: int
+
+
+class SignInVerification(Schema):
+    email: Email
+    code: Code
+    invite_code: Annotated[Code | None, BlankAsNone] = None
+    display_name: OptionalName = None
+    device_name: OptionalName = None
+
+
+class UserResponse(Schema):
+    id: UUID
+    email: str
+    display_name: str
+    phone: str | None
+    role: Role
+    language: Language
+    town_id: UUID
+    town_name: str
+    town_timezone: str
+    house_id: UUID | None
+    house_number: str | None
+
+
+class SignInResponse(Schema):
+    token: str
+    user: UserResponse
+
+
+class ProfileUpdate(Schema):
+    display_name: Name | None = None
+    phone: OptionalPhone = None
+    language: Language | None = None
+    push_token: Annotated[str, limit_text(512)] | None = None
+    push_platform: PushPlatform | None = None
+
+
+class InviteStatus(StrEnum):
+    ACTIVE = "active"
+    USED = "used"
+    REVOKED = "revoked"
+    EXPIRED = "expired"
+
+
+class InviteCreate(CreateSchema):
+    role: Role
+    house_id: UUID | None = None
+
+
+class InviteListQuery(PageQuery):
+    house_id: UUID | None = None
+    is_staff: bool = False
+    is_active: bool = False
+
+
+class InviteResponse(Schema):
+    id: UUID
+    code: str
+    role: Role
+    town_id: UUID
+    house_id: UUID | None
+    house_number: str | None
+    status: InviteStatus
+    expires_at: datetime
+    used_by: UUID | None
+    used_by_name: str | None
+    created_at: datetime

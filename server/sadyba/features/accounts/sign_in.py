@@ -1,0 +1,136 @@
+"""Sign-in by e-mail code, with an invite on the first sign-in."""
+
+import hmac
+import secrets
+from datetime import timedelta
+
+from flask_babel import get_locale
+from flask_babel import gettext as _
+from sqlalchemy import func, select, update
+
+from sadyba.config import get_settings
+from sadyba.core.clock import get_now
+from sadyba.core.database import acquire_lock, db
+from sadyba.core.errors import ConflictError, InvalidFieldError, RateLimitError
+from sadyba.core.i18n import Language
+from sadyba.core.jobs import enqueue_job
+from sadyba.core.transaction import commit_transaction
+from sadyba.features.accounts.invites import find_invite, redeem_invite
+from sadyba.features.accounts.models import (
+    FailureKind,
+    SignInCode,
+    SignInFailure,
+    User,
+    UserSession,
+)
+from sadyba.features.accounts.schemas import SignInVerification
+from sadyba.features.accounts.sessions import create_session
+
+SEND_SIGN_IN_MAIL_JOB = "send_sign_in_mail"
+CODE_LIFETIME = timedelta(minutes=10)
+MAX_ATTEMPTS_PER_CODE = 5
+MAX_CODES_PER_HOUR = 10
+MAX_CODE_FAILURES_PER_DAY = 20
+MAX_INVITE_FAILURES_PER_HOUR = 10
+
+
+def hash_code(email: str, code: str) -> str:
+    key = get_settings().secret_key.encode()
+    return hmac.new(key, f"{email}:{code}".encode(), "sha256").hexdigest()
+
+
+def request_code(email: str) -> None:
+    """Mail a new code, which replaces earlier ones. It does not look at whether a user exists."""
+    acquire_lock(f"sign_in:{email}")
+    recent_code_count = db.session.execute(
+        select(func.count()).where(
+            SignInCode.email == email, SignInCode.created_at > get_now() - timedelta(hours=1)
+        )
+    ).scalar_one()
+    if recent_code_count >= MAX_CODES_PER_HOUR:
+        message = _("You can ask for %(count)s codes an hour. Try later.", count=MAX_CODES_PER_HOUR)
+        raise RateLimitError("too_many_codes", message)
+
+    code = f"{secrets.randbelow(1_000_000):06}"
+    db.session.execute(update(SignInCode).where(SignInCode.email == email).values(is_valid=False))
+    db.session.add(SignInCode(email=email, code_hash=hash_code(email, code)))
+    arguments = {"email": email, "code": code, "language": get_locale().language}
+    enqueue_job(SEND_SIGN_IN_MAIL_JOB, arguments, max_age=CODE_LIFETIME)
+
+
+def count_failures(email: str, kind: FailureKind, period: timedelta) -> int:
+    statement = select(func.count()).where(
+        SignInFailure.email == email,
+        SignInFailure.kind == kind,
+        SignInFailure.created_at > get_now() - period,
+    )
+    return db.session.execute(statement).scalar_one()
+
+
+def record_failure(email: str, kind: FailureKind) -> None:
+    """Commit the failure now, because the error response that follows rolls back."""
+    db.session.add(SignInFailure(email=email, kind=kind))
+    commit_transaction()
+
+
+def check_code(email: str, code: str) -> SignInCode:
+    if count_failures(email, FailureKind.CODE, timedelta(days=1)) >= MAX_CODE_FAILURES_PER_DAY:
+        message = _(
+            "%(count)s wrong codes in a day. Try again tomorrow.", count=MAX_CODE_FAILURES_PER_DAY
+        )
+        raise RateLimitError("too_many_failures", message)
+
+    sign_in_code = db.session.scalar(
+        select(SignInCode).where(
+            SignInCode.email == email,
+            SignInCode.is_valid,
+            SignInCode.created_at > get_now() - CODE_LIFETIME,
+        )
+    )
+    if sign_in_code is None:
+        raise InvalidFieldError(
+            "code", _("This code has expired. Ask for a new one."), "code_expired"
+        )
+    if sign_in_code.attempt_count >= MAX_ATTEMPTS_PER_CODE:
+        message = _("%(count)s wrong attempts. Ask for a new code.", count=MAX_ATTEMPTS_PER_CODE)
+        raise RateLimitError("too_many_attempts", message)
+    if not hmac.compare_digest(sign_in_code.code_hash, hash_code(email, code)):
+        sign_in_code.attempt_count += 1
+        record_failure(email, FailureKind.CODE)
+        raise InvalidFieldError("code", _("Wrong code. Check the latest e-mail."), "code_invalid")
+    return sign_in_code
+
+
+def join_town(verification: SignInVerification) -> User:
+    email = verification.email
+    if verification.invite_code is None:
+        raise ConflictError("invite_required", _("Enter your invite code to join your town."))
+    failure_count = count_failures(email, FailureKind.INVITE, timedelta(hours=1))
+    if failure_count >= MAX_INVITE_FAILURES_PER_HOUR:
+        message = _(
+            "%(count)s wrong invite codes. Try again in an hour.",
+            count=MAX_INVITE_FAILURES_PER_HOUR,
+        )
+        raise RateLimitError("too_many_invite_failures", message)
+
+    invite = find_invite(verification.invite_code)
+    if invite is None:
+        record_failure(email, FailureKind.INVITE)
+        message = _("We don't know this invite code. Check it and try again.")
+        raise InvalidFieldError("inviteCode", message, "invite_invalid")
+    return redeem_invite(
+        invite,
+        email=email,
+        display_name=verification.display_name or _("Neighbour"),
+        language=Language(get_locale().language),
+    )
+
+
+def verify_code(verification: SignInVerification) -> UserSession:
+    """Start a session. The code is spent only on success, so a wrong invite can be corrected."""
+    acquire_lock(f"sign_in:{verification.email}")
+    sign_in_code = check_code(verification.email, verification.code)
+    user = db.session.scalar(select(User).where(User.email == verification.email))
+    user = user or join_town(verification)
+    sign_in_code.is_valid = False
+    return create_session(user, verification.device_name)

@@ -1,0 +1,88 @@
+"""Authenticates each socket and authorizes each room that it joins."""
+
+from typing import cast
+from uuid import UUID
+
+from flask import request
+from flask_jwt_extended import decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from flask_socketio import join_room, leave_room, rooms
+from jwt import PyJWTError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy import delete
+
+from sadyba.core.access import Actor
+from sadyba.core.database import db
+from sadyba.core.errors import ApiError
+from sadyba.core.realtime import (
+    get_household_room,
+    get_role_room,
+    get_town_room,
+    get_user_room,
+    room_scopes,
+    socketio,
+)
+from sadyba.core.transaction import commit_transaction
+from sadyba.features.accounts.models import SocketConnection
+from sadyba.features.accounts.sessions import load_actor
+
+
+def get_socket_id() -> str:
+    return cast(str, vars(request)["sid"])
+
+
+def authenticate_socket(auth: object) -> Actor | None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        claims = decode_token(str(token))
+    except (PyJWTError, JWTExtendedException):
+        return None
+    return load_actor(UUID(claims["sub"]), lock=True)
+
+
+@socketio.on("connect")
+def handle_connect(auth: object = None) -> None:
+    actor = authenticate_socket(auth)
+    if actor is None:
+        raise SocketRefusedError("unauthorized")
+    db.session.add(SocketConnection(socket_id=get_socket_id(), session_id=actor.session_id))
+    commit_transaction()
+    join_room(get_user_room(actor.id))
+    join_room(get_town_room(actor.town_id))
+    join_room(get_role_room(actor.town_id, actor.role))
+    if actor.household_id:
+        join_room(get_household_room(actor.household_id))
+
+
+@socketio.on("disconnect")
+def handle_disconnect(_reason: object = None) -> None:
+    socket_id = get_socket_id()
+    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
+    commit_transaction()
+
+
+def can_join_room(room: str) -> bool:
+    connection = db.session.get(SocketConnection, get_socket_id())
+    actor = load_actor(connection.session_id) if connection else None
+    prefix, _separator, record_id = room.partition(":")
+    if actor is None or prefix not in room_scopes:
+        return False
+    try:
+        room_scopes[prefix](actor, UUID(record_id))
+    except (ApiError, ValueError):
+        return False
+    return True
+
+
+@socketio.on("join")
+def handle_join(room: object = None) -> dict[str, bool]:
+    is_allowed = isinstance(room, str) and (room in rooms() or can_join_room(room))
+    if is_allowed:
+        join_room(str(room))
+    return {"ok": is_allowed}
+
+
+@socketio.on("leave")
+def handle_leave(room: object = None) -> None:
+    if isinstance(room, str) and room.partition(":")[0] in room_scopes:
+        leave_room(room)

@@ -1,0 +1,24 @@
+"""Authorizes a download by asking the feature of the record that the file is attached to."""
+
+from collections.abc import Callable
+from uuid import UUID
+
+from sadyba.core.access import Actor
+from sadyba.core.errors import NotFoundError
+from sadyba.core.queries import load_record
+from sadyba.features.files.models import AttachmentTarget, File
+from sadyba.features.posts.operations import load_post
+
+# Each function raises NotFoundError if the actor may not read the record.
+TARGET_SCOPES: dict[AttachmentTarget, Callable[[Actor, UUID], object]] = {
+    AttachmentTarget.POST: load_post,
+}
+
+
+def load_readable_file(actor: Actor, file_id: UUID) -> File:
+    file = load_record(File, actor, File.id == file_id, File.town_id == actor.town_id)
+    if file.target and file.target_id:
+        TARGET_SCOPES[file.target](actor, file.target_id)
+    elif file.uploader_id != actor.id:
+        raise NotFoundError
+    return file

@@ -1,0 +1,5 @@
+from sadyba.core.schemas import Schema
+
+
+class DownloadQuery(Schema):
+    thumbnail: bool = False

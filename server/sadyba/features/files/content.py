@@ -1,0 +1,88 @@
+"""Identifies an upload by its content and re-encodes photos without their metadata."""
+
+import warnings
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+MAX_IMAGE_PIXELS = 120_000_000
+MAX_IMAGE_SIDE = 4096
+THUMBNAIL_SIDE = 960
+JPEG_QUALITY = 85
+IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+# PDF readers accept the header anywhere in the first 1,024 bytes.
+PDF_HEADER_WINDOW = 1024
+
+register_heif_opener()
+Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
+warnings.simplefilter("error", Image.DecompressionBombWarning)
+
+
+class UnsupportedContentError(Exception):
+    pass
+
+
+class TooManyPixelsError(Exception):
+    pass
+
+
+@dataclass(frozen=True)
+class ProcessedContent:
+    content: bytes
+    mime: str
+    extension: str
+    thumbnail: bytes | None = None
+    width: int | None = None
+    height: int | None = None
+
+
+def encode_image(image: Image.Image, image_format: str) -> bytes:
+    output = BytesIO()
+    image.save(
+        output, image_format, quality=JPEG_QUALITY, icc_profile=image.info.get("icc_profile")
+    )
+    return output.getvalue()
+
+
+def decode_image(content: bytes) -> tuple[Image.Image, str | None]:
+    """Return the upright RGB pixels of `content`, with no metadata but the colour profile."""
+    with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as source:
+        if source.width * source.height > MAX_IMAGE_PIXELS:
+            raise TooManyPixelsError(f"{source.width}x{source.height} exceeds {MAX_IMAGE_PIXELS}")
+        source.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
+        upright = ImageOps.exif_transpose(source)
+        image = Image.new("RGB", upright.size, "white")
+        if upright.has_transparency_data:
+            upright = upright.convert("RGBA")
+            image.paste(upright, mask=upright)
+        else:
+            image.paste(upright)
+        if upright.mode in ("RGB", "RGBA"):
+            image.info["icc_profile"] = source.info.get("icc_profile")
+        return image, source.format
+
+
+def process_image(content: bytes) -> ProcessedContent:
+    image, source_format = decode_image(content)
+    # PNG uploads are mostly screenshots, whose text JPEG would blur.
+    image_format, extension = ("PNG", "png") if source_format == "PNG" else ("JPEG", "jpg")
+    encoded_image = encode_image(image, image_format)
+    width, height = image.size
+    image.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE))
+    thumbnail = encode_image(image, "JPEG")
+    return ProcessedContent(
+        encoded_image, Image.MIME[image_format], extension, thumbnail, width, height
+    )
+
+
+def process_content(content: bytes) -> ProcessedContent:
+    try:
+        return process_image(content)
+    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
+        raise TooManyPixelsError(str(error)) from error
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        if b"%PDF-" in content[:PDF_HEADER_WINDOW]:
+            return ProcessedContent(content, "application/pdf", "pdf")
+        raise UnsupportedContentError(f"content is not PDF or one of {IMAGE_FORMATS}") from error

@@ -1,0 +1,11 @@
+from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
+from sadyba.core.api import Router
+from sadyba.features.files import operations, queries
+from sadyba.features.files.schemas import FileResponse, FileUpload
+
+routes = Router("files")
+
+
+@routes.post("/files", access=HOUSEHOLD | MANAGERS, status=201)
+def upload_file(actor: Actor, form: FileUpload) -> FileResponse:
+    return queries.get_file(actor, operations.create_file(actor, form))

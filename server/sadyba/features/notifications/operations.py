@@ -1,0 +1,160 @@
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from flask_babel import gettext as _
+from sqlalchemy import ColumnElement, delete, insert, literal, select, update
+
+from sadyba.config import get_settings
+from sadyba.core.access import Actor
+from sadyba.core.clock import get_now
+from sadyba.core.database import acquire_lock, db
+from sadyba.core.errors import InvalidFieldError
+from sadyba.core.i18n import render_in_all_languages
+from sadyba.core.jobs import enqueue_job
+from sadyba.core.queries import load_record
+from sadyba.core.realtime import get_user_room, publish_event
+from sadyba.core.text import truncate_text
+from sadyba.features.accounts.models import User
+from sadyba.features.accounts.queries import IS_MEMBER
+from sadyba.features.notifications.audiences import Audience
+from sadyba.features.notifications.models import (
+    InboxEntry,
+    MutedCategory,
+    Notification,
+    NotificationCategory,
+)
+from sadyba.features.notifications.schemas import NotificationSettings
+from sadyba.features.towns.models import House
+
+PUSH_NOTIFICATIONS_JOB = "push_notifications"
+PUSH_MAX_AGE = timedelta(hours=6)
+MAX_TITLE_LENGTH = 120
+MAX_BODY_LENGTH = 240
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    """`render_title` and `render_body` run once per language. `path` is the route a tap opens."""
+
+    category: NotificationCategory
+    path: str
+    render_title: Callable[[], str]
+    render_body: Callable[[], str]
+
+
+def build_notification(town_id: UUID, content: NotificationContent) -> Notification:
+    return Notification(
+        id=uuid4(),
+        town_id=town_id,
+        category=content.category,
+        path=content.path,
+        title=render_in_all_languages(
+            lambda: truncate_text(content.render_title(), MAX_TITLE_LENGTH)
+        ),
+        body=render_in_all_languages(lambda: truncate_text(content.render_body(), MAX_BODY_LENGTH)),
+        created_at=get_now(),
+    )
+
+
+def notify_users(
+    town_id: UUID,
+    audience: Audience,
+    content: NotificationContent,
+    *,
+    except_user_id: UUID | None = None,
+) -> UUID:
+    """Write to the inbox of each current member in `audience` and enqueue the push.
+
+    Returns the notification's id.
+    """
+    notification = build_notification(town_id, content)
+    db.session.add(notification)
+    db.session.flush()
+    recipients = select(literal(notification.id), User.id, literal(notification.created_at)).where(
+        User.town_id == town_id, IS_MEMBER, User.id != except_user_id, audience
+    )
+    user_ids = db.session.scalars(
+        insert(InboxEntry)
+        .from_select(["notification_id", "user_id", "created_at"], recipients)
+        .returning(InboxEntry.user_id)
+    ).all()
+    announce_notifications([notification.id], user_ids)
+    return notification.id
+
+
+def notify_houses(town_id: UUID, contents_by_house_id: dict[UUID, NotificationContent]) -> None:
+    """Notify each house with its own content, in a constant number of statements."""
+    members = db.session.execute(
+        select(User.id, House.id)
+        .join(House, House.id == User.house_id)
+        .where(User.town_id == town_id, IS_MEMBER, House.id.in_(contents_by_house_id))
+    ).all()
+    if not members:
+        return
+    notifications = {
+        house_id: build_notification(town_id, contents_by_house_id[house_id])
+        for house_id in {house_id for _user_id, house_id in members}
+    }
+    db.session.add_all(notifications.values())
+    db.session.flush()
+    now = get_now()
+    entries = [
+        {"notification_id": notifications[house_id].id, "user_id": user_id, "created_at": now}
+        for user_id, house_id in members
+    ]
+    db.session.execute(insert(InboxEntry), entries)
+    announce_notifications(
+        [notification.id for notification in notifications.values()],
+        [user_id for user_id, _house_id in members],
+    )
+
+
+def announce_notifications(notification_ids: list[UUID], user_ids: Sequence[UUID]) -> None:
+    if user_ids:
+        publish_event("notification:new", map(get_user_room, user_ids))
+        enqueue_push(notification_ids)
+
+
+def enqueue_push(notification_ids: list[UUID]) -> None:
+    """Push stored notifications. Calling it again repeats the push without a new inbox entry."""
+    if get_settings().push_gateway_url:
+        arguments = {"notification_ids": [str(value) for value in notification_ids]}
+        enqueue_job(PUSH_NOTIFICATIONS_JOB, arguments, max_age=PUSH_MAX_AGE)
+
+
+def delete_notifications(path: str) -> None:
+    """Remove the notifications that quote the record at `path`, once it is hidden or deleted."""
+    db.session.execute(delete(Notification).where(Notification.path == path))
+
+
+def mark_entries_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:
+    db.session.execute(
+        update(InboxEntry)
+        .where(InboxEntry.user_id == actor.id, InboxEntry.read_at.is_(None), *conditions)
+        .values(read_at=get_now())
+    )
+
+
+def mark_notification_read(actor: Actor, notification_id: UUID) -> None:
+    is_target = InboxEntry.notification_id == notification_id
+    entry = load_record(InboxEntry, actor, InboxEntry.user_id == actor.id, is_target)
+    entry.read_at = entry.read_at or get_now()
+
+
+def mark_path_read(actor: Actor, path: str) -> None:
+    """Mark the actor's notifications about the record at `path`, once they have opened it."""
+    notification_ids = select(Notification.id).where(Notification.path == path)
+    mark_entries_read(actor, InboxEntry.notification_id.in_(notification_ids))
+
+
+def update_settings(actor: Actor, settings: NotificationSettings) -> None:
+    if NotificationCategory.SECURITY in settings.muted_categories:
+        raise InvalidFieldError("mutedCategories", _("Security notifications can't be turned off."))
+    acquire_lock(f"notification_settings:{actor.id}")
+    db.session.execute(delete(MutedCategory).where(MutedCategory.user_id == actor.id))
+    db.session.add_all(
+        MutedCategory(user_id=actor.id, category=category)
+        for category in set(settings.muted_categories)
+    )

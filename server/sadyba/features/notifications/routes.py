@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from sadyba.core.access import ALL_ROLES, Actor
+from sadyba.core.api import Router
+from sadyba.core.pagination import Page, PageQuery
+from sadyba.features.notifications import operations, queries
+from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
+
+routes = Router("notifications")
+
+
+@routes.get("/notifications", access=ALL_ROLES)
+def list_notifications(actor: Actor, query: PageQuery) -> Page[NotificationResponse]:
+    return queries.list_notifications(actor, query)
+
+
+@routes.post("/notifications/read", access=ALL_ROLES)
+def mark_all_notifications_read(actor: Actor) -> None:
+    operations.mark_entries_read(actor)
+
+
+@routes.post("/notifications/<uuid:notification_id>/read", access=ALL_ROLES)
+def mark_notification_read(actor: Actor, notification_id: UUID) -> None:
+    operations.mark_notification_read(actor, notification_id)
+
+
+@routes.get("/me/notification-settings", access=ALL_ROLES)
+def get_notification_settings(actor: Actor) -> NotificationSettings:
+    return queries.get_settings(actor)
+
+
+@routes.put("/me/notification-settings", access=ALL_ROLES)
+def update_notification_settings(actor: Actor, json: NotificationSettings) -> NotificationSettings:
+    """A muted category sends no push; its notifications still appear in the inbox."""
+    operations.update_settings(actor, json)
+    return queries.get_settings(actor)

@@ -1,0 +1,24 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from sadyba.core.schemas import Schema
+from sadyba.features.notifications.models import NotificationCategory
+
+
+class NotificationResponse(Schema):
+    id: UUID
+    category: NotificationCategory
+    title: str
+    body: str
+    path: Annotated[str, Field(description="The app route that a tap opens.")]
+    is_read: bool
+    created_at: datetime
+
+
+class NotificationSettings(Schema):
+    muted_categories: Annotated[
+        list[NotificationCategory], Field(max_length=len(NotificationCategory))
+    ]

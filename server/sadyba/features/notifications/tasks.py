@@ -1,0 +1,85 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+
+from sadyba.config import get_settings
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.jobs import enqueue_job, handle_job, run_periodically
+from sadyba.features.accounts.models import User, UserSession
+from sadyba.features.notifications.models import (
+    InboxEntry,
+    MutedCategory,
+    Notification,
+    NotificationCategory,
+)
+from sadyba.features.notifications.operations import PUSH_MAX_AGE, PUSH_NOTIFICATIONS_JOB
+from sadyba.integrations.push_gateway import (
+    MAX_MESSAGES_PER_REQUEST,
+    PushMessage,
+    PushPlatform,
+    send_push_messages,
+)
+
+NOTIFICATION_LIFETIME = timedelta(days=180)
+
+IS_MUTED = (
+    select(MutedCategory)
+    .where(MutedCategory.user_id == User.id, MutedCategory.category == Notification.category)
+    .exists()
+)
+DELIVERIES = (
+    select(Notification, User, UserSession)
+    .join_from(Notification, InboxEntry)
+    .join(User, User.id == InboxEntry.user_id)
+    .join(UserSession, UserSession.user_id == User.id)
+    .where(UserSession.push_token.is_not(None), ~IS_MUTED)
+    .order_by(UserSession.id)
+    .limit(MAX_MESSAGES_PER_REQUEST)
+)
+
+
+def build_push_message(notification: Notification, user: User, session: UserSession) -> PushMessage:
+    return PushMessage(
+        token=str(session.push_token),
+        platform=PushPlatform(str(session.push_platform)),
+        title=notification.title[user.language],
+        body=notification.body[user.language],
+        data={
+            "notificationId": str(notification.id),
+            "userId": str(user.id),
+            "path": notification.path,
+        },
+        is_urgent=notification.category is NotificationCategory.SECURITY,
+    )
+
+
+@handle_job(PUSH_NOTIFICATIONS_JOB)
+def push_notifications(notification_ids: list[str], after_session_id: str | None = None) -> None:
+    """Send one gateway request and enqueue the next, so a retry repeats no earlier request."""
+    statement = DELIVERIES.where(Notification.id.in_(map(UUID, notification_ids)))
+    if after_session_id:
+        statement = statement.where(UserSession.id > UUID(after_session_id))
+    deliveries = db.session.execute(statement).all()
+    gateway_url = get_settings().push_gateway_url
+    if not deliveries or not gateway_url:
+        return
+
+    messages = [build_push_message(*delivery) for delivery in deliveries]
+    invalid_tokens = send_push_messages(gateway_url, messages)
+    db.session.execute(
+        update(UserSession)
+        .where(UserSession.push_token.in_(invalid_tokens))
+        .values(push_token=None)
+    )
+    if len(deliveries) == MAX_MESSAGES_PER_REQUEST:
+        last_session_id = str(deliveries[-1].UserSession.id)
+        arguments = {"notification_ids": notification_ids, "after_session_id": last_session_id}
+        enqueue_job(PUSH_NOTIFICATIONS_JOB, arguments, max_age=PUSH_MAX_AGE)
+
+
+@run_periodically(timedelta(hours=1))
+def delete_old_notifications() -> None:
+    cutoff = get_now() - NOTIFICATION_LIFETIME
+    db.session.execute(delete(Notification).where(Notification.created_at < cutoff))

@@ -1,0 +1,51 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sadyba.core.access import Role
+from sadyba.core.database import Base, TownRecord
+
+
+class Post(TownRecord):
+    __tablename__ = "posts"
+    __table_args__ = (
+        Index("ix_posts_feed", "town_id", "rank", "created_at", "id"),
+        Index("ix_posts_filtered_feed", "town_id", "is_management", "rank", "created_at", "id"),
+        Index(None, "town_id", "created_at"),
+    )
+
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    author_role: Mapped[Role]
+    title: Mapped[str]
+    body: Mapped[str]
+    pinned: Mapped[bool] = mapped_column(default=False)
+    hidden: Mapped[bool] = mapped_column(default=False)
+    comment_count: Mapped[int] = mapped_column(default=0)
+    edited_at: Mapped[datetime | None]
+    is_management: Mapped[bool] = mapped_column(Computed("author_role = 'manager'", persisted=True))
+    # The feed's first sort key: pinned posts, then management's, then residents'.
+    rank: Mapped[int] = mapped_column(
+        Computed(
+            "CASE WHEN pinned THEN 2 WHEN author_role = 'manager' THEN 1 ELSE 0 END", persisted=True
+        )
+    )
+
+
+class PostRead(Base):
+    __tablename__ = "post_reads"
+
+    post_id: Mapped[UUID] = mapped_column(
+        ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+
+
+class Comment(TownRecord):
+    __tablename__ = "comments"
+    __table_args__ = (Index(None, "post_id", "created_at", "id"),)
+
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    text: Mapped[str]

@@ -1,0 +1,25 @@
+"""Compares and orders house numbers as people write them."""
+
+import re
+
+from sadyba.core.text import LATIN_TO_CYRILLIC, normalize_search_text
+
+NUMBER_PREFIX = re.compile(r"^(?:(?:будинок|буд|house|no|#)[.\s]*)+(?=\d)")
+SEPARATOR = re.compile(r"[\s.,\-‐-―−]+")
+# Sorts after every letter, which puts 12/1 after 12А.
+SORT_SEPARATOR = "\u2044"
+
+
+def normalize_house_number(number: str) -> str:
+    """Map `12А`, `12-а`, `№ 12 A` and `012а` to one value, distinct from `12/1` and `121`."""
+    text = NUMBER_PREFIX.sub("", normalize_search_text(number))
+    text = re.sub(r"[\"'«»“”]", "", text).upper().translate(LATIN_TO_CYRILLIC).replace("\\", "/")
+    text = SEPARATOR.sub("-", text)
+    text = re.sub(r"(?<!\d)-|-(?!\d)", "", text)
+    return re.sub(r"(?<!\d)0+(?=\d)", "", text)
+
+
+def build_sort_key(normalized_number: str) -> str:
+    """Return a key whose code point order is 2, 12, 12А, 12/1, 100."""
+    padded_number = re.sub(r"\d+", lambda match: match[0].zfill(8), normalized_number)
+    return re.sub(r"[/-]", SORT_SEPARATOR, padded_number)

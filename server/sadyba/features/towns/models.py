@@ -1,0 +1,53 @@
+import secrets
+from base64 import b64encode
+from uuid import UUID, uuid4
+
+from sqlalchemy import Index, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, validates
+
+from sadyba.core.database import Record, TownRecord
+from sadyba.features.towns.house_numbers import build_sort_key, normalize_house_number
+
+
+def generate_webhook_secret() -> str:
+    return "whsec_" + b64encode(secrets.token_bytes(32)).decode()
+
+
+class Town(Record):
+    __tablename__ = "towns"
+
+    name: Mapped[str]
+    timezone: Mapped[str]
+    office_phone: Mapped[str | None]
+    guard_phone: Mapped[str | None]
+    payment_url_template: Mapped[str | None]
+    hub_gateway_url: Mapped[str | None]
+    camera_gateway_url: Mapped[str | None]
+    security_company_url: Mapped[str | None]
+    payments_webhook_secret: Mapped[str] = mapped_column(default=generate_webhook_secret)
+    hubs_webhook_secret: Mapped[str] = mapped_column(default=generate_webhook_secret)
+    security_company_webhook_secret: Mapped[str] = mapped_column(default=generate_webhook_secret)
+
+
+class House(TownRecord):
+    __tablename__ = "houses"
+    __table_args__ = (
+        UniqueConstraint("town_id", "normalized_number"),
+        UniqueConstraint("town_id", "account_number"),
+        UniqueConstraint("town_id", "alarm_hub_id"),
+        Index(None, "town_id", "sort_key", "id"),
+    )
+
+    number: Mapped[str]
+    normalized_number: Mapped[str]
+    sort_key: Mapped[str] = mapped_column(Text(collation="C"))
+    account_number: Mapped[str | None]
+    alarm_hub_id: Mapped[str | None]
+    # Identifies the family that lives here now; see HouseholdRecord.
+    household_id: Mapped[UUID] = mapped_column(default=uuid4)
+
+    @validates("number")
+    def derive_number_keys(self, _key: str, number: str) -> str:
+        self.normalized_number = normalize_house_number(number)
+        self.sort_key = build_sort_key(self.normalized_number)
+        return number

@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from sadyba.core.access import Actor
+from sadyba.core.database import db
+from sadyba.core.queries import load_record
+from sadyba.core.updates import apply_changes
+from sadyba.features.towns.models import House, Town
+from sadyba.features.towns.schemas import TownConfiguration, TownUpdate
+
+
+def create_town(configuration: TownConfiguration) -> Town:
+    town = Town(**configuration.model_dump())
+    db.session.add(town)
+    db.session.flush()
+    return town
+
+
+def configure_town(town: Town, configuration: TownConfiguration) -> None:
+    apply_changes(town, configuration)
+
+
+def update_town(actor: Actor, changes: TownUpdate) -> None:
+    apply_changes(db.session.get_one(Town, actor.town_id), changes)
+
+
+def load_house(actor: Actor, house_id: UUID, *, lock: bool = False) -> House:
+    """Load a house of the town for staff, or the actor's own house for a household member."""
+    conditions = [House.id == house_id, House.town_id == actor.town_id]
+    if actor.house_id:
+        conditions.append(House.id == actor.house_id)
+    return load_record(House, actor, *conditions, lock=lock)

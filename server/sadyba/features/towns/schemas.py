@@ -1,0 +1,47 @@
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, BaseModel, Field
+
+from sadyba.config import BaseUrl
+from sadyba.core.schemas import Name, OptionalPhone, Schema
+
+Url = Annotated[str, Field(pattern=r"^https?://")]
+
+
+def check_timezone(name: str) -> str:
+    if name not in available_timezones():
+        raise ValueError(f"{name!r} is not an IANA timezone name")
+    return name
+
+
+def check_payment_url_template(template: str) -> str:
+    if "{paymentId}" not in template:
+        raise ValueError("the template must contain {paymentId}")
+    return template
+
+
+class TownConfiguration(BaseModel):
+    """The settings that only the operator changes. Only the fields given are applied."""
+
+    name: Name = ""
+    timezone: Annotated[str, AfterValidator(check_timezone)] = ""
+    payment_url_template: Annotated[Url, AfterValidator(check_payment_url_template)] | None = None
+    hub_gateway_url: BaseUrl | None = None
+    camera_gateway_url: BaseUrl | None = None
+    security_company_url: Url | None = None
+
+
+class TownUpdate(Schema):
+    name: Name | None = None
+    office_phone: OptionalPhone = None
+    guard_phone: OptionalPhone = None
+
+
+class TownResponse(Schema):
+    id: UUID
+    name: str
+    timezone: str
+    office_phone: str | None
+    guard_phone: str | None

@@ -1,0 +1,92 @@
+from datetime import timedelta
+
+from sadyba.core.clock import get_now
+from tests.features.files.factories import upload_photo
+from tests.features.posts.factories import PostFactory
+from tests.support.recorders import record_statements
+
+
+def list_titles(client, **query):
+    return [post["title"] for post in client.list_items("/posts", **query)]
+
+
+def test_feed_orders_pinned_then_management_then_residents(owner, manager):
+    PostFactory(author=owner.user, title="pinned", pinned=True)
+    PostFactory(author=manager.user, title="older management")
+    PostFactory(author=manager.user, title="newer management")
+    PostFactory(author=owner.user, title="resident")
+
+    assert list_titles(owner) == ["pinned", "newer management", "older management", "resident"]
+
+
+def test_source_filter_separates_management_from_residents(owner, manager):
+    PostFactory(author=manager.user, title="management")
+    PostFactory(author=owner.user, title="resident", pinned=True)
+
+    assert list_titles(owner, source="management") == ["management"]
+    assert list_titles(owner, source="residents") == ["resident"]
+
+
+def test_pages_cover_posts_with_equal_timestamps_once(owner):
+    posts = PostFactory.create_batch(5, author=owner.user, created_at=get_now())
+
+    first_page = owner.get("/posts?limit=3").json
+    second_page = owner.get("/posts", query_string={"cursor": first_page["nextCursor"]}).json
+
+    listed_ids = [post["id"] for post in first_page["items"] + second_page["items"]]
+    assert sorted(listed_ids) == sorted(str(post.id) for post in posts)
+    assert second_page["nextCursor"] is None
+
+
+def test_statement_count_does_not_grow_with_the_page(owner):
+    for _index in range(5):
+        owner.post("/posts", {"title": "A", "body": "B", "fileIds": [upload_photo(owner)]})
+
+    with record_statements() as small_page_statements:
+        owner.get("/posts?limit=1")
+    with record_statements() as large_page_statements:
+        owner.get("/posts?limit=200")
+
+    assert len(small_page_statements) == len(large_page_statements) == 2
+
+
+def test_hidden_post_is_listed_for_its_author_and_managers_only(owner, neighbour, manager):
+    PostFactory(author=owner.user, title="hidden", hidden=True)
+
+    assert list_titles(owner) == list_titles(manager) == ["hidden"]
+    assert list_titles(neighbour) == []
+
+
+def test_post_is_unread_until_marked_read(owner, manager):
+    post = PostFactory(author=manager.user)
+    assert owner.get(f"/posts/{post.id}").json["isUnread"]
+
+    owner.post(f"/posts/{post.id}/read")
+
+    assert not owner.get(f"/posts/{post.id}").json["isUnread"]
+
+
+def test_marking_all_read_affects_only_the_caller(owner, neighbour, manager):
+    PostFactory.create_batch(2, author=manager.user)
+
+    owner.post("/posts/read")
+
+    assert [post["isUnread"] for post in owner.list_items("/posts")] == [False, False]
+    assert [post["isUnread"] for post in neighbour.list_items("/posts")] == [True, True]
+
+
+def test_own_and_old_posts_are_not_unread(owner, manager):
+    PostFactory(author=owner.user)
+    PostFactory(author=manager.user, created_at=get_now() - timedelta(days=15))
+
+    assert [post["isUnread"] for post in owner.list_items("/posts")] == [False, False]
+
+
+def test_neighbour_sees_name_and_house_but_no_email(owner, neighbour):
+    PostFactory(author=owner.user)
+
+    response = neighbour.get("/posts")
+
+    assert response.json["items"][0]["authorName"] == owner.user.display_name
+    assert response.json["items"][0]["authorHouseNumber"] == "12"
+    assert owner.user.email not in response.text

@@ -1,0 +1,70 @@
+"""Factories of the records that every feature needs. A feature keeps its own beside its tests."""
+
+from factory import LazyAttribute, Sequence
+from factory.alchemy import SQLAlchemyModelFactory
+
+from sadyba.core.access import Role
+from sadyba.core.database import db
+from sadyba.core.i18n import Language
+from sadyba.features.accounts.models import User
+from sadyba.features.towns.models import House, Town
+
+
+class RecordFactory(SQLAlchemyModelFactory):
+    class Meta:
+        abstract = True
+        sqlalchemy_session = db.session
+        sqlalchemy_session_persistence = "commit"
+
+
+class TownFactory(RecordFactory):
+    class Meta:
+        model = Town
+
+    name = "Сосновий Бір"
+    timezone = "Europe/Kyiv"
+
+
+class HouseFactory(RecordFactory):
+    """Takes `town`."""
+
+    class Meta:
+        model = House
+
+    class Params:
+        town = None
+
+    town_id = LazyAttribute(lambda house: house.town.id)
+    number = Sequence(lambda index: str(1000 + index))
+
+
+class HouseholdRecordFactory(RecordFactory):
+    """Takes `house`."""
+
+    class Meta:
+        abstract = True
+
+    class Params:
+        house = None
+
+    town_id = LazyAttribute(lambda record: record.house.town_id)
+    house_id = LazyAttribute(lambda record: record.house.id)
+    household_id = LazyAttribute(lambda record: record.house.household_id)
+
+
+class UserFactory(RecordFactory):
+    """Takes `house` for a household member, or `town` for staff."""
+
+    class Meta:
+        model = User
+
+    class Params:
+        town = None
+        house = None
+
+    town_id = LazyAttribute(lambda user: user.house.town_id if user.house else user.town.id)
+    house_id = LazyAttribute(lambda user: user.house and user.house.id)
+    email = Sequence(lambda index: f"user{index}@sadyba.test")
+    display_name = Sequence(lambda index: f"User {index}")
+    role = Role.RESIDENT
+    language = Language.EN

@@ -1,0 +1,87 @@
+"""gunicorn with the production configuration, for tests that need real sockets."""
+
+import os
+import subprocess
+import sys
+import time
+from contextlib import contextmanager
+from pathlib import Path
+
+import httpx
+import pytest
+import socketio
+
+from tests.support.stub_servers import find_free_port
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+
+
+def wait_until(condition, timeout_seconds=30):
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := condition()):
+        assert time.monotonic() < deadline, f"condition was false for {timeout_seconds} s"
+        time.sleep(0.02)
+    return result
+
+
+def is_healthy(url):
+    try:
+        return httpx.get(f"{url}/health").is_success
+    except httpx.TransportError:
+        return False
+
+
+@contextmanager
+def run_module(settings, *arguments):
+    """Run `python -m *arguments` in the server directory with `settings` as its environment."""
+    values = settings.model_dump(exclude_none=True)
+    environment = os.environ | {name.upper(): str(value) for name, value in values.items()}
+    command = [sys.executable, "-m", *arguments]
+    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment) as process:
+        try:
+            yield process
+        finally:
+            process.terminate()
+
+
+@contextmanager
+def run_api(settings):
+    address = f"127.0.0.1:{find_free_port()}"
+    options = ["--bind", address, "--workers", "1", "--graceful-timeout", "1"]
+    with run_module(settings, "gunicorn", *options, "sadyba.wsgi:app"):
+        wait_until(lambda: is_healthy(f"http://{address}"), timeout_seconds=90)
+        yield f"http://{address}"
+
+
+@pytest.fixture(scope="session")
+def live_server_url(app, base_settings):
+    with run_api(base_settings) as url:
+        yield url
+
+
+class RecordingSocket(socketio.Client):
+    def __init__(self):
+        super().__init__(reconnection=False)
+        self.events = []
+        self.on("*", lambda name, payload: self.events.append((name, payload)))
+
+    @property
+    def event_names(self):
+        return [name for name, _payload in self.events]
+
+
+@pytest.fixture
+def connect_socket(live_server_url):
+    sockets = []
+
+    def connect_client(client):
+        socket = RecordingSocket()
+        sockets.append(socket)
+        socket.connect(
+            live_server_url, auth={"token": client.token}, transports=["websocket"], wait_timeout=10
+        )
+        return socket
+
+    yield connect_client
+    for socket in sockets:
+        socket.disconnect()
