@@ -306,6 +306,63 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_categories")),
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("online", "cash", "bank", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "expired",
+                "succeeded",
+                "failed",
+                "undone",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("transaction_id", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("undone_by", sa.Uuid(), nullable=True),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_payments_created_by")),
+        sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_payments_house_id")),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_payments_town_id")),
+        sa.ForeignKeyConstraint(["undone_by"], ["users.id"], name=op.f("fk_payments_undone_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_house_id_created_at_id"),
+        "payments",
+        ["house_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_household_id_created_at_id"),
+        "payments",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_town_id_created_at_id"),
+        "payments",
+        ["town_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -379,6 +436,96 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "bills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "utility",
+            sa.Enum(
+                "water",
+                "power",
+                "gas",
+                "waste",
+                "maintenance",
+                "other",
+                name="utility",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("pending_payment_id", sa.Uuid(), nullable=True),
+        sa.Column("pending_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by", sa.Uuid(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_due_date", sa.Date(), nullable=True),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(paid_at IS NULL) = (payment_id IS NULL)", name=op.f("ck_bills_paid_by_payment")
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_bills_positive_amount")),
+        sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_bills_house_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_bills_payment_id")),
+        sa.ForeignKeyConstraint(
+            ["pending_payment_id"], ["payments.id"], name=op.f("fk_bills_pending_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_bills_town_id")),
+        sa.ForeignKeyConstraint(["voided_by"], ["users.id"], name=op.f("fk_bills_voided_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bills")),
+    )
+    op.create_index(
+        "ix_bills_house_list", "bills", ["house_id", "period", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_bills_household_list",
+        "bills",
+        ["household_id", "period", "created_at", "house_id", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_bills_open_by_house",
+        "bills",
+        ["house_id"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL AND voided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_bills_open_by_town",
+        "bills",
+        ["town_id", "period", "created_at", "house_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL AND voided_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_bills_pending_until"),
+        "bills",
+        ["pending_until"],
+        unique=False,
+        postgresql_where=sa.text("pending_until IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_bills_town_list",
+        "bills",
+        ["town_id", "period", "created_at", "house_id", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_bills_charge",
+        "bills",
+        ["house_id", "period", "utility", "label"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("voided_at IS NULL"),
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -398,6 +545,76 @@ def upgrade() -> None:
         op.f("ix_comments_post_id_created_at_id"),
         "comments",
         ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_confirmations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "event_type",
+            sa.Enum(
+                "payment.succeeded",
+                "payment.failed",
+                name="paymenteventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reported_payment_id", sa.Text(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("transaction_id", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column(
+            "review_reason",
+            sa.Enum(
+                "unknown_payment",
+                "wrong_currency",
+                "wrong_amount",
+                "already_paid",
+                "bill_changed",
+                name="reviewreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_payment_confirmations_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["users.id"], name=op.f("fk_payment_confirmations_resolved_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["town_id"], ["towns.id"], name=op.f("fk_payment_confirmations_town_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_confirmations")),
+    )
+    op.create_index(
+        "ix_payment_confirmations_open_reviews",
+        "payment_confirmations",
+        ["town_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("review_reason IS NOT NULL AND resolved_at IS NULL"),
+    )
+    op.create_index(
+        "ix_payment_confirmations_resolved_reviews",
+        "payment_confirmations",
+        ["town_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payment_confirmations_town_id_transaction_id"),
+        "payment_confirmations",
+        ["town_id", "transaction_id"],
         unique=False,
     )
     op.create_table(
@@ -425,3 +642,15 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
     )
+    op.create_table(
+        "payment_items",
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("bill_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["bill_id"], ["bills.id"], name=op.f("fk_payment_items_bill_id")),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_payment_items_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("payment_id", "bill_id", name=op.f("pk_payment_items")),
+    )
+    op.create_index(op.f("ix_payment_items_bill_id"), "payment_items", ["bill_id"], unique=False)

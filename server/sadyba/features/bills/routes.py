@@ -1,0 +1,3 @@
+from sadyba.core.api import Router
+
+routes = Router("bills")
