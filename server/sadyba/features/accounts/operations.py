@@ -1,8 +1,11 @@
+from uuid import UUID
+
 from flask_babel import gettext as _
 
 from sadyba.core.access import Actor
 from sadyba.core.database import db
 from sadyba.core.errors import InvalidFieldError
+from sadyba.core.queries import load_record
 from sadyba.core.updates import apply_changes
 from sadyba.features.accounts.models import User, UserSession
 from sadyba.features.accounts.schemas import ProfileUpdate
@@ -21,3 +24,14 @@ def update_profile(actor: Actor, changes: ProfileUpdate) -> None:
 
 def sign_out(actor: Actor) -> None:
     end_sessions(UserSession.id == actor.session_id)
+
+
+def sign_out_session(actor: Actor, session_id: UUID) -> None:
+    session = load_record(
+        UserSession, actor, UserSession.id == session_id, UserSession.user_id == actor.id
+    )
+    end_sessions(UserSession.id == session.id)
+
+
+def sign_out_other_sessions(actor: Actor) -> None:
+    end_sessions(UserSession.user_id == actor.id, UserSession.id != actor.session_id)

@@ -4,18 +4,24 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.pagination import Page, Paginator
+from sadyba.core.pagination import Page, PageQuery, Paginator
 from sadyba.core.queries import (
     ACTOR_HOUSE_ID,
     ACTOR_HOUSEHOLD_ID,
+    ACTOR_ID,
     ACTOR_TOWN_ID,
     NOW,
     RECORD_ID,
     AnySelect,
     fetch_one,
 )
-from sadyba.features.accounts.models import Invite, User
-from sadyba.features.accounts.schemas import InviteListQuery, InviteResponse, InviteStatus
+from sadyba.features.accounts.models import Invite, User, UserSession
+from sadyba.features.accounts.schemas import (
+    InviteListQuery,
+    InviteResponse,
+    InviteStatus,
+    SessionResponse,
+)
 from sadyba.features.towns.models import House
 
 IS_MEMBER = User.removed_at.is_(None)
@@ -29,6 +35,22 @@ INVITE_STATUS = case(
 IS_ACTIVE_INVITE = and_(
     Invite.used_by.is_(None), Invite.revoked_at.is_(None), Invite.expires_at > NOW
 )
+
+SESSIONS = Paginator(
+    Page[SessionResponse],
+    select(
+        UserSession.id,
+        UserSession.device_name,
+        (UserSession.id == RECORD_ID).label("is_current"),
+        UserSession.created_at,
+        UserSession.last_used_at,
+    ).where(UserSession.user_id == ACTOR_ID),
+    [UserSession.created_at, UserSession.id],
+)
+
+
+def list_sessions(actor: Actor, query: PageQuery) -> Page[SessionResponse]:
+    return SESSIONS.fetch_page(actor, query, record_id=actor.session_id)
 
 
 def build_invite_scope(role: Role) -> ColumnElement[bool]:

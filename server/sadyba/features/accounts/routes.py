@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sadyba.core.access import ALL_ROLES, MANAGERS, OWNERS, Actor, Anonymous
 from sadyba.core.api import Router
-from sadyba.core.pagination import Page
+from sadyba.core.pagination import Page, PageQuery
 from sadyba.core.rate_limits import limiter
 from sadyba.features.accounts import invites, operations, queries, sessions, sign_in
 from sadyba.features.accounts.schemas import (
@@ -10,6 +10,7 @@ from sadyba.features.accounts.schemas import (
     InviteListQuery,
     InviteResponse,
     ProfileUpdate,
+    SessionResponse,
     SignInCodeRequest,
     SignInCodeResponse,
     SignInResponse,
@@ -56,6 +57,22 @@ def get_profile(actor: Actor) -> UserResponse:
 def update_profile(actor: Actor, json: ProfileUpdate) -> UserResponse:
     operations.update_profile(actor, json)
     return describe_actor(sessions.load_actor(actor.session_id))
+
+
+@routes.get("/me/sessions", access=ALL_ROLES)
+def list_sessions(actor: Actor, query: PageQuery) -> Page[SessionResponse]:
+    """The caller's signed-in devices, newest first."""
+    return queries.list_sessions(actor, query)
+
+
+@routes.post("/me/sessions/sign-out-others", access=ALL_ROLES)
+def sign_out_other_sessions(actor: Actor) -> None:
+    operations.sign_out_other_sessions(actor)
+
+
+@routes.delete("/me/sessions/<uuid:session_id>", access=ALL_ROLES)
+def sign_out_session(actor: Actor, session_id: UUID) -> None:
+    operations.sign_out_session(actor, session_id)
 
 
 @routes.get("/invites", access=OWNERS | MANAGERS)

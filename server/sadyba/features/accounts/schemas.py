@@ -81,6 +81,14 @@ class ProfileUpdate(Schema):
     push_platform: PushPlatform | None = None
 
 
+class SessionResponse(Schema):
+    id: UUID
+    device_name: str | None
+    is_current: bool
+    created_at: datetime
+    last_used_at: datetime
+
+
 class InviteStatus(StrEnum):
     ACTIVE = "active"
     USED = "used"

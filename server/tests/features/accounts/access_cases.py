@@ -1,3 +1,5 @@
+from sadyba.core.database import db
+from sadyba.features.accounts.sessions import create_session
 from tests.features.accounts.factories import create_invite
 from tests.support.access import EVERYONE, AccessCase
 
@@ -8,10 +10,19 @@ def create_house_invite(community):
     return create_invite(community.house)
 
 
+def create_owner_session(community):
+    session = create_session(community.owner.user)
+    db.session.commit()
+    return session
+
+
 CASES = [
     AccessCase("signOut", EVERYONE),
     AccessCase("getProfile", ("owner",), lambda community: community.owner),
     AccessCase("updateProfile", EVERYONE, build_request=lambda _record: {"json": {}}),
+    AccessCase("listSessions", ("owner",), create_owner_session),
+    AccessCase("signOutSession", ("owner",), create_owner_session),
+    AccessCase("signOutOtherSessions", EVERYONE),
     AccessCase("listInvites", INVITERS, create_house_invite),
     AccessCase("getInvite", INVITERS, create_house_invite),
     AccessCase("revokeInvite", INVITERS, create_house_invite),
