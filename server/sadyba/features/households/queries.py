@@ -1,0 +1,185 @@
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, String, Uuid, and_, bindparam, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from sadyba.core.access import HOUSEHOLD, Actor, Role
+from sadyba.core.pagination import Page, Paginator
+from sadyba.core.queries import (
+    ACTOR_HOUSE_ID,
+    ACTOR_ID,
+    ACTOR_TOWN_ID,
+    RECORD_ID,
+    AnySelect,
+    fetch_one,
+    fetch_rows,
+)
+from sadyba.core.text import normalize_search_text
+from sadyba.features.accounts.models import Invite, User
+from sadyba.features.accounts.queries import IS_ACTIVE_INVITE, IS_MEMBER
+from sadyba.features.households.schemas import (
+    HouseDetailResponse,
+    HouseListQuery,
+    HouseResponse,
+    InviteSheetResponse,
+    MemberListQuery,
+    MemberResponse,
+)
+from sadyba.features.towns.house_numbers import normalize_house_number
+from sadyba.features.towns.models import House
+
+CYRILLIC_CAPITALS = "АБВГҐДЕЄЁЖЗИІЇЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ"
+SEARCH_TEXT = bindparam("search_text", type_=String())
+SEARCH_NUMBER = bindparam("search_number", type_=String())
+
+IS_HOUSE_MEMBER = and_(User.house_id == House.id, IS_MEMBER)
+IS_HOUSE_OWNER = and_(IS_HOUSE_MEMBER, User.role == Role.OWNER)
+IS_OWNER_INVITE = and_(Invite.house_id == House.id, Invite.role == Role.OWNER, IS_ACTIVE_INVITE)
+HAS_OWNER = select(User.id).where(IS_HOUSE_OWNER).correlate(House).exists()
+# Unlike EXISTS, a scalar subquery is never planned as a hash of every town's invites.
+HAS_OWNER_INVITE = select(Invite.id).where(IS_OWNER_INVITE).limit(1).scalar_subquery().is_not(None)
+MEMBER_COUNT = select(func.count(User.id)).where(IS_HOUSE_MEMBER).correlate(House).scalar_subquery()
+# The SQL counterpart of normalize_search_text; `lower` alone skips Cyrillic in the C locale.
+NORMALIZED_DISPLAY_NAME = func.translate(
+    func.lower(User.display_name),
+    CYRILLIC_CAPITALS + "’ʼ‘`´",
+    CYRILLIC_CAPITALS.lower() + "'''''",
+)
+
+
+def select_houses(role: Role) -> AnySelect:
+    statement: AnySelect = select(House.id, House.town_id, House.number).where(
+        House.town_id == ACTOR_TOWN_ID
+    )
+    if role is Role.GUARD:
+        return statement
+    if role in HOUSEHOLD:
+        statement = statement.where(House.id == ACTOR_HOUSE_ID)
+    return statement.outerjoin(User, IS_HOUSE_OWNER).add_columns(
+        House.account_number,
+        House.alarm_hub_id,
+        User.id.label("owner_id"),
+        User.display_name.label("owner_name"),
+        MEMBER_COUNT.label("member_count"),
+        HAS_OWNER_INVITE.label("has_owner_invite"),
+    )
+
+
+def build_house_search(role: Role) -> ColumnElement[bool]:
+    """Match the start of the number, and for a manager an account number or a member's name."""
+    matches_number = and_(
+        SEARCH_NUMBER != "", func.starts_with(House.normalized_number, SEARCH_NUMBER)
+    )
+    if role is not Role.MANAGER:
+        return matches_number
+    member_house_ids = (
+        select(User.house_id)
+        .where(User.town_id == ACTOR_TOWN_ID, IS_MEMBER)
+        .where(func.strpos(NORMALIZED_DISPLAY_NAME, SEARCH_TEXT) > 0)
+        .correlate(None)
+    )
+    matches_account = func.lower(House.account_number) == SEARCH_TEXT
+    return or_(matches_number, matches_account, House.id.in_(member_house_ids))
+
+
+@cache
+def build_house_paginator(
+    role: Role, has_search: bool, has_owner: bool | None
+) -> Paginator[HouseResponse]:
+    statement = select_houses(role)
+    if has_search:
+        statement = statement.where(build_house_search(role))
+    if has_owner is not None and role is Role.MANAGER:
+        statement = statement.where(HAS_OWNER if has_owner else ~HAS_OWNER)
+    return Paginator(Page[HouseResponse], statement, [House.sort_key, House.id], descending=False)
+
+
+@cache
+def build_house_detail(role: Role) -> AnySelect:
+    return select_houses(role).where(House.id == RECORD_ID)
+
+
+def list_houses(actor: Actor, query: HouseListQuery) -> Page[HouseResponse]:
+    return build_house_paginator(actor.role, bool(query.search), query.has_owner).fetch_page(
+        actor,
+        query,
+        search_text=normalize_search_text(query.search),
+        search_number=normalize_house_number(query.search),
+    )
+
+
+def get_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
+    return fetch_one(HouseDetailResponse, build_house_detail(actor.role), actor, record_id=house_id)
+
+
+# One row for each house without an owner: its active owner invite that expires last.
+INVITE_SHEET = (
+    select(
+        House.id.label("house_id"),
+        House.number.label("house_number"),
+        Invite.code,
+        Invite.expires_at,
+    )
+    .join_from(House, Invite, IS_OWNER_INVITE)
+    .where(House.town_id == ACTOR_TOWN_ID, ~HAS_OWNER)
+    .ext(distinct_on(House.sort_key, House.id))
+    .order_by(House.sort_key, House.id, Invite.expires_at.desc(), Invite.id)
+)
+
+
+def get_invite_sheet(actor: Actor) -> InviteSheetResponse:
+    return InviteSheetResponse.model_validate(
+        {"town_name": actor.town_name, "invites": fetch_rows(INVITE_SHEET, actor)}
+    )
+
+
+def build_member_scope(role: Role) -> ColumnElement[bool]:
+    if role is Role.MANAGER:
+        return and_(IS_MEMBER, User.town_id == ACTOR_TOWN_ID)
+    if role is Role.OWNER:
+        return and_(IS_MEMBER, User.house_id == ACTOR_HOUSE_ID)
+    return User.id == ACTOR_ID
+
+
+def select_members(role: Role) -> AnySelect:
+    return (
+        select(
+            User.id,
+            User.display_name,
+            User.email,
+            User.phone,
+            User.role,
+            User.house_id,
+            House.number.label("house_number"),
+            User.created_at,
+        )
+        .outerjoin(House, House.id == User.house_id)
+        .where(build_member_scope(role))
+    )
+
+
+@cache
+def build_member_paginator(
+    role: Role, has_house_filter: bool, is_staff: bool
+) -> Paginator[MemberResponse]:
+    statement = select_members(role)
+    if has_house_filter:
+        statement = statement.where(User.house_id == bindparam("house_id", type_=Uuid()))
+    if is_staff:
+        statement = statement.where(User.house_id.is_(None))
+    return Paginator(Page[MemberResponse], statement, [User.created_at, User.id], descending=False)
+
+
+@cache
+def build_member_detail(role: Role) -> AnySelect:
+    return select_members(role).where(User.id == RECORD_ID)
+
+
+def list_members(actor: Actor, query: MemberListQuery) -> Page[MemberResponse]:
+    paginator = build_member_paginator(actor.role, query.house_id is not None, query.is_staff)
+    return paginator.fetch_page(actor, query, house_id=query.house_id)
+
+
+def get_member(actor: Actor, user_id: UUID) -> MemberResponse:
+    return fetch_one(MemberResponse, build_member_detail(actor.role), actor, record_id=user_id)

@@ -1,0 +1,83 @@
+from uuid import UUID
+
+from sadyba.core.access import ALL_ROLES, HOUSEHOLD, MANAGERS, OWNERS, Actor
+from sadyba.core.api import Router
+from sadyba.core.pagination import Page
+from sadyba.features.households import houses, members, queries
+from sadyba.features.households.schemas import (
+    HouseCreate,
+    HouseDetailResponse,
+    HouseListQuery,
+    HouseResponse,
+    HouseUpdate,
+    InviteSheetResponse,
+    MemberListQuery,
+    MemberResponse,
+)
+from sadyba.features.towns.operations import load_house
+
+routes = Router("households")
+
+
+@routes.get("/houses", access=ALL_ROLES)
+def list_houses(actor: Actor, query: HouseListQuery) -> Page[HouseResponse]:
+    """In natural order: 2, 12, 12А, 12/1, 100. A household member gets their own house only."""
+    return queries.list_houses(actor, query)
+
+
+@routes.post("/houses", access=MANAGERS, status=201)
+def create_house(actor: Actor, json: HouseCreate) -> HouseDetailResponse:
+    return queries.get_house(actor, houses.create_house(actor, json))
+
+
+@routes.post("/houses/owner-invites", access=MANAGERS)
+def invite_owners(actor: Actor) -> InviteSheetResponse:
+    """One invite for each house without an owner, in natural order. Active invites are reused."""
+    houses.invite_owners(actor)
+    return queries.get_invite_sheet(actor)
+
+
+@routes.get("/houses/<uuid:house_id>", access=ALL_ROLES)
+def get_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
+    return queries.get_house(actor, house_id)
+
+
+@routes.patch("/houses/<uuid:house_id>", access=MANAGERS, scope=load_house)
+def update_house(actor: Actor, house_id: UUID, json: HouseUpdate) -> HouseDetailResponse:
+    houses.update_house(actor, house_id, json)
+    return queries.get_house(actor, house_id)
+
+
+@routes.post("/houses/<uuid:house_id>/transfer", access=MANAGERS, scope=load_house)
+def transfer_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
+    """Removes the whole household after a sale. The next one sees none of its records."""
+    members.transfer_house(actor, house_id)
+    return queries.get_house(actor, house_id)
+
+
+@routes.get("/members", access=ALL_ROLES)
+def list_members(actor: Actor, query: MemberListQuery) -> Page[MemberResponse]:
+    """In joining order: the town for a manager, the house for an owner, otherwise the caller."""
+    return queries.list_members(actor, query)
+
+
+@routes.get("/members/<uuid:user_id>", access=ALL_ROLES)
+def get_member(actor: Actor, user_id: UUID) -> MemberResponse:
+    return queries.get_member(actor, user_id)
+
+
+@routes.delete("/members/<uuid:user_id>", access=OWNERS | MANAGERS, scope=members.load_member)
+def remove_member(actor: Actor, user_id: UUID) -> None:
+    members.remove_member(actor, user_id)
+
+
+@routes.post("/members/<uuid:user_id>/ownership", access=HOUSEHOLD | MANAGERS)
+def assign_owner(actor: Actor, user_id: UUID) -> None:
+    """Makes the member the owner of their house. The previous owner becomes a resident."""
+    members.assign_owner(actor, user_id)
+
+
+@routes.delete("/me", access=ALL_ROLES)
+def delete_account(actor: Actor) -> None:
+    """Answers 409 `owner_has_members` or `last_manager` until someone else takes that role."""
+    members.delete_account(actor)

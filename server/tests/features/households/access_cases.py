@@ -1,0 +1,30 @@
+from sadyba.core.access import Role
+from tests.support.access import EVERYONE, HOUSE_12, AccessCase
+from tests.support.factories import UserFactory
+
+MANAGER = ("manager",)
+HOUSE_READERS = (*HOUSE_12, "manager", "guard")
+MEMBER_EDITORS = ("owner", "manager")
+
+
+def get_house(community):
+    return community.house
+
+
+def create_member(community):
+    return UserFactory(house=community.house, role=Role.RESIDENT)
+
+
+CASES = [
+    AccessCase("listHouses", HOUSE_READERS, get_house),
+    AccessCase("getHouse", HOUSE_READERS, get_house),
+    AccessCase("createHouse", MANAGER, build_request=lambda _record: {"json": {"number": "7"}}),
+    AccessCase("updateHouse", MANAGER, get_house, build_request=lambda _house: {"json": {}}),
+    AccessCase("transferHouse", MANAGER, get_house),
+    AccessCase("inviteOwners", MANAGER, get_house),
+    AccessCase("listMembers", MEMBER_EDITORS, create_member),
+    AccessCase("getMember", MEMBER_EDITORS, create_member),
+    AccessCase("removeMember", MEMBER_EDITORS, create_member),
+    AccessCase("assignOwner", MEMBER_EDITORS, create_member),
+    AccessCase("deleteAccount", EVERYONE),
+]
