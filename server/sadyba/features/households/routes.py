@@ -3,10 +3,12 @@ from uuid import UUID
 from sadyba.core.access import ALL_ROLES, HOUSEHOLD, MANAGERS, OWNERS, Actor
 from sadyba.core.api import Router
 from sadyba.core.pagination import Page
-from sadyba.features.households import houses, members, queries
+from sadyba.features.households import house_import, houses, members, queries
 from sadyba.features.households.schemas import (
     HouseCreate,
     HouseDetailResponse,
+    HouseImportForm,
+    HouseImportResponse,
     HouseListQuery,
     HouseResponse,
     HouseUpdate,
@@ -28,6 +30,12 @@ def list_houses(actor: Actor, query: HouseListQuery) -> Page[HouseResponse]:
 @routes.post("/houses", access=MANAGERS, status=201)
 def create_house(actor: Actor, json: HouseCreate) -> HouseDetailResponse:
     return queries.get_house(actor, houses.create_house(actor, json))
+
+
+@routes.post("/houses/import", access=MANAGERS)
+def import_houses(actor: Actor, form: HouseImportForm) -> HouseImportResponse:
+    """Adds and updates houses from a spreadsheet, all or nothing. `dryRun` only previews."""
+    return house_import.import_houses(actor, form)
 
 
 @routes.post("/houses/owner-invites", access=MANAGERS)

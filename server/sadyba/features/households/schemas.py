@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from flask_babel import gettext as _
 from pydantic import AfterValidator
 
 from sadyba.core.access import Role
+from sadyba.core.import_previews import ImportColumn, ImportForm, ImportPreview
 from sadyba.core.pagination import PageQuery
 from sadyba.core.schemas import (
     BlankAsNone,
@@ -72,6 +74,28 @@ class HouseResponse(Schema):
 
 class HouseDetailResponse(HouseResponse):
     pass
+
+
+class HouseColumnMeaning(StrEnum):
+    HOUSE = "house"
+    ACCOUNT = "account"
+    HUB = "hub"
+    IGNORED = "ignored"
+
+
+class HouseImportForm(ImportForm):
+    pass
+
+
+class HouseImportColumn(ImportColumn):
+    meaning: HouseColumnMeaning | None
+
+
+class HouseImportResponse(ImportPreview):
+    columns: list[HouseImportColumn]
+    new_count: int
+    updated_count: int
+    unchanged_count: int
 
 
 class OwnerInviteResponse(Schema):

@@ -1,3 +1,5 @@
+from io import BytesIO
+
 from sadyba.core.access import Role
 from tests.support.access import EVERYONE, HOUSE_12, AccessCase
 from tests.support.factories import UserFactory
@@ -15,11 +17,16 @@ def create_member(community):
     return UserFactory(house=community.house, role=Role.RESIDENT)
 
 
+def build_import_request(_record):
+    return {"data": {"file": (BytesIO(b"House\n7\n"), "houses.csv")}}
+
+
 CASES = [
     AccessCase("listHouses", HOUSE_READERS, get_house),
     AccessCase("getHouse", HOUSE_READERS, get_house),
     AccessCase("createHouse", MANAGER, build_request=lambda _record: {"json": {"number": "7"}}),
     AccessCase("updateHouse", MANAGER, get_house, build_request=lambda _house: {"json": {}}),
+    AccessCase("importHouses", MANAGER, build_request=build_import_request),
     AccessCase("transferHouse", MANAGER, get_house),
     AccessCase("inviteOwners", MANAGER, get_house),
     AccessCase("listMembers", MEMBER_EDITORS, create_member),
