@@ -1,0 +1,129 @@
+"""The life of an incident: opened, acknowledged by a guard, resolved."""
+
+from datetime import timedelta
+from functools import partial
+from uuid import UUID
+
+from flask_babel import gettext as _
+from sqlalchemy import select
+
+from sadyba.core.access import Actor
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.errors import ConflictError
+from sadyba.core.idempotency import claim_record_id
+from sadyba.core.jobs import enqueue_job
+from sadyba.core.queries import build_parameters, load_record
+from sadyba.features.alarms.announcements import (
+    notify_guards,
+    notify_household,
+    publish_incident_change,
+    render_description,
+)
+from sadyba.features.alarms.models import SecurityEvent, SecurityEventSource, SecurityEventType
+from sadyba.features.alarms.queries import IS_OFFLINE_HUB, IS_OPEN_IN_TOWN, build_event_scope
+from sadyba.features.alarms.schemas import PanicCreate
+from sadyba.features.towns.models import Town
+
+FORWARD_EMERGENCY_JOB = "forward_emergency"
+PUSH_REPEAT_INTERVAL = timedelta(seconds=30)
+EMERGENCY_TYPES = {SecurityEventType.PANIC, SecurityEventType.ALARM}
+
+
+def load_incident(actor: Actor, incident_id: UUID, *, lock: bool = False) -> SecurityEvent:
+    conditions = (SecurityEvent.id == incident_id, SecurityEvent.is_incident.is_(True))
+    return load_record(SecurityEvent, actor, *conditions, build_event_scope(actor.role), lock=lock)
+
+
+def open_incident(incident: SecurityEvent) -> None:
+    db.session.add(incident)
+    db.session.flush()
+    publish_incident_change(incident)
+    if incident.type in EMERGENCY_TYPES:
+        incident.next_push_at = get_now() + PUSH_REPEAT_INTERVAL
+        if db.session.get_one(Town, incident.town_id).security_company_url:
+            enqueue_job(FORWARD_EMERGENCY_JOB, {"incident_id": str(incident.id)})
+    render_body = partial(render_description, incident.type)
+    # A power cut takes every hub offline at once, and those pushes would bury a panic.
+    if incident.type is not SecurityEventType.OFFLINE:
+        incident.notification_id = notify_guards(incident, render_body)
+    notify_household(incident, render_body, except_user_id=incident.actor_id)
+
+
+def close_incident(
+    incident: SecurityEvent, guard_id: UUID | None = None, note: str | None = None
+) -> None:
+    incident.resolved_at = get_now()
+    incident.resolved_by = guard_id
+    incident.resolution_note = note
+    incident.next_push_at = None
+    publish_incident_change(incident)
+
+
+def create_panic(actor: Actor, fields: PanicCreate) -> UUID:
+    claim = claim_record_id(SecurityEvent, actor, fields.client_id)
+    if claim.is_retry:
+        return claim.record_id
+    now = get_now()
+    open_incident(
+        SecurityEvent(
+            id=claim.record_id,
+            town_id=actor.town_id,
+            house_id=actor.house_id,
+            household_id=actor.household_id,
+            type=SecurityEventType.PANIC,
+            source=SecurityEventSource.APP,
+            at=min(fields.pressed_at or now, now),
+            actor_id=actor.id,
+        )
+    )
+    return claim.record_id
+
+
+def acknowledge_incident(actor: Actor, incident_id: UUID) -> None:
+    """Record the first guard who responds. A repeat, or a resolved incident, changes nothing."""
+    incident = load_incident(actor, incident_id, lock=True)
+    if incident.acknowledged_at or incident.resolved_at:
+        return
+    incident.acknowledged_at = get_now()
+    incident.acknowledged_by = actor.id
+    incident.next_push_at = None
+    publish_incident_change(incident)
+    notify_household(incident, lambda: _("A guard is responding."))
+
+
+def resolve_incident(actor: Actor, incident_id: UUID, note: str) -> None:
+    incident = load_incident(actor, incident_id, lock=True)
+    if incident.resolved_at:
+        return
+    close_incident(incident, actor.id, note)
+    if incident.type is not SecurityEventType.OFFLINE:
+        notify_household(incident, lambda: _("Resolved by the guard: %(note)s", note=note))
+
+
+def resolve_offline_hubs(actor: Actor, note: str) -> None:
+    statement = (
+        select(SecurityEvent)
+        .where(IS_OPEN_IN_TOWN, IS_OFFLINE_HUB)
+        .order_by(SecurityEvent.id)
+        .with_for_update(key_share=True)
+    )
+    for incident in db.session.scalars(statement, build_parameters(actor)).all():
+        close_incident(incident, actor.id, note)
+
+
+def report_false_alarm(actor: Actor, incident_id: UUID) -> None:
+    """Flag the incident but leave it open: the report may have been made under duress."""
+    incident = load_incident(actor, incident_id, lock=True)
+    if incident.type is SecurityEventType.OFFLINE:
+        raise ConflictError("not_an_alarm", _("An offline hub can't be marked as a false alarm."))
+    if incident.false_alarm_at or incident.resolved_at:
+        return
+    incident.false_alarm_at = get_now()
+    publish_incident_change(incident)
+
+    def render_body() -> str:
+        return _("%(name)s says it's a false alarm.", name=actor.display_name)
+
+    notify_guards(incident, render_body)
+    notify_household(incident, render_body, except_user_id=actor.id)

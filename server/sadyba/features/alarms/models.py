@@ -1,0 +1,101 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Computed, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sadyba.core.database import Base, HouseholdRecord
+
+
+class AlarmMode(StrEnum):
+    ARMED = "armed"
+    DISARMED = "disarmed"
+    NIGHT = "night"
+    UNKNOWN = "unknown"
+
+
+class SecurityEventType(StrEnum):
+    ARM = "arm"
+    DISARM = "disarm"
+    ALARM = "alarm"
+    PANIC = "panic"
+    TAMPER = "tamper"
+    OFFLINE = "offline"
+
+
+class SecurityEventSource(StrEnum):
+    APP = "app"
+    HUB = "hub"
+    GUARD = "guard"
+
+
+class AlarmState(Base):
+    """The hub's newest report. It is void once the house has a hub other than `hub_id`."""
+
+    __tablename__ = "alarm_states"
+
+    house_id: Mapped[UUID] = mapped_column(ForeignKey("houses.id"), primary_key=True)
+    hub_id: Mapped[str]
+    # Kept while the hub is offline, so that reconnecting in the same mode adds no history.
+    reported_mode: Mapped[AlarmMode]
+    is_offline: Mapped[bool]
+    updated_at: Mapped[datetime]
+
+
+class AlarmCommand(HouseholdRecord):
+    """A command that the hub has not answered. It names the actor of a matching mode report."""
+
+    __tablename__ = "alarm_commands"
+    __table_args__ = (Index(None, "household_id"),)
+
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    mode: Mapped[AlarmMode]
+
+
+class SecurityEvent(HouseholdRecord):
+    """A mode change, which is resolved from the start, or an incident for the guards."""
+
+    __tablename__ = "security_events"
+    __table_args__ = (
+        Index(None, "household_id", "at", "id"),
+        Index(None, "town_id", "is_incident", "at", "id"),
+        Index(
+            "ix_security_events_open_in_town",
+            *("town_id", "priority", "created_at", "id"),
+            postgresql_where=text("resolved_at IS NULL"),
+        ),
+        Index(
+            "ix_security_events_open_in_household",
+            *("household_id", "priority", "created_at", "id"),
+            postgresql_where=text("resolved_at IS NULL"),
+        ),
+        Index(None, "next_push_at", postgresql_where=text("next_push_at IS NOT NULL")),
+    )
+
+    type: Mapped[SecurityEventType]
+    source: Mapped[SecurityEventSource]
+    # When it happened; `created_at` is when the server learned of it.
+    at: Mapped[datetime]
+    mode: Mapped[AlarmMode | None]
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    acknowledged_at: Mapped[datetime | None]
+    acknowledged_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    resolved_at: Mapped[datetime | None]
+    resolved_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    resolution_note: Mapped[str | None]
+    false_alarm_at: Mapped[datetime | None]
+    forwarded_at: Mapped[datetime | None]
+    # The guards' notification, which is pushed again at `next_push_at`.
+    notification_id: Mapped[UUID | None]
+    next_push_at: Mapped[datetime | None]
+    is_incident: Mapped[bool] = mapped_column(
+        Computed("type NOT IN ('arm', 'disarm')", persisted=True)
+    )
+    # The first sort key of open incidents. An offline hub has 0.
+    priority: Mapped[int] = mapped_column(
+        Computed(
+            "CASE type WHEN 'panic' THEN 3 WHEN 'alarm' THEN 2 WHEN 'tamper' THEN 1 ELSE 0 END",
+            persisted=True,
+        )
+    )

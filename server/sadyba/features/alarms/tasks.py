@@ -1,0 +1,52 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, update
+
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.jobs import handle_job, run_periodically
+from sadyba.core.transaction import commit_transaction
+from sadyba.features.alarms.announcements import publish_incident_change
+from sadyba.features.alarms.incidents import FORWARD_EMERGENCY_JOB, PUSH_REPEAT_INTERVAL
+from sadyba.features.alarms.models import AlarmCommand, SecurityEvent
+from sadyba.features.notifications.operations import enqueue_push
+from sadyba.features.towns.models import House, Town
+from sadyba.integrations.security_company import EmergencyReport, send_emergency_report
+
+# How long a delayed mode report can still be attributed to its command.
+COMMAND_RETENTION = timedelta(days=1)
+
+
+@handle_job(FORWARD_EMERGENCY_JOB)
+def forward_emergency(incident_id: str) -> None:
+    incident = db.session.get_one(SecurityEvent, UUID(incident_id))
+    town = db.session.get_one(Town, incident.town_id)
+    house = db.session.get_one(House, incident.house_id)
+    if incident.forwarded_at or not town.security_company_url:
+        return
+    # Releases the database connection for the wait.
+    commit_transaction()
+    report = EmergencyReport(incident.id, incident.type, house.number, incident.at)
+    send_emergency_report(town.security_company_url, town.security_company_webhook_secret, report)
+    incident.forwarded_at = get_now()
+    publish_incident_change(incident)
+
+
+@run_periodically(timedelta(seconds=10))
+def repeat_emergency_pushes() -> None:
+    now = get_now()
+    notification_ids = db.session.scalars(
+        update(SecurityEvent)
+        .where(SecurityEvent.next_push_at <= now)
+        .values(next_push_at=now + PUSH_REPEAT_INTERVAL)
+        .returning(SecurityEvent.notification_id)
+    ).all()
+    for notification_id in filter(None, notification_ids):
+        enqueue_push([notification_id])
+
+
+@run_periodically(timedelta(hours=1))
+def delete_unanswered_commands() -> None:
+    cutoff = get_now() - COMMAND_RETENTION
+    db.session.execute(delete(AlarmCommand).where(AlarmCommand.created_at < cutoff))
