@@ -74,6 +74,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_towns")),
     )
     op.create_table(
+        "cameras",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "zone",
+            sa.Enum(
+                "entrance", "perimeter", "public", name="camerazone", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("stream_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_cameras_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cameras")),
+    )
+    op.create_index(
+        op.f("ix_cameras_town_id_zone_created_at_id"),
+        "cameras",
+        ["town_id", "zone", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "houses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -129,6 +152,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_path"), "notifications", ["path"], unique=False)
     op.create_table(
+        "webhook_deliveries",
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("webhook_id", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["town_id"], ["towns.id"], name=op.f("fk_webhook_deliveries_town_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "town_id", "source", "webhook_id", name=op.f("pk_webhook_deliveries")
+        ),
+    )
+    op.create_table(
+        "alarm_states",
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("hub_id", sa.Text(), nullable=False),
+        sa.Column(
+            "reported_mode",
+            sa.Enum(
+                "armed",
+                "disarmed",
+                "night",
+                "unknown",
+                name="alarmmode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_offline", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_alarm_states_house_id")),
+        sa.PrimaryKeyConstraint("house_id", name=op.f("pk_alarm_states")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -169,6 +227,39 @@ def upgrade() -> None:
         ["house_id"],
         unique=True,
         postgresql_where=sa.text("role = 'owner' AND removed_at IS NULL"),
+    )
+    op.create_table(
+        "alarm_commands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "armed",
+                "disarmed",
+                "night",
+                "unknown",
+                name="alarmmode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_alarm_commands_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["house_id"], ["houses.id"], name=op.f("fk_alarm_commands_house_id")
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_alarm_commands_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarm_commands")),
+    )
+    op.create_index(
+        op.f("ix_alarm_commands_household_id"), "alarm_commands", ["household_id"], unique=False
     )
     op.create_table(
         "files",
@@ -410,6 +501,122 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_posts_town_id_created_at"), "posts", ["town_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "security_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "arm",
+                "disarm",
+                "alarm",
+                "panic",
+                "tamper",
+                "offline",
+                name="securityeventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "app", "hub", "guard", name="securityeventsource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "armed",
+                "disarmed",
+                "night",
+                "unknown",
+                name="alarmmode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_by", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("false_alarm_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("forwarded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notification_id", sa.Uuid(), nullable=True),
+        sa.Column("next_push_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_incident",
+            sa.Boolean(),
+            sa.Computed("type NOT IN ('arm', 'disarm')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "priority",
+            sa.Integer(),
+            sa.Computed(
+                "CASE type WHEN 'panic' THEN 3 WHEN 'alarm' THEN 2 WHEN 'tamper' THEN 1 ELSE 0 END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_by"], ["users.id"], name=op.f("fk_security_events_acknowledged_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_security_events_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["house_id"], ["houses.id"], name=op.f("fk_security_events_house_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["users.id"], name=op.f("fk_security_events_resolved_by")
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_security_events_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_security_events")),
+    )
+    op.create_index(
+        op.f("ix_security_events_household_id_at_id"),
+        "security_events",
+        ["household_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_security_events_next_push_at"),
+        "security_events",
+        ["next_push_at"],
+        unique=False,
+        postgresql_where=sa.text("next_push_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_security_events_open_in_household",
+        "security_events",
+        ["household_id", "priority", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        "ix_security_events_open_in_town",
+        "security_events",
+        ["town_id", "priority", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_security_events_town_id_is_incident_at_id"),
+        "security_events",
+        ["town_id", "is_incident", "at", "id"],
+        unique=False,
     )
     op.create_table(
         "sessions",

@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from sadyba.core.access import Actor
+from sadyba.core.database import db
+from sadyba.core.idempotency import claim_record_id
+from sadyba.core.queries import load_record
+from sadyba.core.updates import apply_changes
+from sadyba.features.cameras.models import Camera
+from sadyba.features.cameras.queries import IS_IN_TOWN
+from sadyba.features.cameras.schemas import CameraCreate, CameraUpdate
+
+
+def load_camera(actor: Actor, camera_id: UUID, *, lock: bool = False) -> Camera:
+    return load_record(Camera, actor, Camera.id == camera_id, IS_IN_TOWN, lock=lock)
+
+
+def create_camera(actor: Actor, fields: CameraCreate) -> UUID:
+    claim = claim_record_id(Camera, actor, fields.client_id)
+    if claim.is_retry:
+        return claim.record_id
+    camera = Camera(
+        id=claim.record_id,
+        town_id=actor.town_id,
+        zone=fields.zone,
+        name=fields.name,
+        stream_name=fields.stream_name,
+    )
+    db.session.add(camera)
+    return camera.id
+
+
+def update_camera(actor: Actor, camera_id: UUID, changes: CameraUpdate) -> None:
+    apply_changes(load_camera(actor, camera_id, lock=True), changes)
+
+
+def delete_camera(actor: Actor, camera_id: UUID) -> None:
+    db.session.delete(load_camera(actor, camera_id, lock=True))

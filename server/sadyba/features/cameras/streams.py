@@ -1,0 +1,86 @@
+"""Reads from the camera gateway for a caller, without holding a database connection."""
+
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+from uuid import UUID
+
+from flask_babel import gettext as _
+
+from sadyba.core.access import Actor
+from sadyba.core.errors import NotFoundError, UnauthorizedError, UpstreamError
+from sadyba.core.transaction import commit_transaction
+from sadyba.features.accounts.sessions import load_actor
+from sadyba.features.cameras.expiring_cache import ExpiringCache
+from sadyba.features.cameras.queries import get_source, list_sources
+from sadyba.features.cameras.schemas import CameraAvailabilityResponse
+from sadyba.features.cameras.snapshots import capture_snapshot
+from sadyba.features.cameras.tokens import decode_stream_token
+from sadyba.integrations.camera_gateway import (
+    INDEX_FILE_NAME,
+    CameraGatewayError,
+    fetch_file,
+    fetch_playlist,
+    get_mime_type,
+)
+
+CACHE_MAX_AGE = timedelta(seconds=10)
+MAX_CONCURRENT_PROBES = 32
+
+
+class CameraUnavailableError(UpstreamError):
+    def __init__(self) -> None:
+        super().__init__("camera_unavailable", _("This camera isn't responding."))
+
+
+def probe_stream(stream_url: str) -> bool:
+    try:
+        fetch_playlist(stream_url, INDEX_FILE_NAME)
+    except CameraGatewayError:
+        return False
+    return True
+
+
+# Both hold failures too, so a dead camera costs one upstream request per CACHE_MAX_AGE.
+snapshot_cache = ExpiringCache(capture_snapshot, CACHE_MAX_AGE)
+probe_cache = ExpiringCache(probe_stream, CACHE_MAX_AGE)
+
+
+def resolve_stream_url(actor: Actor, camera_id: UUID) -> str:
+    """Return the camera's upstream URL and release the database connection."""
+    stream_url = get_source(actor, camera_id).stream_url
+    commit_transaction()
+    if stream_url is None:
+        raise CameraUnavailableError
+    return stream_url
+
+
+def fetch_snapshot(actor: Actor, camera_id: UUID) -> bytes:
+    snapshot = snapshot_cache.get_value(resolve_stream_url(actor, camera_id))
+    if snapshot is None:
+        raise CameraUnavailableError
+    return snapshot
+
+
+def fetch_stream_file(token: str, file_name: str) -> bytes:
+    grant = decode_stream_token(token)
+    if grant is None or (actor := load_actor(grant.session_id)) is None:
+        raise UnauthorizedError
+    if get_mime_type(file_name) is None:
+        raise NotFoundError
+    try:
+        return fetch_file(resolve_stream_url(actor, grant.camera_id), file_name)
+    except CameraGatewayError:
+        raise CameraUnavailableError from None
+
+
+def check_availability(actor: Actor) -> CameraAvailabilityResponse:
+    sources = list_sources(actor)
+    commit_transaction()
+    stream_urls = [source.stream_url for source in sources if source.stream_url]
+    with ThreadPoolExecutor(MAX_CONCURRENT_PROBES) as executor:
+        online_count = sum(executor.map(probe_cache.get_value, stream_urls))
+    return CameraAvailabilityResponse(
+        camera_count=len(sources),
+        online_count=online_count,
+        zones=sorted({source.zone for source in sources}),
+    )
