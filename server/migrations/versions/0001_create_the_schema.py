@@ -619,6 +619,135 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "service_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "roads",
+                "landscaping",
+                "security",
+                "complaint",
+                "other",
+                name="requestcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "in_progress",
+                "waiting_resident",
+                "resolved",
+                "closed",
+                name="requeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "is_open",
+            sa.Boolean(),
+            sa.Computed("status NOT IN ('resolved', 'closed')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unanswered_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("household_message_count", sa.Integer(), nullable=False),
+        sa.Column("manager_message_count", sa.Integer(), nullable=False),
+        sa.Column("answered_message_count", sa.Integer(), nullable=False),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_service_requests_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["house_id"], ["houses.id"], name=op.f("fk_service_requests_house_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["town_id"], ["towns.id"], name=op.f("fk_service_requests_town_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_service_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_requests")),
+        sa.UniqueConstraint("town_id", "number", name=op.f("uq_service_requests_town_id_number")),
+    )
+    op.create_index(
+        op.f("ix_service_requests_house_id_updated_at_id"),
+        "service_requests",
+        ["house_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_household_id_status"),
+        "service_requests",
+        ["household_id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_household_id_updated_at_id"),
+        "service_requests",
+        ["household_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_status_closes_at"),
+        "service_requests",
+        ["status", "closes_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_town_id_assignee_id_updated_at_id"),
+        "service_requests",
+        ["town_id", "assignee_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_town_id_category_updated_at_id"),
+        "service_requests",
+        ["town_id", "category", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_town_id_is_open_updated_at_id"),
+        "service_requests",
+        ["town_id", "is_open", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_town_id_status_updated_at_id"),
+        "service_requests",
+        ["town_id", "status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_town_id_unanswered_since"),
+        "service_requests",
+        ["town_id", "unanswered_since"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_town_id_updated_at_id"),
+        "service_requests",
+        ["town_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -833,6 +962,73 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_post_reads_user_id")),
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_reads")),
+    )
+    op.create_table(
+        "request_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_request_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_request_messages_request_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["town_id"], ["towns.id"], name=op.f("fk_request_messages_town_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_messages")),
+        sa.UniqueConstraint(
+            "request_id", "position", name=op.f("uq_request_messages_request_id_position")
+        ),
+    )
+    op.create_table(
+        "request_reads",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_request_reads_request_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_request_reads_user_id")),
+        sa.PrimaryKeyConstraint("request_id", "user_id", name=op.f("pk_request_reads")),
+    )
+    op.create_table(
+        "request_status_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "in_progress",
+                "waiting_resident",
+                "resolved",
+                "closed",
+                name="requeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_request_status_changes_request_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_status_changes")),
+    )
+    op.create_index(
+        op.f("ix_request_status_changes_request_id"),
+        "request_status_changes",
+        ["request_id"],
+        unique=False,
     )
     op.create_table(
         "socket_connections",

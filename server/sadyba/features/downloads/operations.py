@@ -8,10 +8,12 @@ from sadyba.core.errors import NotFoundError
 from sadyba.core.queries import load_record
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.posts.operations import load_post
+from sadyba.features.service_requests.operations import load_request_message
 
 # Each function raises NotFoundError if the actor may not read the record.
 TARGET_SCOPES: dict[AttachmentTarget, Callable[[Actor, UUID], object]] = {
     AttachmentTarget.POST: load_post,
+    AttachmentTarget.REQUEST_MESSAGE: load_request_message,
 }
 
 

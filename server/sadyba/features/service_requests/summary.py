@@ -1,0 +1,63 @@
+"""The request counts on Home and Services."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, func, select
+
+from sadyba.core.access import Role
+from sadyba.core.queries import build_household_scope, build_json_object
+from sadyba.core.schemas import Schema
+from sadyba.features.service_requests.models import RequestStatus, ServiceRequest
+from sadyba.features.service_requests.queries import IS_LONG_UNANSWERED, select_unread_count
+from sadyba.features.service_requests.transitions import OPEN_STATUSES
+
+# Each count reads at most this many requests, which bounds its cost.
+MAX_COUNTED_REQUESTS = 100
+
+
+class RequestSummary(Schema):
+    """`unreadReplyCount` is 0 for a manager; `newCount` and `longUnansweredCount` for a house."""
+
+    open_count: int
+    unread_reply_count: int = 0
+    new_count: int = 0
+    long_unanswered_count: int = 0
+
+
+def count_requests(role: Role, condition: ColumnElement[bool]) -> ColumnElement[int]:
+    requests = (
+        select(ServiceRequest.town_id)
+        .where(build_household_scope(ServiceRequest, role), condition)
+        .limit(MAX_COUNTED_REQUESTS)
+        .subquery()
+    )
+    return select(func.count()).select_from(requests).scalar_subquery()
+
+
+def count_unread_replies(role: Role) -> ColumnElement[int]:
+    requests = (
+        select(select_unread_count(role).label("unread_count"))
+        .where(
+            build_household_scope(ServiceRequest, role),
+            ServiceRequest.status.in_([*OPEN_STATUSES, RequestStatus.RESOLVED]),
+        )
+        .limit(MAX_COUNTED_REQUESTS)
+        .subquery()
+    )
+    return select(func.coalesce(func.sum(requests.c.unread_count), 0)).scalar_subquery()
+
+
+def select_request_summary(role: Role) -> ColumnElement[Any]:
+    """Return a column with a RequestSummary, for a manager or a household member."""
+    if role is Role.MANAGER:
+        counts = [
+            count_requests(role, ServiceRequest.is_open.expression).label("open_count"),
+            count_requests(role, ServiceRequest.status == RequestStatus.NEW).label("new_count"),
+            count_requests(role, IS_LONG_UNANSWERED).label("long_unanswered_count"),
+        ]
+    else:
+        counts = [
+            count_requests(role, ServiceRequest.status.in_(OPEN_STATUSES)).label("open_count"),
+            count_unread_replies(role).label("unread_reply_count"),
+        ]
+    return build_json_object(select(*counts))
