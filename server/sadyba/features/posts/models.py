@@ -5,6 +5,7 @@ from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.access import Role
+from sadyba.core.clock import get_now
 from sadyba.core.database import Base, TownRecord
 
 
@@ -22,6 +23,7 @@ class Post(TownRecord):
     body: Mapped[str]
     pinned: Mapped[bool] = mapped_column(default=False)
     hidden: Mapped[bool] = mapped_column(default=False)
+    # Excludes hidden comments. Changes only under the post's row lock.
     comment_count: Mapped[int] = mapped_column(default=0)
     edited_at: Mapped[datetime | None]
     is_management: Mapped[bool] = mapped_column(Computed("author_role = 'manager'", persisted=True))
@@ -49,3 +51,14 @@ class Comment(TownRecord):
     post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     text: Mapped[str]
+    hidden: Mapped[bool] = mapped_column(default=False)
+
+
+class AuthorBlock(Base):
+    """Removes the posts and comments of `author_id` from the lists of `user_id`."""
+
+    __tablename__ = "author_blocks"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -1,7 +1,8 @@
+from collections.abc import Callable
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, and_, delete, or_, select, union, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, require_role
@@ -12,7 +13,7 @@ from sadyba.core.idempotency import claim_record_id
 from sadyba.core.queries import ACTOR_ID, build_parameters, load_record
 from sadyba.core.realtime import get_town_room, publish_event
 from sadyba.core.updates import apply_changes
-from sadyba.features.files.models import AttachmentTarget
+from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.files.operations import set_attachments
 from sadyba.features.notifications.audiences import match_roles, match_users
 from sadyba.features.notifications.models import NotificationCategory
@@ -22,12 +23,28 @@ from sadyba.features.notifications.operations import (
     mark_path_read,
     notify_users,
 )
-from sadyba.features.posts.models import Comment, Post, PostRead
-from sadyba.features.posts.queries import IS_UNREAD, build_post_scope
+from sadyba.features.posts.models import AuthorBlock, Comment, Post, PostRead
+from sadyba.features.posts.queries import IS_UNREAD, build_content_scope
 from sadyba.features.posts.schemas import CommentCreate, PostCreate, PostUpdate
 
 CONTENT_FIELDS = {"title", "body", "file_ids"}
 MODERATION_FIELDS = {"pinned", "hidden"}
+
+# Takes the post's id, and the comment's id if a comment was hidden.
+HideHandler = Callable[[UUID, UUID | None], None]
+
+hide_handlers: list[HideHandler] = []
+
+
+def run_when_hidden(handler: HideHandler) -> HideHandler:
+    """Register a function of a higher feature to run when a manager hides a post or comment."""
+    hide_handlers.append(handler)
+    return handler
+
+
+def call_hide_handlers(post_id: UUID, comment_id: UUID | None) -> None:
+    for handler in hide_handlers:
+        handler(post_id, comment_id)
 
 
 def get_post_path(post_id: UUID) -> str:
@@ -35,7 +52,14 @@ def get_post_path(post_id: UUID) -> str:
 
 
 def load_post(actor: Actor, post_id: UUID, *, lock: bool = False) -> Post:
-    return load_record(Post, actor, Post.id == post_id, build_post_scope(actor.role), lock=lock)
+    return load_record(
+        Post, actor, Post.id == post_id, build_content_scope(Post, actor.role), lock=lock
+    )
+
+
+def load_comment(actor: Actor, post_id: UUID, comment_id: UUID) -> Comment:
+    is_target = and_(Comment.id == comment_id, Comment.post_id == load_post(actor, post_id).id)
+    return load_record(Comment, actor, is_target, build_content_scope(Comment, actor.role))
 
 
 def require_author(actor: Actor, record: Post | Comment) -> None:
@@ -45,6 +69,10 @@ def require_author(actor: Actor, record: Post | Comment) -> None:
 
 def publish_post_change(post: Post) -> None:
     publish_event("post:changed", [get_town_room(post.town_id)], postId=post.id)
+
+
+def publish_comment_change(post: Post) -> None:
+    publish_event("comment:changed", [get_town_room(post.town_id)], postId=post.id)
 
 
 def create_post(actor: Actor, fields: PostCreate) -> UUID:
@@ -72,9 +100,10 @@ def create_post(actor: Actor, fields: PostCreate) -> UUID:
 
 def update_post(actor: Actor, post_id: UUID, changes: PostUpdate) -> None:
     post = load_post(actor, post_id, lock=True)
-    if changes.model_fields_set & MODERATION_FIELDS:
+    sent_fields = changes.model_dump(exclude_none=True, by_alias=False).keys()
+    if sent_fields & MODERATION_FIELDS:
         require_role(actor, MANAGERS)
-    if changes.model_fields_set & CONTENT_FIELDS:
+    if sent_fields & CONTENT_FIELDS:
         require_author(actor, post)
         post.edited_at = get_now()
     apply_changes(post, changes, exclude={"file_ids"})
@@ -82,21 +111,28 @@ def update_post(actor: Actor, post_id: UUID, changes: PostUpdate) -> None:
         set_attachments(actor, AttachmentTarget.POST, post.id, changes.file_ids, images_only=True)
     if changes.hidden:
         delete_notifications(get_post_path(post.id))
+        call_hide_handlers(post.id, None)
+    publish_post_change(post)
+
+
+def remove_post(post: Post) -> None:
+    db.session.execute(
+        update(File).where(File.target_id == post.id).values(target=None, target_id=None)
+    )
+    delete_notifications(get_post_path(post.id))
+    db.session.delete(post)
     publish_post_change(post)
 
 
 def delete_post(actor: Actor, post_id: UUID) -> None:
     post = load_post(actor, post_id, lock=True)
     require_author(actor, post)
-    set_attachments(actor, AttachmentTarget.POST, post.id, [])
-    delete_notifications(get_post_path(post.id))
-    db.session.delete(post)
-    publish_post_change(post)
+    remove_post(post)
 
 
 def mark_posts_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:
     unread_posts = select(Post.id, ACTOR_ID).where(
-        build_post_scope(actor.role), IS_UNREAD, *conditions
+        build_content_scope(Post, actor.role), IS_UNREAD, *conditions
     )
     statement = insert(PostRead).from_select(["post_id", "user_id"], unread_posts)
     db.session.connection().execute(statement.on_conflict_do_nothing(), build_parameters(actor))
@@ -108,11 +144,24 @@ def mark_post_read(actor: Actor, post_id: UUID) -> None:
     mark_path_read(actor, get_post_path(post.id))
 
 
+def notify_post_author(commenter: Actor, post: Post) -> None:
+    block = db.session.get(AuthorBlock, (post.author_id, commenter.id))
+    if block or commenter.id == post.author_id:
+        return
+    content = NotificationContent(
+        NotificationCategory.NEWS,
+        get_post_path(post.id),
+        lambda: _("New comment on your post"),
+        lambda: post.title,
+    )
+    notify_users(post.town_id, match_users([post.author_id]), content)
+
+
 def create_comment(actor: Actor, post_id: UUID, fields: CommentCreate) -> UUID:
-    post = load_post(actor, post_id, lock=True)
     claim = claim_record_id(Comment, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
+    post = load_post(actor, post_id, lock=True)
     comment = Comment(
         id=claim.record_id,
         town_id=actor.town_id,
@@ -122,21 +171,53 @@ def create_comment(actor: Actor, post_id: UUID, fields: CommentCreate) -> UUID:
     )
     db.session.add(comment)
     post.comment_count += 1
-    publish_event("comment:changed", [get_town_room(post.town_id)], postId=post.id)
-    content = NotificationContent(
-        NotificationCategory.NEWS,
-        get_post_path(post.id),
-        lambda: _("New comment on your post"),
-        lambda: post.title,
-    )
-    notify_users(actor.town_id, match_users([post.author_id]), content, except_user_id=actor.id)
+    publish_comment_change(post)
+    notify_post_author(actor, post)
     return comment.id
+
+
+def set_comment_hidden(actor: Actor, post_id: UUID, comment_id: UUID, *, is_hidden: bool) -> None:
+    post = load_post(actor, post_id, lock=True)
+    comment = load_comment(actor, post.id, comment_id)
+    if comment.hidden != is_hidden:
+        comment.hidden = is_hidden
+        post.comment_count += -1 if is_hidden else 1
+        publish_comment_change(post)
+    if is_hidden:
+        call_hide_handlers(post.id, comment.id)
+
+
+def remove_comment(post: Post, comment: Comment) -> None:
+    db.session.delete(comment)
+    if not comment.hidden:
+        post.comment_count -= 1
+    publish_comment_change(post)
 
 
 def delete_comment(actor: Actor, post_id: UUID, comment_id: UUID) -> None:
     post = load_post(actor, post_id, lock=True)
-    comment = load_record(Comment, actor, Comment.id == comment_id, Comment.post_id == post.id)
+    comment = load_comment(actor, post.id, comment_id)
     require_author(actor, comment)
-    db.session.delete(comment)
-    post.comment_count -= 1
-    publish_event("comment:changed", [get_town_room(post.town_id)], postId=post.id)
+    remove_comment(post, comment)
+
+
+def erase_member_posts(user_id: UUID) -> None:
+    """Delete the user's comments, posts, read marks and blocks. Management's posts stay."""
+    is_own_comment = Comment.author_id == user_id
+    is_own_post = and_(Post.author_id == user_id, ~Post.is_management)
+    post_ids = union(
+        select(Post.id).where(is_own_post), select(Comment.post_id).where(is_own_comment)
+    )
+    statement = select(Post).where(Post.id.in_(post_ids)).order_by(Post.id).with_for_update(of=Post)
+    posts = {post.id: post for post in db.session.scalars(statement)}
+
+    for comment in db.session.scalars(select(Comment).where(is_own_comment)).all():
+        remove_comment(posts[comment.post_id], comment)
+    for post in db.session.scalars(select(Post).where(is_own_post)).all():
+        remove_post(post)
+    db.session.execute(delete(PostRead).where(PostRead.user_id == user_id))
+    db.session.execute(
+        delete(AuthorBlock).where(
+            or_(AuthorBlock.user_id == user_id, AuthorBlock.author_id == user_id)
+        )
+    )

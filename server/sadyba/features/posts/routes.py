@@ -7,6 +7,7 @@ from sadyba.features.posts import operations, queries
 from sadyba.features.posts.schemas import (
     CommentCreate,
     CommentResponse,
+    CommentUpdate,
     PostCreate,
     PostListQuery,
     PostResponse,
@@ -63,6 +64,18 @@ def list_comments(actor: Actor, post_id: UUID, query: PageQuery) -> Page[Comment
 @routes.post("/posts/<uuid:post_id>/comments", access=READERS, status=201)
 def create_comment(actor: Actor, post_id: UUID, json: CommentCreate) -> CommentResponse:
     return queries.get_comment(actor, operations.create_comment(actor, post_id, json))
+
+
+@routes.patch(
+    "/posts/<uuid:post_id>/comments/<uuid:comment_id>",
+    access=MANAGERS,
+    scope=operations.load_comment,
+)
+def update_comment(
+    actor: Actor, post_id: UUID, comment_id: UUID, json: CommentUpdate
+) -> CommentResponse:
+    operations.set_comment_hidden(actor, post_id, comment_id, is_hidden=json.hidden)
+    return queries.get_comment(actor, comment_id)
 
 
 @routes.delete("/posts/<uuid:post_id>/comments/<uuid:comment_id>", access=READERS)

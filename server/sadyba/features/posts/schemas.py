@@ -68,6 +68,11 @@ class CommentCreate(CreateSchema):
     text: Annotated[str, limit_text(1000)]
 
 
+class CommentUpdate(Schema):
+    hidden: bool
+
+
 class CommentResponse(AuthoredResponse):
     post_id: UUID
     text: str
+    hidden: bool

@@ -10,6 +10,10 @@ def create_comment(community):
     return CommentFactory(post=create_post(community), author=community.owner.user)
 
 
+def build_comment_path(comment):
+    return {"post_id": comment.post_id, "comment_id": comment.id}
+
+
 CASES = [
     AccessCase("listPosts", MEMBERS, create_post),
     AccessCase(
@@ -36,6 +40,13 @@ CASES = [
         "deleteComment",
         ("owner",),
         create_comment,
-        build_path=lambda comment: {"post_id": comment.post_id, "comment_id": comment.id},
+        build_path=build_comment_path,
+    ),
+    AccessCase(
+        "updateComment",
+        ("manager",),
+        create_comment,
+        build_path=build_comment_path,
+        build_request=lambda _comment: {"json": {"hidden": True}},
     ),
 ]
