@@ -1,0 +1,148 @@
+"""Reports and blocks. A report is created and resolved under the row lock of its post."""
+
+from uuid import UUID
+
+from flask_babel import gettext as _
+from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, Role
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.errors import ConflictError
+from sadyba.core.idempotency import claim_record_id
+from sadyba.core.queries import load_record
+from sadyba.core.realtime import get_role_room, publish_event
+from sadyba.features.accounts.models import User
+from sadyba.features.moderation.models import Report, ReportStatus
+from sadyba.features.moderation.schemas import ReportCreate
+from sadyba.features.notifications.audiences import match_roles
+from sadyba.features.notifications.models import NotificationCategory
+from sadyba.features.notifications.operations import NotificationContent, notify_users
+from sadyba.features.posts.models import AuthorBlock
+from sadyba.features.posts.operations import (
+    load_comment,
+    load_post,
+    run_when_hidden,
+    set_comment_hidden,
+    update_post,
+)
+from sadyba.features.posts.schemas import PostUpdate
+
+
+def load_report(actor: Actor, report_id: UUID) -> Report:
+    return load_record(Report, actor, Report.id == report_id, Report.town_id == actor.town_id)
+
+
+def match_open_reports(post_id: UUID, comment_id: UUID | None) -> ColumnElement[bool]:
+    return and_(
+        Report.post_id == post_id,
+        Report.comment_id.is_not_distinct_from(comment_id),
+        Report.status == ReportStatus.OPEN,
+    )
+
+
+def publish_report_change(report: Report) -> None:
+    room = get_role_room(report.town_id, Role.MANAGER)
+    publish_event("report:changed", [room], reportId=report.id)
+
+
+def notify_managers(report: Report) -> None:
+    content = NotificationContent(
+        NotificationCategory.NEWS,
+        "/reports",
+        lambda: _("A comment was reported") if report.comment_id else _("A post was reported"),
+        lambda: _("Hide it or dismiss the report."),
+    )
+    notify_users(report.town_id, match_roles(MANAGERS), content)
+
+
+def create_report(actor: Actor, fields: ReportCreate) -> UUID:
+    """Return the actor's open report of the same content instead of adding a second."""
+    claim = claim_record_id(Report, actor, fields.client_id)
+    if claim.is_retry:
+        return claim.record_id
+    post = load_post(actor, fields.post_id, lock=True)
+    content = load_comment(actor, post.id, fields.comment_id) if fields.comment_id else post
+    if content.author_id == actor.id:
+        raise ConflictError("own_content", _("You can't report what you wrote yourself."))
+    open_reports = db.session.scalars(
+        select(Report).where(match_open_reports(post.id, fields.comment_id))
+    ).all()
+    for open_report in open_reports:
+        if open_report.reporter_id == actor.id:
+            return open_report.id
+
+    report = Report(
+        id=claim.record_id,
+        town_id=actor.town_id,
+        post_id=post.id,
+        comment_id=fields.comment_id,
+        reporter_id=actor.id,
+        reason=fields.reason,
+        details=fields.details,
+    )
+    db.session.add(report)
+    publish_report_change(report)
+    if not open_reports:
+        notify_managers(report)
+    return report.id
+
+
+def resolve_reports(post_id: UUID, comment_id: UUID | None, status: ReportStatus) -> None:
+    statement = (
+        update(Report)
+        .where(match_open_reports(post_id, comment_id))
+        .values(status=status, resolved_at=get_now())
+        .returning(Report)
+    )
+    for report in db.session.scalars(statement):
+        publish_report_change(report)
+
+
+@run_when_hidden
+def resolve_hidden_content_reports(post_id: UUID, comment_id: UUID | None) -> None:
+    resolve_reports(post_id, comment_id, ReportStatus.HIDDEN)
+
+
+def update_report_status(actor: Actor, report_id: UUID, status: ReportStatus) -> None:
+    """Apply the decision to every open report of the same post or comment."""
+    load_post(actor, load_report(actor, report_id).post_id, lock=True)
+    # Loaded again because another manager may have resolved it while this one awaited the lock.
+    report = load_report(actor, report_id)
+    if report.status is status:
+        return
+    if report.status is not ReportStatus.OPEN:
+        raise ConflictError("report_resolved", _("This report has already been handled."))
+    if status is ReportStatus.DISMISSED:
+        resolve_reports(report.post_id, report.comment_id, status)
+    elif report.comment_id:
+        set_comment_hidden(actor, report.post_id, report.comment_id, is_hidden=True)
+    else:
+        update_post(actor, report.post_id, PostUpdate(hidden=True))
+
+
+def load_author(actor: Actor, author_id: UUID) -> User:
+    return load_record(User, actor, User.id == author_id, User.town_id == actor.town_id)
+
+
+def block_author(actor: Actor, author_id: UUID) -> None:
+    author = load_author(actor, author_id)
+    if author.id == actor.id or author.role not in HOUSEHOLD:
+        raise ConflictError("author_not_blockable", _("You can only block other residents."))
+    statement = insert(AuthorBlock).values(user_id=actor.id, author_id=author.id)
+    db.session.execute(statement.on_conflict_do_nothing())
+
+
+def unblock_author(actor: Actor, author_id: UUID) -> None:
+    author = load_author(actor, author_id)
+    db.session.execute(
+        delete(AuthorBlock).where(
+            AuthorBlock.user_id == actor.id, AuthorBlock.author_id == author.id
+        )
+    )
+
+
+def erase_member_reports(user_id: UUID) -> None:
+    """Erase the user's free text. Their open reports stay in the queue."""
+    db.session.execute(update(Report).where(Report.reporter_id == user_id).values(details=""))

@@ -1,0 +1,18 @@
+from sqlalchemy import ColumnElement, func, select
+
+from sadyba.core.queries import ACTOR_TOWN_ID
+from sadyba.features.moderation.models import Report, ReportStatus
+
+MAX_OPEN_REPORT_COUNT = 100
+
+
+def select_open_report_count() -> ColumnElement[int]:
+    """Count the reports that await a manager, up to MAX_OPEN_REPORT_COUNT."""
+    open_reports = (
+        select(Report.id)
+        .where(Report.town_id == ACTOR_TOWN_ID, Report.status == ReportStatus.OPEN)
+        .order_by(Report.created_at)
+        .limit(MAX_OPEN_REPORT_COUNT)
+        .subquery()
+    )
+    return select(func.count()).select_from(open_reports).scalar_subquery()
