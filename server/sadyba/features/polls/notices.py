@@ -1,0 +1,53 @@
+"""The notifications and socket events of a poll."""
+
+from collections.abc import Callable
+
+from flask_babel import gettext as _
+from sqlalchemy import and_, select
+
+from sadyba.core.access import HOUSEHOLD, OWNERS, Role
+from sadyba.core.realtime import get_role_room, get_town_room, publish_event
+from sadyba.features.accounts.models import User
+from sadyba.features.notifications.audiences import Audience, match_roles
+from sadyba.features.notifications.models import NotificationCategory
+from sadyba.features.notifications.operations import NotificationContent, notify_users
+from sadyba.features.polls.models import Poll, PollOption, Vote
+
+
+def publish_poll_change(poll: Poll) -> None:
+    is_draft = poll.opened_at is None
+    room = get_role_room(poll.town_id, Role.MANAGER) if is_draft else get_town_room(poll.town_id)
+    publish_event("poll:changed", [room], pollId=poll.id)
+
+
+def notify_about_poll(poll: Poll, audience: Audience, render_title: Callable[[], str]) -> None:
+    content = NotificationContent(
+        NotificationCategory.POLLS, f"/polls/{poll.id}", render_title, lambda: poll.question
+    )
+    notify_users(poll.town_id, audience, content)
+
+
+def notify_opening(poll: Poll) -> None:
+    notify_about_poll(poll, match_roles(HOUSEHOLD), lambda: _("New poll"))
+
+
+def notify_pending_voters(poll: Poll) -> None:
+    roles, voter_key = (OWNERS, User.house_id) if poll.per_house else (HOUSEHOLD, User.id)
+    vote = select(Vote).where(Vote.poll_id == poll.id, Vote.voter_key == voter_key)
+    audience = and_(match_roles(roles), ~vote.exists())
+    notify_about_poll(poll, audience, lambda: _("Last day to vote"))
+
+
+def describe_result(options: list[PollOption]) -> str:
+    highest_count = max(option.vote_count for option in options)
+    winners = [option for option in options if option.vote_count == highest_count]
+    if highest_count == 0:
+        return _("Poll closed with no votes")
+    if len(winners) > 1:
+        return _("Poll ended in a tie")
+    return _("Poll result: %(label)s", label=winners[0].label)
+
+
+def notify_result(poll: Poll, options: list[PollOption]) -> None:
+    audience = match_roles(HOUSEHOLD | {Role.MANAGER})
+    notify_about_poll(poll, audience, lambda: describe_result(options))

@@ -1,0 +1,218 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from flask_babel import gettext as _
+from sqlalchemy import delete, select, update
+
+from sadyba.core.access import Actor, Role
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError, UnauthorizedError
+from sadyba.core.idempotency import claim_record_id
+from sadyba.core.queries import load_record
+from sadyba.core.realtime import get_household_room, publish_event
+from sadyba.core.updates import apply_changes
+from sadyba.features.accounts.models import User
+from sadyba.features.accounts.queries import IS_MEMBER
+from sadyba.features.polls.models import Poll, PollOption, Vote
+from sadyba.features.polls.notices import notify_opening, notify_result, publish_poll_change
+from sadyba.features.polls.queries import (
+    IS_OPEN,
+    build_poll_scope,
+    get_poll_status,
+    list_options,
+    select_eligible_count,
+)
+from sadyba.features.polls.schemas import PollCreate, PollOptionCreate, PollStatus, PollUpdate
+
+REMINDER_LEAD_TIME = timedelta(hours=24)
+FROZEN_COLUMNS = {"question", "per_house", "live_results"}
+
+
+class PollClosedError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("poll_closed", _("This poll has closed."))
+
+
+class PollNotOpenError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("poll_not_open", _("This poll hasn't opened yet."))
+
+
+def load_poll(actor: Actor, poll_id: UUID, *, lock: bool = False) -> Poll:
+    return load_record(Poll, actor, Poll.id == poll_id, build_poll_scope(actor.role), lock=lock)
+
+
+def check_closing_time(closes_at: datetime) -> None:
+    if closes_at <= get_now():
+        raise InvalidFieldError("closesAt", _("The poll must close in the future."))
+
+
+def schedule_reminder(poll: Poll) -> None:
+    remind_at = poll.closes_at - REMINDER_LEAD_TIME
+    poll.remind_at = remind_at if remind_at > get_now() else None
+
+
+def replace_options(poll: Poll, options: list[PollOptionCreate]) -> None:
+    db.session.execute(delete(PollOption).where(PollOption.poll_id == poll.id))
+    db.session.add_all(
+        PollOption(poll_id=poll.id, position=position, label=option.label)
+        for position, option in enumerate(options)
+    )
+
+
+def open_draft(poll: Poll) -> None:
+    poll.opened_at = get_now()
+    schedule_reminder(poll)
+    notify_opening(poll)
+
+
+def create_poll(actor: Actor, fields: PollCreate) -> UUID:
+    claim = claim_record_id(Poll, actor, fields.client_id)
+    if claim.is_retry:
+        return claim.record_id
+    check_closing_time(fields.closes_at)
+    poll = Poll(
+        id=claim.record_id,
+        town_id=actor.town_id,
+        question=fields.question,
+        per_house=fields.per_house,
+        live_results=fields.live_results,
+        closes_at=fields.closes_at,
+    )
+    db.session.add(poll)
+    replace_options(poll, fields.options)
+    if fields.status == "open":
+        open_draft(poll)
+    publish_poll_change(poll)
+    return poll.id
+
+
+def has_frozen_change(poll: Poll, changes: PollUpdate) -> bool:
+    values = changes.model_dump(include=FROZEN_COLUMNS, exclude_none=True, by_alias=False)
+    if any(value != getattr(poll, name) for name, value in values.items()):
+        return True
+    labels = [option.label for option in list_options(poll.id)]
+    return changes.options is not None and labels != [option.label for option in changes.options]
+
+
+def update_poll(actor: Actor, poll_id: UUID, changes: PollUpdate) -> None:
+    poll = load_poll(actor, poll_id, lock=True)
+    status = get_poll_status(actor, poll.id)
+    if status is PollStatus.CLOSED:
+        raise PollClosedError
+    if status is PollStatus.OPEN and has_frozen_change(poll, changes):
+        raise ConflictError(
+            "poll_frozen", _("Once a poll is open, only its closing time can change.")
+        )
+    is_rescheduled = changes.closes_at not in (None, poll.closes_at)
+    apply_changes(poll, changes, exclude={"options"})
+    if is_rescheduled:
+        check_closing_time(poll.closes_at)
+    if status is PollStatus.OPEN and is_rescheduled:
+        schedule_reminder(poll)
+    if status is PollStatus.DRAFT and changes.options:
+        replace_options(poll, changes.options)
+    publish_poll_change(poll)
+
+
+def delete_poll(actor: Actor, poll_id: UUID) -> None:
+    poll = load_poll(actor, poll_id, lock=True)
+    if get_poll_status(actor, poll.id) is not PollStatus.DRAFT:
+        raise ConflictError("poll_not_draft", _("Only a draft poll can be deleted."))
+    db.session.delete(poll)
+    publish_poll_change(poll)
+
+
+def open_poll(actor: Actor, poll_id: UUID) -> None:
+    poll = load_poll(actor, poll_id, lock=True)
+    status = get_poll_status(actor, poll.id)
+    if status is PollStatus.CLOSED:
+        raise PollClosedError
+    if status is PollStatus.DRAFT:
+        check_closing_time(poll.closes_at)
+        open_draft(poll)
+        publish_poll_change(poll)
+
+
+def close_poll(actor: Actor, poll_id: UUID) -> None:
+    poll = load_poll(actor, poll_id, lock=True)
+    status = get_poll_status(actor, poll.id)
+    if status is PollStatus.DRAFT:
+        raise PollNotOpenError
+    if status is PollStatus.OPEN:
+        poll.closes_at = get_now()
+        record_result(poll)
+
+
+def record_result(poll: Poll) -> None:
+    """Freeze the turnout of the closed and locked `poll`, and announce its result."""
+    eligible_count = select(select_eligible_count(poll.town_id)).where(Poll.id == poll.id)
+    poll.final_eligible_count = db.session.scalar(eligible_count)
+    poll.result_announced_at = get_now()
+    poll.remind_at = None
+    notify_result(poll, list_options(poll.id))
+    publish_poll_change(poll)
+
+
+def adjust_vote_counts(poll: Poll, option_id: UUID, delta: int) -> None:
+    poll.vote_count += delta
+    db.session.execute(
+        update(PollOption)
+        .where(PollOption.id == option_id)
+        .values(vote_count=PollOption.vote_count + delta)
+    )
+
+
+def lock_membership(actor: Actor) -> None:
+    """Serialize with `end_member_votes`, so that a vote cannot outlive a concurrent removal."""
+    statement = select(User.id).where(User.id == actor.id, IS_MEMBER).with_for_update(read=True)
+    if db.session.scalar(statement) is None:
+        raise UnauthorizedError
+
+
+def cast_vote(actor: Actor, poll_id: UUID, option_id: UUID) -> None:
+    lock_membership(actor)
+    poll = load_poll(actor, poll_id, lock=True)
+    if poll.per_house and actor.role is not Role.OWNER:
+        raise ForbiddenError("owner_only", _("Only the owner of the house can vote in this poll."))
+    if get_poll_status(actor, poll.id) is PollStatus.CLOSED:
+        raise PollClosedError
+    if option_id not in {option.id for option in list_options(poll.id)}:
+        raise InvalidFieldError("optionId", _("Choose one of the poll's options."))
+
+    voter_key = actor.house_id if poll.per_house else actor.id
+    vote = db.session.get(Vote, (poll.id, voter_key))
+    if vote:
+        adjust_vote_counts(poll, vote.option_id, -1)
+    else:
+        vote = Vote(poll_id=poll.id, voter_key=voter_key)
+    vote.user_id, vote.option_id = actor.id, option_id
+    db.session.add(vote)
+    adjust_vote_counts(poll, option_id, 1)
+
+    if poll.live_results:
+        publish_poll_change(poll)
+    elif actor.household_id:
+        publish_event("poll:changed", [get_household_room(actor.household_id)], pollId=poll.id)
+
+
+def end_member_votes(user_ids: list[UUID]) -> None:
+    """Withdraw the users' votes in open per-person polls. A house's vote stands.
+
+    A person who joins again is a new user and would otherwise be counted twice.
+    """
+    users = select(User.id).where(User.id.in_(user_ids)).order_by(User.id)
+    db.session.execute(users.with_for_update(key_share=True))
+    is_members_vote = Vote.user_id.in_(user_ids)
+    polls = (
+        select(Poll)
+        .where(IS_OPEN, ~Poll.per_house, Poll.id.in_(select(Vote.poll_id).where(is_members_vote)))
+        .order_by(Poll.id)
+        .with_for_update(key_share=True, of=Poll)
+    )
+    for poll in db.session.scalars(polls, {"now": get_now()}).all():
+        votes = delete(Vote).where(Vote.poll_id == poll.id, is_members_vote)
+        for option_id in db.session.scalars(votes.returning(Vote.option_id)).all():
+            adjust_vote_counts(poll, option_id, -1)
+        publish_poll_change(poll)

@@ -1,0 +1,88 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Literal
+from uuid import UUID
+
+from flask_babel import gettext as _
+from pydantic import AfterValidator, Field
+
+from sadyba.core.pagination import PageQuery
+from sadyba.core.schemas import CreateSchema, Instant, Name, Schema, build_value_error, limit_text
+from sadyba.core.text import normalize_search_text
+
+
+class PollStatus(StrEnum):
+    DRAFT = "draft"
+    OPEN = "open"
+    CLOSED = "closed"
+
+
+class PollOptionCreate(Schema):
+    label: Name
+
+
+def check_distinct_labels(options: list[PollOptionCreate]) -> list[PollOptionCreate]:
+    if len({normalize_search_text(option.label) for option in options}) < len(options):
+        raise build_value_error(_("Each option must be different."))
+    return options
+
+
+PollQuestion = Annotated[str, limit_text(500)]
+PollOptions = Annotated[
+    list[PollOptionCreate],
+    Field(min_length=2, max_length=50),
+    AfterValidator(check_distinct_labels),
+]
+
+
+class PollListQuery(PageQuery):
+    status: PollStatus | None = None
+
+
+class PollCreate(CreateSchema):
+    question: PollQuestion
+    options: PollOptions
+    per_house: bool = False
+    live_results: bool = False
+    closes_at: Instant
+    status: Literal["draft", "open"] = "draft"
+
+
+class PollUpdate(Schema):
+    """Once the poll is open, only `closesAt` can change."""
+
+    question: PollQuestion | None = None
+    options: PollOptions | None = None
+    per_house: bool | None = None
+    live_results: bool | None = None
+    closes_at: Instant | None = None
+
+
+class PollStatusUpdate(Schema):
+    status: Literal["open", "closed"]
+
+
+class VoteUpdate(Schema):
+    option_id: UUID
+
+
+class PollOptionResponse(Schema):
+    id: UUID
+    label: str
+    vote_count: int | None = Field(description="Null while the results are hidden.")
+
+
+class PollResponse(Schema):
+    id: UUID
+    question: str
+    options: list[PollOptionResponse]
+    per_house: bool
+    live_results: bool
+    closes_at: datetime
+    status: PollStatus
+    vote_count: int
+    eligible_count: int = Field(description="The town's houses if perHouse, else its residents.")
+    can_vote: bool
+    has_voted: bool = Field(description="Whether the caller, or their house if perHouse, voted.")
+    my_option_id: UUID | None = Field(description="Null unless the caller cast the vote.")
+    created_at: datetime
