@@ -1,0 +1,49 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from sadyba.core.pagination import MAX_PAGE_SIZE
+from sadyba.core.schemas import BlankAsNone, CreateSchema, LongText, Schema, limit_text
+
+# One page holds the whole FAQ, which the app caches and searches.
+MAX_FAQ_ITEM_COUNT = MAX_PAGE_SIZE
+
+QuestionText = Annotated[str, limit_text(300)]
+
+
+class FaqQuestion(Schema):
+    uk: Annotated[QuestionText | None, BlankAsNone] = None
+    en: Annotated[QuestionText | None, BlankAsNone] = None
+
+
+class FaqAnswer(Schema):
+    uk: Annotated[LongText | None, BlankAsNone] = None
+    en: Annotated[LongText | None, BlankAsNone] = None
+
+
+class FaqItemUpdate(Schema):
+    """Each language has both a question and an answer, or neither. At least one has both."""
+
+    question: FaqQuestion
+    answer: FaqAnswer
+
+
+class FaqItemCreate(CreateSchema, FaqItemUpdate):
+    pass
+
+
+class FaqOrderUpdate(Schema):
+    ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_FAQ_ITEM_COUNT)]
+
+
+class FaqTranslations(Schema):
+    uk: str | None = None
+    en: str | None = None
+
+
+class FaqItemResponse(Schema):
+    id: UUID
+    question: FaqTranslations
+    answer: FaqTranslations
+    order: int
