@@ -97,6 +97,72 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "meetup",
+                "holiday",
+                "sport",
+                "kids",
+                "other",
+                name="eventcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("going_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_events_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(
+        op.f("ix_events_remind_at"),
+        "events",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_events_town_id_category_starts_at_id_ends_at"),
+        "events",
+        ["town_id", "category", "starts_at", "id", "ends_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_events_town_id_starts_at_id_ends_at"),
+        "events",
+        ["town_id", "starts_at", "id", "ends_at"],
+        unique=False,
+    )
+    op.create_table(
+        "faq_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("question", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answer", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_faq_items_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_faq_items")),
+    )
+    op.create_index(
+        op.f("ix_faq_items_town_id_position_id"),
+        "faq_items",
+        ["town_id", "position", "id"],
+        unique=False,
+    )
+    op.create_table(
         "houses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -152,6 +218,79 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_path"), "notifications", ["path"], unique=False)
     op.create_table(
+        "outages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "power", "water", "gas", "road", name="outagekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expected_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_outages_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outages")),
+    )
+    op.create_index(
+        "ix_outages_active",
+        "outages",
+        ["town_id", "starts_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_outages_town_id_starts_at_id"),
+        "outages",
+        ["town_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "polls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("per_house", sa.Boolean(), nullable=False),
+        sa.Column("live_results", sa.Boolean(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("result_announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("vote_count", sa.Integer(), nullable=False),
+        sa.Column("final_eligible_count", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_polls_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_polls")),
+    )
+    op.create_index(
+        "ix_polls_drafts",
+        "polls",
+        ["town_id", "closes_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("opened_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_polls_remind_at"),
+        "polls",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_polls_town_id_closes_at_id"), "polls", ["town_id", "closes_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_polls_unannounced",
+        "polls",
+        ["closes_at"],
+        unique=False,
+        postgresql_where=sa.text("opened_at IS NOT NULL AND result_announced_at IS NULL"),
+    )
+    op.create_table(
         "webhook_deliveries",
         sa.Column("town_id", sa.Uuid(), nullable=False),
         sa.Column("source", sa.Text(), nullable=False),
@@ -185,6 +324,25 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_alarm_states_house_id")),
         sa.PrimaryKeyConstraint("house_id", name=op.f("pk_alarm_states")),
+    )
+    op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("vote_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name=op.f("fk_poll_options_poll_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+    )
+    op.create_index(
+        op.f("ix_poll_options_poll_id_position"),
+        "poll_options",
+        ["poll_id", "position"],
+        unique=False,
     )
     op.create_table(
         "users",
@@ -260,6 +418,32 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_alarm_commands_household_id"), "alarm_commands", ["household_id"], unique=False
+    )
+    op.create_table(
+        "author_blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_author_blocks_author_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_author_blocks_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "author_id", name=op.f("pk_author_blocks")),
+    )
+    op.create_table(
+        "event_attendances",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_attendances_event_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_attendances_user_id")
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_attendances")),
+    )
+    op.create_index(
+        op.f("ix_event_attendances_user_id"), "event_attendances", ["user_id"], unique=False
     )
     op.create_table(
         "files",
@@ -772,6 +956,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "votes",
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("voter_key", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("option_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["option_id"], ["poll_options.id"], name=op.f("fk_votes_option_id")
+        ),
+        sa.ForeignKeyConstraint(["poll_id"], ["polls.id"], name=op.f("fk_votes_poll_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_votes_user_id")),
+        sa.PrimaryKeyConstraint("poll_id", "voter_key", name=op.f("pk_votes")),
+    )
+    op.create_index(op.f("ix_votes_option_id"), "votes", ["option_id"], unique=False)
+    op.create_index(op.f("ix_votes_user_id"), "votes", ["user_id"], unique=False)
+    op.create_table(
         "bills",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -868,6 +1068,7 @@ def upgrade() -> None:
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
         sa.ForeignKeyConstraint(
@@ -1057,3 +1258,58 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("payment_id", "bill_id", name=op.f("pk_payment_items")),
     )
     op.create_index(op.f("ix_payment_items_bill_id"), "payment_items", ["bill_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "abuse",
+                "privacy",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "hidden", "dismissed", name="reportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_reports_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_reports_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_reports_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_comment_id"), "reports", ["comment_id"], unique=False)
+    op.create_index(op.f("ix_reports_post_id"), "reports", ["post_id"], unique=False)
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_town_id_created_at_id"),
+        "reports",
+        ["town_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_town_id_status_created_at_id"),
+        "reports",
+        ["town_id", "status", "created_at", "id"],
+        unique=False,
+    )

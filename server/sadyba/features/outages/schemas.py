@@ -1,0 +1,59 @@
+from datetime import datetime, timedelta
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, computed_field
+
+from sadyba.core.pagination import PageQuery
+from sadyba.core.schemas import CreateSchema, Instant, Schema, limit_text
+from sadyba.features.outages.models import OutageKind
+
+# Repairs overrun, so an outage that nobody ends stays current this long past its expected end.
+EXPIRY_DELAY = timedelta(hours=24)
+
+OutageDescription = Annotated[str, limit_text(1000, min_length=0)]
+
+
+class OutageStatus(StrEnum):
+    PLANNED = "planned"
+    CURRENT = "current"
+    ENDED = "ended"
+    CANCELLED = "cancelled"
+
+
+class OutagePeriod(StrEnum):
+    ACTIVE = "active"
+    PAST = "past"
+
+
+class OutageListQuery(PageQuery):
+    period: OutagePeriod | None = None
+
+
+class OutageCreate(CreateSchema):
+    kind: OutageKind
+    description: OutageDescription = ""
+    starts_at: Instant | None = Field(default=None, description="By default, now.")
+    expected_end_at: Instant
+
+
+class OutageUpdate(Schema):
+    kind: OutageKind | None = None
+    description: OutageDescription | None = None
+    starts_at: Instant | None = None
+    expected_end_at: Instant | None = None
+
+
+class OutageResponse(Schema):
+    id: UUID
+    kind: OutageKind
+    description: str
+    status: OutageStatus
+    starts_at: datetime
+    expected_end_at: datetime
+    ended_at: datetime | None
+
+    @computed_field(description="When the outage ends unless a manager ends or extends it.")
+    def expires_at(self) -> datetime:
+        return self.expected_end_at + EXPIRY_DELAY

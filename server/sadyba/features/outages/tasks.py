@@ -1,0 +1,23 @@
+from datetime import timedelta
+
+from sqlalchemy import update
+
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.jobs import run_periodically
+from sadyba.core.realtime import get_town_room, publish_event
+from sadyba.features.outages.models import Outage
+from sadyba.features.outages.queries import IS_EXPIRED
+
+
+@run_periodically(timedelta(minutes=5))
+def end_expired_outages() -> None:
+    """Keep the index of active outages small. No notification: nobody confirmed the end."""
+    statement = (
+        update(Outage)
+        .where(Outage.ended_at.is_(None), IS_EXPIRED)
+        .values(ended_at=Outage.expected_end_at)
+        .returning(Outage.id, Outage.town_id)
+    )
+    for outage_id, town_id in db.session.connection().execute(statement, {"now": get_now()}):
+        publish_event("outage:changed", [get_town_room(town_id)], outageId=outage_id)

@@ -1,0 +1,19 @@
+from tests.features.outages.factories import OutageFactory, build_outage_fields
+from tests.support.access import EVERYONE, AccessCase
+
+
+def create_outage(community):
+    return OutageFactory(town=community.town)
+
+
+def build_outage_request(_outage):
+    return {"json": build_outage_fields()}
+
+
+CASES = [
+    AccessCase("listOutages", EVERYONE, create_outage),
+    AccessCase("getOutage", EVERYONE, create_outage),
+    AccessCase("createOutage", ("manager",), build_request=build_outage_request),
+    AccessCase("updateOutage", ("manager",), create_outage, build_request=build_outage_request),
+    AccessCase("endOutage", ("manager",), create_outage),
+]
