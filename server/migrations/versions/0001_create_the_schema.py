@@ -146,6 +146,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "facilities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("open_from", sa.Text(), nullable=False),
+        sa.Column("open_to", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_facilities_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_facilities")),
+    )
+    op.create_index(
+        op.f("ix_facilities_town_id_created_at_id"),
+        "facilities",
+        ["town_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "faq_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -291,6 +310,68 @@ def upgrade() -> None:
         postgresql_where=sa.text("opened_at IS NOT NULL AND result_announced_at IS NULL"),
     )
     op.create_table(
+        "service_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "lawn",
+                "tree",
+                "water",
+                "electrical",
+                "plumbing",
+                "repair",
+                "cleaning",
+                "snow",
+                "waste",
+                "heating",
+                "delivery",
+                "other",
+                name="serviceicon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Integer(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_service_items_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_items")),
+    )
+    op.create_index(
+        op.f("ix_service_items_town_id_category_created_at_id"),
+        "service_items",
+        ["town_id", "category", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "shared_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("car", "tool", name="shareditemkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("rules", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_shared_items_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shared_items")),
+    )
+    op.create_index(
+        op.f("ix_shared_items_town_id_created_at_id"),
+        "shared_items",
+        ["town_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "webhook_deliveries",
         sa.Column("town_id", sa.Uuid(), nullable=False),
         sa.Column("source", sa.Text(), nullable=False),
@@ -429,6 +510,136 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_author_blocks_user_id")),
         sa.PrimaryKeyConstraint("user_id", "author_id", name=op.f("pk_author_blocks")),
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("facility_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("slot", "maintenance", name="bookingkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("booked", "cancelled", name="bookingstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("block_reason", sa.Text(), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("facility_id"), "="),
+            (sa.text('tstzrange(start, "end")'), "&&"),
+            where=sa.text("status = 'booked'"),
+            using="gist",
+            name="ex_bookings_overlap",
+        ),
+        sa.ForeignKeyConstraint(
+            ["facility_id"], ["facilities.id"], name=op.f("fk_bookings_facility_id")
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_bookings_town_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_facility_id_start_id_end"),
+        "bookings",
+        ["facility_id", "start", "id", "end"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_remind_at"),
+        "bookings",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_town_id_start_id_end"),
+        "bookings",
+        ["town_id", "start", "id", "end"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_user_id_start_id_end"),
+        "bookings",
+        ["user_id", "start", "id", "end"],
+        unique=False,
+    )
+    op.create_table(
+        "borrows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "approved",
+                "rejected",
+                "returned",
+                "cancelled",
+                name="borrowstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("returned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("late_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("item_id"), "="),
+            (sa.text('tstzrange(start, "end")'), "&&"),
+            where=sa.text("status = 'approved'"),
+            using="gist",
+            name="ex_borrows_overlap",
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["shared_items.id"], name=op.f("fk_borrows_item_id")),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_borrows_town_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_borrows_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_borrows")),
+    )
+    op.create_index(
+        "ix_borrows_approved",
+        "borrows",
+        ["town_id", "start", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.create_index(
+        "ix_borrows_approved_by_item",
+        "borrows",
+        ["item_id", "start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.create_index(
+        op.f("ix_borrows_item_id_start_id"), "borrows", ["item_id", "start", "id"], unique=False
+    )
+    op.create_index(
+        "ix_borrows_requested",
+        "borrows",
+        ["town_id", "start", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.create_index(
+        op.f("ix_borrows_town_id_start_id"), "borrows", ["town_id", "start", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_borrows_user_id_start_id"), "borrows", ["user_id", "start", "id"], unique=False
     )
     op.create_table(
         "event_attendances",
@@ -802,6 +1013,83 @@ def upgrade() -> None:
         ["town_id", "is_incident", "at", "id"],
         unique=False,
     )
+    op.create_table(
+        "service_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("service_name", sa.Text(), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("slot_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "confirmed",
+                "done",
+                "cancelled",
+                name="serviceorderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "is_open",
+            sa.Boolean(),
+            sa.Computed("status IN ('new', 'confirmed')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["house_id"], ["houses.id"], name=op.f("fk_service_orders_house_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_id"], ["service_items.id"], name=op.f("fk_service_orders_service_id")
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_service_orders_town_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_service_orders_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_orders")),
+    )
+    op.create_index(
+        op.f("ix_service_orders_household_id_slot_start_id"),
+        "service_orders",
+        ["household_id", "slot_start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_service_orders_open_by_household",
+        "service_orders",
+        ["household_id", "slot_start", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_open"),
+    )
+    op.create_index(
+        "ix_service_orders_open_by_town",
+        "service_orders",
+        ["town_id", "slot_start", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_open"),
+    )
+    op.create_index(
+        op.f("ix_service_orders_town_id_slot_start_id"),
+        "service_orders",
+        ["town_id", "slot_start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_orders_town_id_status_slot_start_id"),
+        "service_orders",
+        ["town_id", "status", "slot_start", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_service_orders_user_id"), "service_orders", ["user_id"], unique=False)
     op.create_table(
         "service_requests",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,120 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from flask_babel import gettext as _
+from sqlalchemy import select, update
+
+from sadyba.core.access import MANAGERS, Actor, Role, require_role
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from sadyba.core.idempotency import claim_record_id
+from sadyba.core.queries import build_household_scope, load_record
+from sadyba.core.updates import apply_changes
+from sadyba.features.accounts.models import User
+from sadyba.features.accounts.queries import IS_MEMBER
+from sadyba.features.service_orders.announcements import announce_order, publish_order_change
+from sadyba.features.service_orders.models import ServiceItem, ServiceOrder, ServiceOrderStatus
+from sadyba.features.service_orders.schemas import (
+    ServiceItemCreate,
+    ServiceItemUpdate,
+    ServiceOrderCreate,
+    ServiceOrderStatusUpdate,
+)
+
+MAX_LEAD_TIME = timedelta(days=365)
+
+
+def load_service_item(actor: Actor, item_id: UUID) -> ServiceItem:
+    if actor.role is Role.GUARD:
+        raise NotFoundError
+    in_town = ServiceItem.town_id == actor.town_id
+    return load_record(ServiceItem, actor, ServiceItem.id == item_id, in_town)
+
+
+def create_service_item(actor: Actor, fields: ServiceItemCreate) -> UUID:
+    claim = claim_record_id(ServiceItem, actor, fields.client_id)
+    if not claim.is_retry:
+        columns = fields.model_dump(by_alias=False, exclude={"client_id"})
+        db.session.add(ServiceItem(id=claim.record_id, town_id=actor.town_id, **columns))
+    return claim.record_id
+
+
+def update_service_item(actor: Actor, item_id: UUID, changes: ServiceItemUpdate) -> None:
+    apply_changes(load_service_item(actor, item_id), changes)
+
+
+def check_slot_start(slot_start: datetime) -> None:
+    if slot_start <= get_now():
+        raise InvalidFieldError("slotStart", _("This time has already passed."))
+    if slot_start > get_now() + MAX_LEAD_TIME:
+        message = _("You can order up to %(days)s days ahead.", days=MAX_LEAD_TIME.days)
+        raise InvalidFieldError("slotStart", message)
+
+
+def create_service_order(actor: Actor, fields: ServiceOrderCreate) -> UUID:
+    claim = claim_record_id(ServiceOrder, actor, fields.client_id)
+    if claim.is_retry:
+        return claim.record_id
+    item = load_service_item(actor, fields.service_id)
+    if not item.active:
+        raise ConflictError("service_inactive", _("This service is no longer offered."))
+    check_slot_start(fields.slot_start)
+    order = ServiceOrder(
+        id=claim.record_id,
+        town_id=actor.town_id,
+        house_id=actor.house_id,
+        household_id=actor.household_id,
+        user_id=actor.id,
+        service_id=item.id,
+        service_name=item.name,
+        price=item.price,
+        unit=item.unit,
+        slot_start=fields.slot_start,
+        comment=fields.comment,
+        status=ServiceOrderStatus.NEW,
+    )
+    db.session.add(order)
+    announce_order(actor, order)
+    return order.id
+
+
+def set_service_order_status(
+    actor: Actor, order_id: UUID, change: ServiceOrderStatusUpdate
+) -> None:
+    scope = build_household_scope(ServiceOrder, actor.role)
+    order = load_record(ServiceOrder, actor, ServiceOrder.id == order_id, scope, lock=True)
+    if change.status is not ServiceOrderStatus.CANCELLED:
+        require_role(actor, MANAGERS)
+    if order.status is change.status:
+        return
+    if not order.is_open:
+        raise ConflictError("order_closed", _("This order is already completed or cancelled."))
+    if change.status is ServiceOrderStatus.NEW:
+        raise ConflictError("invalid_status", _("This order is already confirmed."))
+    order.status = change.status
+    order.reason = change.reason if actor.is_manager else None
+    announce_order(actor, order)
+
+
+def end_member_orders(user_ids: list[UUID]) -> None:
+    """Cancel the open orders of each house that has no member besides `user_ids`."""
+    house_ids = select(User.house_id).where(User.id.in_(user_ids))
+    remaining_members = select(User.id).where(
+        User.house_id == ServiceOrder.house_id, IS_MEMBER, User.id.not_in(user_ids)
+    )
+    statement = (
+        update(ServiceOrder)
+        .where(
+            ServiceOrder.is_open, ServiceOrder.house_id.in_(house_ids), ~remaining_members.exists()
+        )
+        .values(status=ServiceOrderStatus.CANCELLED, reason=None)
+    )
+    for order in db.session.scalars(statement.returning(ServiceOrder)):
+        publish_order_change(order)
+
+
+def erase_member_orders(user_id: UUID) -> None:
+    db.session.execute(
+        update(ServiceOrder).where(ServiceOrder.user_id == user_id).values(comment="")
+    )

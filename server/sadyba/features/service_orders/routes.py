@@ -1,0 +1,68 @@
+from uuid import UUID
+
+from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
+from sadyba.core.api import Router
+from sadyba.core.pagination import Page, PageQuery
+from sadyba.features.service_orders import operations, queries
+from sadyba.features.service_orders.schemas import (
+    ServiceItemCreate,
+    ServiceItemResponse,
+    ServiceItemUpdate,
+    ServiceOrderCreate,
+    ServiceOrderListQuery,
+    ServiceOrderResponse,
+    ServiceOrderStatusUpdate,
+)
+
+READERS = HOUSEHOLD | MANAGERS
+
+routes = Router("service_orders")
+
+
+@routes.get("/service-items", access=READERS)
+def list_service_items(actor: Actor, query: PageQuery) -> Page[ServiceItemResponse]:
+    """By category, then in order of creation. Only managers get the inactive ones."""
+    return queries.list_service_items(actor, query)
+
+
+@routes.post("/service-items", access=MANAGERS, status=201)
+def create_service_item(actor: Actor, json: ServiceItemCreate) -> ServiceItemResponse:
+    return queries.get_service_item(actor, operations.create_service_item(actor, json))
+
+
+@routes.get("/service-items/<uuid:item_id>", access=READERS)
+def get_service_item(actor: Actor, item_id: UUID) -> ServiceItemResponse:
+    return queries.get_service_item(actor, item_id)
+
+
+@routes.patch("/service-items/<uuid:item_id>", access=MANAGERS, scope=operations.load_service_item)
+def update_service_item(
+    actor: Actor, item_id: UUID, json: ServiceItemUpdate
+) -> ServiceItemResponse:
+    operations.update_service_item(actor, item_id, json)
+    return queries.get_service_item(actor, item_id)
+
+
+@routes.get("/service-orders", access=READERS)
+def list_service_orders(actor: Actor, query: ServiceOrderListQuery) -> Page[ServiceOrderResponse]:
+    """Earliest slot first when filtered to open orders, otherwise latest first."""
+    return queries.list_service_orders(actor, query)
+
+
+@routes.post("/service-orders", access=HOUSEHOLD, status=201)
+def create_service_order(actor: Actor, json: ServiceOrderCreate) -> ServiceOrderResponse:
+    return queries.get_service_order(actor, operations.create_service_order(actor, json))
+
+
+@routes.get("/service-orders/<uuid:order_id>", access=READERS)
+def get_service_order(actor: Actor, order_id: UUID) -> ServiceOrderResponse:
+    return queries.get_service_order(actor, order_id)
+
+
+@routes.put("/service-orders/<uuid:order_id>/status", access=READERS)
+def set_service_order_status(
+    actor: Actor, order_id: UUID, json: ServiceOrderStatusUpdate
+) -> ServiceOrderResponse:
+    """The household may only cancel."""
+    operations.set_service_order_status(actor, order_id, json)
+    return queries.get_service_order(actor, order_id)

@@ -1,0 +1,71 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sadyba.core.database import TownRecord
+from sadyba.core.periods import PeriodRecord, build_overlap_constraint
+
+
+class SharedItemKind(StrEnum):
+    CAR = "car"
+    TOOL = "tool"
+
+
+class BorrowStatus(StrEnum):
+    REQUESTED = "requested"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    RETURNED = "returned"
+    CANCELLED = "cancelled"
+
+
+class SharedItem(TownRecord):
+    __tablename__ = "shared_items"
+    __table_args__ = (Index(None, "town_id", "created_at", "id"),)
+
+    kind: Mapped[SharedItemKind]
+    name: Mapped[str]
+    rules: Mapped[str]
+    active: Mapped[bool] = mapped_column(default=True)
+
+
+class Borrow(PeriodRecord):
+    __tablename__ = "borrows"
+    __table_args__ = (
+        build_overlap_constraint("ex_borrows_overlap", "item_id", "status = 'approved'"),
+        Index(None, "town_id", "start", "id"),
+        Index(None, "item_id", "start", "id"),
+        Index(None, "user_id", "start", "id"),
+        Index(
+            "ix_borrows_requested",
+            "town_id",
+            "start",
+            "id",
+            postgresql_where=text("status = 'requested'"),
+        ),
+        Index(
+            "ix_borrows_approved",
+            "town_id",
+            "start",
+            "id",
+            postgresql_where=text("status = 'approved'"),
+        ),
+        Index(
+            "ix_borrows_approved_by_item",
+            "item_id",
+            "start",
+            postgresql_where=text("status = 'approved'"),
+        ),
+    )
+
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("shared_items.id"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[BorrowStatus] = mapped_column(default=BorrowStatus.REQUESTED)
+    comment: Mapped[str] = mapped_column(default="")
+    # A manager's note on the latest status change.
+    reason: Mapped[str | None]
+    returned_at: Mapped[datetime | None]
+    late_notified_at: Mapped[datetime | None]

@@ -1,0 +1,43 @@
+from typing import Any
+
+from sqlalchemy import ColumnElement, func, select
+
+from sadyba.core.access import Role
+from sadyba.core.queries import ACTOR_TOWN_ID, build_json_object
+from sadyba.core.schemas import Schema
+from sadyba.features.sharing.models import Borrow, SharedItem
+from sadyba.features.sharing.queries import IS_AVAILABLE, IS_LATE, IS_PENDING
+
+MAX_BORROW_COUNT = 100
+
+
+class SharingSummary(Schema):
+    """`requestedCount` and `lateCount` are counted for managers only, up to 100."""
+
+    item_count: int
+    available_count: int
+    requested_count: int = 0
+    late_count: int = 0
+
+
+def select_borrow_count(condition: ColumnElement[bool]) -> ColumnElement[int]:
+    borrows = select(Borrow.id).where(Borrow.town_id == ACTOR_TOWN_ID, condition)
+    return (
+        select(func.count())
+        .select_from(borrows.limit(MAX_BORROW_COUNT).subquery())
+        .scalar_subquery()
+    )
+
+
+def select_sharing_summary(role: Role) -> ColumnElement[Any]:
+    statement = select(
+        func.count().label("item_count"), func.count().filter(IS_AVAILABLE).label("available_count")
+    ).where(SharedItem.town_id == ACTOR_TOWN_ID, SharedItem.active)
+    if role is not Role.MANAGER:
+        return build_json_object(statement)
+    return build_json_object(
+        statement.add_columns(
+            select_borrow_count(IS_PENDING).label("requested_count"),
+            select_borrow_count(IS_LATE).label("late_count"),
+        )
+    )
