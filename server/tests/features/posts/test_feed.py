@@ -1,9 +1,12 @@
 from datetime import timedelta
 
+from sadyba.core.access import Role
 from sadyba.core.clock import get_now
+from sadyba.features.posts.summary import select_unread_post_count
 from tests.features.files.factories import upload_photo
 from tests.features.posts.factories import PostFactory
 from tests.support.recorders import record_statements
+from tests.support.summaries import fetch_summary
 
 
 def list_titles(client, **query):
@@ -90,3 +93,11 @@ def test_neighbour_sees_name_and_house_but_no_email(owner, neighbour):
     assert response.json["items"][0]["authorName"] == owner.user.display_name
     assert response.json["items"][0]["authorHouseNumber"] == "12"
     assert owner.user.email not in response.text
+
+
+def test_summary_counts_unread_posts(owner, manager):
+    read_post, *_unread_posts = PostFactory.create_batch(3, author=manager.user)
+
+    owner.post(f"/posts/{read_post.id}/read")
+
+    assert fetch_summary(owner, select_unread_post_count(Role.OWNER)) == 2

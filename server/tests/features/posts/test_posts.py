@@ -110,3 +110,9 @@ def test_deleted_post_returns_404(owner):
     owner.delete(f"/posts/{post_id}")
 
     assert owner.get(f"/posts/{post_id}").status_code == 404
+
+
+def test_null_fields_do_not_mark_a_post_edited(owner):
+    post = PostFactory(author=owner.user)
+
+    assert owner.patch(f"/posts/{post.id}", {"title": None}).json["editedAt"] is None

@@ -1,0 +1,24 @@
+from dev.server.sample_town import SampleTown, add_record, get_past_instant
+from dev.server.seed.posts import add_post
+from sadyba.features.moderation.models import Report, ReportReason
+
+
+def seed_feature(sample: SampleTown) -> None:
+    text = sample.choose_text
+    post = add_post(
+        sample,
+        "viktor",
+        24 * 15,
+        text("Паркани під ключ, знижка 20%", "Fences supplied and fitted, 20% off"),
+        text("Лише цього місяця! Пишіть у коментарях.", "This month only! Ask in the comments."),
+    )
+    add_record(
+        Report(
+            town_id=sample.town.id,
+            post_id=post.id,
+            reporter_id=sample.users["oksana"].id,
+            reason=ReportReason.SPAM,
+            details=text("Це реклама, а не оголошення.", "This is an advert, not a notice."),
+            created_at=get_past_instant(hours=3),
+        )
+    )

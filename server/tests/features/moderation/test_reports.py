@@ -1,0 +1,140 @@
+from functools import partial
+
+import pytest
+
+from sadyba.core.database import db
+from sadyba.features.moderation.operations import erase_member_reports
+from sadyba.features.moderation.summary import select_open_report_count
+from tests.features.moderation.factories import create_report
+from tests.features.posts.factories import CommentFactory, PostFactory
+from tests.support.client import run_concurrently
+from tests.support.summaries import fetch_summary
+
+
+@pytest.fixture
+def post(neighbour):
+    return PostFactory(author=neighbour.user)
+
+
+@pytest.fixture
+def comment(post, resident):
+    return CommentFactory(post=post, author=resident.user, text="Rude")
+
+
+def list_open_reports(manager):
+    return manager.list_items("/reports", status="open")
+
+
+def resolve_report(manager, report_id, status):
+    return manager.put(f"/reports/{report_id}/status", {"status": status})
+
+
+def test_queue_shows_the_reported_comment_and_its_author(post, comment, owner, resident, manager):
+    create_report(owner, post.id, comment.id)
+
+    [report] = list_open_reports(manager)
+
+    assert (report["text"], report["authorName"]) == ("Rude", resident.user.display_name)
+
+
+def test_concurrent_reports_by_one_user_create_one(post, owner, manager):
+    run_concurrently([partial(create_report, owner, post.id)] * 5)
+
+    assert len(list_open_reports(manager)) == 1
+
+
+def test_only_the_first_report_notifies_managers(post, owner, resident, manager):
+    create_report(owner, post.id)
+    create_report(resident, post.id)
+
+    assert [item["path"] for item in manager.list_items("/notifications")] == ["/reports"]
+
+
+def test_reporting_own_content_returns_409(post, neighbour):
+    assert create_report(neighbour, post.id).status_code == 409
+
+
+def test_reporting_a_comment_under_another_post_returns_404(comment, owner, neighbour):
+    assert (
+        create_report(owner, PostFactory(author=neighbour.user).id, comment.id).status_code == 404
+    )
+
+
+def test_hiding_hides_the_post(post, owner, manager):
+    resolve_report(manager, create_report(owner, post.id).json["id"], "hidden")
+
+    assert owner.list_items("/posts") == []
+
+
+def test_hiding_a_comment_keeps_the_post(post, comment, owner, manager):
+    resolve_report(manager, create_report(owner, post.id, comment.id).json["id"], "hidden")
+
+    assert owner.list_items(f"/posts/{post.id}/comments") == []
+
+
+def test_dismissal_keeps_the_post(post, owner, manager):
+    resolve_report(manager, create_report(owner, post.id).json["id"], "dismissed")
+
+    assert len(owner.list_items("/posts")) == 1
+
+
+@pytest.mark.parametrize("status", ["hidden", "dismissed"])
+def test_decision_resolves_all_reports_of_the_same_content(
+    post, comment, owner, resident, manager, status
+):
+    report_id = create_report(owner, post.id).json["id"]
+    create_report(resident, post.id)
+    comment_report_id = create_report(owner, post.id, comment.id).json["id"]
+
+    resolve_report(manager, report_id, status)
+
+    assert [report["id"] for report in list_open_reports(manager)] == [comment_report_id]
+
+
+def test_repeated_decision_succeeds(post, owner, manager):
+    report_id = create_report(owner, post.id).json["id"]
+    resolve_report(manager, report_id, "hidden")
+
+    assert resolve_report(manager, report_id, "hidden").json["status"] == "hidden"
+
+
+def test_one_of_two_opposite_decisions_wins(post, owner, manager):
+    report_id = create_report(owner, post.id).json["id"]
+
+    responses = run_concurrently(
+        [partial(resolve_report, manager, report_id, status) for status in ("hidden", "dismissed")]
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_hiding_from_the_feed_resolves_the_report(post, owner, manager):
+    create_report(owner, post.id)
+
+    manager.patch(f"/posts/{post.id}", {"hidden": True})
+
+    assert list_open_reports(manager) == []
+
+
+def test_deleting_the_post_removes_its_reports(post, owner, neighbour, manager):
+    create_report(owner, post.id)
+
+    neighbour.delete(f"/posts/{post.id}")
+
+    assert manager.list_items("/reports") == []
+
+
+def test_erasure_keeps_the_report_without_its_details(post, owner, manager):
+    create_report(owner, post.id, details="He lives next to me.")
+
+    erase_member_reports(owner.id)
+    db.session.commit()
+
+    assert [report["details"] for report in list_open_reports(manager)] == [""]
+
+
+def test_summary_counts_open_reports(post, comment, owner, manager):
+    create_report(owner, post.id, comment.id)
+    resolve_report(manager, create_report(owner, post.id).json["id"], "dismissed")
+
+    assert fetch_summary(manager, select_open_report_count()) == 1

@@ -1,0 +1,14 @@
+"""Evaluates one column of the Home statement."""
+
+from uuid import UUID
+
+from flask_jwt_extended import decode_token
+from sqlalchemy import select
+
+from sadyba.core.queries import require_row
+from sadyba.features.accounts.sessions import load_actor
+
+
+def fetch_summary(client, column):
+    actor = load_actor(UUID(decode_token(client.token)["sub"]))
+    return require_row(select(column.label("summary")), actor)["summary"]
