@@ -62,6 +62,10 @@ class Bill(HouseholdRecord):
     # The due date of which the household was last reminded.
     reminded_due_date: Mapped[date | None]
 
+    def clear_pending_payment(self) -> None:
+        self.pending_payment_id = None
+        self.pending_until = None
+
 
 class PaymentMethod(StrEnum):
     ONLINE = "online"

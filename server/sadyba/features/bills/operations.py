@@ -1,16 +1,111 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from flask_babel import gettext as _
+from sqlalchemy import select, update
 
+from sadyba.core.access import Actor
+from sadyba.core.clock import get_now
 from sadyba.core.database import acquire_lock, db
-from sadyba.features.bills.models import Bill
-from sadyba.features.bills.status import IS_OPEN
+from sadyba.core.errors import ConflictError, InvalidFieldError
+from sadyba.core.idempotency import claim_record_id
+from sadyba.core.queries import load_record, require_row
+from sadyba.core.updates import apply_changes
+from sadyba.features.bills.messages import announce_bill, get_bill_path, publish_bill_change
+from sadyba.features.bills.models import Bill, Utility
+from sadyba.features.bills.queries import build_bill_scope
+from sadyba.features.bills.schemas import BillCreate, BillUpdate
+from sadyba.features.bills.status import BILL_STATUS, IS_OPEN, IS_VOID, BillStatus
+from sadyba.features.notifications.operations import delete_notifications
 from sadyba.features.towns.models import House
+from sadyba.features.towns.operations import load_house
 
 
 def lock_bills(town_id: UUID) -> None:
     """Serialize the town's writes to bills and payments. Call it before loading any of them."""
     acquire_lock(f"bills:{town_id}")
+
+
+def load_bill(actor: Actor, bill_id: UUID) -> Bill:
+    return load_record(Bill, actor, Bill.id == bill_id, build_bill_scope(actor.role))
+
+
+def require_open(bill: Bill) -> None:
+    if bill.paid_at:
+        raise ConflictError("bill_paid", _("This bill is already paid."))
+    if bill.voided_at:
+        raise ConflictError("bill_void", _("This bill has been cancelled."))
+
+
+def require_editable(actor: Actor, bill: Bill) -> None:
+    require_open(bill)
+    row = require_row(select(BILL_STATUS.label("status")).where(Bill.id == bill.id), actor)
+    if row["status"] == BillStatus.PENDING:
+        raise ConflictError("bill_pending", _("This bill is being paid, so it can't be changed."))
+
+
+def normalize_label(bill: Bill) -> None:
+    if bill.utility is not Utility.OTHER:
+        bill.label = None
+    elif not bill.label:
+        raise InvalidFieldError("label", _("Say what this bill is for."))
+
+
+def require_unique(bill: Bill) -> None:
+    duplicate = select(Bill.id).where(
+        Bill.house_id == bill.house_id,
+        Bill.period == bill.period,
+        Bill.utility == bill.utility,
+        Bill.label == bill.label,
+        Bill.id != bill.id,
+        ~IS_VOID,
+    )
+    with db.session.no_autoflush:
+        if db.session.scalar(duplicate):
+            message = _("This house already has such a bill for this month.")
+            raise ConflictError("duplicate_bill", message)
+
+
+def create_bill(actor: Actor, fields: BillCreate) -> UUID:
+    claim = claim_record_id(Bill, actor, fields.client_id)
+    if claim.is_retry:
+        return claim.record_id
+    lock_bills(actor.town_id)
+    house = load_house(actor, fields.house_id)
+    bill = Bill(
+        id=claim.record_id,
+        town_id=house.town_id,
+        household_id=house.household_id,
+        **fields.model_dump(by_alias=False, exclude={"client_id"}),
+    )
+    normalize_label(bill)
+    require_unique(bill)
+    db.session.add(bill)
+    announce_bill(bill, lambda: _("New bill"))
+    return bill.id
+
+
+def update_bill(actor: Actor, bill_id: UUID, changes: BillUpdate) -> None:
+    lock_bills(actor.town_id)
+    bill = load_bill(actor, bill_id)
+    require_editable(actor, bill)
+    apply_changes(bill, changes)
+    normalize_label(bill)
+    require_unique(bill)
+    if db.session.is_modified(bill):
+        announce_bill(bill, lambda: _("Bill corrected"))
+
+
+def void_bill(actor: Actor, bill_id: UUID) -> None:
+    lock_bills(actor.town_id)
+    bill = load_bill(actor, bill_id)
+    if bill.voided_at:
+        return
+    require_editable(actor, bill)
+    bill.voided_at = get_now()
+    bill.voided_by = actor.id
+    bill.clear_pending_payment()
+    delete_notifications(get_bill_path(bill.id))
+    publish_bill_change(bill.town_id, [bill.household_id])
 
 
 def transfer_unpaid_bills(house: House) -> None:

@@ -30,7 +30,7 @@ IS_OVERDUE = and_(IS_DUE, Bill.due_date < TODAY)
 BILL_STATUS_CONDITIONS = {
     BillStatus.VOID: IS_VOID,
     BillStatus.PAID: IS_PAID,
-    BillStatus.PENDING: IS_PENDING,
+    BillStatus.PENDING: and_(IS_OPEN, IS_PENDING),
     BillStatus.OVERDUE: IS_OVERDUE,
     BillStatus.UNPAID: and_(IS_DUE, Bill.due_date >= TODAY),
 }

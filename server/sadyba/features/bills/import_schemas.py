@@ -1,0 +1,54 @@
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import Field
+
+from sadyba.core.import_previews import ImportColumn, ImportForm, ImportPreview
+from sadyba.core.schemas import Day, Schema
+from sadyba.features.bills.models import Utility
+from sadyba.features.bills.schemas import Period
+
+
+class BillColumnMeaning(StrEnum):
+    HOUSE = "house"
+    ACCOUNT = "account"
+    # One row a bill: the utility's name, and its charge.
+    UTILITY = "utility"
+    AMOUNT = "amount"
+    # One column a utility: the charge for it.
+    WATER = "water"
+    POWER = "power"
+    GAS = "gas"
+    WASTE = "waste"
+    MAINTENANCE = "maintenance"
+    OTHER = "other"
+    IGNORED = "ignored"
+
+
+class BillImportForm(ImportForm):
+    period: Period
+    due_date: Day
+
+
+class BillImportColumn(ImportColumn):
+    meaning: BillColumnMeaning | None
+
+
+class BillCorrection(Schema):
+    row: int
+    house_number: str
+    utility: Utility
+    label: str | None
+    previous_amount: int
+    amount: int
+
+
+class BillImportResponse(ImportPreview):
+    columns: list[BillImportColumn]
+    total_amount: Annotated[int, Field(description="All charges in the file, new or not.")]
+    new_bill_count: int
+    new_amount: int
+    house_count: Annotated[int, Field(description="Houses that get a new bill.")]
+    unchanged_count: int
+    correction_count: int
+    corrections: Annotated[list[BillCorrection], Field(description="The first 200.")]

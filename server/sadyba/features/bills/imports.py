@@ -1,0 +1,217 @@
+"""Compares a spreadsheet's charges with the period's bills, and publishes the difference."""
+
+from collections import Counter
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from datetime import date
+from typing import NamedTuple
+from uuid import UUID
+
+from flask_babel import gettext as _
+from sqlalchemy import insert, select, update
+
+from sadyba.core.access import Actor
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.core.formatting import format_money
+from sadyba.core.import_previews import (
+    MAX_LISTED_PROBLEMS,
+    ImportProblem,
+    build_error,
+    build_notice,
+    build_preview_fields,
+    read_form_table,
+    require_no_errors,
+)
+from sadyba.core.queries import fetch_rows
+from sadyba.core.transaction import commit_transaction
+from sadyba.features.bills.headings import recognize_heading
+from sadyba.features.bills.import_layout import (
+    BillTable,
+    build_layout,
+    check_layout,
+    check_unread_columns,
+)
+from sadyba.features.bills.import_rows import Charge, ChargeKey, ChargeReader, build_charge_key
+from sadyba.features.bills.import_schemas import (
+    BillColumnMeaning,
+    BillCorrection,
+    BillImportForm,
+    BillImportResponse,
+)
+from sadyba.features.bills.messages import (
+    BILLS_PATH,
+    build_due_content,
+    get_charge_name,
+    publish_bill_change,
+)
+from sadyba.features.bills.models import Bill
+from sadyba.features.bills.operations import lock_bills
+from sadyba.features.bills.status import BILL_STATUS, BillStatus
+from sadyba.features.notifications.models import NotificationCategory
+from sadyba.features.notifications.operations import NotificationContent, notify_houses
+from sadyba.features.towns.models import House
+
+
+class ExistingBill(NamedTuple):
+    id: UUID
+    amount: int
+    status: BillStatus
+
+
+@dataclass
+class ImportPlan:
+    new_charges: list[Charge] = field(default_factory=list)
+    corrections: list[tuple[Charge, ExistingBill]] = field(default_factory=list)
+    unchanged_count: int = 0
+    notices: list[ImportProblem] = field(default_factory=list)
+
+
+def read_charges(town_id: UUID, table: BillTable) -> tuple[list[Charge], list[ImportProblem]]:
+    layout = build_layout(table)
+    layout_errors = check_layout(table, layout)
+    problems = layout_errors + check_unread_columns(table, layout)
+    if layout_errors:
+        return [], problems
+    reader = ChargeReader(
+        layout, db.session.scalars(select(House).where(House.town_id == town_id)).all()
+    )
+    for row in table.rows:
+        reader.read_row(row)
+    charges = list(reader.charges.values())
+    problems += reader.problems
+    if not problems and not any(charge.amount for charge in charges):
+        message, hint = _("The table has no charges"), _("Check that this is the right file")
+        problems.append(build_error(table.header_row_number, "no_charges", message, hint))
+    return charges, problems
+
+
+def load_existing_bills(actor: Actor, period: str) -> dict[ChargeKey, ExistingBill]:
+    statement = (
+        select(Bill.id, Bill.house_id, Bill.utility, Bill.label, Bill.amount)
+        .add_columns(BILL_STATUS.label("status"))
+        .where(Bill.town_id == actor.town_id, Bill.period == period)
+        # A later row replaces an earlier one of the same key, so a live bill hides void ones.
+        .order_by(Bill.voided_at.nulls_last())
+    )
+    return {
+        build_charge_key(row["house_id"], row["utility"], row["label"]): ExistingBill(
+            row["id"], row["amount"], BillStatus(row["status"])
+        )
+        for row in fetch_rows(statement, actor)
+    }
+
+
+def build_bill_notice(charge: Charge, bill: ExistingBill, code: str, hint: str) -> ImportProblem:
+    message = _(
+        "House %(number)s has a bill for “%(name)s” of %(amount)s",
+        number=charge.house.number,
+        name=get_charge_name(charge.utility, charge.label),
+        amount=format_money(bill.amount),
+    )
+    return build_notice(charge.row, code, message, hint)
+
+
+def plan_import(charges: Iterable[Charge], bills: dict[ChargeKey, ExistingBill]) -> ImportPlan:
+    plan = ImportPlan()
+    for charge in charges:
+        bill = bills.get(charge.key)
+        if bill is None or (bill.status is BillStatus.VOID and bill.amount != charge.amount):
+            if charge.amount:
+                plan.new_charges.append(charge)
+        elif bill.status is BillStatus.VOID:
+            hint = _("It was cancelled, so it isn't added again")
+            plan.notices.append(build_bill_notice(charge, bill, "bill_void", hint))
+        elif bill.amount == charge.amount:
+            plan.unchanged_count += 1
+        elif bill.status in (BillStatus.PAID, BillStatus.PENDING):
+            hint = _(
+                "It is paid or being paid, so it isn't changed to %(amount)s",
+                amount=format_money(charge.amount),
+            )
+            plan.notices.append(build_bill_notice(charge, bill, "bill_locked", hint))
+        elif charge.amount:
+            plan.corrections.append((charge, bill))
+        else:
+            hint = _("The file charges nothing. Cancel the bill if it is wrong")
+            plan.notices.append(build_bill_notice(charge, bill, "charge_removed", hint))
+    return plan
+
+
+def announce_import(town_id: UUID, plan: ImportPlan, due_date: date) -> None:
+    corrected_houses = {charge.house for charge, _bill in plan.corrections}
+    correction_content = NotificationContent(
+        NotificationCategory.BILLS,
+        BILLS_PATH,
+        lambda: _("Bill corrected"),
+        lambda: _("The management has changed an amount. Check it before you pay."),
+    )
+    contents = {house.id: correction_content for house in corrected_houses}
+    new_amounts: Counter[House] = Counter()
+    for charge in plan.new_charges:
+        new_amounts[charge.house] += charge.amount
+    for house, amount in new_amounts.items():
+        contents[house.id] = build_due_content(lambda: _("New bills"), amount, due_date)
+    if contents:
+        notify_houses(town_id, contents)
+        houses = corrected_houses.union(new_amounts)
+        publish_bill_change(town_id, [house.household_id for house in houses])
+
+
+def publish_plan(town_id: UUID, plan: ImportPlan, form: BillImportForm) -> None:
+    now = get_now()
+    new_bills = [
+        {
+            "town_id": town_id,
+            "house_id": charge.house.id,
+            "household_id": charge.house.household_id,
+            "utility": charge.utility,
+            "label": charge.label,
+            "amount": charge.amount,
+            "period": form.period,
+            "due_date": form.due_date,
+            "created_at": now,
+        }
+        for charge in plan.new_charges
+    ]
+    if new_bills:
+        # With RETURNING, SQLAlchemy sends a thousand rows a statement instead of one.
+        db.session.connection().execute(insert(Bill).returning(Bill.id), new_bills)
+    if plan.corrections:
+        changes = [{"id": bill.id, "amount": charge.amount} for charge, bill in plan.corrections]
+        db.session.execute(update(Bill), changes)
+    announce_import(town_id, plan, form.due_date)
+
+
+def describe_correction(charge: Charge, bill: ExistingBill) -> BillCorrection:
+    return BillCorrection(
+        row=charge.row,
+        house_number=charge.house.number,
+        utility=charge.utility,
+        label=charge.label,
+        previous_amount=bill.amount,
+        amount=charge.amount,
+    )
+
+
+def import_bills(actor: Actor, form: BillImportForm) -> BillImportResponse:
+    # Reading a large file takes seconds, so the connection is released first.
+    commit_transaction()
+    table = read_form_table(form, BillColumnMeaning, recognize_heading)
+    if not form.dry_run:
+        lock_bills(actor.town_id)
+    charges, problems = read_charges(actor.town_id, table)
+    plan = plan_import(charges, load_existing_bills(actor, form.period))
+    if not form.dry_run:
+        require_no_errors(problems)
+        publish_plan(actor.town_id, plan, form)
+    return BillImportResponse(
+        **build_preview_fields(form, table, problems + plan.notices),
+        total_amount=sum(charge.amount for charge in charges),
+        new_bill_count=len(plan.new_charges),
+        new_amount=sum(charge.amount for charge in plan.new_charges),
+        house_count=len({charge.house.id for charge in plan.new_charges}),
+        unchanged_count=plan.unchanged_count,
+        correction_count=len(plan.corrections),
+        corrections=[describe_correction(*pair) for pair in plan.corrections[:MAX_LISTED_PROBLEMS]],
+    )

@@ -1,0 +1,109 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, ConfigDict, Field
+
+from sadyba.core.pagination import PageQuery
+from sadyba.core.schemas import CreateSchema, OptionalName, Schema, limit_text
+from sadyba.features.bills.models import (
+    PaymentEventType,
+    PaymentMethod,
+    PaymentStatus,
+    ReviewReason,
+    Utility,
+)
+
+MAX_BILLS_PER_PAYMENT = 500
+
+ExternalText = Annotated[str, limit_text(500, min_length=0)]
+
+
+class PaymentCreate(CreateSchema):
+    bill_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_BILLS_PER_PAYMENT)]
+
+
+class ManualPaymentCreate(PaymentCreate):
+    method: Literal[PaymentMethod.CASH, PaymentMethod.BANK]
+    note: OptionalName = None
+
+
+class PaymentListQuery(PageQuery):
+    house_id: UUID | None = None
+
+
+class PaymentRecord(Schema):
+    id: UUID
+    method: PaymentMethod
+    status: PaymentStatus
+    amount: int
+    transaction_id: str | None
+    note: str | None
+    created_by_name: str
+    created_at: datetime
+    paid_at: datetime | None
+    undone_by_name: str | None
+    undone_at: datetime | None
+
+
+class PaymentBill(Schema):
+    id: UUID
+    utility: Utility
+    label: str | None
+    period: str
+    amount: int
+
+
+class PaymentResponse(PaymentRecord):
+    house_id: UUID
+    house_number: str
+    bills: list[PaymentBill]
+
+
+class CheckoutResponse(PaymentResponse):
+    payment_url: str
+
+
+class PaymentReviewListQuery(PageQuery):
+    is_resolved: bool = False
+
+
+class PaymentReviewResolution(Schema):
+    note: OptionalName = None
+
+
+class PaymentReviewResponse(Schema):
+    id: UUID
+    reason: ReviewReason
+    transaction_id: str | None
+    amount: Annotated[int | None, Field(description="As the payment page reported it.")]
+    currency: str | None
+    reported_payment_id: str
+    payment_id: UUID | None
+    expected_amount: int | None
+    house_id: UUID | None
+    house_number: str | None
+    bills: list[PaymentBill]
+    created_at: datetime
+    resolved_by_name: str | None
+    resolved_at: datetime | None
+    resolution_note: str | None
+
+
+class WebhookEnvelope(Schema):
+    type: str
+
+
+class PaymentEventData(Schema):
+    model_config = ConfigDict(coerce_numbers_to_str=True)
+
+    payment_id: ExternalText
+    transaction_id: ExternalText | None = None
+    amount: Annotated[int, Field(ge=-(2**53), le=2**53)] | None = None
+    currency: ExternalText | None = None
+
+
+class PaymentEvent(Schema):
+    type: PaymentEventType
+    timestamp: AwareDatetime | None = None
+    data: PaymentEventData

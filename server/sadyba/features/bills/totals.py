@@ -1,0 +1,125 @@
+"""Sums over bills: a household's overview, and the manager's month totals and debtors."""
+
+from sqlalchemy import ColumnElement, Text, bindparam, func, select, true
+
+from sadyba.core.access import Actor
+from sadyba.core.clock import get_today
+from sadyba.core.pagination import Page, PageQuery, Paginator
+from sadyba.core.queries import ACTOR_HOUSEHOLD_ID, ACTOR_TOWN_ID, build_json_array, require_row
+from sadyba.features.bills.models import Bill
+from sadyba.features.bills.payment_schemas import MAX_BILLS_PER_PAYMENT
+from sadyba.features.bills.schemas import (
+    BillOverviewResponse,
+    BillTotalsQuery,
+    BillTotalsResponse,
+    DebtorResponse,
+    MonthAmount,
+)
+from sadyba.features.bills.status import (
+    IS_DUE,
+    IS_OPEN,
+    IS_OVERDUE,
+    IS_PAID,
+    IS_PENDING,
+    IS_VOID,
+    sum_amounts,
+)
+from sadyba.features.bills.summary import (
+    BILL_SUMMARY,
+    IS_ACTOR_OPEN_BILL,
+    select_payment_review_count,
+)
+from sadyba.features.towns.models import House, Town
+
+CHART_MONTH_COUNT = 6
+
+
+def get_current_period(actor: Actor) -> str:
+    return f"{get_today(actor.timezone):%Y-%m}"
+
+
+def shift_period(period: str, month_offset: int) -> str:
+    year, month = map(int, period.split("-"))
+    year_offset, month_index = divmod(month - 1 + month_offset, 12)
+    return f"{year + year_offset}-{month_index + 1:02}"
+
+
+DUE_BILLS = (
+    select(Bill.id)
+    .where(IS_ACTOR_OPEN_BILL, IS_DUE)
+    .order_by(Bill.due_date, Bill.id)
+    .limit(MAX_BILLS_PER_PAYMENT)
+)
+BILLED_MONTHS = (
+    select(Bill.period, func.sum(Bill.amount).label("amount"))
+    .where(Bill.household_id == ACTOR_HOUSEHOLD_ID, ~IS_VOID)
+    .group_by(Bill.period)
+    .order_by(Bill.period.desc())
+    .limit(CHART_MONTH_COUNT)
+)
+HAS_PAYMENT_PAGE = select(Town.payment_url_template.is_not(None)).where(Town.id == ACTOR_TOWN_ID)
+OVERVIEW = BILL_SUMMARY.add_columns(
+    build_json_array(DUE_BILLS).label("due_bills"),
+    build_json_array(BILLED_MONTHS).label("billed_months"),
+    HAS_PAYMENT_PAGE.scalar_subquery().label("can_pay_online"),
+)
+
+
+def get_overview(actor: Actor) -> BillOverviewResponse:
+    row = require_row(OVERVIEW, actor)
+    amounts = {month["period"]: month["amount"] for month in row.pop("billed_months")}
+    last_period = max(amounts, default=get_current_period(actor))
+    periods = [shift_period(last_period, offset) for offset in range(1 - CHART_MONTH_COUNT, 1)]
+    return BillOverviewResponse(
+        due_bill_ids=[bill["id"] for bill in row.pop("due_bills")],
+        months=[MonthAmount(period=period, amount=amounts.get(period, 0)) for period in periods],
+        **row,
+    )
+
+
+IS_TOWN_BILL = (Bill.town_id == ACTOR_TOWN_ID) & ~IS_VOID
+LATEST_PERIOD = select(func.max(Bill.period)).where(IS_TOWN_BILL).correlate(None).scalar_subquery()
+SELECTED_PERIOD: ColumnElement[str] = func.coalesce(
+    bindparam("period", type_=Text()), LATEST_PERIOD, bindparam("current_period", type_=Text())
+)
+MONTH_TOTALS = select(
+    SELECTED_PERIOD.label("period"),
+    func.count().label("bill_count"),
+    func.count().filter(IS_PAID).label("paid_count"),
+    sum_amounts(true()).label("billed_amount"),
+    sum_amounts(IS_PAID).label("collected_amount"),
+    sum_amounts(IS_PENDING).label("pending_amount"),
+    sum_amounts(IS_OVERDUE).label("overdue_amount"),
+    select_payment_review_count().label("review_count"),
+).where(IS_TOWN_BILL, Bill.period == SELECTED_PERIOD)
+
+
+def get_month_totals(actor: Actor, query: BillTotalsQuery) -> BillTotalsResponse:
+    row = require_row(
+        MONTH_TOTALS, actor, period=query.period, current_period=get_current_period(actor)
+    )
+    return BillTotalsResponse.model_validate(row)
+
+
+HOUSE_DEBT = (
+    select(
+        func.sum(Bill.amount).label("debt"),
+        sum_amounts(IS_OVERDUE).label("overdue_amount"),
+        func.count().filter(IS_OVERDUE).label("overdue_count"),
+        func.min(Bill.due_date).filter(IS_OVERDUE).label("oldest_due_date"),
+    )
+    .where(Bill.house_id == House.id, IS_OPEN)
+    .lateral()
+)
+DEBTORS = Paginator(
+    Page[DebtorResponse],
+    select(House.id.label("house_id"), House.number.label("house_number"), HOUSE_DEBT)
+    .join_from(House, HOUSE_DEBT, HOUSE_DEBT.c.overdue_count > 0)
+    .where(House.town_id == ACTOR_TOWN_ID),
+    [House.sort_key, House.id],
+    descending=False,
+)
+
+
+def list_debtors(actor: Actor, query: PageQuery) -> Page[DebtorResponse]:
+    return DEBTORS.fetch_page(actor, query)

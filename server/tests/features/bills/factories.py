@@ -1,0 +1,100 @@
+from datetime import date
+from uuid import uuid4
+
+from factory import LazyAttribute, Sequence
+
+from sadyba.core.database import db
+from sadyba.features.bills.models import (
+    Bill,
+    PaymentConfirmation,
+    PaymentEventType,
+    ReviewReason,
+    Utility,
+)
+from tests.support.factories import HouseholdRecordFactory, RecordFactory
+from tests.support.stub_servers import post_webhook
+
+PAYMENT_URL_TEMPLATE = "https://pay.sadyba.test/{paymentId}?amount={amount}"
+
+
+class BillFactory(HouseholdRecordFactory):
+    """Takes `house`."""
+
+    class Meta:
+        model = Bill
+
+    utility = Utility.POWER
+    period = Sequence(lambda index: f"{2000 + index // 12 % 20}-{index % 12 + 1:02}")
+    amount = 100_00
+    due_date = date(2099, 1, 20)
+
+
+class PaymentReviewFactory(RecordFactory):
+    """Takes `town`."""
+
+    class Meta:
+        model = PaymentConfirmation
+
+    class Params:
+        town = None
+
+    town_id = LazyAttribute(lambda review: review.town.id)
+    event_type = PaymentEventType.SUCCEEDED
+    reported_payment_id = "unknown"
+    review_reason = ReviewReason.UNKNOWN_PAYMENT
+
+
+def enable_payments(town):
+    town.payment_url_template = PAYMENT_URL_TEMPLATE
+    db.session.commit()
+
+
+def get_bill(client, bill):
+    return client.get(f"/bills/{bill.id}").json
+
+
+def get_status(client, bill):
+    return get_bill(client, bill)["status"]
+
+
+def list_notification_titles(client):
+    return [notification["title"] for notification in client.list_items("/notifications")]
+
+
+def start_payment(client, *bills, **fields):
+    return client.post("/payments", {"billIds": [str(bill.id) for bill in bills], **fields})
+
+
+def record_payment(manager, *bills, **fields):
+    bill_ids = [str(bill.id) for bill in bills]
+    return manager.post("/payments/manual", {"billIds": bill_ids, "method": "cash", **fields})
+
+
+def report_payment(town, payment, outcome="succeeded", *, webhook_id=None, timestamp=None, **data):
+    """Deliver the payment page's webhook for `payment`, a response of `POST /payments`."""
+    defaults = {
+        "paymentId": payment["id"],
+        "transactionId": f"transaction-{payment['id']}",
+        "amount": payment["amount"],
+        "currency": "UAH",
+    }
+    return post_webhook(
+        f"/webhooks/payments/{town.id}",
+        town.payments_webhook_secret,
+        f"payment.{outcome}",
+        defaults | data,
+        webhook_id=webhook_id or str(uuid4()),
+        timestamp=timestamp,
+    )
+
+
+def import_file(manager, content, **fields):
+    content = content.encode() if isinstance(content, str) else content
+    form = {"period": "2027-04", "dueDate": "2099-05-20", **fields}
+    return manager.upload_file(content, "bills", "/bills/import", **form)
+
+
+def preview_file(manager, content, **fields):
+    response = import_file(manager, content, dryRun="true", **fields)
+    assert response.status_code == 200, response.json
+    return response.json
