@@ -1,6 +1,9 @@
 from io import BytesIO
 
 from PIL import Image
+from pillow_heif import register_heif_opener
+
+register_heif_opener()
 
 PDF_CONTENT = b"%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n"
 

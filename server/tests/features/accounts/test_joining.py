@@ -1,0 +1,127 @@
+from datetime import timedelta
+from functools import partial
+from uuid import uuid4
+
+import pytest
+
+from sadyba.core.access import Role
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from tests.features.accounts.factories import create_invite
+from tests.support.client import run_concurrently
+from tests.support.factories import UserFactory
+
+EMAIL = "new@sadyba.test"
+
+
+@pytest.fixture
+def invite(house):
+    return create_invite(house)
+
+
+@pytest.fixture
+def start_sign_in(anonymous, receive_code):
+    """Return a function that mails a code and returns a function that verifies it."""
+
+    def prepare_verification(email=EMAIL):
+        body = {"email": email, "code": receive_code(email), "displayName": "Олена"}
+        return lambda invite_code: anonymous.post(
+            "/auth/verify", {**body, "inviteCode": invite_code}
+        )
+
+    return prepare_verification
+
+
+def test_invite_links_the_account_to_its_house_and_role(house, start_sign_in):
+    user = start_sign_in()(create_invite(house, Role.OWNER).code).json["user"]
+
+    assert (user["houseNumber"], user["role"], user["displayName"]) == ("12", "owner", "Олена")
+
+
+def test_used_invite_shows_who_used_it(invite, manager, start_sign_in):
+    user = start_sign_in()(invite.code).json["user"]
+
+    assert manager.get(f"/invites/{invite.id}").json["usedBy"] == user["id"]
+
+
+@pytest.mark.parametrize(
+    ("invite_code", "expected_error"),
+    [(None, "invite_required"), ("", "invite_required"), ("00000000", "invite_invalid")],
+)
+def test_missing_or_wrong_invite_does_not_spend_the_code(
+    invite, start_sign_in, invite_code, expected_error
+):
+    join_town = start_sign_in()
+
+    assert join_town(invite_code).json["code"] == expected_error
+    assert join_town(invite.code).status_code == 200
+
+
+def test_invite_is_accepted_in_lower_case_and_cyrillic_homoglyphs(invite, start_sign_in):
+    invite.code = "ABCE2345"
+    db.session.commit()
+
+    assert start_sign_in()(" авсе-2345 ").status_code == 200
+
+
+def test_one_of_two_racing_users_wins_the_invite(invite, start_sign_in):
+    attempts = [partial(start_sign_in(email), invite.code) for email in (EMAIL, "b@sadyba.test")]
+
+    assert sorted(response.status_code for response in run_concurrently(attempts)) == [200, 409]
+
+
+def test_one_of_two_racing_owner_invites_wins_the_house(house, start_sign_in):
+    attempts = [
+        partial(start_sign_in(email), create_invite(house, Role.OWNER).code)
+        for email in (EMAIL, "b@sadyba.test")
+    ]
+
+    assert sorted(response.status_code for response in run_concurrently(attempts)) == [200, 409]
+
+
+@pytest.mark.parametrize(("seconds_left", "expected_status"), [(1, 200), (0, 409)])
+def test_invite_lasts_14_days(house, start_sign_in, time_machine, seconds_left, expected_status):
+    time_machine.move_to(get_now(), tick=False)
+    invite = create_invite(house)
+
+    time_machine.shift(timedelta(days=14, seconds=-seconds_left))
+
+    assert start_sign_in()(invite.code).status_code == expected_status
+
+
+def test_revoked_invite_returns_409(invite, owner, start_sign_in):
+    owner.post(f"/invites/{invite.id}/revoke")
+
+    assert start_sign_in()(invite.code).status_code == 409
+
+
+def test_invite_of_a_previous_household_returns_409(invite, house, start_sign_in):
+    house.household_id = uuid4()
+    db.session.commit()
+
+    assert start_sign_in()(invite.code).status_code == 409
+
+
+@pytest.mark.parametrize(("failure_count", "expected_status"), [(9, 200), (10, 429)])
+def test_email_allows_ten_invite_failures_an_hour(
+    invite, start_sign_in, failure_count, expected_status
+):
+    join_town = start_sign_in()
+    for _index in range(failure_count):
+        join_town("00000000")
+
+    assert join_town(invite.code).status_code == expected_status
+
+
+@pytest.mark.parametrize(("member_count", "expected_status"), [(29, 200), (30, 409)])
+def test_house_holds_30_members(invite, house, start_sign_in, member_count, expected_status):
+    UserFactory.create_batch(member_count, house=house)
+
+    assert start_sign_in()(invite.code).status_code == expected_status
+
+
+def test_member_does_not_spend_an_invite(invite, neighbour, manager, start_sign_in):
+    user = start_sign_in(neighbour.user.email)(invite.code).json["user"]
+
+    assert user["houseNumber"] == "14"
+    assert manager.get(f"/invites/{invite.id}").json["status"] == "active"

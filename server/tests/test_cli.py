@@ -1,0 +1,76 @@
+import json
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from sadyba.core.access import Role
+from sadyba.core.database import db
+from sadyba.features.accounts.invites import find_invite
+from sadyba.features.towns.models import Town
+
+TOWN_OPTIONS = ("--name", "Бір", "--timezone", "Europe/Kyiv")
+
+
+@pytest.fixture
+def run_towns_command(app):
+    return lambda *arguments: app.test_cli_runner().invoke(args=["towns", *map(str, arguments)])
+
+
+def test_create_prints_a_manager_invite_of_the_town(run_towns_command):
+    output = json.loads(run_towns_command("create", *TOWN_OPTIONS).stdout)
+
+    invite = find_invite(output["managerInviteCode"])
+
+    assert (str(invite.town_id), invite.role) == (output["townId"], Role.MANAGER)
+
+
+def test_create_prints_three_distinct_webhook_secrets(run_towns_command):
+    secrets = json.loads(run_towns_command("create", *TOWN_OPTIONS).stdout)["webhookSecrets"]
+
+    assert list(secrets) == ["payments", "hubs", "securityCompany"]
+    assert len({secret for secret in secrets.values() if secret.startswith("whsec_")}) == 3
+
+
+@pytest.mark.parametrize(
+    ("option", "value"),
+    [
+        ("--name", " "),
+        ("--timezone", "Kyiv"),
+        ("--hub-gateway-url", "hubs.sadyba.test"),
+        ("--camera-gateway-url", "https://"),
+        ("--security-company-url", "https://security.sadyba.test:port"),
+        ("--payment-url-template", "https://pay.sadyba.test/{amount}"),
+    ],
+)
+def test_invalid_option_is_named_and_creates_no_town(run_towns_command, option, value):
+    result = run_towns_command("create", *TOWN_OPTIONS, option, value)
+
+    assert (result.exit_code, option in result.stderr) == (2, True)
+    assert db.session.scalar(select(Town)) is None
+
+
+def test_configure_changes_only_the_given_options(run_towns_command, town):
+    run_towns_command("configure", town.id, "--hub-gateway-url", "https://hubs.sadyba.test/")
+
+    db.session.refresh(town)
+    assert (town.name, town.hub_gateway_url) == ("Сосновий Бір", "https://hubs.sadyba.test")
+
+
+def test_empty_url_removes_the_integration(run_towns_command, town):
+    run_towns_command("configure", town.id, "--hub-gateway-url", "https://hubs.sadyba.test")
+
+    run_towns_command("configure", town.id, "--hub-gateway-url", "")
+
+    db.session.refresh(town)
+    assert town.hub_gateway_url is None
+
+
+def test_invite_manager_prints_a_new_invite(run_towns_command, town):
+    output = json.loads(run_towns_command("invite-manager", town.id).stdout)
+
+    assert find_invite(output["managerInviteCode"]).town_id == town.id
+
+
+def test_unknown_town_is_a_usage_error(run_towns_command):
+    assert run_towns_command("invite-manager", uuid4()).exit_code == 2
