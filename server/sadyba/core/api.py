@@ -11,9 +11,11 @@ from flask_jwt_extended import get_current_user, verify_jwt_in_request
 from pydantic import BaseModel
 from pydantic.alias_generators import to_camel
 from spectree import Response as ResponseSpec
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from sadyba.core.access import Actor, Anonymous, Roles
 from sadyba.core.database import db
+from sadyba.core.error_handlers import build_size_error
 from sadyba.core.errors import ApiError, ForbiddenError, InvalidInputError, NotFoundError
 from sadyba.core.openapi import BEARER_SCHEME, spec
 from sadyba.core.rate_limits import limit_user_requests
@@ -79,7 +81,7 @@ def build_endpoint(view: View, tag: str, options: RouteOptions) -> View:
     def handle_request(**arguments: Any) -> Any:
         # A request body can arrive slowly, so none is read while a database connection is held.
         if "json" in parameter_names:
-            request.get_data()
+            read_json_body()
         if "form" in parameter_names:
             authorize_request(options, arguments)
             db.session.close()
@@ -108,7 +110,8 @@ def add_validation(view: View, tag: str, options: RouteOptions) -> View:
         result = view(**arguments)
         if isinstance(result, Response):
             # spectree buffers a returned Response; Flask runs a WSGI callable unbuffered.
-            return lambda environ, start_response: result(environ, start_response)
+            # Without an explicit status, spectree would turn a 206 or a 304 into a 200.
+            return (lambda *wsgi_arguments: result(*wsgi_arguments)), result.status_code
         return ("" if result is None else result), status
 
     validate = spec.validate(
@@ -137,11 +140,22 @@ def authorize_request(options: RouteOptions, path_parameters: dict[str, Any]) ->
     raise ForbiddenError
 
 
+def read_json_body() -> None:
+    # Werkzeug silently cuts a chunked body at the limit, so one extra byte reveals an excess.
+    request.max_content_length = MAX_JSON_BYTES + 1
+    if len(request.get_data()) > MAX_JSON_BYTES:
+        raise build_size_error(MAX_JSON_BYTES)
+
+
 def check_json_body() -> None:
     """Refuse the bodies that spectree would otherwise treat as an empty object."""
-    if not request.is_json or (request.data and request.get_json(silent=True) is None):
-        raise ApiError("malformed_json", _("The request couldn't be read."))
-    if request.data and not isinstance(request.get_json(), dict):
+    if request.is_json and not request.data:
+        return
+    try:
+        body = request.get_json()
+    except (BadRequest, UnsupportedMediaType, RecursionError):
+        raise ApiError("malformed_json", _("The request couldn't be read.")) from None
+    if not isinstance(body, dict):
         raise InvalidInputError("invalid_input", _("The request couldn't be read."))
 
 

@@ -22,5 +22,12 @@ def test_range_request_returns_part_of_the_file(owner):
     assert (response.status_code, response.data) == (206, b"%PDF")
 
 
+def test_revalidation_returns_304(owner):
+    path = f"/files/{upload_pdf(owner)}"
+    etag = owner.get(path).headers["ETag"]
+
+    assert owner.get(path, headers={"If-None-Match": etag}).status_code == 304
+
+
 def test_thumbnail_of_a_pdf_is_the_pdf(owner):
     assert owner.get(f"/files/{upload_pdf(owner)}?thumbnail=true").data == PDF_CONTENT
