@@ -1,6 +1,6 @@
 """Identifies an upload by its content and re-encodes photos without their metadata."""
 
-import warnings
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -16,8 +16,8 @@ IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 PDF_HEADER_WINDOW = 1024
 
 register_heif_opener()
-Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
-warnings.simplefilter("error", Image.DecompressionBombWarning)
+# decode_image enforces MAX_IMAGE_PIXELS, which is above Pillow's own limit.
+Image.MAX_IMAGE_PIXELS = None
 
 
 class UnsupportedContentError(Exception):
@@ -46,13 +46,29 @@ def encode_image(image: Image.Image, image_format: str) -> bytes:
     return output.getvalue()
 
 
+def apply_orientation(image: Image.Image) -> Image.Image:
+    """Rotate `image` by its EXIF orientation, or return it unchanged if the EXIF is damaged."""
+    try:
+        return ImageOps.exif_transpose(image)
+    except (SyntaxError, ValueError, TypeError, struct.error):
+        return image
+
+
+def reduce_bit_depth(image: Image.Image) -> Image.Image:
+    """Scale 16-bit greyscale to 8 bits; Pillow's conversion would clip it to white."""
+    return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
+
+
 def decode_image(content: bytes) -> tuple[Image.Image, str | None]:
     """Return the upright RGB pixels of `content`, with no metadata but the colour profile."""
     with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as source:
         if source.width * source.height > MAX_IMAGE_PIXELS:
             raise TooManyPixelsError(f"{source.width}x{source.height} exceeds {MAX_IMAGE_PIXELS}")
-        source.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
-        upright = ImageOps.exif_transpose(source)
+        scaled = reduce_bit_depth(source)
+        scaled.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
+        # Loading first keeps a decoding error from passing as damaged EXIF.
+        scaled.load()
+        upright = apply_orientation(scaled)
         image = Image.new("RGB", upright.size, "white")
         if upright.has_transparency_data:
             upright = upright.convert("RGBA")
@@ -77,12 +93,16 @@ def process_image(content: bytes) -> ProcessedContent:
     )
 
 
+def is_pdf(content: bytes) -> bool:
+    header_offset = content.find(b"%PDF-", 0, PDF_HEADER_WINDOW)
+    # Any text can mention the header, so one that is not at the start needs the end marker too.
+    return header_offset == 0 or (header_offset > 0 and b"%%EOF" in content)
+
+
 def process_content(content: bytes) -> ProcessedContent:
     try:
         return process_image(content)
-    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
-        raise TooManyPixelsError(str(error)) from error
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
-        if b"%PDF-" in content[:PDF_HEADER_WINDOW]:
+        if is_pdf(content):
             return ProcessedContent(content, "application/pdf", "pdf")
         raise UnsupportedContentError(f"content is not PDF or one of {IMAGE_FORMATS}") from error

@@ -1,6 +1,7 @@
 import re
 import unicodedata
 from datetime import timedelta
+from threading import BoundedSemaphore
 from uuid import UUID
 
 from flask_babel import gettext as _
@@ -26,8 +27,12 @@ from sadyba.features.files.schemas import FileUpload
 from sadyba.integrations.file_storage import get_file_path, write_file
 
 MAX_BYTES_PER_DAY = 2**30
+# Per process. An image at the pixel limit takes about 500 MB to decode.
+MAX_CONCURRENT_DECODES = 2
 # Control characters, and the bidirectional overrides that can disguise an extension.
 HIDDEN_CHARACTERS = re.compile(r"[\x00-\x1f\x7f\u202a-\u202e\u2066-\u2069]")
+
+decode_semaphore = BoundedSemaphore(MAX_CONCURRENT_DECODES)
 
 
 def build_display_name(uploaded_name: str, extension: str) -> str:
@@ -40,7 +45,8 @@ def build_display_name(uploaded_name: str, extension: str) -> str:
 
 def process_upload(content: bytes) -> ProcessedContent:
     try:
-        return run_in_thread(process_content, content)
+        with decode_semaphore:
+            return run_in_thread(process_content, content)
     except TooManyPixelsError:
         message = _("The photo is over %(count)s megapixels.", count=MAX_IMAGE_PIXELS // 10**6)
         raise InvalidFieldError("file", message, "image_too_large") from None

@@ -27,6 +27,10 @@ def test_pdf_is_stored_unchanged(owner):
     assert owner.get(f"/files/{upload_pdf(owner)}").data == PDF_CONTENT
 
 
+def test_pdf_with_bytes_before_its_header_is_accepted(owner):
+    assert owner.upload_file(b"\r\n" + PDF_CONTENT, "a").json["mime"] == "application/pdf"
+
+
 @pytest.mark.parametrize(
     "content",
     [
@@ -109,6 +113,8 @@ def test_request_without_a_file_returns_422(owner, options):
 
 
 def test_retry_returns_the_first_file(owner):
-    first, second = (owner.upload_file(PDF_CONTENT, "a.pdf", clientId="form") for _index in range(2))
+    first, second = (
+        owner.upload_file(PDF_CONTENT, "a.pdf", clientId="form") for _index in range(2)
+    )
 
     assert first.json == second.json
