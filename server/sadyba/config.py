@@ -4,10 +4,21 @@ from pathlib import Path
 from typing import Annotated
 
 from flask import current_app
-from pydantic import AfterValidator, Field, ValidationError
+from pydantic import AfterValidator, Field, HttpUrl, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
+def check_url(url: str) -> str:
+    """Validate `url` but return it as written, because parsing escapes placeholders in braces."""
+    try:
+        HttpUrl(url)
+    except ValidationError as error:
+        raise ValueError(error.errors()[0]["msg"]) from None
+    return url
+
+
+Url = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(check_url)]
+BaseUrl = Annotated[Url, AfterValidator(lambda url: url.rstrip("/"))]
 
 
 class Settings(BaseSettings):

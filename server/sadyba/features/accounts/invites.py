@@ -94,12 +94,16 @@ def find_invite(code: str) -> Invite | None:
 
 def redeem_invite(invite: Invite, *, email: str, display_name: str, language: Language) -> User:
     # Every change of a household locks its house first, then its invites.
-    if invite.house_id:
-        db.session.get(House, invite.house_id, with_for_update={"key_share": True})
+    household_id = db.session.scalar(
+        select(House.household_id)
+        .where(House.id == invite.house_id)
+        .with_for_update(key_share=True)
+    )
     db.session.refresh(invite, with_for_update=True)
     if invite.used_by:
         raise ConflictError("invite_used", _("This invite has already been used."))
-    if invite.revoked_at or invite.expires_at <= get_now():
+    is_house_sold = invite.household_id != household_id
+    if invite.revoked_at or invite.expires_at <= get_now() or is_house_sold:
         raise ConflictError(
             "invite_expired", _("This invite is no longer valid. Ask for a new one.")
         )

@@ -64,14 +64,16 @@ def handle_disconnect(_reason: object = None) -> None:
 def can_join_room(room: str) -> bool:
     connection = db.session.get(SocketConnection, get_socket_id())
     actor = load_actor(connection.session_id) if connection else None
-    prefix, _separator, record_id = room.partition(":")
+    prefix, _separator, suffix = room.partition(":")
     if actor is None or prefix not in room_scopes:
         return False
     try:
-        room_scopes[prefix](actor, UUID(record_id))
+        record_id = UUID(suffix)
+        room_scopes[prefix](actor, record_id)
     except (ApiError, ValueError):
         return False
-    return True
+    # Events go to the canonical spelling of the id, so any other would be a silent room.
+    return suffix == str(record_id)
 
 
 @socketio.on("join")

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select, tuple_, update
 
 from sadyba.config import get_settings
 from sadyba.core.clock import get_now
@@ -35,7 +35,7 @@ DELIVERIES = (
     .join(User, User.id == InboxEntry.user_id)
     .join(UserSession, UserSession.user_id == User.id)
     .where(UserSession.push_token.is_not(None), ~IS_MUTED)
-    .order_by(UserSession.id)
+    .order_by(UserSession.id, Notification.id)
     .limit(MAX_MESSAGES_PER_REQUEST)
 )
 
@@ -56,11 +56,16 @@ def build_push_message(notification: Notification, user: User, session: UserSess
 
 
 @handle_job(PUSH_NOTIFICATIONS_JOB)
-def push_notifications(notification_ids: list[str], after_session_id: str | None = None) -> None:
-    """Send one gateway request and enqueue the next, so a retry repeats no earlier request."""
+def push_notifications(notification_ids: list[str], cursor: list[str] | None = None) -> None:
+    """Send one gateway request and enqueue the next, so a retry repeats no earlier request.
+
+    `cursor` holds the session id and the notification id of the last push sent.
+    """
     statement = DELIVERIES.where(Notification.id.in_(map(UUID, notification_ids)))
-    if after_session_id:
-        statement = statement.where(UserSession.id > UUID(after_session_id))
+    if cursor:
+        statement = statement.where(
+            tuple_(UserSession.id, Notification.id) > tuple(map(UUID, cursor))
+        )
     deliveries = db.session.execute(statement).all()
     gateway_url = get_settings().push_gateway_url
     if not deliveries or not gateway_url:
@@ -74,8 +79,9 @@ def push_notifications(notification_ids: list[str], after_session_id: str | None
         .values(push_token=None)
     )
     if len(deliveries) == MAX_MESSAGES_PER_REQUEST:
-        last_session_id = str(deliveries[-1].UserSession.id)
-        arguments = {"notification_ids": notification_ids, "after_session_id": last_session_id}
+        notification, _user, session = deliveries[-1]
+        next_cursor = [str(session.id), str(notification.id)]
+        arguments = {"notification_ids": notification_ids, "cursor": next_cursor}
         enqueue_job(PUSH_NOTIFICATIONS_JOB, arguments, max_age=PUSH_MAX_AGE)
 
 

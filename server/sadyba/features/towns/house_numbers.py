@@ -8,6 +8,9 @@ NUMBER_PREFIX = re.compile(r"^(?:(?:будинок|буд|house|no|#)[.\s]*)+(?=
 SEPARATOR = re.compile(r"[\s.,\-‐-―−]+")
 # Sorts after every letter, which puts 12/1 after 12А.
 SORT_SEPARATOR = "\u2044"
+UKRAINIAN_ALPHABET = "АБВГҐДЕЄЖЗИІЇЙКЛМНОПРСТУФХЦЧШЩЬЮЯ"
+# The code points of Ґ, Є, І and Ї are out of alphabetical order.
+TO_ALPHABETICAL_ORDER = str.maketrans(UKRAINIAN_ALPHABET, "".join(sorted(UKRAINIAN_ALPHABET)))
 
 
 def normalize_house_number(number: str) -> str:
@@ -22,4 +25,4 @@ def normalize_house_number(number: str) -> str:
 def build_sort_key(normalized_number: str) -> str:
     """Return a key whose code point order is 2, 12, 12А, 12/1, 100."""
     padded_number = re.sub(r"\d+", lambda match: match[0].zfill(8), normalized_number)
-    return re.sub(r"[/-]", SORT_SEPARATOR, padded_number)
+    return re.sub(r"[/-]", SORT_SEPARATOR, padded_number).translate(TO_ALPHABETICAL_ORDER)

@@ -2,12 +2,10 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BaseModel, Field
+from pydantic import AfterValidator, BaseModel
 
-from sadyba.config import BaseUrl
+from sadyba.config import BaseUrl, Url
 from sadyba.core.schemas import Name, OptionalPhone, Schema
-
-Url = Annotated[str, Field(pattern=r"^https?://")]
 
 
 def check_timezone(name: str) -> str:

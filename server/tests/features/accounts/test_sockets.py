@@ -39,7 +39,9 @@ def test_member_cannot_join_rooms_of_others(neighbour, owner, house, connect_soc
     assert [socket.call("join", room)["ok"] for room in rooms] == [False] * len(rooms)
 
 
-@pytest.mark.parametrize("room", [None, 1, ["town"], "", "request:1", f"request:{uuid4()}"], ids=type)
+@pytest.mark.parametrize(
+    "room", [None, 1, ["town"], "", "request:1", f"request:{uuid4()}"], ids=type
+)
 def test_invalid_room_is_refused(owner, connect_socket, room):
     assert connect_socket(owner).call("join", room) == {"ok": False}
 

@@ -110,7 +110,9 @@ def test_token_without_a_platform_returns_422(owner):
     assert list(owner.patch("/me", {"pushToken": "token"}).json["fields"]) == ["pushPlatform"]
 
 
-@pytest.mark.parametrize(("muted_category", "expected_tokens"), [("news", []), ("bills", ["token"])])
+@pytest.mark.parametrize(
+    ("muted_category", "expected_tokens"), [("news", []), ("bills", ["token"])]
+)
 def test_only_a_muted_category_sends_no_push(owner, push_gateway, muted_category, expected_tokens):
     register_token(owner)
     owner.put("/me/notification-settings", {"mutedCategories": [muted_category]})
