@@ -72,6 +72,15 @@ def test_mail_is_in_the_language_of_the_request(anonymous, mail_inbox):
     assert mail_inbox[0]["Subject"] == "Ваш код для входу в Sadyba"
 
 
+def test_code_is_not_mailed_without_the_required_tls(anonymous, email, mail_inbox, settings):
+    settings.mail_use_tls = True
+    request_code(anonymous, email)
+
+    run_due_jobs()
+
+    assert mail_inbox == []
+
+
 def test_sent_code_is_stored_only_as_a_hash(email, receive_code):
     code = receive_code(email)
 

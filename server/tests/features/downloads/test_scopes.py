@@ -45,3 +45,10 @@ def test_message_attachment_is_readable_by_the_house_and_managers(community, own
     send_message(manager, create_request(owner), fileIds=[file_id])
 
     assert list_readers(community, file_id) == (*HOUSE_12, "manager")
+
+
+def test_shared_item_photo_is_readable_by_the_town(community, manager):
+    file_id = upload_photo(manager)
+    manager.post("/shared-items", {"kind": "tool", "name": "Дриль", "fileIds": [file_id]})
+
+    assert list_readers(community, file_id) == MEMBERS
