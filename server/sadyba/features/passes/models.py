@@ -1,0 +1,101 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sadyba.core.database import HouseholdRecord
+
+ACTIVE_ROWS = text("status = 'active'")
+
+
+class PassType(StrEnum):
+    ONE_TIME = "one_time"
+    PERMANENT = "permanent"
+
+
+class PassStatus(StrEnum):
+    ACTIVE = "active"
+    USED = "used"
+    REVOKED = "revoked"
+    EXPIRED = "expired"
+
+
+class PassRefusalReason(StrEnum):
+    USED = "used"
+    REVOKED = "revoked"
+    EXPIRED = "expired"
+    NOT_YET_VALID = "not_yet_valid"
+
+
+class Pass(HouseholdRecord):
+    __tablename__ = "passes"
+    __table_args__ = (
+        Index(
+            "uq_passes_active_code",
+            "town_id",
+            "code",
+            unique=True,
+            postgresql_where=ACTIVE_ROWS,
+        ),
+        Index(None, "town_id", "code"),
+        Index(None, "household_id", "created_at", "id"),
+        Index(
+            "ix_passes_active_by_household",
+            "household_id",
+            "created_at",
+            "id",
+            postgresql_where=ACTIVE_ROWS,
+        ),
+        Index(
+            "ix_passes_active_by_town",
+            "town_id",
+            "created_at",
+            "id",
+            postgresql_where=ACTIVE_ROWS,
+        ),
+        Index("ix_passes_active_by_expiry", "valid_to", postgresql_where=ACTIVE_ROWS),
+    )
+
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    type: Mapped[PassType]
+    guest_name: Mapped[str]
+    plate: Mapped[str | None]
+    code: Mapped[str]
+    token: Mapped[str] = mapped_column(unique=True)
+    valid_from: Mapped[datetime]
+    # Exclusive: the first instant at which the pass no longer admits.
+    valid_to: Mapped[datetime | None]
+    # Stays `active` until the periodic task records the expiry; read PASS_STATUS instead.
+    status: Mapped[PassStatus] = mapped_column(default=PassStatus.ACTIVE)
+    used_at: Mapped[datetime | None]
+    revoked_at: Mapped[datetime | None]
+
+
+class PassEntry(HouseholdRecord):
+    """One row of the entry log. An approved entry request has no `pass_id`."""
+
+    __tablename__ = "pass_entries"
+    __table_args__ = (
+        Index(None, "town_id", "entered_at", "id"),
+        Index(None, "household_id", "entered_at", "id"),
+        Index(None, "pass_id", "entered_at", "id"),
+        Index(
+            "ix_pass_entries_flagged",
+            "town_id",
+            "entered_at",
+            "id",
+            postgresql_where=text("flag_reason IS NOT NULL"),
+        ),
+    )
+
+    pass_id: Mapped[UUID | None] = mapped_column(ForeignKey("passes.id"))
+    pass_type: Mapped[PassType | None]
+    guard_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    guest_name: Mapped[str]
+    plate: Mapped[str | None]
+    entered_at: Mapped[datetime]
+    is_offline: Mapped[bool] = mapped_column(default=False)
+    # The reason for which an offline entry would have been refused online.
+    flag_reason: Mapped[PassRefusalReason | None]
