@@ -206,6 +206,15 @@ def upgrade() -> None:
         op.f("ix_houses_town_id_sort_key_id"), "houses", ["town_id", "sort_key", "id"], unique=False
     )
     op.create_table(
+        "meter_reminders",
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("reminder_day", sa.Integer(), nullable=True),
+        sa.Column("configured_on", sa.Date(), nullable=False),
+        sa.Column("last_sent_period", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_meter_reminders_town_id")),
+        sa.PrimaryKeyConstraint("town_id", name=op.f("pk_meter_reminders")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -406,6 +415,31 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_alarm_states_house_id")),
         sa.PrimaryKeyConstraint("house_id", name=op.f("pk_alarm_states")),
     )
+    op.create_table(
+        "meters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "utility",
+            sa.Enum("water", "gas", "power", name="meterutility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("serial_number", sa.Text(), nullable=True),
+        sa.Column("has_night_zone", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("first_period", sa.Text(), nullable=False),
+        sa.Column("last_period", sa.Text(), nullable=True),
+        sa.Column("last_value", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("last_night_value", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_meters_house_id")),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_meters_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meters")),
+    )
+    op.create_index(op.f("ix_meters_house_id"), "meters", ["house_id"], unique=False)
+    op.create_index(op.f("ix_meters_town_id"), "meters", ["town_id"], unique=False)
     op.create_table(
         "poll_options",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -765,6 +799,52 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "meter_readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("meter_id", sa.Uuid(), nullable=False),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("night_value", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("previous_value", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("previous_night_value", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("is_meter_replaced", sa.Boolean(), nullable=False),
+        sa.Column(
+            "consumption",
+            sa.Numeric(precision=12, scale=3),
+            sa.Computed(
+                "value - CASE WHEN is_meter_replaced THEN 0 ELSE previous_value END", persisted=True
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "night_consumption",
+            sa.Numeric(precision=12, scale=3),
+            sa.Computed(
+                "night_value - CASE WHEN is_meter_replaced THEN 0 ELSE previous_night_value END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.Column("submitted_by", sa.Uuid(), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["house_id"], ["houses.id"], name=op.f("fk_meter_readings_house_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meter_id"], ["meters.id"], name=op.f("fk_meter_readings_meter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["submitted_by"], ["users.id"], name=op.f("fk_meter_readings_submitted_by")
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_meter_readings_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meter_readings")),
+        sa.UniqueConstraint("meter_id", "period", name=op.f("uq_meter_readings_meter_id_period")),
+    )
+    op.create_table(
         "muted_categories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -790,6 +870,82 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_muted_categories_user_id")
         ),
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_categories")),
+    )
+    op.create_table(
+        "passes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("one_time", "permanent", name="passtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("guest_name", sa.Text(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("valid_from", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("valid_to", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "used",
+                "revoked",
+                "expired",
+                name="passstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_passes_created_by")),
+        sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_passes_house_id")),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_passes_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passes")),
+        sa.UniqueConstraint("token", name=op.f("uq_passes_token")),
+    )
+    op.create_index(
+        "ix_passes_active_by_expiry",
+        "passes",
+        ["valid_to"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_passes_active_by_household",
+        "passes",
+        ["household_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_passes_active_by_town",
+        "passes",
+        ["town_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(op.f("ix_passes_created_by"), "passes", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_passes_household_id_created_at_id"),
+        "passes",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_passes_town_id_code"), "passes", ["town_id", "code"], unique=False)
+    op.create_index(
+        "uq_passes_active_code",
+        "passes",
+        ["town_id", "code"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
         "payments",
@@ -1373,6 +1529,68 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pass_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("pass_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "pass_type",
+            sa.Enum("one_time", "permanent", name="passtype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("guest_name", sa.Text(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_offline", sa.Boolean(), nullable=False),
+        sa.Column(
+            "flag_reason",
+            sa.Enum(
+                "used",
+                "revoked",
+                "expired",
+                "not_yet_valid",
+                name="passrefusalreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_pass_entries_guard_id")),
+        sa.ForeignKeyConstraint(["house_id"], ["houses.id"], name=op.f("fk_pass_entries_house_id")),
+        sa.ForeignKeyConstraint(["pass_id"], ["passes.id"], name=op.f("fk_pass_entries_pass_id")),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_pass_entries_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pass_entries")),
+    )
+    op.create_index(
+        "ix_pass_entries_flagged",
+        "pass_entries",
+        ["town_id", "entered_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("flag_reason IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_pass_entries_household_id_entered_at_id"),
+        "pass_entries",
+        ["household_id", "entered_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pass_entries_pass_id_entered_at_id"),
+        "pass_entries",
+        ["pass_id", "entered_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pass_entries_town_id_entered_at_id"),
+        "pass_entries",
+        ["town_id", "entered_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "payment_confirmations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
@@ -1533,6 +1751,70 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_table(
+        "entry_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("guest_name", sa.Text(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "cancelled",
+                "expired",
+                name="entryrequeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("entry_id", sa.Uuid(), nullable=True),
+        sa.Column("house_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["decided_by"], ["users.id"], name=op.f("fk_entry_requests_decided_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["entry_id"], ["pass_entries.id"], name=op.f("fk_entry_requests_entry_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["users.id"], name=op.f("fk_entry_requests_guard_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["house_id"], ["houses.id"], name=op.f("fk_entry_requests_house_id")
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_entry_requests_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_requests")),
+    )
+    op.create_index(
+        op.f("ix_entry_requests_decided_by"), "entry_requests", ["decided_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_entry_requests_household_id_created_at_id"),
+        "entry_requests",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_entry_requests_pending",
+        "entry_requests",
+        ["town_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_entry_requests_town_id_created_at_id"),
+        "entry_requests",
+        ["town_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "payment_items",

@@ -7,12 +7,14 @@ from sadyba.core.access import Actor
 from sadyba.core.errors import NotFoundError
 from sadyba.core.queries import load_record
 from sadyba.features.files.models import AttachmentTarget, File
+from sadyba.features.meters.operations import load_meter_reading
 from sadyba.features.posts.operations import load_post
 from sadyba.features.service_requests.operations import load_request_message
 from sadyba.features.sharing.operations import load_shared_item
 
 # Each function raises NotFoundError if the actor may not read the record.
 TARGET_SCOPES: dict[AttachmentTarget, Callable[[Actor, UUID], object]] = {
+    AttachmentTarget.METER_READING: load_meter_reading,
     AttachmentTarget.POST: load_post,
     AttachmentTarget.REQUEST_MESSAGE: load_request_message,
     AttachmentTarget.SHARED_ITEM: load_shared_item,

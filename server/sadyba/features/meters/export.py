@@ -1,0 +1,131 @@
+"""One period's readings as an XLSX workbook, with a row for each zone of each meter."""
+
+from decimal import Decimal
+from io import BytesIO
+from typing import Any
+
+from flask_babel import gettext as _
+from sqlalchemy import select
+from xlsxwriter import Workbook
+from xlsxwriter.worksheet import Worksheet
+
+from sadyba.core.access import Actor
+from sadyba.core.concurrency import run_in_thread
+from sadyba.core.database import db
+from sadyba.core.queries import ACTOR_TOWN_ID, fetch_rows
+from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
+from sadyba.features.meters.plausibility import get_unit_name
+from sadyba.features.meters.reports import IS_PERIOD_READING, IS_REPORTED
+from sadyba.features.towns.models import House
+
+XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+COLUMN_WIDTH = 18
+
+Cell = str | Decimal | None
+
+EXPORT_ROWS = (
+    select(
+        House.number,
+        House.account_number,
+        Meter.utility,
+        Meter.name,
+        Meter.serial_number,
+        Meter.has_night_zone,
+        MeterReading.previous_value,
+        MeterReading.value,
+        MeterReading.consumption,
+        MeterReading.previous_night_value,
+        MeterReading.night_value,
+        MeterReading.night_consumption,
+        MeterReading.is_meter_replaced,
+        MeterReading.corrected_at,
+    )
+    .join_from(Meter, House)
+    .outerjoin(MeterReading, IS_PERIOD_READING)
+    .where(Meter.town_id == ACTOR_TOWN_ID, IS_REPORTED)
+    .order_by(House.sort_key, Meter.created_at, Meter.id)
+)
+
+
+def build_header() -> list[Cell]:
+    return [
+        _("House number"),
+        _("Personal account"),
+        _("Meter type"),
+        _("Meter name"),
+        _("Serial number"),
+        _("Unit of measure"),
+        _("Tariff zone"),
+        _("Previous reading"),
+        _("Current reading"),
+        _("Consumption"),
+        _("Remark"),
+    ]
+
+
+def get_meter_type_name(utility: MeterUtility) -> str:
+    match utility:
+        case MeterUtility.WATER:
+            return _("Water meter")
+        case MeterUtility.GAS:
+            return _("Gas meter")
+        case MeterUtility.POWER:
+            return _("Power meter")
+
+
+def build_remark(row: dict[str, Any]) -> str:
+    remarks = [
+        (row["value"] is None, _("Not submitted")),
+        (row["is_meter_replaced"], _("Meter replaced")),
+        (row["corrected_at"], _("Corrected by a manager")),
+    ]
+    return "; ".join(text for is_applicable, text in remarks if is_applicable)
+
+
+def build_zone_rows(row: dict[str, Any]) -> list[list[Cell]]:
+    meter_cells = [
+        row["number"],
+        row["account_number"],
+        get_meter_type_name(row["utility"]),
+        row["name"],
+        row["serial_number"],
+        get_unit_name(row["utility"]),
+    ]
+    day_cells = [row["previous_value"], row["value"], row["consumption"]]
+    night_cells = [row["previous_night_value"], row["night_value"], row["night_consumption"]]
+    remark = build_remark(row)
+    if not row["has_night_zone"]:
+        return [[*meter_cells, None, *day_cells, remark]]
+    return [
+        [*meter_cells, _("Day zone"), *day_cells, remark],
+        [*meter_cells, _("Night zone"), *night_cells, remark],
+    ]
+
+
+def write_cell(sheet: Worksheet, row_index: int, column_index: int, cell: Cell) -> None:
+    """Write by type, because `Worksheet.write` would turn text such as `=1+1` into a formula."""
+    if isinstance(cell, Decimal):
+        sheet.write_number(row_index, column_index, float(cell))
+    elif cell:
+        sheet.write_string(row_index, column_index, cell)
+
+
+def encode_workbook(sheet_name: str, rows: list[list[Cell]]) -> bytes:
+    output = BytesIO()
+    with Workbook(output, {"in_memory": True}) as workbook:
+        sheet = workbook.add_worksheet(sheet_name)
+        sheet.set_row(0, cell_format=workbook.add_format({"bold": True}))
+        sheet.set_column(0, len(rows[0]) - 1, COLUMN_WIDTH)
+        sheet.freeze_panes(1, 0)
+        for row_index, cells in enumerate(rows):
+            for column_index, cell in enumerate(cells):
+                write_cell(sheet, row_index, column_index, cell)
+    return output.getvalue()
+
+
+def export_readings(actor: Actor, period: str) -> bytes:
+    meter_rows = fetch_rows(EXPORT_ROWS, actor, period=period)
+    # Encoding a large town takes seconds, so the database connection is released first.
+    db.session.close()
+    zone_rows = [cells for row in meter_rows for cells in build_zone_rows(row)]
+    return run_in_thread(encode_workbook, period, [build_header(), *zone_rows])
