@@ -1,4 +1,7 @@
+from sadyba.features.downloads.operations import TARGET_SCOPES
+from sadyba.features.files.models import AttachmentTarget
 from tests.features.files.factories import upload_pdf, upload_photo
+from tests.features.meters.factories import MeterFactory, submit_reading
 from tests.features.service_requests.factories import create_request, send_message
 from tests.support.access import EVERYONE, HOUSE_12, MEMBERS
 from tests.support.community import Community
@@ -52,3 +55,14 @@ def test_shared_item_photo_is_readable_by_the_town(community, manager):
     manager.post("/shared-items", {"kind": "tool", "name": "Дриль", "fileIds": [file_id]})
 
     assert list_readers(community, file_id) == MEMBERS
+
+
+def test_meter_photo_is_readable_by_the_house_and_managers(community, owner, house):
+    file_id = upload_photo(owner)
+    submit_reading(owner, MeterFactory(house=house), 10, fileIds=[file_id])
+
+    assert list_readers(community, file_id) == (*HOUSE_12, "manager")
+
+
+def test_every_attachment_target_has_a_scope():
+    assert set(TARGET_SCOPES) == set(AttachmentTarget)
