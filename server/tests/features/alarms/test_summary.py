@@ -1,20 +1,13 @@
-from sqlalchemy import select
-
 from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.queries import require_row
-from sadyba.features.accounts.models import UserSession
-from sadyba.features.accounts.sessions import load_actor
 from sadyba.features.alarms.models import SecurityEventType
 from sadyba.features.alarms.summary import AlarmSummaryResponse, select_alarm_summary
 from tests.features.alarms.factories import IncidentFactory
+from tests.support.summaries import fetch_summary
 
 
 def get_summary(client):
-    session_id = db.session.scalar(select(UserSession.id).where(UserSession.user_id == client.id))
-    actor = load_actor(session_id)
-    row = require_row(select(select_alarm_summary(actor.role).label("summary")), actor)
-    return AlarmSummaryResponse.model_validate(row["summary"])
+    summary = fetch_summary(client, select_alarm_summary(client.user.role))
+    return AlarmSummaryResponse.model_validate(summary)
 
 
 def test_household_gets_its_most_urgent_incident(house, owner):
