@@ -663,6 +663,20 @@ def upgrade() -> None:
         op.f("ix_borrows_item_id_start_id"), "borrows", ["item_id", "start", "id"], unique=False
     )
     op.create_index(
+        "ix_borrows_open_by_town",
+        "borrows",
+        ["town_id", "start", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('requested', 'approved')"),
+    )
+    op.create_index(
+        "ix_borrows_open_by_user",
+        "borrows",
+        ["user_id", "start", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('requested', 'approved')"),
+    )
+    op.create_index(
         "ix_borrows_requested",
         "borrows",
         ["town_id", "start", "id"],

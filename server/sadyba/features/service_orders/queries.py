@@ -85,9 +85,12 @@ def build_order_paginator(
     statement = select_orders(role)
     if status:
         statement = statement.where(ServiceOrder.status == status)
-    if is_open is not None:
-        statement = statement.where(ServiceOrder.is_open if is_open else ~ServiceOrder.is_open)
     is_queue = is_open or status in (ServiceOrderStatus.NEW, ServiceOrderStatus.CONFIRMED)
+    if is_queue:
+        # Redundant beside an open `status`, but it selects the partial indexes.
+        statement = statement.where(ServiceOrder.is_open)
+    if is_open is False:
+        statement = statement.where(~ServiceOrder.is_open)
     return Paginator(
         Page[ServiceOrderResponse],
         statement,

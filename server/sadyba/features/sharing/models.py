@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sadyba.core.database import TownRecord
 from sadyba.core.periods import PeriodRecord, build_overlap_constraint
 
+HAS_OPEN_STATUS = text("status IN ('requested', 'approved')")
+
 
 class SharedItemKind(StrEnum):
     CAR = "car"
@@ -39,6 +41,12 @@ class Borrow(PeriodRecord):
         Index(None, "town_id", "start", "id"),
         Index(None, "item_id", "start", "id"),
         Index(None, "user_id", "start", "id"),
+        Index(
+            "ix_borrows_open_by_town", "town_id", "start", "id", postgresql_where=HAS_OPEN_STATUS
+        ),
+        Index(
+            "ix_borrows_open_by_user", "user_id", "start", "id", postgresql_where=HAS_OPEN_STATUS
+        ),
         Index(
             "ix_borrows_requested",
             "town_id",
