@@ -1,5 +1,7 @@
 """Compares a spreadsheet with the town's houses, and applies the difference."""
 
+from uuid import UUID
+
 from flask_babel import gettext as _
 from sqlalchemy import select
 
@@ -15,7 +17,7 @@ from sadyba.core.import_previews import (
 )
 from sadyba.core.updates import apply_changes
 from sadyba.features.households.house_rows import HouseRow, parse_table, recognize_heading
-from sadyba.features.households.houses import lock_house_list
+from sadyba.features.households.houses import lock_house_list, reset_alarm_states
 from sadyba.features.households.schemas import (
     HouseColumnMeaning,
     HouseFields,
@@ -92,6 +94,15 @@ class HouseImportPlan:
             self.new_houses.append(row.fields)
 
 
+def apply_plan(plan: HouseImportPlan, town_id: UUID) -> None:
+    for house, changes in plan.updates.items():
+        apply_changes(house, changes)
+    reset_alarm_states([house for house, changes in plan.updates.items() if changes.alarm_hub_id])
+    db.session.add_all(
+        House(town_id=town_id, **fields.model_dump(by_alias=False)) for fields in plan.new_houses
+    )
+
+
 def import_houses(actor: Actor, form: HouseImportForm) -> HouseImportResponse:
     # Reading a large workbook takes seconds, so the database connection is released first.
     db.session.close()
@@ -107,12 +118,7 @@ def import_houses(actor: Actor, form: HouseImportForm) -> HouseImportResponse:
 
     if not form.dry_run:
         require_no_errors(problems)
-        for house, changes in plan.updates.items():
-            apply_changes(house, changes)
-        db.session.add_all(
-            House(town_id=actor.town_id, **fields.model_dump(by_alias=False))
-            for fields in plan.new_houses
-        )
+        apply_plan(plan, actor.town_id)
     return HouseImportResponse(
         **build_preview_fields(form, table, problems),
         new_count=len(plan.new_houses),

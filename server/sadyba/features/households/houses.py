@@ -3,15 +3,17 @@
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.database import acquire_lock, db
 from sadyba.core.errors import ConflictError
 from sadyba.core.idempotency import claim_record_id
 from sadyba.core.queries import build_parameters
+from sadyba.core.realtime import get_household_room, publish_event
 from sadyba.core.updates import apply_changes
 from sadyba.features.accounts.invites import build_invite
+from sadyba.features.alarms.models import AlarmState
 from sadyba.features.households.queries import HAS_OWNER, HAS_OWNER_INVITE
 from sadyba.features.households.schemas import HouseCreate, HouseUpdate
 from sadyba.features.towns.models import House
@@ -39,6 +41,14 @@ def check_unique_fields(house: House) -> None:
             raise ConflictError("house_exists", message, {field: message})
 
 
+def reset_alarm_states(houses: list[House]) -> None:
+    """Make the alarm mode of `houses` unknown until their new hubs report."""
+    house_ids = [house.id for house in houses]
+    db.session.execute(delete(AlarmState).where(AlarmState.house_id.in_(house_ids)))
+    for house in houses:
+        publish_event("alarm:state", [get_household_room(house.household_id)], houseId=house.id)
+
+
 def create_house(actor: Actor, fields: HouseCreate) -> UUID:
     claim = claim_record_id(House, actor, fields.client_id)
     if claim.is_retry:
@@ -59,8 +69,11 @@ def create_house(actor: Actor, fields: HouseCreate) -> UUID:
 def update_house(actor: Actor, house_id: UUID, changes: HouseUpdate) -> None:
     lock_house_list(actor.town_id)
     house = load_house(actor, house_id, lock=True)
+    previous_hub_id = house.alarm_hub_id
     apply_changes(house, changes)
     check_unique_fields(house)
+    if house.alarm_hub_id != previous_hub_id:
+        reset_alarm_states([house])
 
 
 def invite_owners(actor: Actor) -> None:

@@ -16,6 +16,7 @@ from sadyba.core.transaction import commit_transaction
 from sadyba.features.accounts.models import Invite, User, UserSession
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.accounts.sessions import end_sessions
+from sadyba.features.bills.operations import transfer_unpaid_bills
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
 from sadyba.features.households.queries import build_member_scope
 from sadyba.features.towns.models import House
@@ -145,4 +146,5 @@ def transfer_house(actor: Actor, house_id: UUID) -> None:
     revoke_invites(Invite.house_id == house.id)
     end_memberships(list_member_ids(User.house_id == house.id))
     house.household_id = uuid4()
+    transfer_unpaid_bills(house)
     publish_member_change(actor.town_id, house)

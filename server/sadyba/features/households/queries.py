@@ -12,12 +12,14 @@ from sadyba.core.queries import (
     ACTOR_TOWN_ID,
     RECORD_ID,
     AnySelect,
+    build_household_scope,
     fetch_one,
     fetch_rows,
 )
 from sadyba.core.text import normalize_search_text
 from sadyba.features.accounts.models import Invite, User
 from sadyba.features.accounts.queries import IS_ACTIVE_INVITE, IS_MEMBER
+from sadyba.features.bills.summary import select_house_debt
 from sadyba.features.households.schemas import (
     HouseDetailResponse,
     HouseListQuery,
@@ -26,6 +28,7 @@ from sadyba.features.households.schemas import (
     MemberListQuery,
     MemberResponse,
 )
+from sadyba.features.service_requests.models import ServiceRequest
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
 
@@ -97,7 +100,19 @@ def build_house_paginator(
 
 @cache
 def build_house_detail(role: Role) -> AnySelect:
-    return select_houses(role).where(House.id == RECORD_ID)
+    statement = select_houses(role).where(House.id == RECORD_ID)
+    if role is Role.GUARD:
+        return statement
+    open_request_count = select(func.count(ServiceRequest.id)).where(
+        ServiceRequest.house_id == RECORD_ID,
+        ServiceRequest.is_open,
+        build_household_scope(ServiceRequest, role),
+    )
+    return statement.add_columns(
+        select_house_debt(RECORD_ID).label("debt_amount"),
+        select_house_debt(RECORD_ID, overdue_only=True).label("overdue_amount"),
+        open_request_count.scalar_subquery().label("open_request_count"),
+    )
 
 
 def list_houses(actor: Actor, query: HouseListQuery) -> Page[HouseResponse]:

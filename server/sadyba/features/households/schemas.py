@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from flask_babel import gettext as _
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from sadyba.core.access import Role
 from sadyba.core.import_previews import ImportColumn, ImportForm, ImportPreview
@@ -73,7 +73,9 @@ class HouseResponse(Schema):
 
 
 class HouseDetailResponse(HouseResponse):
-    pass
+    debt_amount: Annotated[int | None, Field(description="All bills not yet paid.")] = None
+    overdue_amount: int | None = None
+    open_request_count: int | None = None
 
 
 class HouseColumnMeaning(StrEnum):
