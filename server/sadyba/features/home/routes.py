@@ -1,0 +1,27 @@
+from sadyba.core.access import ALL_ROLES, HOUSEHOLD, MANAGERS, Actor
+from sadyba.core.api import Router
+from sadyba.features.home import queries
+from sadyba.features.home.schemas import (
+    HomeResponse,
+    SecurityOverviewResponse,
+    ServicesOverviewResponse,
+)
+
+routes = Router("home")
+
+
+@routes.get("/home", access=ALL_ROLES)
+def get_home(actor: Actor) -> HomeResponse:
+    return queries.get_home(actor)
+
+
+@routes.get("/home/services", access=HOUSEHOLD | MANAGERS)
+def get_services_overview(actor: Actor) -> ServicesOverviewResponse:
+    """The tiles of the Services tab."""
+    return queries.get_services_overview(actor)
+
+
+@routes.get("/home/security", access=HOUSEHOLD | MANAGERS)
+def get_security_overview(actor: Actor) -> SecurityOverviewResponse:
+    """The tiles of the Security tab."""
+    return queries.get_security_overview(actor)
