@@ -19,9 +19,9 @@ from sadyba.core.text import normalize_search_text, truncate_text
 
 HEADER_SEARCH_ROW_COUNT = 50
 MAX_QUOTED_LENGTH = 100
-TOTAL_LABEL = re.compile(
-    r"(разом|[ву]сього|підсум(ок|ки)|загалом|итого|всего|(grand |sub)?totals?)\b", re.IGNORECASE
-)
+TOTAL_WORD = r"(разом|[ву]сього|підсум(ок|ки)|загалом|итого|всего|(grand |sub)?totals?)\b"
+# "Разом", "Всього по вулиці" or "Total houses: 4", but not the note "Разом із гаражем".
+TOTAL_LABEL = re.compile(rf"{TOTAL_WORD}($|[,.]| (по|за|нараховано|for)\b|.*:)", re.IGNORECASE)
 SIGNATURE_LABEL = re.compile(
     r"\b(бухгалтер|директор|голова правління|підпис|виконавець|accountant|director|signature)\b"
     r"|^___",

@@ -18,6 +18,7 @@ NUMBER = re.compile(
     r"(?P<integer>[0-9]*|[1-9][0-9]{0,2}(?P<group>[ '.,])[0-9]{3}(?:(?P=group)[0-9]{3})*)"
     r"(?:(?!(?P=group))[.,](?P<fraction>[0-9]+))?"
 )
+SCIENTIFIC_NUMBER = re.compile(r"[0-9][.,](?P<fraction>[0-9]+)[eE]\+?(?P<exponent>[0-9]{1,2})")
 # Below this, a difference is the error of binary floating point, not a fraction of a kopeck.
 FLOAT_TOLERANCE = Decimal("1e-6")
 
@@ -33,6 +34,11 @@ class AmbiguousAmountError(InvalidAmountError):
 def parse_unsigned_number(text: str) -> Decimal:
     if AMBIGUOUS_NUMBER.fullmatch(text):
         raise AmbiguousAmountError
+    if match := SCIENTIFIC_NUMBER.fullmatch(text):
+        # 1.38240E+03 has its kopecks; 1.38E+03 lost them when the file was saved.
+        if len(match["fraction"]) < int(match["exponent"]) + 2:
+            raise AmbiguousAmountError
+        return Decimal(text.replace(",", "."))
     match = NUMBER.fullmatch(text)
     if not text or not match:
         raise InvalidAmountError

@@ -4,7 +4,7 @@ import re
 from functools import lru_cache
 
 from sadyba.core.schemas import MAX_NAME_LENGTH
-from sadyba.core.spreadsheets import TOTAL_LABEL
+from sadyba.core.spreadsheets import TOTAL_WORD
 from sadyba.core.text import normalize_search_text, truncate_text
 from sadyba.features.bills.import_schemas import BillColumnMeaning as Meaning
 from sadyba.features.bills.models import Utility
@@ -78,7 +78,7 @@ def recognize_heading(heading: str) -> Meaning | None:
     utilities = [meaning for meaning, stems in UTILITY_STEMS.items() if stems.search(text)]
     if utilities:
         return utilities[0] if len(utilities) == 1 else None
-    if TOTAL_LABEL.match(text):
+    if re.match(TOTAL_WORD, text):
         return Meaning.IGNORED
     return next((meaning for meaning, stems in GENERAL_STEMS if stems.search(text)), None)
 

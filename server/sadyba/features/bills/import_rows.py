@@ -1,5 +1,6 @@
 """Reads the charges in the rows of a table, and reports what it cannot read."""
 
+import re
 from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
@@ -10,7 +11,14 @@ from sadyba.core.formatting import format_money
 from sadyba.core.import_previews import ImportProblem, build_date_error, build_error, build_notice
 from sadyba.core.schemas import MAX_AMOUNT_KOPECKS
 from sadyba.core.sheet_files import Cell, Row
-from sadyba.core.spreadsheets import TOTAL_LABEL, format_cell, is_date_cell, quote_cell
+from sadyba.core.spreadsheets import (
+    TOTAL_LABEL,
+    TOTAL_WORD,
+    format_cell,
+    is_date_cell,
+    list_texts,
+    quote_cell,
+)
 from sadyba.core.text import normalize_code, normalize_search_text
 from sadyba.features.bills import amounts
 from sadyba.features.bills.headings import build_label, recognize_utility
@@ -98,10 +106,14 @@ class ChargeReader:
         return bool(TOTAL_LABEL.match(format_cell(get_cell(row, self.layout.utility))))
 
     def is_remark(self, row: Row) -> bool:
-        """Detect a section title, a note or a dated signature."""
+        """Detect a total, a section title, a note or a dated signature."""
+        identifier = get_cell(row, self.layout.house) or get_cell(row, self.layout.account)
+        if format_cell(identifier)[:1].isdigit():
+            return False
+        if any(re.match(TOTAL_WORD, text, re.IGNORECASE) for text in list_texts(row)):
+            return True
         cells = (get_cell(row, column) for column in self.layout.charges)
-        has_amount = any(has_digit(cell) and not is_date_cell(cell) for cell in cells)
-        return not has_amount and not format_cell(get_cell(row, self.layout.house))[:1].isdigit()
+        return not any(has_digit(cell) and not is_date_cell(cell) for cell in cells)
 
     def find_account_house(self, row: Row) -> House | None:
         account = normalize_account_number(format_cell(get_cell(row, self.layout.account)))
@@ -201,7 +213,9 @@ class ChargeReader:
 
     def report_unknown_utility(self, row: Row) -> None:
         name = quote_cell(get_cell(row, self.layout.utility))
-        message = _("Unknown utility “%(name)s”", name=name)
+        message = (
+            _("Unknown utility “%(name)s”", name=name) if name else _("The utility is missing")
+        )
         hint = _("Correct the name, or write “Other: …” for a one-off charge")
         self.add_error(row, "unknown_utility", message, hint)
 

@@ -8,7 +8,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import insert, select, update
+from sqlalchemy import ARRAY, Integer, Text, Uuid, func, insert, literal, select, update
 
 from sadyba.core.access import Actor
 from sadyba.core.clock import get_now
@@ -158,25 +158,28 @@ def announce_import(town_id: UUID, plan: ImportPlan, due_date: date) -> None:
         publish_bill_change(town_id, [house.household_id for house in houses])
 
 
+def insert_bills(town_id: UUID, charges: list[Charge], form: BillImportForm) -> None:
+    """Insert one array a column, which costs a fraction of one parameter a value."""
+    rows = func.unnest(
+        literal([charge.house.id for charge in charges], ARRAY(Uuid)),
+        literal([charge.house.household_id for charge in charges], ARRAY(Uuid)),
+        literal([charge.utility.value for charge in charges], ARRAY(Text)),
+        literal([charge.label for charge in charges], ARRAY(Text)),
+        literal([charge.amount for charge in charges], ARRAY(Integer)),
+    ).table_valued("house_id", "household_id", "utility", "label", "amount")
+    bills = select(
+        rows.render_derived(),
+        func.gen_random_uuid().label("id"),
+        literal(town_id).label("town_id"),
+        literal(form.period).label("period"),
+        literal(form.due_date).label("due_date"),
+        literal(get_now()).label("created_at"),
+    )
+    db.session.execute(insert(Bill).from_select(bills.selected_columns.keys(), bills))
+
+
 def publish_plan(town_id: UUID, plan: ImportPlan, form: BillImportForm) -> None:
-    now = get_now()
-    new_bills = [
-        {
-            "town_id": town_id,
-            "house_id": charge.house.id,
-            "household_id": charge.house.household_id,
-            "utility": charge.utility,
-            "label": charge.label,
-            "amount": charge.amount,
-            "period": form.period,
-            "due_date": form.due_date,
-            "created_at": now,
-        }
-        for charge in plan.new_charges
-    ]
-    if new_bills:
-        # With RETURNING, SQLAlchemy sends a thousand rows a statement instead of one.
-        db.session.connection().execute(insert(Bill).returning(Bill.id), new_bills)
+    insert_bills(town_id, plan.new_charges, form)
     if plan.corrections:
         changes = [{"id": bill.id, "amount": charge.amount} for charge, bill in plan.corrections]
         db.session.execute(update(Bill), changes)
