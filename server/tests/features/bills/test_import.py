@@ -1,0 +1,161 @@
+"""Previewing and publishing. The file formats are in test_import_layouts.py."""
+
+import pytest
+
+from sadyba.core.database import db
+from sadyba.features.bills.models import Bill
+from tests.features.bills.factories import (
+    import_file,
+    list_notification_titles,
+    preview_file,
+    record_payment,
+    start_payment,
+)
+from tests.support.client import run_concurrently
+from tests.support.factories import HouseFactory
+from tests.support.recorders import record_statements
+
+pytestmark = pytest.mark.usefixtures("neighbour")
+
+TABLE = "house,gas,water\n12,100.50,20\n14,300,\n"
+CORRECTED_TABLE = TABLE.replace("100.50", "99")
+
+
+@pytest.fixture
+def gas_bill(manager, owner, neighbour):
+    """House 12's bill from an earlier import of TABLE."""
+    import_file(manager, TABLE)
+    [bill] = [bill for bill in owner.list_items("/bills") if bill["utility"] == "gas"]
+    return db.session.get_one(Bill, bill["id"])
+
+
+def list_problem_codes(preview):
+    return [problem["code"] for problem in preview["problems"]]
+
+
+def test_preview_counts_the_bills_houses_and_total(manager):
+    preview = preview_file(manager, TABLE)
+
+    assert (preview["newBillCount"], preview["houseCount"]) == (3, 2)
+    assert preview["totalAmount"] == 420_50
+
+
+def test_preview_lists_the_columns_with_their_meanings(manager):
+    columns = preview_file(manager, "Будинок;Газ;До сплати\n12;5;7")["columns"]
+
+    assert [(column["heading"], column["meaning"]) for column in columns] == [
+        ("Будинок", "house"),
+        ("Газ", "gas"),
+        ("До сплати", "ignored"),
+    ]
+
+
+def test_preview_publishes_nothing(manager):
+    preview_file(manager, TABLE)
+
+    assert manager.list_items("/bills") == []
+
+
+def test_published_bills_take_the_forms_period_and_due_date(manager, neighbour):
+    import_file(manager, TABLE)
+
+    [bill] = neighbour.list_items("/bills")
+
+    assert (bill["amount"], bill["period"], bill["dueDate"]) == (300_00, "2027-04", "2099-05-20")
+
+
+def test_one_wrong_row_publishes_nothing(manager):
+    response = import_file(manager, TABLE + "99,5,\n")
+
+    assert (response.status_code, response.json["fields"]) == (422, {"rows.4": "No house “99”"})
+    assert manager.list_items("/bills") == []
+
+
+def test_house_is_notified_once_with_its_sum(manager, owner):
+    import_file(manager, TABLE)
+
+    [notification] = owner.list_items("/notifications")
+
+    assert notification["body"].startswith("120,50")
+
+
+@pytest.mark.usefixtures("gas_bill")
+def test_same_file_again_adds_nothing(manager, owner):
+    result = import_file(manager, TABLE).json
+
+    assert (result["newBillCount"], result["unchangedCount"]) == (0, 3)
+    assert list_notification_titles(owner) == ["New bills"]
+
+
+def test_concurrent_imports_publish_once(manager):
+    responses = run_concurrently([lambda: import_file(manager, TABLE)] * 3)
+
+    assert sorted(response.json["newBillCount"] for response in responses) == [0, 0, 3]
+
+
+@pytest.mark.usefixtures("gas_bill")
+def test_changed_amount_is_previewed_as_a_correction(manager):
+    [correction] = preview_file(manager, CORRECTED_TABLE)["corrections"]
+
+    assert (correction["previousAmount"], correction["amount"]) == (100_50, 99_00)
+
+
+def test_correction_changes_the_unpaid_bill(manager, gas_bill):
+    import_file(manager, CORRECTED_TABLE)
+
+    assert gas_bill.amount == 99_00
+
+
+def test_correction_leaves_a_pending_bill_alone(manager, owner, gas_bill):
+    start_payment(owner, gas_bill)
+
+    result = import_file(manager, CORRECTED_TABLE).json
+
+    assert (gas_bill.amount, list_problem_codes(result)) == (100_50, ["bill_locked"])
+
+
+def test_correction_leaves_a_paid_bill_alone(manager, gas_bill):
+    record_payment(manager, gas_bill)
+
+    result = import_file(manager, CORRECTED_TABLE).json
+
+    assert (gas_bill.amount, list_problem_codes(result)) == (100_50, ["bill_locked"])
+
+
+def test_same_file_does_not_restore_a_void_bill(manager, gas_bill):
+    manager.post(f"/bills/{gas_bill.id}/void")
+
+    result = import_file(manager, TABLE).json
+
+    assert (result["newBillCount"], list_problem_codes(result)) == (0, ["bill_void"])
+
+
+def test_new_amount_replaces_a_void_bill(manager, gas_bill):
+    manager.post(f"/bills/{gas_bill.id}/void")
+
+    assert import_file(manager, CORRECTED_TABLE).json["newBillCount"] == 1
+
+
+@pytest.mark.usefixtures("gas_bill")
+def test_charge_removed_from_the_file_is_reported(manager):
+    preview = preview_file(manager, TABLE.replace("100.50", "0"))
+
+    assert list_problem_codes(preview) == ["charge_removed"]
+
+
+def test_statement_count_does_not_grow_with_the_rows(manager, town):
+    houses = HouseFactory.create_batch(20, town=town)
+    long_table = TABLE + "".join(f"{house.number},1,2\n" for house in houses)
+
+    with record_statements() as short_statements:
+        import_file(manager, TABLE, period="2027-01")
+    with record_statements() as long_statements:
+        import_file(manager, long_table, period="2027-02")
+
+    assert len(long_statements) <= len(short_statements)
+
+
+def test_invalid_column_mapping_returns_422(manager):
+    response = import_file(manager, TABLE, columnMapping='{"1": "salary"}')
+
+    assert "columnMapping" in response.json["fields"]

@@ -1,0 +1,233 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import func, select
+
+from sadyba.core.clock import get_now
+from sadyba.core.database import db
+from sadyba.features.bills.models import PaymentConfirmation
+from sadyba.features.towns.models import generate_webhook_secret
+from tests.features.bills.factories import (
+    BillFactory,
+    get_bill,
+    get_status,
+    list_notification_titles,
+    record_payment,
+    report_payment,
+    start_payment,
+)
+from tests.support.client import run_concurrently
+from tests.support.factories import TownFactory
+from tests.support.stub_servers import post_webhook
+
+
+def list_review_reasons(manager):
+    return [review["reason"] for review in manager.list_items("/payment-reviews")]
+
+
+def count_confirmations():
+    return db.session.scalar(select(func.count(PaymentConfirmation.id)))
+
+
+def test_success_pays_the_bill(town, owner, bill, payment):
+    response = report_payment(town, payment)
+
+    assert response.status_code == 200
+    assert get_status(owner, bill) == "paid"
+    assert get_bill(owner, bill)["paidAt"]
+
+
+def test_success_is_published_to_the_household_and_managers(town, house, payment, socket_events):
+    report_payment(town, payment)
+
+    [event] = [event for event in socket_events if event.name == "bill:status"]
+
+    assert set(event.rooms) == {f"household:{house.household_id}", f"town:{town.id}:manager"}
+
+
+def test_success_notifies_the_household(town, resident, payment):
+    report_payment(town, payment)
+
+    assert list_notification_titles(resident) == ["Payment received"]
+
+
+def test_wrong_signature_returns_401(town, payment):
+    data = {"paymentId": payment["id"], "amount": payment["amount"], "currency": "UAH"}
+
+    response = post_webhook(
+        f"/webhooks/payments/{town.id}", generate_webhook_secret(), "payment.succeeded", data
+    )
+
+    assert response.status_code == 401
+
+
+def test_another_towns_page_cannot_pay_the_bill(owner, bill, payment):
+    report_payment(TownFactory(), payment)
+
+    assert get_status(owner, bill) == "pending"
+
+
+def test_failure_makes_the_bill_unpaid(town, owner, bill, payment):
+    report_payment(town, payment, "failed")
+
+    assert get_status(owner, bill) == "unpaid"
+
+
+def test_failure_of_an_earlier_payment_keeps_the_bill_pending(town, owner, bill, payment):
+    start_payment(owner, bill)
+
+    report_payment(town, payment, "failed")
+
+    assert get_status(owner, bill) == "pending"
+
+
+def test_success_after_a_failure_pays_the_bill(town, owner, bill, payment):
+    report_payment(town, payment, "failed")
+    report_payment(town, payment)
+
+    assert get_status(owner, bill) == "paid"
+
+
+def test_repeated_success_and_older_failure_change_nothing(town, owner, manager, bill, payment):
+    report_payment(town, payment)
+    expected = get_bill(owner, bill)
+
+    report_payment(town, payment)
+    report_payment(town, payment, "failed", timestamp=get_now() - timedelta(minutes=5))
+
+    assert get_bill(owner, bill) == expected
+    assert list_review_reasons(manager) == []
+
+
+def test_every_confirmation_is_stored(town, payment):
+    for outcome in ("succeeded", "succeeded", "failed"):
+        report_payment(town, payment, outcome)
+
+    assert count_confirmations() == 3
+
+
+def test_redelivery_is_stored_once(town, payment):
+    report_payment(town, payment, webhook_id="delivery")
+
+    assert report_payment(town, payment, webhook_id="delivery").status_code == 200
+    assert count_confirmations() == 1
+
+
+def test_concurrent_successes_of_two_payments_pay_once(app, town, owner, manager, bill, payment):
+    payments = [payment, start_payment(owner, bill).json]
+    db.session.refresh(town)
+
+    def report_success():
+        with app.app_context():
+            return report_payment(town, payments.pop())
+
+    run_concurrently([report_success] * 2)
+
+    assert list_review_reasons(manager) == ["already_paid"]
+
+
+def test_success_at_hour_49_pays_the_bill(town, owner, bill, payment, time_machine):
+    time_machine.move_to(get_now() + timedelta(hours=49))
+
+    report_payment(town, payment)
+
+    assert get_status(owner, bill) == "paid"
+
+
+@pytest.mark.parametrize(
+    ("data", "expected_reason"),
+    [
+        ({"amount": 1382_39}, "wrong_amount"),
+        ({"currency": "USD"}, "wrong_currency"),
+        ({"paymentId": str(uuid4())}, "unknown_payment"),
+        ({"paymentId": "order-17"}, "unknown_payment"),
+    ],
+    ids=["amount", "currency", "unknown id", "malformed id"],
+)
+def test_mismatch_goes_to_review(town, manager, bill, payment, data, expected_reason):
+    report_payment(town, payment, **data)
+
+    assert list_review_reasons(manager) == [expected_reason]
+    assert get_status(manager, bill) == "pending"
+
+
+def test_repeated_mismatch_is_reviewed_once(town, manager, payment):
+    report_payment(town, payment, amount=1)
+    report_payment(town, payment, amount=1)
+
+    assert list_review_reasons(manager) == ["wrong_amount"]
+
+
+def test_second_transaction_of_a_payment_goes_to_review(town, manager, payment):
+    report_payment(town, payment)
+    report_payment(town, payment, transactionId="second")
+
+    assert list_review_reasons(manager) == ["already_paid"]
+
+
+def test_payment_with_one_paid_bill_pays_none_of_the_others(town, owner, manager, house, bill):
+    other_bill = BillFactory(house=house)
+    payment = start_payment(owner, bill, other_bill).json
+    record_payment(manager, bill)
+
+    report_payment(town, payment)
+
+    assert get_status(owner, other_bill) == "pending"
+    assert list_review_reasons(manager) == ["already_paid"]
+
+
+def test_late_success_for_a_corrected_bill_goes_to_review(town, manager, bill, payment):
+    report_payment(town, payment, "failed")
+    manager.patch(f"/bills/{bill.id}", {"amount": 2000_00})
+
+    report_payment(town, payment)
+
+    assert list_review_reasons(manager) == ["bill_changed"]
+
+
+def test_late_success_for_a_void_bill_goes_to_review(town, manager, bill, payment):
+    report_payment(town, payment, "failed")
+    manager.post(f"/bills/{bill.id}/void")
+
+    report_payment(town, payment)
+
+    assert list_review_reasons(manager) == ["bill_changed"]
+
+
+def test_review_shows_the_house_and_both_amounts(town, manager, payment):
+    report_payment(town, payment, amount=100)
+
+    [review] = manager.list_items("/payment-reviews")
+
+    assert (review["houseNumber"], review["amount"], review["expectedAmount"]) == (
+        "12",
+        100,
+        138240,
+    )
+
+
+def test_review_notifies_managers(town, manager, payment):
+    report_payment(town, payment, amount=1)
+
+    assert list_notification_titles(manager) == ["A payment needs review"]
+
+
+def test_resolved_review_moves_to_the_resolved_list(town, manager, payment):
+    report_payment(town, payment, amount=1)
+    [review] = manager.list_items("/payment-reviews")
+
+    manager.post(f"/payment-reviews/{review['id']}/resolve", {"note": "Refunded"})
+
+    [resolved_review] = manager.list_items("/payment-reviews", isResolved="true")
+    assert resolved_review["resolutionNote"] == "Refunded"
+    assert list_review_reasons(manager) == []
+
+
+def test_unknown_event_type_is_acknowledged_and_ignored(town, owner, bill, payment):
+    assert report_payment(town, payment, "processing").status_code == 200
+    assert get_status(owner, bill) == "pending"
+
+
+def test_malformed_event_returns_422(town, payment):
+    assert report_payment(town, payment, amount="a lot").status_code == 422
