@@ -1,0 +1,113 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import palettes from './src/constants/palettes.json';
+
+const APPLICATION_ID = 'ua.sadyba.app';
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'Sadyba uses the camera to attach photos and to scan guest passes.',
+    NSPhotoLibraryUsageDescription:
+      'Sadyba attaches the photos that you choose to posts and requests.',
+    NSFaceIDUsageDescription:
+      'Sadyba uses Face ID to confirm that it is you who controls the alarm.',
+  },
+  uk: {
+    NSCameraUsageDescription:
+      'Sadyba використовує камеру, щоб додавати фото й сканувати перепустки.',
+    NSPhotoLibraryUsageDescription: 'Sadyba додає обрані вами фото до дописів і звернень.',
+    NSFaceIDUsageDescription: 'Sadyba використовує Face ID, щоб охороною керували саме ви.',
+  },
+};
+const { en: defaultTexts } = PERMISSION_TEXTS;
+
+const config: ExpoConfig = {
+  name: 'Sadyba',
+  slug: 'sadyba',
+  scheme: 'sadyba',
+  version,
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  locales: { en: { ios: PERMISSION_TEXTS.en }, uk: { ios: PERMISSION_TEXTS.uk } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: palettes.light.background,
+    },
+    // A backup would copy one user's cache and unsent items to another phone.
+    allowBackup: false,
+    // Libraries declare these by default; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-video',
+    'expo-web-browser',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: defaultTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: defaultTexts.NSCameraUsageDescription,
+        photosPermission: defaultTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: defaultTexts.NSFaceIDUsageDescription }],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: palettes.light.accent,
+        sounds: ['./assets/siren.wav'],
+        defaultChannel: 'default',
+      },
+    ],
+    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+    [
+      'expo-secure-store',
+      { faceIDPermission: defaultTexts.NSFaceIDUsageDescription, configureAndroidBackup: false },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/adaptive-icon.png',
+        imageWidth: 240,
+        backgroundColor: palettes.light.background,
+        dark: { image: './assets/splash-dark.png', backgroundColor: palettes.dark.background },
+      },
+    ],
+    // The plugin uploads source maps, which needs a Sentry project.
+    ...(process.env.SENTRY_PROJECT ? ['@sentry/react-native'] : []),
+  ],
+};
+
+export default config;
