@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
+import { getProfile } from '@/http/generated/api';
+import type { UserResponse } from '@/http/generated/api.schemas';
+import { PERSISTED } from '@/http/queryClient';
+import { PROFILE_QUERY_KEY, type SessionManager } from '@/services/SessionManager';
+import { useSessionStore } from '@/stores/useSessionStore';
+
+export const SessionManagerContext = createContext<SessionManager | null>(null);
+export const UserContext = createContext<UserResponse | null>(null);
+
+export function useSessionManager(): SessionManager {
+  const manager = use(SessionManagerContext);
+  if (!manager) {
+    throw new Error('useSessionManager was called outside SessionManagerContext');
+  }
+  return manager;
+}
+
+export function useProfileQuery() {
+  const isSignedIn = useSessionStore((state) => !!state.session);
+  return useQuery({
+    queryKey: PROFILE_QUERY_KEY,
+    queryFn: () => getProfile(),
+    meta: PERSISTED,
+    enabled: isSignedIn,
+  });
+}
+
+export function useUser(): UserResponse {
+  const user = use(UserContext);
+  if (!user) {
+    throw new Error('useUser was called outside UserContext');
+  }
+  return user;
+}
+
+export function useIsManager(): boolean {
+  return useUser().role === 'manager';
+}

@@ -1,0 +1,67 @@
+import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
+
+import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
+import { setServerReachable } from '@/stores/useConnectionStore';
+import { usePreferencesStore } from '@/stores/usePreferencesStore';
+import { useSessionStore } from '@/stores/useSessionStore';
+
+import { ApiError, NetworkError } from './errors';
+import type { ErrorResponse } from './generated/api.schemas';
+
+export const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+  transitional: { clarifyTimeoutError: true },
+});
+
+function getToken(): string | undefined {
+  return useSessionStore.getState().session?.token;
+}
+
+export function getRequestHeaders(): Record<string, string> {
+  const token = getToken();
+  return {
+    'Accept-Language': usePreferencesStore.getState().language,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+}
+
+export function getApiUrl(path: string, params?: object): string {
+  return httpClient.getUri({ url: path, params });
+}
+
+function convertError({ response, code }: AxiosError<Partial<ErrorResponse> | null>): Error {
+  setServerReachable(!!response || code === 'ETIMEDOUT');
+  if (!response) {
+    return new NetworkError(code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+  }
+  if (response.status === 401 && getToken()) {
+    useSessionStore.setState({ isRejected: true });
+  }
+  const body = response.data;
+  return new ApiError(response.status, body?.code ?? 'unknown', body?.message, body?.fields ?? {});
+}
+
+/** The transport of the generated client. Throws ApiError or NetworkError. */
+export async function sendRequest<Result>(
+  config: AxiosRequestConfig,
+  options?: AxiosRequestConfig,
+): Promise<Result> {
+  const token = getToken();
+  const [outcome] = await Promise.allSettled([
+    httpClient.request<Result>({
+      ...config,
+      ...options,
+      headers: { ...getRequestHeaders(), ...config.headers, ...options?.headers },
+    }),
+  ]);
+  // An answer meant for one user must not reach the next user's cache, or continue their work.
+  if (token !== getToken()) {
+    throw new NetworkError('session_changed');
+  }
+  if (outcome.status === 'rejected') {
+    throw axios.isAxiosError(outcome.reason) ? convertError(outcome.reason) : outcome.reason;
+  }
+  setServerReachable(true);
+  return outcome.value.data;
+}

@@ -1,0 +1,34 @@
+/** The server answered with an error. `userMessage` is in the user's language, when it sent one. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    readonly userMessage?: string,
+    readonly fields: Record<string, string> = {},
+  ) {
+    super(`HTTP ${status} with code ${code}`);
+  }
+}
+
+/** No answer arrived, so the request may or may not have taken effect. */
+export class NetworkError extends Error {
+  constructor(readonly reason: 'timeout' | 'unreachable' | 'session_changed') {
+    super(`Request failed: ${reason}`);
+  }
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** True if the record is gone or no longer the user's to see. */
+export function isAccessError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}
+
+export function isTemporaryError(error: unknown): boolean {
+  return (
+    error instanceof NetworkError ||
+    (error instanceof ApiError && (error.status === 429 || error.status >= 500))
+  );
+}

@@ -1,0 +1,51 @@
+import accounts from './accounts.json';
+import alarms from './alarms.json';
+import bills from './bills.json';
+import bookings from './bookings.json';
+import cameras from './cameras.json';
+import common from './common.json';
+import entryRequests from './entryRequests.json';
+import events from './events.json';
+import faq from './faq.json';
+import files from './files.json';
+import home from './home.json';
+import households from './households.json';
+import legal from './legal.json';
+import meters from './meters.json';
+import moderation from './moderation.json';
+import more from './more.json';
+import notifications from './notifications.json';
+import outages from './outages.json';
+import passes from './passes.json';
+import polls from './polls.json';
+import posts from './posts.json';
+import serviceOrders from './serviceOrders.json';
+import serviceRequests from './serviceRequests.json';
+import sharing from './sharing.json';
+
+export const uk = {
+  accounts,
+  alarms,
+  bills,
+  bookings,
+  cameras,
+  common,
+  entryRequests,
+  events,
+  faq,
+  files,
+  home,
+  households,
+  legal,
+  meters,
+  moderation,
+  more,
+  notifications,
+  outages,
+  passes,
+  polls,
+  posts,
+  serviceOrders,
+  serviceRequests,
+  sharing,
+};

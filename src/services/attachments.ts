@@ -1,0 +1,63 @@
+import { UPLOAD_TIMEOUT_MS } from '@/constants/limits';
+import { getApiUrl, getRequestHeaders } from '@/http/client';
+import { uploadFile } from '@/http/generated/api';
+import type { FileResponse } from '@/http/generated/api.schemas';
+import { useUploadStore } from '@/stores/useUploadStore';
+
+import type { FileService, LocalFile } from './types';
+
+/** A picked file that has not been attached yet. `id` is the `clientId` of its upload. */
+export interface LocalAttachment extends LocalFile {
+  id: string;
+}
+
+export type Attachment = LocalAttachment | FileResponse;
+
+export function isLocalAttachment(attachment: Attachment): attachment is LocalAttachment {
+  return 'uri' in attachment;
+}
+
+export function isImage(file: { mime: string }): boolean {
+  return file.mime.startsWith('image/');
+}
+
+export function getFileSource(fileId: string, params?: { thumbnail: boolean }) {
+  return { uri: getApiUrl(`/files/${fileId}`, params), headers: getRequestHeaders() };
+}
+
+async function uploadAttachment(files: FileService, attachment: LocalAttachment): Promise<string> {
+  const { id, name } = attachment;
+  const uploadedFileId = useUploadStore.getState()[id]?.fileId;
+  if (uploadedFileId) {
+    return uploadedFileId;
+  }
+  useUploadStore.setState({ [id]: { progress: 0 } });
+  try {
+    const file = await uploadFile(
+      { clientId: id, name: name.slice(-200), file: await files.createUploadPart(attachment) },
+      {
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress = 0 }) => useUploadStore.setState({ [id]: { progress } }),
+      },
+    );
+    useUploadStore.setState({ [id]: { progress: 1, fileId: file.id } });
+    return file.id;
+  } catch (error) {
+    useUploadStore.setState({ [id]: undefined });
+    throw error;
+  }
+}
+
+/** Returns the `fileIds` of `attachments`. A retry skips the files that are already uploaded. */
+export async function uploadAttachments(
+  files: FileService,
+  attachments: Attachment[],
+): Promise<string[]> {
+  const fileIds: string[] = [];
+  for (const attachment of attachments) {
+    fileIds.push(
+      isLocalAttachment(attachment) ? await uploadAttachment(files, attachment) : attachment.id,
+    );
+  }
+  return fileIds;
+}

@@ -1,0 +1,31 @@
+import type { SqlDatabase } from './types';
+
+/** Entry N upgrades `user_version` N to N + 1. Append to the list; never edit a released entry. */
+const MIGRATIONS = [
+  `CREATE TABLE cached_queries (
+     user_id TEXT NOT NULL,
+     query_key TEXT NOT NULL,
+     data TEXT NOT NULL,
+     updated_at INTEGER NOT NULL,
+     PRIMARY KEY (user_id, query_key)
+   );
+   CREATE TABLE queue_items (
+     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+     user_id TEXT NOT NULL,
+     client_id TEXT NOT NULL UNIQUE,
+     kind TEXT NOT NULL,
+     channel TEXT NOT NULL,
+     payload TEXT NOT NULL,
+     created_at TEXT NOT NULL,
+     failure_message TEXT
+   );`,
+];
+
+export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+  const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  for (let version = row?.user_version ?? 0; version < MIGRATIONS.length; version += 1) {
+    await database.execAsync(
+      `BEGIN; ${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}; COMMIT;`,
+    );
+  }
+}

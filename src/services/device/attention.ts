@@ -1,0 +1,36 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { Vibration } from 'react-native';
+
+import { reportError } from '../crashReports';
+import type { AttentionService } from '../types';
+
+const VIBRATION_PATTERN_MS = [0, 600, 400];
+
+export const attention: AttentionService = {
+  keepScreenAwake() {
+    const tag = randomUUID();
+    activateKeepAwakeAsync(tag).catch(reportError);
+    return () => void deactivateKeepAwake(tag).catch(reportError);
+  },
+
+  allowRotation() {
+    lockAsync(OrientationLock.DEFAULT).catch(reportError);
+    return () => void lockAsync(OrientationLock.PORTRAIT_UP).catch(reportError);
+  },
+
+  startSiren() {
+    setAudioModeAsync({ playsInSilentMode: true }).catch(reportError);
+    const player = createAudioPlayer(require('@assets/siren.wav'));
+    player.loop = true;
+    player.play();
+    Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+    return () => {
+      Vibration.cancel();
+      player.pause();
+      player.remove();
+    };
+  },
+};

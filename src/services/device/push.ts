@@ -1,0 +1,88 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { useSessionStore } from '@/stores/useSessionStore';
+
+import { i18n } from '../i18n';
+import type { PushMessage, PushService } from '../types';
+
+function parseMessage(notification: Notifications.Notification, isTapped: boolean): PushMessage {
+  const { title, data } = notification.request.content;
+  return {
+    title: title ?? '',
+    notificationId: String(data?.notificationId),
+    userId: String(data?.userId),
+    path: String(data?.path),
+    isTapped,
+  };
+}
+
+Notifications.setNotificationHandler({
+  async handleNotification(notification) {
+    const isShown =
+      parseMessage(notification, false).userId === useSessionStore.getState().session?.userId;
+    return {
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+      shouldPlaySound: isShown,
+      shouldSetBadge: false,
+    };
+  },
+});
+
+/** The channel ids match those that the server sends. */
+async function createAndroidChannels(): Promise<void> {
+  await Notifications.setNotificationChannelAsync('default', {
+    name: i18n.t('common.channels.default'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync('alarms', {
+    name: i18n.t('common.channels.alarms'),
+    importance: Notifications.AndroidImportance.MAX,
+    sound: 'siren.wav',
+    vibrationPattern: [0, 600, 400, 600, 400, 600],
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+  });
+}
+
+export const push: PushService = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+
+  async register() {
+    // Android 13 shows the permission prompt only once a channel exists.
+    if (Platform.OS === 'android') {
+      await createAndroidChannels();
+    }
+    let permission = await Notifications.getPermissionsAsync();
+    if (!permission.granted && permission.canAskAgain) {
+      permission = await Notifications.requestPermissionsAsync();
+    }
+    return permission.granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+  },
+
+  async unregister() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
+
+  async isPermissionRefused() {
+    return !(await Notifications.getPermissionsAsync()).granted;
+  },
+
+  onReceive(handler) {
+    function handleTap(response: Notifications.NotificationResponse | null): void {
+      if (response) {
+        Notifications.clearLastNotificationResponse();
+        handler(parseMessage(response.notification, true));
+      }
+    }
+    handleTap(Notifications.getLastNotificationResponse());
+    const subscriptions = [
+      Notifications.addNotificationResponseReceivedListener(handleTap),
+      Notifications.addNotificationReceivedListener((notification) =>
+        handler(parseMessage(notification, false)),
+      ),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+};

@@ -1,0 +1,151 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand';
+
+import { ApiError, isTemporaryError } from '@/http/errors';
+
+import { reportError } from '../crashReports';
+import { getErrorMessage } from '../i18n';
+import type { Services, SqlDatabase } from '../types';
+import { QUEUE_HANDLERS } from './handlers';
+import type { QueueHandler, QueueItem, QueueKind, QueuePayloads } from './types';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 10_000;
+
+const SELECT_ITEMS = `
+  SELECT client_id AS clientId, kind, channel, payload, created_at AS createdAt,
+         failure_message AS failureMessage
+  FROM queue_items WHERE user_id = ? ORDER BY kind = 'panic' DESC, sequence`;
+
+function getHandler<Kind extends QueueKind>(item: QueueItem<Kind>): QueueHandler<Kind> {
+  return QUEUE_HANDLERS[item.kind];
+}
+
+/**
+ * One user's writes that must reach the server. An item is stored before it is sent and removed
+ * only once acknowledged. Each channel is sent in order; channels do not wait for one another.
+ */
+export class OfflineQueue {
+  readonly store = createStore<{ items: QueueItem[] }>(() => ({ items: [] }));
+  private readonly activeChannels = new Set<string>();
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = MIN_RETRY_DELAY_MS;
+  private isStopped = false;
+
+  constructor(
+    private readonly services: Services,
+    private readonly database: SqlDatabase,
+    private readonly userId: string,
+  ) {}
+
+  async loadItems(): Promise<void> {
+    const rows = await this.database.getAllAsync<Omit<QueueItem, 'payload'> & { payload: string }>(
+      SELECT_ITEMS,
+      [this.userId],
+    );
+    this.store.setState({
+      items: rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) })),
+    });
+  }
+
+  /** Resolves once the item is stored. Pass `clientId` if a direct attempt already used one. */
+  async enqueueItem<Kind extends QueueKind>(
+    kind: Kind,
+    payload: QueuePayloads[Kind],
+    clientId: string = randomUUID(),
+  ): Promise<void> {
+    await this.database.runAsync(
+      `INSERT OR IGNORE INTO queue_items (user_id, client_id, kind, channel, payload, created_at)
+       VALUES (?, ?, ?, ?, ?, ?)`,
+      [
+        this.userId,
+        clientId,
+        kind,
+        QUEUE_HANDLERS[kind].getChannel(payload),
+        JSON.stringify(payload),
+        new Date().toISOString(),
+      ],
+    );
+    await this.loadItems();
+    void this.flushQueue();
+  }
+
+  async retryItem(item: QueueItem): Promise<void> {
+    await this.setFailureMessage(item, null);
+    await this.flushQueue();
+  }
+
+  async removeItem(item: QueueItem): Promise<void> {
+    await this.database.runAsync('DELETE FROM queue_items WHERE client_id = ?', [item.clientId]);
+    await this.loadItems();
+    await getHandler(item).releaseItem?.(item, this.services);
+  }
+
+  async flushQueue(): Promise<void> {
+    const channels = new Set(this.store.getState().items.map((item) => item.channel));
+    await Promise.all([...channels].map((channel) => this.flushChannel(channel)));
+  }
+
+  stopSending(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+
+  private findNextItem(channel: string): QueueItem | undefined {
+    const { items } = this.store.getState();
+    return this.isStopped
+      ? undefined
+      : items.find((item) => item.channel === channel && item.failureMessage === null);
+  }
+
+  private async flushChannel(channel: string): Promise<void> {
+    if (this.activeChannels.has(channel)) {
+      return;
+    }
+    this.activeChannels.add(channel);
+    try {
+      for (let item = this.findNextItem(channel); item; item = this.findNextItem(channel)) {
+        await this.sendItem(item);
+      }
+    } catch (error) {
+      if (!isTemporaryError(error) && !(error instanceof ApiError)) {
+        reportError(error);
+      }
+      this.scheduleRetry();
+    } finally {
+      this.activeChannels.delete(channel);
+    }
+  }
+
+  /** Throws if the item should be tried again later. A 401 keeps it for the next sign-in. */
+  private async sendItem(item: QueueItem): Promise<void> {
+    try {
+      await getHandler(item).sendItem(item, this.services);
+    } catch (error) {
+      if (isTemporaryError(error) || (error instanceof ApiError && error.status === 401)) {
+        throw error;
+      }
+      await this.setFailureMessage(item, getErrorMessage(error));
+      return;
+    }
+    this.retryDelayMs = MIN_RETRY_DELAY_MS;
+    await this.removeItem(item);
+  }
+
+  private async setFailureMessage(item: QueueItem, message: string | null): Promise<void> {
+    await this.database.runAsync('UPDATE queue_items SET failure_message = ? WHERE client_id = ?', [
+      message,
+      item.clientId,
+    ]);
+    await this.loadItems();
+  }
+
+  private scheduleRetry(): void {
+    if (this.isStopped) {
+      return;
+    }
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => void this.flushQueue(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+}

@@ -1,0 +1,17 @@
+import { createPassEntry } from '@/http/generated/api';
+import { invalidateResources } from '@/http/queryClient';
+
+import type { QueueHandler } from './types';
+
+export const passEntryHandler: QueueHandler<'passEntry'> = {
+  getChannel: () => 'gate',
+
+  async sendItem({ clientId, payload }) {
+    await createPassEntry(payload.passId, {
+      clientId,
+      enteredAt: payload.enteredAt,
+      isOffline: true,
+    });
+    await invalidateResources(['passes']);
+  },
+};

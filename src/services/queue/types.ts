@@ -1,0 +1,34 @@
+import type { LocalAttachment } from '../attachments';
+import type { Services } from '../types';
+
+/** Stored as JSON on the phone: changing a shape needs a migration in services/database.ts. */
+export interface QueuePayloads {
+  message: { requestId: string; text: string; attachments: LocalAttachment[] };
+  panic: { pressedAt: string };
+  passEntry: {
+    passId: string;
+    enteredAt: string;
+    guestName: string;
+    houseNumber: string;
+    plate: string | null;
+  };
+}
+
+export type QueueKind = keyof QueuePayloads;
+
+export interface QueueItem<Kind extends QueueKind = QueueKind> {
+  clientId: string;
+  kind: Kind;
+  channel: string;
+  payload: QueuePayloads[Kind];
+  createdAt: string;
+  /** Why the server refused the item. It is then kept, but not sent again until the user retries. */
+  failureMessage: string | null;
+}
+
+export interface QueueHandler<Kind extends QueueKind> {
+  getChannel(payload: QueuePayloads[Kind]): string;
+  /** Resolves once the server has the item and the query cache shows it. */
+  sendItem(item: QueueItem<Kind>, services: Services): Promise<void>;
+  releaseItem?(item: QueueItem<Kind>, services: Services): Promise<void>;
+}

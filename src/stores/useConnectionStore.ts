@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+
+interface ConnectionState {
+  /** False from a network failure or loss of signal until the server next answers. */
+  isServerReachable: boolean;
+  /** True once the socket has been down for longer than a normal reconnection. */
+  isSocketInterrupted: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>(() => ({
+  isServerReachable: true,
+  isSocketInterrupted: false,
+}));
+
+export function setServerReachable(isServerReachable: boolean): void {
+  if (useConnectionStore.getState().isServerReachable !== isServerReachable) {
+    useConnectionStore.setState({ isServerReachable });
+  }
+}
+
+export function useIsOffline(): boolean {
+  return useConnectionStore((state) => !state.isServerReachable);
+}

@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+interface Upload {
+  /** From 0 to 1. */
+  progress: number;
+  fileId?: string;
+}
+
+/** Running and finished uploads by attachment id. */
+export const useUploadStore = create<Record<string, Upload | undefined>>(() => ({}));
