@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, isSelected, onPress }: ChipProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      className="min-h-11 max-w-full justify-center"
+    >
+      <View
+        className={twMerge('rounded-full px-4 py-2', isSelected ? 'bg-foreground' : 'bg-inset')}
+      >
+        <Text
+          color={isSelected ? 'background' : 'foreground'}
+          className="font-medium text-[14px] leading-[20px]"
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

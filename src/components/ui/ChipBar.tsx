@@ -1,0 +1,26 @@
+import { ScrollView } from 'react-native';
+
+import { Chip } from './Chip';
+import type { ChoiceProps } from './types';
+
+/** A filter of one choice. It scrolls to the screen's edges, past the gutter. */
+export function ChipBar<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

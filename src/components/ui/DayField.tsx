@@ -1,0 +1,24 @@
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { DayPicker, type DayRange } from './DayPicker';
+import { Field } from './Field';
+import type { FormFieldProps } from './types';
+
+/** Holds a `YYYY-MM-DD` day. */
+export function DayField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  ...range
+}: FormFieldProps<Values> & DayRange) {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <DayPicker {...range} label={label} day={value} onChange={onChange} hasError={!!error} />
+    </Field>
+  );
+}

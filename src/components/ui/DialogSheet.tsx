@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { closeDialog, useDialogStore } from '@/stores/useDialogStore';
+
+import { Button } from './Button';
+import { Row } from './Row';
+import { RowGroup } from './RowGroup';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+function closeAndRun(action: () => void): void {
+  closeDialog();
+  action();
+}
+
+/** Renders the dialog that showMenu or showConfirmation opened. */
+export function DialogSheet() {
+  const { t } = useTranslation();
+  const dialog = useDialogStore((state) => state.dialog);
+  if (!dialog) {
+    return null;
+  }
+  return (
+    <Sheet title={dialog.title} onClose={closeDialog}>
+      {dialog.kind === 'menu' ? (
+        <RowGroup>
+          {dialog.items.map((item, index) => (
+            <Row
+              key={index}
+              title={item.label}
+              icon={item.icon}
+              tone={item.isDestructive ? 'danger' : 'neutral'}
+              titleColor={item.isDestructive ? 'danger' : 'foreground'}
+              isSelected={item.isSelected}
+              trailing={item.isSelected ? undefined : null}
+              onPress={() => closeAndRun(item.onPress)}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        <>
+          {!!dialog.message && (
+            <Text color="muted" className="pb-2">
+              {dialog.message}
+            </Text>
+          )}
+          <Button
+            label={dialog.confirmLabel}
+            variant={dialog.isDestructive ? 'danger' : 'primary'}
+            onPress={() => closeAndRun(dialog.onConfirm)}
+          />
+          <Button
+            label={dialog.cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={closeDialog}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

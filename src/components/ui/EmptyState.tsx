@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import type { Tone } from '@/constants/theme';
+
+import { Button, type ButtonProps } from './Button';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: ButtonProps | false;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
+  return (
+    <View className="items-center px-6 py-14">
+      <IconTile icon={icon} tone={tone} isLarge />
+      <Text role="heading" variant="heading" className="mt-4 text-center">
+        {title}
+      </Text>
+      <Text color="muted" className="mt-1.5 text-center">
+        {message}
+      </Text>
+      {action && <Button {...action} className="mt-5 px-5" />}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { useScheme } from '@/hooks/useTheme';
+
+export interface InputProps extends TextInputProps {
+  'aria-label': string;
+  hasError?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ hasError, className, onFocus, onBlur, ...props }: InputProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const scheme = useScheme();
+  return (
+    <TextInput
+      keyboardAppearance={scheme}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      {...props}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      className={twMerge(
+        'min-h-14 rounded-xl border border-border bg-surface px-4 font-regular text-[16px] text-foreground placeholder:text-muted',
+        props.multiline && 'min-h-32 py-4',
+        isFocused && 'border-foreground',
+        hasError && 'border-danger',
+        className,
+      )}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/useTheme';
+
+import { Button } from './Button';
+import { SelectBox } from './SelectBox';
+import { Sheet } from './Sheet';
+import type { ChoiceProps } from './types';
+
+interface NativePickerProps extends ChoiceProps<string> {
+  label: string;
+  hasError?: boolean;
+}
+
+/** The platform's picker: a wheel in a sheet on iOS, and the system dialog on Android. */
+export function NativePicker({ label, options, value, onChange, hasError }: NativePickerProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  const pickerProps = {
+    accessibilityLabel: label,
+    selectedValue: selectedOption?.value ?? '',
+    onValueChange: (newValue: string) => newValue && onChange(newValue),
+    children: (selectedOption
+      ? options
+      : [{ value: '', label: t('common.choose') }, ...options]
+    ).map((option) => <Picker.Item key={option.value} {...option} />),
+  };
+
+  if (Platform.OS !== 'ios') {
+    return (
+      <View>
+        <SelectBox label={label} text={selectedOption?.label} hasError={hasError} />
+        <Picker {...pickerProps} prompt={label} style={[StyleSheet.absoluteFill, { opacity: 0 }]} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <SelectBox
+        label={label}
+        text={selectedOption?.label}
+        hasError={hasError}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <Picker {...pickerProps} itemStyle={{ color: palette.foreground }} />
+          <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { Field } from './Field';
+import { NativePicker } from './NativePicker';
+import type { FormFieldProps, Option } from './types';
+
+interface PickerFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
+  options: Option<string>[];
+}
+
+export function PickerField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: PickerFieldProps<Values>) {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <NativePicker
+        label={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        hasError={!!error}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { ChoiceProps } from './types';
+
+export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <View role="tablist" className="flex-row rounded-3xl bg-inset">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 p-1"
+          >
+            <View
+              className={twMerge(
+                'flex-1 justify-center rounded-[20px] border px-2 py-1',
+                isSelected ? 'border-border bg-surface' : 'border-transparent',
+              )}
+            >
+              <Text
+                color={isSelected ? 'foreground' : 'muted'}
+                className={twMerge(
+                  'text-center text-[14px] leading-[18px]',
+                  isSelected ? 'font-semibold' : 'font-medium',
+                )}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
