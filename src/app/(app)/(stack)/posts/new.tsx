@@ -1,0 +1,1 @@
+export { PostFormScreen as default } from '@/components/posts/PostFormScreen';

@@ -1,0 +1,3 @@
+export { SignedOutLayout as default } from '@/components/layout/SignedOutLayout';
+
+export const unstable_settings = { anchor: 'welcome' };

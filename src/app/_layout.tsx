@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/components/layout/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/components/layout/CrashScreen';

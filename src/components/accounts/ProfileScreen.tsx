@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { DetailRow } from '@/components/ui/DetailRow';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TextField } from '@/components/ui/TextField';
+import { useProfileForm } from '@/hooks/accounts/useProfile';
+import { useUser } from '@/hooks/useSession';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const form = useProfileForm();
+  return (
+    <FormScreen form={form} title={t('accounts.profile.title')} submitLabel={t('common.save')}>
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('accounts.profile.name')}
+        hint={t('accounts.profile.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('accounts.profile.phone')}
+        hint={t('accounts.profile.phoneHint')}
+        placeholder="+380"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <RowGroup>
+        <DetailRow label={t('accounts.email.label')} value={user.email} />
+        <DetailRow label={t('accounts.profile.town')} value={user.townName} />
+        {!!user.houseNumber && (
+          <DetailRow label={t('accounts.profile.house')} value={user.houseNumber} />
+        )}
+        <DetailRow label={t('accounts.profile.role')} value={t(`common.roles.${user.role}`)} />
+      </RowGroup>
+    </FormScreen>
+  );
+}

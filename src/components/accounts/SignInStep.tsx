@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+
+interface SignInStepProps {
+  headline: string;
+  headlineAccent: string;
+  message: string;
+  submitButton: ButtonProps;
+  children: ReactNode;
+}
+
+export function SignInStep({
+  headline,
+  headlineAccent,
+  message,
+  submitButton,
+  children,
+}: SignInStepProps) {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('accounts.signIn')} footer={<Button {...submitButton} requiresNetwork />}>
+      <ScrollContent>
+        <Text role="heading" variant="title" className="mt-3">
+          {headline}{' '}
+          <Text variant="title" className="font-serif">
+            {headlineAccent}
+          </Text>
+        </Text>
+        <Text color="muted" className="-mt-1 mb-3">
+          {message}
+        </Text>
+        {children}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useAppStartup } from '@/hooks/useAppStartup';
+import { useSessionStore } from '@/stores/useSessionStore';
+
+import { AppProviders } from './AppProviders';
+import { UserProvider } from './UserProvider';
+
+export function RootLayout() {
+  const sessionManager = useAppStartup();
+  const isSignedIn = useSessionStore((state) => !!state.session);
+  if (!sessionManager) {
+    return null;
+  }
+  return (
+    <AppProviders sessionManager={sessionManager}>
+      <UserProvider>
+        <OverlayHost>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </Stack>
+        </OverlayHost>
+      </UserProvider>
+    </AppProviders>
+  );
+}

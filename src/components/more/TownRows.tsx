@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import Phone from 'lucide-react-native/icons/phone';
+import Settings from 'lucide-react-native/icons/settings-2';
+import Shield from 'lucide-react-native/icons/shield';
+import Users from 'lucide-react-native/icons/users';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useTown } from '@/hooks/towns/useTown';
+import { useUser } from '@/hooks/useSession';
+import { callPhone } from '@/services/phone';
+
+export function TownRows() {
+  const { t } = useTranslation();
+  const { role, townName } = useUser();
+  const { officePhone, guardPhone } = useTown().data ?? {};
+  return (
+    <RowGroup label={townName}>
+      {role === 'manager' && (
+        <Row
+          icon={Settings}
+          title={t('more.manage')}
+          meta={t('more.manageHint')}
+          onPress={() => router.push('/manage')}
+        />
+      )}
+      {role === 'owner' && (
+        <Row
+          icon={Users}
+          title={t('more.household')}
+          meta={t('more.householdHint')}
+          onPress={() => router.push('/household')}
+        />
+      )}
+      <Row icon={CircleHelp} title={t('more.faq')} onPress={() => router.push('/faq')} />
+      <Row icon={ZapOff} title={t('more.outages')} onPress={() => router.push('/outages')} />
+      {!!officePhone && role !== 'manager' && (
+        <Row
+          icon={Phone}
+          title={t('more.callOffice')}
+          meta={officePhone}
+          onPress={() => callPhone(officePhone)}
+        />
+      )}
+      {!!guardPhone && role !== 'guard' && (
+        <Row
+          icon={Shield}
+          title={t('more.callGuard')}
+          meta={guardPhone}
+          onPress={() => callPhone(guardPhone)}
+        />
+      )}
+    </RowGroup>
+  );
+}

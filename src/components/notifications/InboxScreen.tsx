@@ -1,0 +1,52 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { StackScreen } from '@/components/ui/StackScreen';
+import {
+  useMarkAllNotificationsRead,
+  useNotifications,
+} from '@/hooks/notifications/useNotifications';
+import { useCalendar } from '@/hooks/useCalendar';
+
+import { NotificationRow } from './NotificationRow';
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const notifications = useNotifications();
+  const markAllRead = useMarkAllNotificationsRead();
+
+  return (
+    <StackScreen
+      title={t('notifications.title')}
+      action={
+        !!notifications.data?.length && (
+          <IconButton
+            icon={CheckCheck}
+            label={t('notifications.markAllRead')}
+            requiresNetwork
+            isLoading={markAllRead.isPending}
+            onPress={markAllRead.mutate}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={notifications}
+        getSectionLabel={(notification) => calendar.formatDay(notification.createdAt)}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title={t('notifications.empty.title')}
+            message={t('notifications.empty.message')}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

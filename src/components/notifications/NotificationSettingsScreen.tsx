@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import {
+  useNotificationSettings,
+  useUpdateMutedCategories,
+} from '@/hooks/notifications/useNotifications';
+import { useUser } from '@/hooks/useSession';
+import { NotificationCategory, type NotificationSettings } from '@/http/generated/api.schemas';
+import { useIsOffline } from '@/stores/useConnectionStore';
+
+import { CATEGORY_ICONS } from './categoryIcons';
+import { PushRefusedNotice } from './PushRefusedNotice';
+
+const MEMBER_CATEGORIES = Object.values(NotificationCategory).filter(
+  (category) => category !== 'security',
+);
+const GUARD_CATEGORIES: NotificationCategory[] = ['guests'];
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const categories = useUser().role === 'guard' ? GUARD_CATEGORIES : MEMBER_CATEGORIES;
+  const settings = useNotificationSettings();
+  const update = useUpdateMutedCategories();
+
+  function renderSwitches({ mutedCategories }: NotificationSettings) {
+    const muted = update.isPending ? update.variables : mutedCategories;
+    return (
+      <RowGroup>
+        <Row
+          icon={CATEGORY_ICONS.security}
+          tone="danger"
+          title={t('notifications.categories.security')}
+          value={t('notifications.alwaysOn')}
+        />
+        {categories.map((category) => (
+          <SwitchRow
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            title={t(`notifications.categories.${category}`)}
+            isOn={!muted.includes(category)}
+            isDisabled={isOffline}
+            onChange={(isOn) =>
+              update.mutate(
+                isOn ? muted.filter((other) => other !== category) : [...muted, category],
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <StackScreen title={t('notifications.title')}>
+      <ScrollContent onRefresh={settings.refetch}>
+        <PushRefusedNotice />
+        <Text color="muted">{t('notifications.settingsHint')}</Text>
+        <QueryView query={settings} skeleton={<RowsSkeleton rowCount={8} />}>
+          {renderSwitches}
+        </QueryView>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Composer } from '@/components/ui/Composer';
+import { useCreateComment } from '@/hooks/posts/useComments';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { createCommentBodyTextMax } from '@/http/generated/validation';
+import { useIsOffline } from '@/stores/useConnectionStore';
+
+export function CommentComposer({ postId }: { postId: string }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const isOffline = useIsOffline();
+  const createComment = useCreateComment(postId);
+  const hasText = !!text.trim();
+  useDiscardConfirmation(hasText);
+
+  return (
+    <Composer
+      label={t('posts.commentPlaceholder')}
+      text={text}
+      onChangeText={setText}
+      lengthLimit={createCommentBodyTextMax}
+      canSend={hasText && !isOffline}
+      isSending={createComment.isPending}
+      onSend={() => createComment.mutate(text, { onSuccess: () => setText('') })}
+    />
+  );
+}

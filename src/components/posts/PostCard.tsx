@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FileImage } from '@/components/files/FileImage';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { PostResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { formatAuthorOrigin } from './formatAuthor';
+import { PostBadges } from './PostBadges';
+
+export function PostCard({ post }: { post: PostResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const [coverImage] = post.images;
+
+  return (
+    <Card onPress={() => router.push(`/posts/${post.id}`)} className="p-0">
+      {coverImage && (
+        <View className="aspect-[2/1] flex-row items-start gap-2 bg-inset p-3">
+          <FileImage file={coverImage} />
+          <View className="flex-1">
+            <PostBadges post={post} />
+          </View>
+          {post.images.length > 1 && <Badge icon={Images} label={String(post.images.length)} />}
+        </View>
+      )}
+      <View className="gap-1 p-4">
+        {!coverImage && <PostBadges post={post} />}
+        <View className="flex-row items-center gap-2">
+          <Text variant="meta" color="muted" className="flex-1">
+            {joinMeta(
+              post.authorRole !== 'manager' && post.authorName,
+              formatAuthorOrigin(t, post),
+              calendar.formatAge(post.createdAt),
+            )}
+          </Text>
+          {post.isUnread && (
+            <Text variant="caption" color="accent">
+              {t('posts.unread')}
+            </Text>
+          )}
+        </View>
+        <Text variant="heading" numberOfLines={3}>
+          {post.title}
+        </Text>
+        <Text color="muted" numberOfLines={2}>
+          {post.body.replace(/\s+/g, ' ')}
+        </Text>
+        {post.commentCount > 0 && (
+          <View className="mt-1.5 flex-row items-center gap-1.5">
+            <Icon icon={MessageCircle} size={15} color="muted" />
+            <Text variant="meta" color="muted">
+              {t('posts.commentCount', { count: post.commentCount })}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}

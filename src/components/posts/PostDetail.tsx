@@ -1,0 +1,60 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { useComments } from '@/hooks/posts/useComments';
+import { useMarkPostReadOnMount } from '@/hooks/posts/usePosts';
+import type { PostResponse } from '@/http/generated/api.schemas';
+import { invalidateResources } from '@/http/queryClient';
+
+import { AuthorLine } from './AuthorLine';
+import { CommentComposer } from './CommentComposer';
+import { CommentItem } from './CommentItem';
+import { PostBadges } from './PostBadges';
+import { PostGallery } from './PostGallery';
+import { PostMenuButton } from './PostMenuButton';
+
+export function PostDetail({ post }: { post: PostResponse }) {
+  const { t } = useTranslation();
+  const comments = useComments(post.id);
+  useMarkPostReadOnMount(post.id);
+
+  return (
+    <StackScreen
+      isChat
+      title={t('posts.title')}
+      action={<PostMenuButton post={post} />}
+      footer={<CommentComposer postId={post.id} />}
+    >
+      <PagedList
+        query={comments}
+        renderItem={(comment) => <CommentItem comment={comment} />}
+        skeleton={<RowsSkeleton rowCount={2} />}
+        empty={<Text color="muted">{t('posts.noComments')}</Text>}
+        onRefresh={() => invalidateResources(['posts', 'comments'])}
+        header={
+          <>
+            {post.hidden && (
+              <Notice icon={EyeOff} tone="warning" message={t('posts.hiddenNotice')} />
+            )}
+            {post.images.length > 0 && <PostGallery images={post.images} />}
+            <PostBadges post={post} />
+            <Text role="heading" selectable variant="title" className="text-[26px] leading-[32px]">
+              {post.title}
+            </Text>
+            <AuthorLine record={post} />
+            <Text selectable className="text-[16px] leading-[24px]">
+              {post.body}
+            </Text>
+            <SectionLabel label={t('posts.comments')} />
+          </>
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { AttachmentField } from '@/components/files/AttachmentField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { TextField } from '@/components/ui/TextField';
+import { usePostForm } from '@/hooks/posts/usePosts';
+import type { PostResponse } from '@/http/generated/api.schemas';
+import {
+  createPostBodyBodyMax,
+  createPostBodyFileIdsMax,
+  createPostBodyTitleMax,
+} from '@/http/generated/validation';
+
+export function PostFormScreen({ post }: { post?: PostResponse }) {
+  const { t } = useTranslation();
+  const form = usePostForm(post);
+  return (
+    <FormScreen
+      form={form}
+      title={post ? t('posts.edit') : t('posts.create')}
+      submitLabel={post ? t('common.save') : t('posts.publish')}
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('posts.form.title')}
+        placeholder={t('posts.form.titlePlaceholder')}
+        lengthLimit={createPostBodyTitleMax}
+      />
+      <TextField
+        multiline
+        control={form.control}
+        name="body"
+        label={t('posts.form.body')}
+        hint={t('posts.form.audience')}
+        lengthLimit={createPostBodyBodyMax}
+        className="min-h-44"
+      />
+      <AttachmentField
+        control={form.control}
+        name="photos"
+        label={t('posts.form.photos')}
+        maxCount={createPostBodyFileIdsMax}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useDeletePost, useUpdatePost } from '@/hooks/posts/usePosts';
+import { useUser } from '@/hooks/useSession';
+import type { PostResponse } from '@/http/generated/api.schemas';
+import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+
+export function PostMenuButton({ post }: { post: PostResponse }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const updatePost = useUpdatePost(post.id);
+  const deletePost = useDeletePost(post.id);
+  const isManager = user.role === 'manager';
+  const isAuthor = user.id === post.authorId;
+
+  function confirmDeletion(): void {
+    showConfirmation({
+      title: t('posts.delete.title'),
+      message: t('posts.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: deletePost.mutate,
+    });
+  }
+
+  function openMenu(): void {
+    showMenu(t('posts.title'), [
+      isAuthor && {
+        label: t('common.edit'),
+        icon: Pencil,
+        onPress: () => router.push(`/posts/${post.id}/edit`),
+      },
+      isManager && {
+        label: t(post.pinned ? 'posts.unpin' : 'posts.pin'),
+        icon: post.pinned ? PinOff : Pin,
+        onPress: () => updatePost.mutate({ pinned: !post.pinned }),
+      },
+      isManager && {
+        label: t(post.hidden ? 'posts.restore' : 'posts.hide'),
+        icon: post.hidden ? Eye : EyeOff,
+        onPress: () => updatePost.mutate({ hidden: !post.hidden }),
+      },
+      isAuthor && {
+        label: t('common.delete'),
+        icon: Trash,
+        isDestructive: true,
+        onPress: confirmDeletion,
+      },
+    ]);
+  }
+
+  if (!isManager && !isAuthor) {
+    return null;
+  }
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={t('common.actions')}
+      requiresNetwork
+      isLoading={updatePost.isPending || deletePost.isPending}
+      onPress={openMenu}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useUser } from '@/hooks/useSession';
+import { updateProfile } from '@/http/generated/api';
+import { updateProfileBody } from '@/http/generated/validation';
+import { goBack } from '@/services/navigation';
+import { useIsOffline } from '@/stores/useConnectionStore';
+import { type Language, usePreferencesStore } from '@/stores/usePreferencesStore';
+
+const PROFILE_SCHEMA = updateProfileBody.extend({
+  displayName: updateProfileBody.shape.displayName.refine(Boolean),
+});
+
+export function useProfileForm() {
+  const { t } = useTranslation();
+  const user = useUser();
+  return useApiForm({
+    schema: PROFILE_SCHEMA,
+    defaultValues: { displayName: user.displayName, phone: user.phone },
+    submit: ({ displayName, phone }) => updateProfile({ displayName, phone }),
+    invalidates: ['profile', 'members', 'posts'],
+    successMessage: t('common.saved'),
+    onSuccess: goBack,
+  });
+}
+
+/** Tells the server this phone's language, which it uses for errors and notifications. */
+export function useLanguageSync(): void {
+  const language = usePreferencesStore((state) => state.language);
+  const isOffline = useIsOffline();
+  const { mutate } = useApiMutation({
+    mutationFn: (newLanguage: Language) => updateProfile({ language: newLanguage }),
+    invalidates: ['notifications'],
+    isSilent: true,
+  });
+  useEffect(() => {
+    if (!isOffline) {
+      mutate(language);
+    }
+  }, [language, isOffline, mutate]);
+}

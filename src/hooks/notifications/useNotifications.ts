@@ -1,0 +1,64 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useServices } from '@/hooks/useServices';
+import {
+  getNotificationSettings,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+  updateNotificationSettings,
+} from '@/http/generated/api';
+import type { NotificationCategory } from '@/http/generated/api.schemas';
+import { queryClient } from '@/http/queryClient';
+
+const SETTINGS_KEY = ['notificationSettings', 'categories'] as const;
+
+export function useNotifications() {
+  return usePagedQuery({
+    queryKey: ['notifications', 'list'],
+    fetchPage: listNotifications,
+    isPersisted: true,
+  });
+}
+
+export function useMarkNotificationRead() {
+  return useApiMutation({
+    mutationFn: markNotificationRead,
+    invalidates: ['notifications', 'home'],
+    isSilent: true,
+  });
+}
+
+export function useMarkAllNotificationsRead() {
+  return useApiMutation({
+    mutationFn: () => markAllNotificationsRead(),
+    invalidates: ['notifications', 'home'],
+  });
+}
+
+export function useNotificationSettings() {
+  return useQuery({ queryKey: SETTINGS_KEY, queryFn: () => getNotificationSettings() });
+}
+
+export function useUpdateMutedCategories() {
+  return useApiMutation({
+    mutationFn: (mutedCategories: NotificationCategory[]) =>
+      updateNotificationSettings({ mutedCategories }),
+    invalidates: [],
+    onSuccess: (settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
+  });
+}
+
+/** Checked again whenever the app returns to the foreground, as it does from Settings. */
+export function useIsPushRefused(): boolean {
+  const { push } = useServices();
+  const query = useQuery({
+    queryKey: ['notificationSettings', 'permission'],
+    queryFn: () => push.isPermissionRefused(),
+    networkMode: 'always',
+    staleTime: 0,
+  });
+  return query.data ?? false;
+}

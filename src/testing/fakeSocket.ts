@@ -1,0 +1,44 @@
+import { EventEmitter } from 'node:events';
+
+/** Replaces socket.io-client's socket. A test plays the server with `receiveEvent`. */
+class FakeSocket {
+  connected = true;
+  readonly emit = jest.fn();
+  readonly emitWithAck = jest.fn(async () => ({ ok: true }));
+  readonly connect = jest.fn();
+  private readonly emitter = new EventEmitter();
+
+  on(eventName: string, listener: (...values: unknown[]) => void) {
+    this.emitter.on(eventName, listener);
+  }
+
+  onAny(listener: (eventName: string) => void) {
+    this.emitter.on('*', listener);
+  }
+
+  off() {
+    this.emitter.removeAllListeners();
+    return this;
+  }
+
+  disconnect() {
+    this.connected = false;
+  }
+
+  receiveEvent(eventName: string, payload?: unknown) {
+    if (!this.emitter.emit(eventName, payload)) {
+      this.emitter.emit('*', eventName);
+    }
+  }
+}
+
+let latestSocket = new FakeSocket();
+
+export function io() {
+  latestSocket = new FakeSocket();
+  return latestSocket;
+}
+
+export function getSocket() {
+  return latestSocket;
+}

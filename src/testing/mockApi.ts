@@ -1,0 +1,76 @@
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
+import { httpClient } from '@/http/client';
+
+export interface ApiCall {
+  body: Record<string, unknown>;
+  params: Record<string, unknown>;
+  token?: string;
+}
+
+class ErrorReply {
+  constructor(
+    readonly status: number,
+    readonly body: object,
+  ) {}
+}
+
+/** A reply that never arrives, because the network is down. */
+export const NETWORK_FAILURE = Symbol('network failure');
+
+type Reply = object | null | typeof NETWORK_FAILURE;
+type Handler = Reply | ((call: ApiCall) => Reply | Promise<Reply>);
+
+let handlers: Record<string, Handler> = {};
+let calls: Record<string, ApiCall[]> = {};
+
+export function createErrorReply(status: number, code: string, message: string, fields?: object) {
+  return new ErrorReply(status, { code, message, fields });
+}
+
+export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
+  return { items, nextCursor };
+}
+
+/** Adds or replaces replies, keyed as `GET /posts`. A route without one answers 501. */
+export function mockApi(newHandlers: Record<string, Handler>) {
+  Object.assign(handlers, newHandlers);
+}
+
+export function listCalls(route: string): ApiCall[] {
+  return calls[route] ?? [];
+}
+
+async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  const route = `${config.method?.toUpperCase()} ${config.url}`;
+  const call: ApiCall = {
+    body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    params: config.params ?? {},
+    token: config.headers.Authorization?.toString().replace('Bearer ', ''),
+  };
+  (calls[route] ??= []).push(call);
+  const handler =
+    route in handlers
+      ? handlers[route]
+      : createErrorReply(501, 'not_mocked', `${route} is not mocked`);
+  const reply = typeof handler === 'function' ? await handler(call) : handler;
+
+  if (reply === NETWORK_FAILURE) {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  }
+  const response = { status: 200, statusText: '', headers: {}, config, data: reply };
+  if (reply instanceof ErrorReply) {
+    throw new AxiosError('Request failed', undefined, config, null, {
+      ...response,
+      status: reply.status,
+      data: reply.body,
+    });
+  }
+  return response;
+}
+
+export function resetApi() {
+  handlers = {};
+  calls = {};
+  httpClient.defaults.adapter = handleRequest;
+}

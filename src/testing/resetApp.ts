@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { queryClient } from '@/http/queryClient';
+import { useConnectionStore } from '@/stores/useConnectionStore';
+import { useDialogStore } from '@/stores/useDialogStore';
+import { usePreferencesStore } from '@/stores/usePreferencesStore';
+import { useSessionStore } from '@/stores/useSessionStore';
+import { useToastStore } from '@/stores/useToastStore';
+import { useUploadStore } from '@/stores/useUploadStore';
+
+import { resetApi } from './mockApi';
+
+const cleanupFunctions: (() => void)[] = [];
+
+export function runBeforeNextTest(cleanup: () => void): void {
+  cleanupFunctions.push(cleanup);
+}
+
+/** Returns the app's module-level state to that of a fresh install, in English. */
+export async function resetApp(): Promise<void> {
+  cleanupFunctions.splice(0).forEach((cleanup) => cleanup());
+  jest.useRealTimers();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  resetApi();
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  useDialogStore.setState({ dialog: null });
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useToastStore.setState({ toast: null });
+  useUploadStore.setState({}, true);
+  await AsyncStorage.clear();
+  usePreferencesStore.setState({ ...usePreferencesStore.getInitialState(), language: 'en' });
+}
