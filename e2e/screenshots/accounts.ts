@@ -1,0 +1,37 @@
+import { defineScreenshots, type SceneContext } from '../support/screenshots';
+import { readSignInCode } from '../support/town';
+
+async function requestCode({ phone, town, texts }: SceneContext): Promise<string> {
+  const email = `taras@${town.emailDomain}`;
+  await phone.getInput(texts.accounts.email.label).fill(email);
+  await phone.pressButton(texts.accounts.email.submit);
+  return readSignInCode(phone.page.request, email);
+}
+
+defineScreenshots('accounts', [
+  { name: 'welcome', login: null, path: '/' },
+  { name: 'email', login: null, path: '/sign-in' },
+  {
+    name: 'code',
+    login: null,
+    path: '/sign-in',
+    async prepare(context) {
+      await requestCode(context);
+      await context.phone.getInput(context.texts.accounts.code.label).fill('4829');
+    },
+  },
+  {
+    name: 'invite-code',
+    login: null,
+    path: '/join?code=K7MQ2XHD',
+    async prepare(context) {
+      const code = await requestCode(context);
+      await context.phone.getInput(context.texts.accounts.code.label).fill(code);
+      await context.phone.getInput(context.texts.accounts.join.code).waitFor();
+    },
+  },
+  { name: 'more', login: 'owner', path: '/more' },
+  { name: 'profile', login: 'owner', path: '/profile' },
+  { name: 'inbox', login: 'owner', path: '/notifications', states: ['empty', 'loading', 'error'] },
+  { name: 'notification-settings', login: 'owner', path: '/notification-settings' },
+]);

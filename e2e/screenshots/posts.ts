@@ -1,0 +1,31 @@
+import { createPhoto } from '../support/fixtures';
+import { defineScreenshots, openFirstItem } from '../support/screenshots';
+
+const firstPostPath = openFirstItem('owner', '/posts', (id) => `/posts/${id}`);
+
+defineScreenshots('posts', [
+  { name: 'post', login: 'owner', path: firstPostPath, states: ['loading', 'error', 'offline'] },
+  {
+    name: 'post-menu',
+    login: 'manager',
+    path: firstPostPath,
+    prepare: ({ phone, texts }) => phone.pressButton(texts.common.actions),
+  },
+  {
+    name: 'photo-viewer',
+    login: 'owner',
+    path: firstPostPath,
+    prepare: ({ phone }) => phone.pressButton(/ 1 .+ 2$/),
+  },
+  {
+    name: 'new-post',
+    login: 'owner',
+    path: '/posts/new',
+    async prepare({ phone, texts }) {
+      await phone.pressButton(texts.files.attach);
+      await phone.pickFiles(texts.files.choosePhotos, [createPhoto('gate.png')]);
+      await phone.getInput(texts.posts.form.title).fill(texts.posts.news);
+      await phone.pressButton(texts.posts.publish);
+    },
+  },
+]);

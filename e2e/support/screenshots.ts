@@ -1,0 +1,138 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Route } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+import type { Phone } from './Phone';
+import { API_URL } from './stack';
+import type { Login, Town } from './town';
+import { en } from '../../src/locales/en';
+import { uk } from '../../src/locales/uk';
+
+const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
+const LONG_WORDS = ' Найдовшеслововцьомумістечку та ще кілька слів про все на світі';
+const LENGTHENED_FIELD = /(name|title|question|label|place)$/i;
+
+const VARIANTS = {
+  light: { language: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  dark: { language: 'uk', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  // Also lengthens every name and title that the API returns.
+  narrow: { language: 'uk', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+} as const;
+
+type State = 'loading' | 'error' | 'offline' | 'empty';
+
+export interface SceneContext {
+  phone: Phone;
+  town: Town;
+  /** The app's texts in the language of the variant. */
+  texts: typeof en;
+}
+
+export interface Scene {
+  name: string;
+  login: Login | null;
+  path: string | ((town: Town) => Promise<string>);
+  /** Brings the opened screen to the state to capture. It is skipped for `states`. */
+  prepare?: (context: SceneContext) => Promise<void>;
+  /** Captured besides the filled screen. `empty` opens a town without sample records. */
+  states?: State[];
+}
+
+/** Returns a `path` that opens the first record of the list at `listPath`. */
+export function openFirstItem(login: Login, listPath: string, buildPath: (id: string) => string) {
+  return async (town: Town): Promise<string> => {
+    const [item] = await town.listItems(login, listPath);
+    return buildPath(String(item?.id));
+  };
+}
+
+async function lengthenTexts(route: Route): Promise<void> {
+  const response = await route.fetch();
+  if (!response.headers()['content-type']?.includes('json')) {
+    return route.fulfill({ response });
+  }
+  const json = JSON.parse(await response.text(), (key, value) =>
+    typeof value === 'string' && LENGTHENED_FIELD.test(key) ? value + LONG_WORDS : value,
+  );
+  return route.fulfill({ response, json });
+}
+
+const API_HANDLERS: Record<string, ((route: Route) => Promise<void> | void) | undefined> = {
+  narrow: (route) => lengthenTexts(route).catch(() => undefined),
+  loading: () => undefined,
+  error: (route) =>
+    route.fulfill({ status: 503, json: {}, headers: { 'access-control-allow-origin': '*' } }),
+};
+
+async function waitUntilLoaded({ phone, texts }: SceneContext): Promise<void> {
+  await expect(phone.page.getByRole('progressbar', { name: texts.common.loading })).toHaveCount(0);
+  // Lets images decode and transitions end.
+  await phone.page.waitForTimeout(600);
+}
+
+async function findSeriousViolations({ page }: Phone): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).options({ iframes: false }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+function defineScreenshot(
+  feature: string,
+  scene: Scene,
+  variantName: keyof typeof VARIANTS,
+  state?: State,
+): void {
+  const { language, colorScheme, viewport } = VARIANTS[variantName];
+  const name = [scene.name, state ?? variantName].join('.');
+
+  test.describe(() => {
+    test.use({
+      colorScheme,
+      viewport,
+      locale: language,
+      townOptions: { language, features: state === 'empty' ? [] : undefined },
+    });
+
+    test(name, async ({ openApp, town }) => {
+      const path = typeof scene.path === 'string' ? scene.path : await scene.path(town);
+      // The first page stores the session and loads no data of the scene.
+      const phone = await openApp(scene.login, '/unknown');
+      const { page } = phone;
+      const context = { phone, town, texts: (language === 'en' ? en : uk) as typeof en };
+      await page.getByRole('button').first().waitFor();
+      const cdpSession = await page.context().newCDPSession(page);
+      await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      const apiHandler = API_HANDLERS[state ?? variantName];
+      if (apiHandler) {
+        await page.route(`${API_URL}/**`, apiHandler);
+      }
+      await phone.restartApp(path);
+      await page.getByRole('heading').first().waitFor();
+
+      if (state === 'loading') {
+        await page.getByRole('progressbar').first().waitFor();
+      } else {
+        await waitUntilLoaded(context);
+        await (state ? phone.setOffline(state === 'offline') : scene.prepare?.(context));
+        await waitUntilLoaded(context);
+      }
+      await page.screenshot({ path: `screenshots/${feature}/${name}.png` });
+      if (variantName !== 'narrow' && !state) {
+        expect(await findSeriousViolations(phone)).toEqual([]);
+      }
+    });
+  });
+}
+
+/** Captures each scene in every variant and state, and fails on a serious accessibility finding. */
+export function defineScreenshots(feature: string, scenes: Scene[]): void {
+  for (const scene of scenes) {
+    defineScreenshot(feature, scene, 'light');
+    defineScreenshot(feature, scene, 'dark');
+    defineScreenshot(feature, scene, 'narrow');
+    scene.states?.forEach((state, index) =>
+      defineScreenshot(feature, scene, index % 2 ? 'dark' : 'light', state),
+    );
+  }
+}
