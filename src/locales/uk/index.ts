@@ -22,6 +22,7 @@ import posts from './posts.json';
 import serviceOrders from './serviceOrders.json';
 import serviceRequests from './serviceRequests.json';
 import sharing from './sharing.json';
+import spreadsheets from './spreadsheets.json';
 
 export const uk = {
   accounts,
@@ -48,4 +49,5 @@ export const uk = {
   serviceOrders,
   serviceRequests,
   sharing,
+  spreadsheets,
 };

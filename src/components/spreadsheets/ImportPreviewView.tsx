@@ -1,0 +1,54 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import type { Option } from '@/components/ui/types';
+import type { ImportPreview, SpreadsheetImport } from '@/hooks/spreadsheets/useSpreadsheetImport';
+import { isTemporaryError } from '@/http/errors';
+import { getErrorMessage } from '@/services/i18n';
+
+import { ColumnList } from './ColumnList';
+import { ProblemList } from './ProblemList';
+import { SheetChoice } from './SheetChoice';
+
+interface ImportPreviewViewProps<Preview extends ImportPreview> {
+  spreadsheetImport: SpreadsheetImport<Preview>;
+  meanings: Option<string>[];
+  /** The feature's own figures, shown above the problems. */
+  renderSummary: (preview: Preview) => ReactNode;
+}
+
+/** The preview of a picked file in each of its states. Place it in a ScrollContent. */
+export function ImportPreviewView<Preview extends ImportPreview>({
+  spreadsheetImport: { previewQuery, pickFile, selectSheet, setColumnMeaning },
+  meanings,
+  renderSummary,
+}: ImportPreviewViewProps<Preview>) {
+  const { t } = useTranslation();
+  if (previewQuery.error && !isTemporaryError(previewQuery.error)) {
+    return (
+      <EmptyState
+        icon={FileX}
+        tone="danger"
+        title={t('spreadsheets.unreadable')}
+        message={getErrorMessage(previewQuery.error)}
+        action={{ label: t('spreadsheets.chooseAnotherFile'), onPress: pickFile }}
+      />
+    );
+  }
+  return (
+    <QueryView query={previewQuery}>
+      {(preview) => (
+        <>
+          <SheetChoice preview={preview} onChange={selectSheet} />
+          {renderSummary(preview)}
+          <ProblemList preview={preview} severity="error" />
+          <ProblemList preview={preview} severity="notice" />
+          <ColumnList columns={preview.columns} meanings={meanings} onChange={setColumnMeaning} />
+        </>
+      )}
+    </QueryView>
+  );
+}
