@@ -1,13 +1,21 @@
 import { createPanic } from '@/http/generated/api';
-import { invalidateResources } from '@/http/queryClient';
+import { invalidateResources, queryClient } from '@/http/queryClient';
 
 import type { QueueHandler } from './types';
 
+export const ACTIVE_INCIDENT_QUERY_KEY = ['incidents', 'active'] as const;
+
+/** Caches the response itself, so the panic stays on screen if the refetch that follows fails. */
+export async function sendPanic(clientId: string, pressedAt: string): Promise<void> {
+  const incident = await createPanic({ clientId, pressedAt });
+  if (!incident.resolved) {
+    await queryClient.cancelQueries({ queryKey: ACTIVE_INCIDENT_QUERY_KEY });
+    queryClient.setQueryData(ACTIVE_INCIDENT_QUERY_KEY, incident);
+  }
+  void invalidateResources(['incidents', 'home']);
+}
+
 export const panicHandler: QueueHandler<'panic'> = {
   getChannel: () => 'panic',
-
-  async sendItem({ clientId, payload }) {
-    await createPanic({ clientId, pressedAt: payload.pressedAt });
-    await invalidateResources(['alarm', 'incidents', 'home']);
-  },
+  sendItem: ({ clientId, payload }) => sendPanic(clientId, payload.pressedAt),
 };

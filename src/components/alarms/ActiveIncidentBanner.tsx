@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useQueuedPanic } from '@/hooks/alarms/usePanic';
+import { useOfflineQueue } from '@/hooks/useOfflineQueue';
+import type { ActiveIncidentResponse } from '@/http/generated/api.schemas';
+import { showErrorToast } from '@/services/i18n';
+import { useConnectionStore } from '@/stores/useConnectionStore';
+
+import { FalseAlarmButton } from './FalseAlarmButton';
+import { IncidentProgressCard } from './IncidentProgressCard';
+
+interface ActiveIncidentBannerProps {
+  incident: ActiveIncidentResponse | null | undefined;
+  /** For a polled `incident`. By default it counts as outdated while HTTP or the socket is down. */
+  isOutdated?: boolean;
+}
+
+/** The household's queued panic, or else `incident`. It renders nothing without either. */
+export function ActiveIncidentBanner({ incident, isOutdated }: ActiveIncidentBannerProps) {
+  const { t } = useTranslation();
+  const queue = useOfflineQueue();
+  const queuedPanic = useQueuedPanic();
+  const isDisconnected = useConnectionStore(
+    (state) => !state.isServerReachable || state.isSocketInterrupted,
+  );
+
+  if (queuedPanic) {
+    return (
+      <IncidentProgressCard
+        type="panic"
+        at={queuedPanic.payload.pressedAt}
+        step="queued"
+        note={queuedPanic.failureMessage ?? undefined}
+      >
+        {!!queuedPanic.failureMessage && (
+          <Button
+            label={t('common.retry')}
+            variant="outline"
+            isCompact
+            onPress={() => void queue.retryItem(queuedPanic).catch(showErrorToast)}
+          />
+        )}
+      </IncidentProgressCard>
+    );
+  }
+  if (!incident || incident.status === 'resolved') {
+    return null;
+  }
+  const falseAlarmNote = incident.falseAlarmAt ? t('alarms.falseAlarm.staysOpen') : undefined;
+  return (
+    <IncidentProgressCard
+      type={incident.type}
+      at={incident.at}
+      step={incident.status}
+      note={(isOutdated ?? isDisconnected) ? t('alarms.outdated') : falseAlarmNote}
+      onPress={() => router.push(`/incidents/${incident.id}`)}
+    >
+      {!incident.falseAlarmAt && <FalseAlarmButton incidentId={incident.id} />}
+    </IncidentProgressCard>
+  );
+}

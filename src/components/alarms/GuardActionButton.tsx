@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useAcknowledgeIncident } from '@/hooks/alarms/useIncidents';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+
+import { ResolutionSheet } from './ResolutionSheet';
+
+/** The guard's next step, Responding and then Resolve. Place it in a row. */
+export function GuardActionButton({ incident }: { incident: SecurityEventResponse }) {
+  const { t } = useTranslation();
+  const acknowledgement = useAcknowledgeIncident(incident.id);
+  const [isResolving, setIsResolving] = useState(false);
+
+  if (incident.status === 'open' && incident.type !== 'offline') {
+    return (
+      <Button
+        label={t('alarms.desk.acknowledge')}
+        variant="danger"
+        requiresNetwork
+        isLoading={acknowledgement.isPending}
+        onPress={acknowledgement.mutate}
+        className="flex-1"
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t('alarms.desk.resolve')}
+        requiresNetwork
+        onPress={() => setIsResolving(true)}
+        className="flex-1"
+      />
+      {isResolving && (
+        <ResolutionSheet incidentId={incident.id} onClose={() => setIsResolving(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { TONE_COLORS } from '@/constants/theme';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
+import { useUser } from '@/hooks/useSession';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { CallHouseholdButton } from './CallHouseholdButton';
+import { GuardActionButton } from './GuardActionButton';
+import { EVENT_APPEARANCE, formatIncidentTitle } from './eventAppearance';
+
+interface IncidentCardProps {
+  incident: SecurityEventResponse;
+  /** Called when the card opens the incident's screen. */
+  onOpen?: () => void;
+}
+
+/** An unresolved incident, for staff. It is red until a guard responds. */
+export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isGuard = useUser().role === 'guard';
+  const { icon, tone } = EVENT_APPEARANCE[incident.type];
+  const isUrgent = incident.status === 'open' && tone === 'danger';
+  // Re-renders, so that the age stays current.
+  useNow();
+
+  function openIncident(): void {
+    onOpen?.();
+    router.push(`/incidents/${incident.id}`);
+  }
+
+  return (
+    <Card className={isUrgent ? 'gap-3 border-danger bg-danger-tint' : 'gap-3'}>
+      <Touchable onPress={openIncident} className="min-h-11 flex-row items-center gap-3">
+        <Icon icon={icon} size={28} color={TONE_COLORS[tone].text} />
+        <View className="flex-1">
+          <Text variant="heading" color={isUrgent ? 'danger' : 'foreground'}>
+            {formatIncidentTitle(incident)}
+          </Text>
+          <Text variant="meta" color={isUrgent ? 'danger' : 'muted'}>
+            {joinMeta(
+              calendar.formatTime(incident.at),
+              calendar.formatAge(incident.at),
+              incident.actorName,
+            )}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} size={18} color={isUrgent ? 'danger' : 'muted'} />
+      </Touchable>
+      {!!(incident.acknowledgedByName ?? incident.falseAlarmAt) && (
+        <View className="flex-row flex-wrap gap-2">
+          {!!incident.acknowledgedByName && (
+            <Badge
+              tone="info"
+              label={t('alarms.desk.acknowledgedBy', { name: incident.acknowledgedByName })}
+            />
+          )}
+          {!!incident.falseAlarmAt && (
+            <Badge tone="warning" label={t('alarms.falseAlarm.reported')} />
+          )}
+        </View>
+      )}
+      {isGuard && (
+        <View className="flex-row gap-2">
+          <GuardActionButton incident={incident} />
+          <CallHouseholdButton incident={incident} />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/ui/FormSheet';
+import { TextField } from '@/components/ui/TextField';
+import { useResolutionForm } from '@/hooks/alarms/useIncidents';
+import { resolveIncidentBodyNoteMax } from '@/http/generated/validation';
+
+interface ResolutionSheetProps {
+  /** Omit it to resolve every offline hub. */
+  incidentId?: string;
+  onClose: () => void;
+}
+
+export function ResolutionSheet({ incidentId, onClose }: ResolutionSheetProps) {
+  const { t } = useTranslation();
+  const form = useResolutionForm(incidentId, onClose);
+  return (
+    <FormSheet
+      title={t(incidentId ? 'alarms.desk.resolveTitle' : 'alarms.offlineHubs.title')}
+      form={form}
+      submitLabel={t('alarms.desk.resolveSubmit')}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('alarms.desk.note')}
+        hint={t('alarms.desk.noteHint')}
+        lengthLimit={resolveIncidentBodyNoteMax}
+        multiline
+      />
+    </FormSheet>
+  );
+}

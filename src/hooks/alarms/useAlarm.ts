@@ -1,0 +1,75 @@
+import { useQuery } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useServices } from '@/hooks/useServices';
+import { NetworkError } from '@/http/errors';
+import { getAlarmState, getSecurityOverview, sendAlarmCommand } from '@/http/generated/api';
+import type { CommandMode } from '@/http/generated/api.schemas';
+import { PERSISTED, queryClient } from '@/http/queryClient';
+import { getErrorMessage } from '@/services/i18n';
+
+import { POLLING_OPTIONS } from './useFreshness';
+
+const ALARM_QUERY_KEY = ['alarm'] as const;
+// Longer than the server's 15 s wait for the hub, so that its 504 arrives.
+const COMMAND_TIMEOUT_MS = 20_000;
+
+export function useAlarmState() {
+  return useQuery({
+    queryKey: ALARM_QUERY_KEY,
+    queryFn: () => getAlarmState(),
+    meta: PERSISTED,
+    ...POLLING_OPTIONS,
+  });
+}
+
+export function useSecurityOverview() {
+  return useQuery({ queryKey: ['home', 'security'], queryFn: () => getSecurityOverview() });
+}
+
+/** Authenticates the user, then sends one command. A failed command is never retried. */
+export function useAlarmCommand() {
+  const { t } = useTranslation();
+  const { authenticateUser } = useServices();
+  const [isAuthenticating, setIsAuthenticating] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string>();
+  const command = useApiMutation({
+    mutationFn: (mode: CommandMode) => sendAlarmCommand({ mode }, { timeout: COMMAND_TIMEOUT_MS }),
+    invalidates: ['alarm', 'incidents'],
+    isSilent: true,
+    onSuccess: (state) => {
+      queryClient.setQueryData(ALARM_QUERY_KEY, state);
+      notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+    },
+  });
+
+  function showFailure(error: unknown): void {
+    setFailureMessage(
+      error instanceof NetworkError ? t('alarms.hub.noAnswer') : getErrorMessage(error),
+    );
+    notificationAsync(NotificationFeedbackType.Error).catch(() => undefined);
+  }
+
+  async function sendCommand(mode: CommandMode): Promise<void> {
+    setFailureMessage(undefined);
+    setIsAuthenticating(true);
+    const result = await authenticateUser(t(`alarms.prompts.${mode}`)).finally(() =>
+      setIsAuthenticating(false),
+    );
+    if (result === 'unavailable') {
+      setFailureMessage(t('alarms.hub.noPasscode'));
+    } else if (result === 'success') {
+      await command.mutateAsync(mode);
+    }
+  }
+
+  return {
+    sendCommand: (mode: CommandMode) => void sendCommand(mode).catch(showFailure),
+    pendingMode: command.isPending ? command.variables : undefined,
+    isBusy: isAuthenticating || command.isPending,
+    failureMessage,
+  };
+}

@@ -1,0 +1,109 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import {
+  acknowledgeIncident,
+  getAlarmState,
+  getSecurityEvent,
+  listOfflineHubs,
+  listOpenIncidents,
+  listSecurityEvents,
+  reportFalseAlarm,
+  resolveIncident,
+  resolveOfflineHubs,
+} from '@/http/generated/api';
+import type { OpenIncidentsResponse, SecurityEventResponse } from '@/http/generated/api.schemas';
+import { resolveIncidentBody } from '@/http/generated/validation';
+import { fetchAllItems } from '@/http/pagination';
+import { getInitialItemOptions, PERSISTED } from '@/http/queryClient';
+import { ACTIVE_INCIDENT_QUERY_KEY } from '@/services/queue/panicHandler';
+
+import { POLLING_OPTIONS } from './useFreshness';
+
+export function isEmergency({ type }: SecurityEventResponse): boolean {
+  return type === 'panic' || type === 'alarm';
+}
+
+/** Loads every page, since an unanswered alarm may be sorted after any number of panics. */
+async function fetchOpenIncidents(): Promise<Omit<OpenIncidentsResponse, 'nextCursor'>> {
+  let offlineHubs: OpenIncidentsResponse['offlineHubs'] = null;
+  const items = await fetchAllItems(async (params) => {
+    const page = await listOpenIncidents(params);
+    offlineHubs = page.offlineHubs;
+    return page;
+  });
+  return { items, offlineHubs };
+}
+
+export function useOpenIncidents() {
+  return useQuery({
+    queryKey: ['incidents', 'open'],
+    queryFn: fetchOpenIncidents,
+    ...POLLING_OPTIONS,
+  });
+}
+
+/** The household's most urgent incident. It has its own key, for sendPanic to write to. */
+export function useActiveIncident() {
+  return useQuery({
+    queryKey: ACTIVE_INCIDENT_QUERY_KEY,
+    queryFn: async () => (await getAlarmState()).activeIncident,
+    meta: PERSISTED,
+    ...POLLING_OPTIONS,
+  });
+}
+
+export function useSecurityEvents(filter: { resolved?: boolean } = {}) {
+  return usePagedQuery({
+    queryKey: ['incidents', 'list', filter],
+    fetchPage: (page) => listSecurityEvents({ ...page, ...filter }),
+  });
+}
+
+export function useOfflineHubs() {
+  return usePagedQuery({
+    queryKey: ['incidents', 'list', 'offlineHubs'],
+    fetchPage: (page) => listOfflineHubs(page),
+  });
+}
+
+export function useIncident(incidentId: string) {
+  return useQuery({
+    queryKey: ['incidents', 'detail', incidentId],
+    queryFn: () => getSecurityEvent(incidentId),
+    ...getInitialItemOptions<SecurityEventResponse>('incidents', incidentId),
+    ...POLLING_OPTIONS,
+  });
+}
+
+export function useAcknowledgeIncident(incidentId: string) {
+  return useApiMutation({
+    mutationFn: () => acknowledgeIncident(incidentId),
+    invalidates: ['incidents'],
+  });
+}
+
+export function useReportFalseAlarm(incidentId: string) {
+  return useApiMutation({
+    mutationFn: () => reportFalseAlarm(incidentId),
+    invalidates: ['incidents', 'home'],
+  });
+}
+
+/** Resolves one incident, or every offline hub if `incidentId` is undefined. */
+export function useResolutionForm(incidentId: string | undefined, onSuccess: () => void) {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: resolveIncidentBody,
+    defaultValues: { note: '' },
+    submit: async ({ note }) => {
+      await (incidentId ? resolveIncident(incidentId, { note }) : resolveOfflineHubs({ note }));
+    },
+    invalidates: ['incidents'],
+    successMessage: t('alarms.desk.resolved'),
+    onSuccess,
+  });
+}
