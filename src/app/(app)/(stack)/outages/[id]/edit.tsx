@@ -1,0 +1,1 @@
+export { EditOutageScreen as default } from '@/components/outages/EditOutageScreen';

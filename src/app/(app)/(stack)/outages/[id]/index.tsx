@@ -1,0 +1,1 @@
+export { OutageScreen as default } from '@/components/outages/OutageScreen';

@@ -1,0 +1,1 @@
+export { OutageFormScreen as default } from '@/components/outages/OutageFormScreen';

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { EventResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { EventBadge } from './EventBadge';
+import { EventDateTile } from './EventDateTile';
+import { formatAttendance, formatWeekday } from './formatEvent';
+
+export function EventCard({ event }: { event: EventResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  return (
+    <Card
+      onPress={() => router.push(`/events/${event.id}`)}
+      className="flex-row items-center gap-3 p-3.5"
+    >
+      <EventDateTile event={event} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+        <View className="shrink grow basis-44">
+          <Text variant="label" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Text variant="meta" color="muted">
+            {joinMeta(
+              `${formatWeekday(calendar, event)}, ${calendar.formatTime(event.startsAt)}`,
+              formatAttendance(t, event),
+            )}
+          </Text>
+        </View>
+        {event.status !== 'ended' && <EventBadge event={event} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { isEventActive, useUpdateAttendance } from '@/hooks/events/useEvents';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
+import type { EventDetailResponse } from '@/http/generated/api.schemas';
+
+import { EventBadge } from './EventBadge';
+import { EventBanner } from './EventBanner';
+import { EventMenuButton } from './EventMenuButton';
+import { formatAttendance, formatWeekday } from './formatEvent';
+
+interface EventDetailProps {
+  event: EventDetailResponse;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function EventDetail({ event, onRefresh }: EventDetailProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isManager = useIsManager();
+  const updateAttendance = useUpdateAttendance(event.id);
+  const isActive = isEventActive(event);
+
+  return (
+    <StackScreen
+      title={t('events.title')}
+      action={isManager && isActive && <EventMenuButton eventId={event.id} />}
+      footer={
+        isActive && (
+          <Button
+            label={t(event.isGoing ? 'events.decline' : 'events.attend')}
+            variant={event.isGoing ? 'outline' : 'primary'}
+            icon={event.isGoing ? undefined : Check}
+            requiresNetwork
+            isLoading={updateAttendance.isPending}
+            onPress={() => updateAttendance.mutate(!event.isGoing)}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={onRefresh}>
+        <EventBanner category={event.category} />
+        <View className="flex-row flex-wrap gap-2">
+          <EventBadge event={event} />
+          <Badge label={t(`events.categories.${event.category}`)} />
+        </View>
+        <Text role="heading" selectable variant="title" className="text-[26px] leading-[32px]">
+          {event.title}
+        </Text>
+        <RowGroup>
+          <Row
+            icon={CalendarDays}
+            title={calendar.formatRange(event.startsAt, event.endsAt)}
+            meta={formatWeekday(calendar, event)}
+          />
+          <Row icon={MapPin} title={event.place} />
+          <Row
+            icon={Users}
+            title={formatAttendance(t, event) ?? t('events.noAttendees')}
+            meta={event.isGoing ? t('events.includingYou') : null}
+          />
+        </RowGroup>
+        {event.isGoing && event.status === 'scheduled' && (
+          <Notice icon={Bell} message={t('events.reminder')} />
+        )}
+        {!!event.description && (
+          <>
+            <SectionLabel label={t('events.about')} />
+            <Text selectable className="text-[16px] leading-[24px]">
+              {event.description}
+            </Text>
+          </>
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

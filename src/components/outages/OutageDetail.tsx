@@ -1,0 +1,94 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { isActiveStatus } from '@/hooks/outages/outageStatus';
+import { useTown } from '@/hooks/towns/useTown';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
+import { useIsManager } from '@/hooks/useSession';
+import type { OutageResponse } from '@/http/generated/api.schemas';
+import { callPhone } from '@/services/phone';
+
+import { describeOutage } from './describeOutage';
+import { OutageActions } from './OutageActions';
+
+interface OutageDetailProps {
+  outage: OutageResponse;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function OutageDetail({ outage, onRefresh }: OutageDetailProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const now = useNow();
+  const isManager = useIsManager();
+  const officePhone = useTown().data?.officePhone;
+  const { status, statusLabel, icon, tone, name, schedule } = describeOutage(
+    t,
+    calendar,
+    outage,
+    now,
+  );
+
+  return (
+    <StackScreen
+      title={t('outages.title')}
+      footer={
+        isManager &&
+        isActiveStatus(status) && <OutageActions outageId={outage.id} status={status} />
+      }
+    >
+      <ScrollContent onRefresh={onRefresh}>
+        <Card className="items-center gap-3 py-6">
+          <IconTile icon={icon} tone={tone} isLarge />
+          <View className="gap-1">
+            <Text role="heading" variant="heading" className="text-center">
+              {name}
+            </Text>
+            <Text color="muted" className="text-center">
+              {schedule}
+            </Text>
+          </View>
+          <Badge label={statusLabel} tone={tone} />
+        </Card>
+        {!!outage.description && (
+          <Card>
+            <Text selectable className="text-[16px] leading-[24px]">
+              {outage.description}
+            </Text>
+          </Card>
+        )}
+        <RowGroup>
+          <DetailRow label={t('outages.start')} value={calendar.formatDateTime(outage.startsAt)} />
+          <DetailRow
+            label={t('outages.expectedEnd')}
+            value={calendar.formatDateTime(outage.expectedEndAt)}
+          />
+          {!!outage.endedAt && (
+            <DetailRow label={statusLabel} value={calendar.formatDateTime(outage.endedAt)} />
+          )}
+        </RowGroup>
+        <RowGroup>
+          {!isManager && !!officePhone && (
+            <Row
+              icon={Phone}
+              title={t('more.callOffice')}
+              meta={officePhone}
+              onPress={() => callPhone(officePhone)}
+            />
+          )}
+        </RowGroup>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

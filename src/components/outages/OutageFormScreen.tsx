@@ -1,0 +1,66 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { InstantField } from '@/components/ui/InstantField';
+import { PeriodFields } from '@/components/ui/PeriodFields';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchField } from '@/components/ui/SwitchField';
+import { TextField } from '@/components/ui/TextField';
+import { useOutageForm } from '@/hooks/outages/useOutages';
+import type { OutageResponse } from '@/http/generated/api.schemas';
+import { createOutageBodyDescriptionMax } from '@/http/generated/validation';
+
+import { OUTAGE_KINDS } from './describeOutage';
+
+export function OutageFormScreen({ outage }: { outage?: OutageResponse }) {
+  const { t } = useTranslation();
+  const form = useOutageForm(outage);
+  const { control } = form;
+  const startsNow = useWatch({ control, name: 'startsNow' });
+  const endField = { name: 'expectedEndAt', label: t('outages.expectedEnd') } as const;
+
+  return (
+    <FormScreen
+      form={form}
+      title={outage ? t('outages.edit') : t('outages.create')}
+      submitLabel={outage ? t('common.save') : t('outages.announce')}
+    >
+      <ChoiceField
+        control={control}
+        name="kind"
+        label={t('outages.form.kind')}
+        options={OUTAGE_KINDS.map((value) => ({ value, label: t(`outages.kinds.${value}`) }))}
+      />
+      {!outage && (
+        <RowGroup>
+          <SwitchField
+            control={control}
+            name="startsNow"
+            label={t('outages.form.hasStarted')}
+            hint={t('outages.form.hasStartedHint')}
+          />
+        </RowGroup>
+      )}
+      {startsNow ? (
+        <InstantField control={control} {...endField} />
+      ) : (
+        <PeriodFields
+          control={control}
+          start={{ name: 'startsAt', label: t('outages.start') }}
+          end={endField}
+        />
+      )}
+      <TextField
+        multiline
+        control={control}
+        name="description"
+        label={t('outages.form.description')}
+        placeholder={t('outages.form.descriptionPlaceholder')}
+        hint={t('outages.notifyNotice')}
+        lengthLimit={createOutageBodyDescriptionMax}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { isActiveStatus } from '@/hooks/outages/outageStatus';
+import { cacheOutage } from '@/hooks/outages/useOutages';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
+import type { OutageResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { describeOutage } from './describeOutage';
+
+function openOutage(outage: OutageResponse): void {
+  cacheOutage(outage);
+  router.push(`/outages/${outage.id}`);
+}
+
+/** One notice for each of `outages` before its `expiresAt`. The parent sets the gap between them. */
+export function OutageNotices({ outages }: { outages: OutageResponse[] }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const now = useNow();
+
+  return outages.map((outage) => {
+    const { status, statusLabel, icon, tone, name, schedule } = describeOutage(
+      t,
+      calendar,
+      outage,
+      now,
+    );
+    return (
+      isActiveStatus(status) && (
+        <Notice
+          key={outage.id}
+          icon={icon}
+          tone={tone}
+          title={name}
+          message={joinMeta(statusLabel, schedule)}
+          onPress={() => openOutage(outage)}
+        />
+      )
+    );
+  });
+}

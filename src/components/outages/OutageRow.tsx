@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { OutageResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { describeOutage } from './describeOutage';
+
+export function OutageRow({ outage, now }: { outage: OutageResponse; now: number }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { status, statusLabel, icon, tone, name, schedule } = describeOutage(
+    t,
+    calendar,
+    outage,
+    now,
+  );
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      title={name}
+      meta={joinMeta(status === 'cancelled' && statusLabel, schedule)}
+      onPress={() => router.push(`/outages/${outage.id}`)}
+    />
+  );
+}

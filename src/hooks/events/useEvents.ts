@@ -1,0 +1,90 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import {
+  cancelEvent,
+  createEvent,
+  getEvent,
+  listEvents,
+  updateAttendance,
+  updateEvent,
+} from '@/http/generated/api';
+import type {
+  EventCategory,
+  EventDetailResponse,
+  EventPeriod,
+  EventResponse,
+} from '@/http/generated/api.schemas';
+import { createEventBody } from '@/http/generated/validation';
+import { queryClient } from '@/http/queryClient';
+import { goBack } from '@/services/navigation';
+
+/** True while `event` accepts edits and attendance. */
+export function isEventActive(event: EventResponse): boolean {
+  return event.status === 'scheduled' || event.status === 'ongoing';
+}
+
+function cacheEvent(event: EventDetailResponse): void {
+  queryClient.setQueryData(['events', 'detail', event.id], event);
+}
+
+export function useEvents(period: EventPeriod, category: EventCategory | undefined) {
+  return usePagedQuery({
+    queryKey: ['events', 'list', { period, category }],
+    fetchPage: (page) => listEvents({ ...page, period, category }),
+  });
+}
+
+export function useEvent(eventId: string) {
+  return useQuery({
+    queryKey: ['events', 'detail', eventId],
+    queryFn: () => getEvent(eventId),
+    // The server sends no socket event when another user's attendance changes `goingCount`.
+    staleTime: 0,
+  });
+}
+
+/** Creates an event, or edits `event`. */
+export function useEventForm(event?: EventDetailResponse) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const tomorrow = calendar.addDays(calendar.getDay(), 1);
+  return useApiForm({
+    schema: createEventBody,
+    defaultValues: {
+      title: event?.title ?? '',
+      category: event?.category ?? 'meetup',
+      place: event?.place ?? '',
+      startsAt: event?.startsAt ?? calendar.getInstant(tomorrow, '18:00'),
+      endsAt: event?.endsAt ?? calendar.getInstant(tomorrow, '20:00'),
+      description: event?.description ?? '',
+    },
+    submit: ({ clientId, ...fields }) =>
+      event ? updateEvent(event.id, fields) : createEvent({ ...fields, clientId }),
+    invalidates: ['events', 'home'],
+    successMessage: event ? t('common.saved') : t('events.published'),
+    onSuccess: goBack,
+  });
+}
+
+export function useUpdateAttendance(eventId: string) {
+  return useApiMutation({
+    mutationFn: (going: boolean) => updateAttendance(eventId, { going }),
+    invalidates: ['events', 'home'],
+    onSuccess: cacheEvent,
+  });
+}
+
+export function useCancelEvent(eventId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => cancelEvent(eventId),
+    invalidates: ['events', 'home'],
+    successMessage: t('events.cancel.done'),
+    onSuccess: cacheEvent,
+  });
+}

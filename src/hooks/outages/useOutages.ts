@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import {
+  createOutage,
+  endOutage,
+  getOutage,
+  listOutages,
+  updateOutage,
+} from '@/http/generated/api';
+import type { OutagePeriod, OutageResponse } from '@/http/generated/api.schemas';
+import { createOutageBody } from '@/http/generated/validation';
+import { getInitialItemOptions, queryClient } from '@/http/queryClient';
+import { goBack } from '@/services/navigation';
+
+const DEFAULT_DURATION_HOURS = 2;
+
+/** Stores `outage` as the data of useOutage, so that its screen opens without a request. */
+export function cacheOutage(outage: OutageResponse): void {
+  queryClient.setQueryData(['outages', 'detail', outage.id], outage);
+}
+
+export function useOutages(period: OutagePeriod) {
+  return usePagedQuery({
+    queryKey: ['outages', 'list', { period }],
+    fetchPage: (page) => listOutages({ ...page, period }),
+    isPersisted: period === 'active',
+  });
+}
+
+export function useOutage(outageId: string) {
+  return useQuery({
+    queryKey: ['outages', 'detail', outageId],
+    queryFn: () => getOutage(outageId),
+    ...getInitialItemOptions<OutageResponse>('outages', outageId),
+  });
+}
+
+/** Announces an outage, or updates `outage`. With `startsNow`, the server sets `startsAt`. */
+export function useOutageForm(outage?: OutageResponse) {
+  const { t } = useTranslation();
+  const nextHour = useCalendar().getMoment().startOf('hour').add(1, 'hour');
+  return useApiForm({
+    schema: createOutageBody,
+    defaultValues: {
+      kind: outage?.kind ?? 'power',
+      startsNow: !outage,
+      startsAt: outage?.startsAt ?? nextHour.toISOString(),
+      expectedEndAt:
+        outage?.expectedEndAt ??
+        nextHour.clone().add(DEFAULT_DURATION_HOURS, 'hours').toISOString(),
+      description: outage?.description ?? '',
+    },
+    submit: ({ clientId, startsNow, ...fields }) =>
+      outage
+        ? updateOutage(outage.id, fields)
+        : createOutage({ ...fields, clientId, startsAt: startsNow ? null : fields.startsAt }),
+    invalidates: ['outages', 'home'],
+    successMessage: outage ? t('common.saved') : t('outages.announced'),
+    onSuccess: goBack,
+  });
+}
+
+export function useEndOutage(outageId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => endOutage(outageId),
+    invalidates: ['outages', 'home'],
+    successMessage: t('outages.announced'),
+    onSuccess: cacheOutage,
+  });
+}
