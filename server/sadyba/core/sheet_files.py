@@ -25,6 +25,7 @@ MAX_SHEET_HEIGHT = 2 * MAX_ROW_COUNT + 100
 MAX_COLUMN_COUNT = 256
 MAX_CELL_COUNT = 2_500_000
 MAX_UNPACKED_BYTES = 100 * 2**20
+# In order of preference: UTF-8 bytes also decode as Windows-1251, but almost never the reverse.
 ENCODINGS = ["utf_8", "utf_16", "cp1251"]
 DELIMITERS = ";\t,"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -120,7 +121,8 @@ def read_workbook(content: bytes) -> list[Sheet]:
 
 def decode_text(content: bytes) -> str:
     # Tables of digits and separators look like noise to the default threshold.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None:
         raise UnreadableFileError
     return str(match).rstrip(f"{DELIMITERS} \r\n\x1a")
