@@ -11,6 +11,8 @@ MAX_MESSAGES_PER_REQUEST = 100
 # The Android channels that the app creates.
 DEFAULT_CHANNEL = "default"
 ALARM_CHANNEL = "alarms"
+# Bundled with the app.
+ALARM_SOUND = "siren.wav"
 # Failures of APNs, FCM or the gateway's credentials, which say nothing about the device token.
 SERVICE_ERROR_PATTERN = re.compile(
     r"timeout|deadline|connection|dial tcp|unavailable|internal|shutdown|quota|too ?many"
@@ -32,6 +34,7 @@ class PushMessage:
     body: str
     data: dict[str, str]
     is_urgent: bool
+    is_alarm: bool
 
 
 def build_notification(message: PushMessage) -> dict[str, Any]:
@@ -47,10 +50,10 @@ def build_notification(message: PushMessage) -> dict[str, Any]:
             "platform": 1,
             # On iOS, expo-notifications exposes only `data.body` to the app.
             "data": {"body": message.data},
-            "sound": "default",
+            "sound": ALARM_SOUND if message.is_alarm else "default",
             "interruption_level": "time-sensitive" if message.is_urgent else "active",
         }
-    channel = ALARM_CHANNEL if message.is_urgent else DEFAULT_CHANNEL
+    channel = ALARM_CHANNEL if message.is_alarm else DEFAULT_CHANNEL
     return {
         **notification,
         "platform": 2,

@@ -19,8 +19,9 @@ import { useIsOffline } from '@/stores/useConnectionStore';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { PushRefusedNotice } from './PushRefusedNotice';
 
+const URGENT_CATEGORIES: NotificationCategory[] = ['security', 'entry_requests'];
 const MEMBER_CATEGORIES = Object.values(NotificationCategory).filter(
-  (category) => category !== 'security',
+  (category) => !URGENT_CATEGORIES.includes(category),
 );
 const GUARD_CATEGORIES: NotificationCategory[] = ['guests'];
 
@@ -35,12 +36,14 @@ export function NotificationSettingsScreen() {
     const muted = update.isPending ? update.variables : mutedCategories;
     return (
       <RowGroup>
-        <Row
-          icon={CATEGORY_ICONS.security}
-          tone="danger"
-          title={t('notifications.categories.security')}
-          value={t('notifications.alwaysOn')}
-        />
+        {URGENT_CATEGORIES.map((category) => (
+          <Row
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            title={t(`notifications.categories.${category}`)}
+            value={t('notifications.alwaysOn')}
+          />
+        ))}
         {categories.map((category) => (
           <SwitchRow
             key={category}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
@@ -22,5 +23,6 @@ export const CATEGORY_ICONS: Record<NotificationCategory, LucideIcon> = {
   polls: Vote,
   reservations: CalendarDays,
   guests: QrCode,
+  entry_requests: DoorOpen,
   security: ShieldAlert,
 };

@@ -67,7 +67,7 @@ def create_entry_request(actor: Actor, fields: EntryRequestCreate) -> UUID:
     db.session.add(request)
     publish_request_change(request)
     content = NotificationContent(
-        NotificationCategory.GUESTS,
+        NotificationCategory.ENTRY_REQUESTS,
         get_request_path(request.id),
         lambda: _("A visitor is at the gate. Let them in?"),
         lambda: describe_guest(request.guest_name, request.plate),
@@ -116,7 +116,7 @@ def notify_guard(actor: Actor, request: EntryRequest) -> None:
         return _("House %(number)s declined the visitor", number=actor.house_number)
 
     content = NotificationContent(
-        NotificationCategory.GUESTS,
+        NotificationCategory.ENTRY_REQUESTS,
         get_request_path(request.id),
         render_title,
         lambda: describe_guest(request.guest_name, request.plate),

@@ -19,7 +19,12 @@ class NotificationCategory(StrEnum):
     POLLS = "polls"
     RESERVATIONS = "reservations"
     GUESTS = "guests"
+    ENTRY_REQUESTS = "entry_requests"
     SECURITY = "security"
+
+
+# Someone is waiting or in danger, so these cannot be muted and are delivered without delay.
+URGENT_CATEGORIES = {NotificationCategory.ENTRY_REQUESTS, NotificationCategory.SECURITY}
 
 
 class Notification(TownRecord):

@@ -20,6 +20,7 @@ from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.notifications.audiences import Audience
 from sadyba.features.notifications.models import (
+    URGENT_CATEGORIES,
     InboxEntry,
     MutedCategory,
     Notification,
@@ -150,7 +151,7 @@ def mark_path_read(actor: Actor, path: str) -> None:
 
 
 def update_settings(actor: Actor, settings: NotificationSettings) -> None:
-    if NotificationCategory.SECURITY in settings.muted_categories:
+    if URGENT_CATEGORIES.intersection(settings.muted_categories):
         raise InvalidFieldError("mutedCategories", _("Security notifications can't be turned off."))
     acquire_lock(f"notification_settings:{actor.id}")
     db.session.execute(delete(MutedCategory).where(MutedCategory.user_id == actor.id))

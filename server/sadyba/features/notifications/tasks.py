@@ -9,6 +9,7 @@ from sadyba.core.database import db
 from sadyba.core.jobs import enqueue_job, handle_job, run_periodically
 from sadyba.features.accounts.models import User, UserSession
 from sadyba.features.notifications.models import (
+    URGENT_CATEGORIES,
     InboxEntry,
     MutedCategory,
     Notification,
@@ -51,7 +52,8 @@ def build_push_message(notification: Notification, user: User, session: UserSess
             "userId": str(user.id),
             "path": notification.path,
         },
-        is_urgent=notification.category is NotificationCategory.SECURITY,
+        is_urgent=notification.category in URGENT_CATEGORIES,
+        is_alarm=notification.category is NotificationCategory.SECURITY,
     )
 
 
