@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+
+import { ProfileScreen } from '@/components/accounts/ProfileScreen';
+import { usePreferencesStore } from '@/stores/usePreferencesStore';
+import { useSessionStore } from '@/stores/useSessionStore';
+import { createFakeServices } from '@/testing/fakeServices';
+import { pressButton, typeText } from '@/testing/interactions';
+import { listCalls } from '@/testing/mockApi';
+import { renderScreen } from '@/testing/renderScreen';
+
+import { MoreScreen } from './MoreScreen';
+
+test.each([
+  ['owner', 1],
+  ['resident', 0],
+] as const)('%s has %i Household rows', async (role, expectedCount) => {
+  await renderScreen(MoreScreen, { role });
+
+  expect(screen.queryAllByText('Household')).toHaveLength(expectedCount);
+});
+
+test('the appearance can be set to dark', async () => {
+  await renderScreen(MoreScreen);
+
+  await pressButton(/Appearance/);
+  await pressButton('Dark');
+
+  expect(usePreferencesStore.getState().appearance).toBe('dark');
+});
+
+test('a banner says when notifications are refused', async () => {
+  const services = createFakeServices();
+  services.push.isPermissionRefused.mockResolvedValue(true);
+  await renderScreen(MoreScreen, { services });
+
+  expect(await screen.findByText('Notifications are off')).toBeVisible();
+});
+
+test('signing out ends the session after a confirmation', async () => {
+  await renderScreen(MoreScreen);
+
+  await pressButton('Sign out');
+  expect(useSessionStore.getState().session).not.toBeNull();
+  await pressButton('Sign out');
+
+  expect(useSessionStore.getState().session).toBeNull();
+});
+
+test('a cleared phone number is saved as null', async () => {
+  await renderScreen(ProfileScreen);
+
+  await typeText('Phone', ' ');
+  await pressButton('Save');
+
+  expect(listCalls('PATCH /me')[0]?.body).toEqual({ displayName: 'Olena Koval', phone: null });
+});
