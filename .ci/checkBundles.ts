@@ -7,7 +7,10 @@ const DEVELOPMENT_SOURCE = /^\/?(dev|e2e|src\/testing)\/|^\/?src\/.*\.test\.tsx?
 
 function checkBundle(platform: string): void {
   const directory = path.join('dist/_expo/static/js', platform);
-  const bundlePath = path.join(directory, String(readdirSync(directory).find((name) => name.endsWith('.hbc'))));
+  const bundlePath = path.join(
+    directory,
+    String(readdirSync(directory).find((name) => name.endsWith('.hbc'))),
+  );
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const { size } = statSync(bundlePath);
   console.log(`${platform}: ${size} bytes of bytecode from ${sources.length} modules`);

@@ -1,11 +1,51 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+
+import { ActiveIncidentBanner } from '@/components/alarms/ActiveIncidentBanner';
 import { Feed } from '@/components/posts/Feed';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { useUser } from '@/hooks/useSession';
+import { useHome } from '@/hooks/home/useHome';
+
+import { Greeting } from './Greeting';
+import { HomeSummary } from './HomeSummary';
+import { HomeSummaryPlaceholder } from './HomeSummaryPlaceholder';
+import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen() {
+  const { t } = useTranslation();
+  const { data: home, isError, refetch } = useHome();
+  const unreadCount = home?.unreadNotificationCount ?? 0;
+  const inboxLabel =
+    unreadCount > 0 ? t('home.inboxUnread', { count: unreadCount }) : t('notifications.title');
+
   return (
-    <TabScreen title={useUser().townName}>
-      <Feed summary={null} unreadCount={0} />
+    <TabScreen
+      title={<Greeting />}
+      action={
+        <IconButton
+          icon={Bell}
+          label={inboxLabel}
+          hasDot={unreadCount > 0}
+          onPress={() => router.push('/notifications')}
+        />
+      }
+    >
+      <Feed
+        unreadCount={home?.unreadPostCount ?? 0}
+        summary={
+          <>
+            <ActiveIncidentBanner incident={home?.alarm.activeIncident ?? null} />
+            {home ? (
+              <HomeSummary home={home} />
+            ) : (
+              <HomeSummaryPlaceholder hasFailed={isError} onRetry={refetch} />
+            )}
+            <Shortcuts pendingPollCount={home?.pendingPollCount ?? 0} />
+          </>
+        }
+      />
     </TabScreen>
   );
 }

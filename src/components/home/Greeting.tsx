@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
+import { useUser } from '@/hooks/useSession';
+import { joinMeta } from '@/utils/text';
+
+function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 5 || hour >= 18) {
+    return 'evening';
+  }
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+export function Greeting() {
+  const { t } = useTranslation();
+  const { displayName, townName, houseNumber } = useUser();
+  const hour = useCalendar().getMoment(useNow()).hour();
+  const [firstName] = displayName.split(' ');
+  const sizeClassName = 'text-[28px] leading-[36px]';
+
+  return (
+    <>
+      <Text variant="meta" color="muted" numberOfLines={1}>
+        {joinMeta(
+          townName,
+          houseNumber ? t('common.house', { number: houseNumber }) : t('common.management'),
+        )}
+      </Text>
+      <Text role="heading" variant="title" numberOfLines={2} className={sizeClassName}>
+        {t(`home.greetings.${getDayPeriod(hour)}`)}{' '}
+        <Text variant="title" className={`${sizeClassName} font-serif`}>
+          {firstName}
+        </Text>
+      </Text>
+    </>
+  );
+}

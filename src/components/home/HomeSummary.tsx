@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { EventCard } from '@/components/events/EventCard';
+import { OutageNotices } from '@/components/outages/OutageNotices';
+import type { HomeResponse } from '@/http/generated/api.schemas';
+
+import { BillsCard } from './BillsCard';
+import { listWaitingQueues, ManagerQueues } from './ManagerQueues';
+import { RequestsCard } from './RequestsCard';
+import { isTownSetUp, SetupChecklist } from './SetupChecklist';
+
+export function HomeSummary({ home }: { home: HomeResponse }) {
+  const { bills, requests, setup, nextEvent, outages } = home;
+  const isSettingUp = !!setup && !isTownSetUp(setup);
+  const showsQueues = !!home.queues && (!isSettingUp || listWaitingQueues(home).length > 0);
+  return (
+    <>
+      <OutageNotices outages={outages} />
+      {showsQueues && <ManagerQueues home={home} />}
+      {isSettingUp && <SetupChecklist setup={setup} />}
+      {bills && requests && (
+        <View className="flex-row gap-2">
+          <BillsCard bills={bills} />
+          <RequestsCard requests={requests} />
+        </View>
+      )}
+      {nextEvent && <EventCard event={nextEvent} />}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import type { HomeResponse, QueueSummary, SetupChecklist } from '@/http/generated/api.schemas';
+import { pressButton } from '@/testing/interactions';
+import { createPage, mockApi } from '@/testing/mockApi';
+import { renderScreen } from '@/testing/renderScreen';
+
+import { HomeScreen } from './HomeScreen';
+
+const HOME: HomeResponse = {
+  townName: 'Sosnovyi Bir',
+  house: { id: 'house-12', number: '12' },
+  unreadNotificationCount: 0,
+  unreadPostCount: 0,
+  alarm: { activeIncident: null, openIncidentCount: 0 },
+  requests: { openCount: 2, unreadReplyCount: 1, newCount: 0, longUnansweredCount: 0 },
+  bills: { dueAmount: 324050, dueCount: 3, overdueCount: 1, pendingCount: 0 },
+  nextEvent: null,
+  pendingPollCount: 0,
+  outages: [],
+  queues: null,
+  setup: null,
+};
+const QUEUES: QueueSummary = {
+  orders: { openCount: 0, newCount: 0, nextSlotStart: null },
+  sharing: { itemCount: 0, availableCount: 0, requestedCount: 0, lateCount: 0 },
+  paymentReviewCount: 0,
+  openReportCount: 0,
+};
+const SETUP: SetupChecklist = {
+  hasPhones: true,
+  hasHouses: true,
+  hasOwners: true,
+  hasBills: true,
+  hasGuards: false,
+  hasServices: false,
+  hasFacilities: false,
+  hasCameras: false,
+  hasFaq: false,
+};
+
+function mockHome(overrides: Partial<HomeResponse> = {}) {
+  mockApi({ 'GET /home': { ...HOME, ...overrides }, 'GET /posts': createPage([]) });
+}
+
+function renderManagerHome(overrides: Partial<HomeResponse>) {
+  mockHome({ house: null, bills: null, queues: QUEUES, setup: SETUP, ...overrides });
+  return renderScreen(HomeScreen, { role: 'manager' });
+}
+
+test('a resident sees the amount due and the overdue bills', async () => {
+  mockHome();
+  await renderScreen(HomeScreen);
+
+  expect(await screen.findByRole('button', { name: /3\s240,50\s₴.*1 bill overdue/ })).toBeVisible();
+});
+
+test('a payment that awaits confirmation is not shown as paid', async () => {
+  mockHome({ bills: { dueAmount: 0, dueCount: 0, overdueCount: 0, pendingCount: 1 } });
+  await renderScreen(HomeScreen);
+
+  expect(await screen.findByText('Confirming payment')).toBeVisible();
+});
+
+test("the greeting follows the town's time", async () => {
+  mockHome();
+  await renderScreen(HomeScreen, { now: '2027-05-10T16:00:00Z' });
+
+  expect(await screen.findByText('Evening, Olena')).toBeVisible();
+});
+
+test("a manager's queue opens with one tap", async () => {
+  const { getPathname } = await renderManagerHome({ queues: { ...QUEUES, paymentReviewCount: 2 } });
+
+  await pressButton(/Payments to review/);
+
+  expect(getPathname()).toBe('/payment-reviews');
+});
+
+test('a new town shows the checklist instead of the queues', async () => {
+  await renderManagerHome({ setup: { ...SETUP, hasOwners: false, hasBills: false } });
+
+  expect(await screen.findByText('2 of 9 done')).toBeVisible();
+  expect(screen.queryByText('Waiting for you')).toBeNull();
+});
+
+test('optional steps do not keep the checklist open', async () => {
+  await renderManagerHome({});
+
+  expect(await screen.findByText('Nothing is waiting')).toBeVisible();
+  expect(screen.queryByText('Set up your town')).toBeNull();
+});
