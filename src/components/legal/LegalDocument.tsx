@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+
+interface LegalDocumentProps {
+  title: string;
+  introduction: string;
+  sections: { icon: LucideIcon; title: string; body: string }[];
+}
+
+/** Also opens signed out, so it must not read the user. */
+export function LegalDocument({ title, introduction, sections }: LegalDocumentProps) {
+  return (
+    <StackScreen title={title}>
+      <ScrollContent>
+        <Text variant="heading" className="px-1 py-2">
+          {introduction}
+        </Text>
+        {sections.map((section) => (
+          <Card key={section.title} className="gap-2.5">
+            <View className="flex-row items-center gap-3">
+              <IconTile icon={section.icon} />
+              <Text role="heading" variant="header" className="flex-1">
+                {section.title}
+              </Text>
+            </View>
+            <Text color="muted">{section.body}</Text>
+          </Card>
+        ))}
+      </ScrollContent>
+    </StackScreen>
+  );
+}
