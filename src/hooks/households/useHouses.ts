@@ -1,10 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { getHouse, listHouses } from '@/http/generated/api';
+import {
+  createHouse,
+  getHouse,
+  listHouses,
+  transferHouse,
+  updateHouse,
+} from '@/http/generated/api';
 import type { HouseDetailResponse } from '@/http/generated/api.schemas';
+import { createHouseBody } from '@/http/generated/validation';
 import { getInitialItemOptions } from '@/http/queryClient';
+import { goBack } from '@/services/navigation';
 
 export function useHouses(searchText: string, hasOwner?: boolean) {
   const search = useDebouncedValue(searchText.trim());
@@ -22,5 +34,32 @@ export function useHouse(houseId: string) {
     queryFn: () => getHouse(houseId),
     enabled: !!houseId,
     ...getInitialItemOptions<HouseDetailResponse>('houses', houseId),
+  });
+}
+
+/** Adds a house and opens it, or edits `house`. */
+export function useHouseForm(house?: HouseDetailResponse) {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: createHouseBody,
+    defaultValues: {
+      number: house?.number ?? '',
+      accountNumber: house?.accountNumber ?? null,
+      alarmHubId: house?.alarmHubId ?? null,
+    },
+    submit: ({ clientId, ...fields }) =>
+      house ? updateHouse(house.id, fields) : createHouse({ ...fields, clientId }),
+    invalidates: ['houses', 'home'],
+    successMessage: t(house ? 'common.saved' : 'households.houseForm.added'),
+    onSuccess: ({ id }) => (house ? goBack() : router.replace(`/houses/${id}`)),
+  });
+}
+
+export function useTransferHouse(houseId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => transferHouse(houseId),
+    invalidates: ['houses', 'members', 'invites', 'home'],
+    successMessage: t('households.transfer.done'),
   });
 }

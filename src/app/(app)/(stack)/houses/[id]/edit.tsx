@@ -1,0 +1,1 @@
+export { EditHouseScreen as default } from '@/components/households/EditHouseScreen';

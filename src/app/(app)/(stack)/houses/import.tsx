@@ -1,0 +1,1 @@
+export { HouseImportScreen as default } from '@/components/households/HouseImportScreen';

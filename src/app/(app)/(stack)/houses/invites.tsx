@@ -1,0 +1,1 @@
+export { InviteSheetScreen as default } from '@/components/households/InviteSheetScreen';

@@ -1,0 +1,1 @@
+export { HouseFormScreen as default } from '@/components/households/HouseFormScreen';

@@ -1,0 +1,1 @@
+export { TownScreen as default } from '@/components/households/TownScreen';

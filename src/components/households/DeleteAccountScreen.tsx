@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Trash from 'lucide-react-native/icons/trash';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { getResolutionPath, useDeleteAccount } from '@/hooks/households/useDeleteAccount';
+import { useUser } from '@/hooks/useSession';
+import { getErrorMessage } from '@/services/i18n';
+import { showConfirmation } from '@/stores/useDialogStore';
+
+import { ScreenIntro } from './ScreenIntro';
+
+const EFFECTS = {
+  erased: [
+    { name: 'profile', icon: UserX },
+    { name: 'posts', icon: Newspaper },
+    { name: 'passes', icon: CalendarX },
+  ],
+  kept: [
+    { name: 'bills', icon: ReceiptText },
+    { name: 'requests', icon: MessageSquare },
+  ],
+} as const;
+
+const STAFF_EFFECTS = {
+  erased: [{ name: 'profile', icon: UserX }],
+  kept: [{ name: 'work', icon: Newspaper }],
+} as const;
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const effects = useUser().houseId ? EFFECTS : STAFF_EFFECTS;
+  const { mutate, reset, isPending, error } = useDeleteAccount();
+  const resolutionPath = getResolutionPath(error);
+
+  function confirmDeletion(): void {
+    showConfirmation({
+      title: t('households.deleteAccount.confirmTitle'),
+      message: t('households.deleteAccount.confirmMessage'),
+      confirmLabel: t('households.deleteAccount.confirm'),
+      isDestructive: true,
+      onConfirm: () => mutate(),
+    });
+  }
+
+  function openResolution(path: string): void {
+    reset();
+    router.push(path);
+  }
+
+  return (
+    <StackScreen
+      title={t('more.deleteAccount')}
+      footer={
+        <>
+          <View aria-live="assertive">
+            {error && (
+              <Notice
+                icon={CircleAlert}
+                tone="warning"
+                message={getErrorMessage(error)}
+                onPress={resolutionPath ? () => openResolution(resolutionPath) : undefined}
+              />
+            )}
+          </View>
+          <Button
+            variant="danger"
+            label={t('households.deleteAccount.submit')}
+            isLoading={isPending}
+            requiresNetwork
+            onPress={confirmDeletion}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <ScreenIntro
+          icon={Trash}
+          tone="danger"
+          title={t('households.deleteAccount.heading')}
+          message={t('households.deleteAccount.message')}
+        />
+        {(['erased', 'kept'] as const).map((group) => (
+          <RowGroup key={group} label={t(`households.deleteAccount.${group}`)}>
+            {effects[group].map(({ name, icon }) => (
+              <Row
+                key={name}
+                icon={icon}
+                title={t(`households.deleteAccount.${name}.title`)}
+                meta={t(`households.deleteAccount.${name}.hint`)}
+              />
+            ))}
+          </RowGroup>
+        ))}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { useSignOutDevice } from '@/hooks/households/useDevices';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { SessionResponse } from '@/http/generated/api.schemas';
+import { showConfirmation } from '@/stores/useDialogStore';
+
+export function DeviceRow({ device }: { device: SessionResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const signOut = useSignOutDevice(device.id);
+  const name = device.deviceName ?? t('households.devices.unnamed');
+
+  function confirmSignOut(): void {
+    showConfirmation({
+      title: t('households.devices.signOutTitle', { name }),
+      message: t('households.devices.signOutMessage'),
+      confirmLabel: t('households.devices.signOut'),
+      isDestructive: true,
+      onConfirm: () => signOut.mutate(),
+    });
+  }
+
+  if (device.isCurrent) {
+    return (
+      <Row
+        icon={Smartphone}
+        tone="success"
+        title={name}
+        meta={t('households.devices.current')}
+        metaColor="success"
+      />
+    );
+  }
+  return (
+    <Row
+      icon={Smartphone}
+      title={name}
+      meta={t('households.devices.lastUsed', { day: calendar.formatDay(device.lastUsedAt) })}
+      trailing={
+        <IconButton
+          icon={LogOut}
+          label={t('households.devices.signOutDevice', { name })}
+          isLoading={signOut.isPending}
+          requiresNetwork
+          onPress={confirmSignOut}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import HousePlus from 'lucide-react-native/icons/house-plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FileCard } from '@/components/spreadsheets/FileCard';
+import { ImportButton } from '@/components/spreadsheets/ImportButton';
+import { ImportPreviewView } from '@/components/spreadsheets/ImportPreviewView';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatCard } from '@/components/ui/StatCard';
+import { useHouseImport } from '@/hooks/households/useHouseImport';
+import { HouseColumnMeaning, type HouseImportResponse } from '@/http/generated/api.schemas';
+
+import { ScreenIntro } from './ScreenIntro';
+
+export function HouseImportScreen() {
+  const { t } = useTranslation();
+  const houseImport = useHouseImport();
+  const meanings = Object.values(HouseColumnMeaning).map((value) => ({
+    value,
+    label: t(`households.import.meanings.${value}`),
+  }));
+
+  function getPublishLabel({ newCount, updatedCount }: HouseImportResponse): string | null {
+    const count = newCount + updatedCount;
+    return count > 0 ? t('households.import.publish', { count }) : null;
+  }
+
+  function renderSummary({ newCount, updatedCount, unchangedCount }: HouseImportResponse) {
+    return (
+      <View className="flex-row gap-2">
+        <StatCard icon={HousePlus} label={t('households.import.new')} value={String(newCount)} />
+        <StatCard
+          icon={RefreshCw}
+          label={t('households.import.updated')}
+          value={String(updatedCount)}
+          note={t('households.import.unchanged', { houseCount: unchangedCount })}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t('households.import.title')}
+      footer={<ImportButton spreadsheetImport={houseImport} getPublishLabel={getPublishLabel} />}
+    >
+      <ScrollContent>
+        {houseImport.file ? (
+          <>
+            <FileCard name={houseImport.file.name} onChange={houseImport.pickFile} />
+            <ImportPreviewView
+              spreadsheetImport={houseImport}
+              meanings={meanings}
+              renderSummary={renderSummary}
+            />
+          </>
+        ) : (
+          <>
+            <ScreenIntro
+              icon={FileSpreadsheet}
+              tone="success"
+              title={t('households.import.heading')}
+              message={t('households.import.message')}
+            />
+            <RowGroup label={t('spreadsheets.columns')}>
+              <Row title={t('households.house.number')} value={t('households.import.required')} />
+              <Row
+                title={t('households.house.accountNumber')}
+                value={t('households.import.optional')}
+              />
+              <Row
+                title={t('households.house.alarmHubId')}
+                value={t('households.import.optional')}
+              />
+            </RowGroup>
+          </>
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useCreateInvite } from '@/hooks/households/useInvites';
+import type { Role } from '@/http/generated/api.schemas';
+import { showMenu } from '@/stores/useDialogStore';
+
+import { InviteCodeSheet } from './InviteCodeSheet';
+
+interface InviteButtonProps {
+  label: string;
+  /** With more than one role, a menu asks which. */
+  roles: [Role, ...Role[]];
+  /** Omitted for staff. */
+  houseId?: string;
+}
+
+/** Issues an invite and shows its code. */
+export function InviteButton({ label, roles, houseId }: InviteButtonProps) {
+  const { t } = useTranslation();
+  const { mutate, reset, isPending, data: invite } = useCreateInvite(houseId);
+
+  function chooseRole(): void {
+    if (roles.length === 1) {
+      mutate(roles[0]);
+    } else {
+      showMenu(
+        t('households.invites.chooseRole'),
+        roles.map((role) => ({ label: t(`common.roles.${role}`), onPress: () => mutate(role) })),
+      );
+    }
+  }
+
+  return (
+    <>
+      <Button
+        icon={UserPlus}
+        label={label}
+        isLoading={isPending}
+        requiresNetwork
+        onPress={chooseRole}
+      />
+      {invite && <InviteCodeSheet invite={invite} onClose={reset} />}
+    </>
+  );
+}

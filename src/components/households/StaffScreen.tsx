@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { refreshMembership } from '@/hooks/households/useMembers';
+
+import { InviteButton } from './InviteButton';
+import { InviteList } from './InviteList';
+import { MemberList } from './MemberList';
+
+export function StaffScreen() {
+  const { t } = useTranslation();
+  return (
+    <StackScreen
+      title={t('households.manage.staff.title')}
+      footer={<InviteButton label={t('households.staff.invite')} roles={['guard', 'manager']} />}
+    >
+      <ScrollContent onRefresh={refreshMembership}>
+        <MemberList label={t('households.manage.staff.hint')} filter={{ isStaff: true }} />
+        <InviteList filter={{ isStaff: true }} />
+        <Text variant="meta" color="muted" className="px-1">
+          {t('households.staff.note')}
+        </Text>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { DetailRow } from '@/components/ui/DetailRow';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TextField } from '@/components/ui/TextField';
+import { useTownForm } from '@/hooks/households/useTownForm';
+import type { TownResponse } from '@/http/generated/api.schemas';
+
+export function TownFormScreen({ town }: { town: TownResponse }) {
+  const { t } = useTranslation();
+  const form = useTownForm(town);
+  return (
+    <FormScreen
+      form={form}
+      title={t('households.manage.town.title')}
+      submitLabel={t('common.save')}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('households.town.name')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={form.control}
+        name="officePhone"
+        label={t('households.town.officePhone')}
+        hint={t('households.town.officePhoneHint')}
+        placeholder="+380"
+        inputMode="tel"
+      />
+      <TextField
+        control={form.control}
+        name="guardPhone"
+        label={t('households.town.guardPhone')}
+        hint={t('households.town.guardPhoneHint')}
+        placeholder="+380"
+        inputMode="tel"
+      />
+      <RowGroup>
+        <DetailRow label={t('households.town.timezone')} value={town.timezone} />
+      </RowGroup>
+    </FormScreen>
+  );
+}

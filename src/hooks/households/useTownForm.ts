@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { updateTown } from '@/http/generated/api';
+import type { TownResponse } from '@/http/generated/api.schemas';
+import { updateTownBody } from '@/http/generated/validation';
+import { goBack } from '@/services/navigation';
+
+const TOWN_SCHEMA = updateTownBody.extend({ name: updateTownBody.shape.name.refine(Boolean) });
+
+export function useTownForm(town: TownResponse) {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: TOWN_SCHEMA,
+    defaultValues: { name: town.name, officePhone: town.officePhone, guardPhone: town.guardPhone },
+    submit: ({ name, officePhone, guardPhone }) => updateTown({ name, officePhone, guardPhone }),
+    invalidates: ['town', 'profile', 'home'],
+    successMessage: t('common.saved'),
+    onSuccess: goBack,
+  });
+}
