@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,11 +7,12 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { ContentMenuButton } from '@/components/moderation/ContentMenuButton';
 import { useDeletePost, useUpdatePost } from '@/hooks/posts/usePosts';
 import { useUser } from '@/hooks/useSession';
 import type { PostResponse } from '@/http/generated/api.schemas';
-import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { goBack } from '@/services/navigation';
+import { showConfirmation } from '@/stores/useDialogStore';
 
 export function PostMenuButton({ post }: { post: PostResponse }) {
   const { t } = useTranslation();
@@ -32,42 +32,37 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
     });
   }
 
-  function openMenu(): void {
-    showMenu(t('posts.title'), [
-      isAuthor && {
-        label: t('common.edit'),
-        icon: Pencil,
-        onPress: () => router.push(`/posts/${post.id}/edit`),
-      },
-      isManager && {
-        label: t(post.pinned ? 'posts.unpin' : 'posts.pin'),
-        icon: post.pinned ? PinOff : Pin,
-        onPress: () => updatePost.mutate({ pinned: !post.pinned }),
-      },
-      isManager && {
-        label: t(post.hidden ? 'posts.restore' : 'posts.hide'),
-        icon: post.hidden ? Eye : EyeOff,
-        onPress: () => updatePost.mutate({ hidden: !post.hidden }),
-      },
-      isAuthor && {
-        label: t('common.delete'),
-        icon: Trash,
-        isDestructive: true,
-        onPress: confirmDeletion,
-      },
-    ]);
-  }
-
-  if (!isManager && !isAuthor) {
-    return null;
-  }
   return (
-    <IconButton
-      icon={Ellipsis}
+    <ContentMenuButton
       label={t('common.actions')}
-      requiresNetwork
+      title={t('posts.title')}
+      target={{ postId: post.id }}
+      author={post}
       isLoading={updatePost.isPending || deletePost.isPending}
-      onPress={openMenu}
+      onBlocked={goBack}
+      items={[
+        isAuthor && {
+          label: t('common.edit'),
+          icon: Pencil,
+          onPress: () => router.push(`/posts/${post.id}/edit`),
+        },
+        isManager && {
+          label: t(post.pinned ? 'posts.unpin' : 'posts.pin'),
+          icon: post.pinned ? PinOff : Pin,
+          onPress: () => updatePost.mutate({ pinned: !post.pinned }),
+        },
+        isManager && {
+          label: t(post.hidden ? 'posts.restore' : 'posts.hide'),
+          icon: post.hidden ? Eye : EyeOff,
+          onPress: () => updatePost.mutate({ hidden: !post.hidden }),
+        },
+        isAuthor && {
+          label: t('common.delete'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
     />
   );
 }

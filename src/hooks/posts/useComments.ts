@@ -1,7 +1,7 @@
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useClientId } from '@/hooks/useClientId';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { createComment, deleteComment, listComments } from '@/http/generated/api';
+import { createComment, deleteComment, listComments, updateComment } from '@/http/generated/api';
 import type { CommentResponse } from '@/http/generated/api.schemas';
 
 export function useComments(postId: string) {
@@ -17,6 +17,14 @@ export function useCreateComment(postId: string) {
     mutationFn: (text: string) => createComment(postId, { text, clientId }),
     invalidates: ['comments', 'posts'],
     onSuccess: renewClientId,
+  });
+}
+
+export function useToggleCommentHidden() {
+  return useApiMutation({
+    mutationFn: ({ postId, id, hidden }: CommentResponse) =>
+      updateComment(postId, id, { hidden: !hidden }),
+    invalidates: ['comments', 'posts', 'moderation', 'home'],
   });
 }
 

@@ -1,0 +1,1 @@
+export { BlockedAuthorsScreen as default } from '@/components/moderation/BlockedAuthorsScreen';

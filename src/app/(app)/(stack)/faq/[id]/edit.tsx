@@ -1,0 +1,1 @@
+export { EditFaqItemScreen as default } from '@/components/faq/EditFaqItemScreen';

@@ -1,0 +1,1 @@
+export { FaqFormScreen as default } from '@/components/faq/FaqFormScreen';

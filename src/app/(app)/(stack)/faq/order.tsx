@@ -1,0 +1,1 @@
+export { FaqOrderScreen as default } from '@/components/faq/FaqOrderScreen';

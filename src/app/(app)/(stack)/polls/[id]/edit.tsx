@@ -1,0 +1,1 @@
+export { EditPollScreen as default } from '@/components/polls/EditPollScreen';

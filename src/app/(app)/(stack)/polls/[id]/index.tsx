@@ -1,0 +1,1 @@
+export { PollScreen as default } from '@/components/polls/PollScreen';

@@ -1,0 +1,1 @@
+export { PollFormScreen as default } from '@/components/polls/PollFormScreen';

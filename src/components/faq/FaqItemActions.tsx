@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useDeleteFaqItem } from '@/hooks/faq/useFaq';
+import { showConfirmation } from '@/stores/useDialogStore';
+
+export function FaqItemActions({ itemId }: { itemId: string }) {
+  const { t } = useTranslation();
+  const deleteItem = useDeleteFaqItem();
+
+  function confirmDeletion(): void {
+    showConfirmation({
+      title: t('faq.delete.title'),
+      message: t('faq.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteItem.mutate(itemId),
+    });
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label={t('common.edit')}
+        icon={Pencil}
+        variant="secondary"
+        isCompact
+        requiresNetwork
+        onPress={() => router.push(`/faq/${itemId}/edit`)}
+      />
+      <Button
+        label={t('common.delete')}
+        icon={Trash}
+        variant="outline"
+        isCompact
+        requiresNetwork
+        isLoading={deleteItem.isPending}
+        onPress={confirmDeletion}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { TextField } from '@/components/ui/TextField';
+import { type ReportTarget, useReportForm } from '@/hooks/moderation/useReports';
+import { ReportReason } from '@/http/generated/api.schemas';
+import { createReportBodyDetailsMax } from '@/http/generated/validation';
+
+export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }) {
+  const { t } = useTranslation();
+  const form = useReportForm(target, onClose);
+  return (
+    <FormSheet
+      title={t(target.commentId ? 'moderation.report.comment' : 'moderation.report.post')}
+      form={form}
+      submitLabel={t('moderation.report.submit')}
+      onClose={onClose}
+    >
+      <ChoiceField
+        control={form.control}
+        name="reason"
+        label={t('moderation.report.reason')}
+        options={Object.values(ReportReason).map((value) => ({
+          value,
+          label: t(`moderation.reasons.${value}`),
+        }))}
+      />
+      <TextField
+        multiline
+        control={form.control}
+        name="details"
+        label={t('moderation.report.details')}
+        hint={t('moderation.report.hint')}
+        lengthLimit={createReportBodyDetailsMax}
+        className="min-h-24"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/ui/FormSheet';
+import { InstantField } from '@/components/ui/InstantField';
+import { useClosingTimeForm } from '@/hooks/polls/usePolls';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { PollResponse } from '@/http/generated/api.schemas';
+
+export function ClosingTimeSheet({ poll, onClose }: { poll: PollResponse; onClose: () => void }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const form = useClosingTimeForm(poll, onClose);
+  return (
+    <FormSheet
+      title={t('polls.reschedule')}
+      form={form}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <InstantField
+        control={form.control}
+        name="closesAt"
+        label={t('polls.closes')}
+        minDay={calendar.getDay()}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { getPollStatus, listLeadingOptions } from '@/hooks/polls/pollResults';
+import { useVote } from '@/hooks/polls/useVote';
+import { useNow } from '@/hooks/useNow';
+import { useIsManager } from '@/hooks/useSession';
+import type { PollResponse } from '@/http/generated/api.schemas';
+
+import { formatOutcome } from './formatPoll';
+import { OpenPollButton } from './OpenPollButton';
+import { PollBadges } from './PollBadges';
+import { PollFacts } from './PollFacts';
+import { PollMenuButton } from './PollMenuButton';
+import { PollOption } from './PollOption';
+import { VoteFooter } from './VoteFooter';
+
+interface PollDetailProps {
+  poll: PollResponse;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function PollDetail({ poll, onRefresh }: PollDetailProps) {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  const status = getPollStatus(poll, useNow());
+  const vote = useVote(poll);
+  const canVote = poll.canVote && status === 'open';
+  const selectedOptionId = canVote ? vote.selectedOptionId : poll.myOptionId;
+  const leadingOptions = listLeadingOptions(poll);
+
+  return (
+    <StackScreen
+      title={t('polls.title')}
+      action={isManager && status !== 'closed' && <PollMenuButton poll={poll} />}
+      footer={
+        isManager
+          ? status === 'draft' && <OpenPollButton pollId={poll.id} />
+          : status === 'open' && <VoteFooter poll={poll} vote={vote} />
+      }
+    >
+      <ScrollContent onRefresh={onRefresh}>
+        <PollBadges poll={poll} status={status} />
+        <Text role="heading" variant="title" className="text-[26px] leading-[32px]">
+          {poll.question}
+        </Text>
+        {status === 'draft' && <Notice icon={EyeOff} message={t('polls.draftNotice')} />}
+        {poll.status === 'closed' && (
+          <Notice
+            icon={Trophy}
+            tone={leadingOptions.length === 1 ? 'success' : 'neutral'}
+            message={formatOutcome(t, poll)}
+          />
+        )}
+        <View role="radiogroup" aria-label={poll.question} className="gap-2">
+          {poll.options.map((option) => (
+            <PollOption
+              key={option.id}
+              option={option}
+              totalVoteCount={poll.voteCount}
+              isSelected={option.id === selectedOptionId}
+              isLeading={leadingOptions.includes(option)}
+              onSelect={canVote ? vote.selectOption : undefined}
+            />
+          ))}
+        </View>
+        <PollFacts poll={poll} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}

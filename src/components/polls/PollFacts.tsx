@@ -1,0 +1,36 @@
+import Clock from 'lucide-react-native/icons/clock';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { PollResponse } from '@/http/generated/api.schemas';
+
+import { formatTurnout } from './formatPoll';
+
+export function PollFacts({ poll }: { poll: PollResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isClosed = poll.status === 'closed';
+  const visibility = poll.liveResults ? 'live' : 'hidden';
+  const resultsNote = t(`polls.results.${isClosed ? 'final' : visibility}`);
+  return (
+    <RowGroup>
+      {poll.status === 'draft' ? (
+        <Row icon={Users} title={resultsNote} />
+      ) : (
+        <Row icon={Users} title={formatTurnout(t, poll)} meta={resultsNote} />
+      )}
+      {!isClosed && (
+        <Row icon={Clock} title={calendar.formatDateTime(poll.closesAt)} meta={t('polls.closes')} />
+      )}
+      <Row
+        icon={EyeOff}
+        title={t(poll.canVote ? 'polls.confidential.title' : 'polls.confidential.generalTitle')}
+        meta={t('polls.confidential.message')}
+      />
+    </RowGroup>
+  );
+}

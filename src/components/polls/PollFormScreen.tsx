@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { InstantField } from '@/components/ui/InstantField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchField } from '@/components/ui/SwitchField';
+import { TextField } from '@/components/ui/TextField';
+import { usePollForm } from '@/hooks/polls/usePolls';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { PollResponse } from '@/http/generated/api.schemas';
+import { createPollBodyQuestionMax } from '@/http/generated/validation';
+
+import { PollOptionFields } from './PollOptionFields';
+
+export function PollFormScreen({ draft }: { draft?: PollResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const form = usePollForm(draft);
+  const { control } = form;
+  return (
+    <FormScreen
+      form={form}
+      title={draft ? t('polls.edit') : t('polls.create')}
+      submitLabel={t('polls.saveDraft')}
+    >
+      <TextField
+        multiline
+        control={control}
+        name="question"
+        label={t('polls.form.question')}
+        lengthLimit={createPollBodyQuestionMax}
+        className="min-h-20"
+      />
+      <PollOptionFields control={control} />
+      <InstantField
+        control={control}
+        name="closesAt"
+        label={t('polls.closes')}
+        minDay={calendar.getDay()}
+      />
+      <RowGroup>
+        <SwitchField
+          control={control}
+          name="perHouse"
+          label={t('polls.perHouse')}
+          hint={t('polls.form.perHouseHint')}
+        />
+        <SwitchField
+          control={control}
+          name="liveResults"
+          label={t('polls.form.liveResults')}
+          hint={t('polls.form.liveResultsHint')}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}

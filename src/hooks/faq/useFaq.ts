@@ -1,0 +1,103 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import type { QueryState } from '@/hooks/usePagedQuery';
+import {
+  createFaqItem,
+  deleteFaqItem,
+  getFaqItem,
+  listFaqItems,
+  updateFaqItem,
+  updateFaqOrder,
+} from '@/http/generated/api';
+import type { FaqItemResponse, FaqTranslations } from '@/http/generated/api.schemas';
+import { createFaqItemBody } from '@/http/generated/validation';
+import { fetchAllItems } from '@/http/pagination';
+import { PERSISTED } from '@/http/queryClient';
+import { goBack } from '@/services/navigation';
+import { normalizeValues } from '@/services/validation';
+import { usePreferencesStore } from '@/stores/usePreferencesStore';
+
+import { type FaqEntry, localizeFaqItem, searchFaqEntries } from './faqEntries';
+
+const NO_TRANSLATIONS: FaqTranslations = { uk: null, en: null };
+
+/** useApiForm normalizes top-level values only; this does the same for a nested `schema`. */
+function allowBlankValues(schema: z.ZodObject) {
+  return z.preprocess((values: FaqTranslations) => normalizeValues(schema, values), schema);
+}
+
+const FAQ_ITEM_SCHEMA = createFaqItemBody.extend({
+  question: allowBlankValues(createFaqItemBody.shape.question),
+  answer: allowBlankValues(createFaqItemBody.shape.answer),
+});
+
+/** Every item with both translations. Persisted, so that search and language work offline. */
+export function useFaqItems() {
+  return useQuery({
+    queryKey: ['faq', 'all'],
+    queryFn: () => fetchAllItems((page) => listFaqItems(page)),
+    meta: PERSISTED,
+  });
+}
+
+export function useFaqEntries(searchText = ''): QueryState<FaqEntry[]> {
+  const language = usePreferencesStore((state) => state.language);
+  const { data: items, error, refetch } = useFaqItems();
+  const data = useMemo(() => {
+    const entries = items?.map((item) => localizeFaqItem(item, language));
+    return entries && searchFaqEntries(entries, searchText);
+  }, [items, language, searchText]);
+  return { data, error, refetch };
+}
+
+export function useFaqItem(itemId: string) {
+  return useQuery({
+    queryKey: ['faq', 'detail', itemId],
+    queryFn: () => getFaqItem(itemId),
+    // The form reads its default values once, so it must not start from a cached copy.
+    gcTime: 0,
+  });
+}
+
+/** Creates an item, or edits `item`. */
+export function useFaqItemForm(item?: FaqItemResponse) {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: FAQ_ITEM_SCHEMA,
+    defaultValues: {
+      question: item?.question ?? NO_TRANSLATIONS,
+      answer: item?.answer ?? NO_TRANSLATIONS,
+    },
+    submit: ({ clientId, ...fields }) =>
+      item ? updateFaqItem(item.id, fields) : createFaqItem({ ...fields, clientId }),
+    invalidates: ['faq', 'home'],
+    successMessage: t('common.saved'),
+    onSuccess: goBack,
+  });
+}
+
+export function useFaqOrderForm(entries: FaqEntry[]) {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: z.object({}),
+    defaultValues: { entries },
+    submit: (values) => updateFaqOrder({ ids: values.entries.map((entry) => entry.id) }),
+    invalidates: ['faq'],
+    successMessage: t('common.saved'),
+    onSuccess: goBack,
+  });
+}
+
+export function useDeleteFaqItem() {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: deleteFaqItem,
+    invalidates: ['faq', 'home'],
+    successMessage: t('faq.delete.done'),
+  });
+}

@@ -1,0 +1,17 @@
+import type { PollOptionResponse, PollResponse, PollStatus } from '@/http/generated/api.schemas';
+
+/** Advances `poll.status` to the timestamp `now`, for a screen that stays open past `closesAt`. */
+export function getPollStatus(poll: PollResponse, now: number): PollStatus {
+  return poll.status === 'open' && now >= Date.parse(poll.closesAt) ? 'closed' : poll.status;
+}
+
+/** Returns `count / totalCount`, limited to the range 0 to 1. */
+export function getFraction(count: number, totalCount: number): number {
+  return totalCount > 0 ? Math.min(count / totalCount, 1) : 0;
+}
+
+/** Returns the options with the highest `voteCount`: several in a tie, none without visible votes. */
+export function listLeadingOptions({ options }: PollResponse): PollOptionResponse[] {
+  const highestCount = Math.max(...options.map((option) => option.voteCount ?? 0));
+  return highestCount > 0 ? options.filter((option) => option.voteCount === highestCount) : [];
+}
