@@ -1,0 +1,1 @@
+export { EditBillScreen as default } from '@/components/bills/EditBillScreen';

@@ -1,0 +1,1 @@
+export { BillImportScreen as default } from '@/components/bills/BillImportScreen';

@@ -1,0 +1,1 @@
+export { NewBillScreen as default } from '@/components/bills/NewBillScreen';

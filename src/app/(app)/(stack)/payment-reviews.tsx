@@ -1,0 +1,1 @@
+export { PaymentReviewsScreen as default } from '@/components/bills/PaymentReviewsScreen';

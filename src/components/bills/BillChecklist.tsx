@@ -1,0 +1,53 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { BillSelection } from '@/hooks/bills/useBillSelection';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { BillResponse } from '@/http/generated/api.schemas';
+import { formatMoney } from '@/utils/money';
+
+import { getBillName } from './billAppearance';
+
+interface BillChecklistProps {
+  bills: BillResponse[];
+  selection: BillSelection;
+}
+
+export function BillChecklist({ bills, selection }: BillChecklistProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  return (
+    <RowGroup>
+      {bills.map((bill) => {
+        const isSelected = selection.selectedBills.includes(bill);
+        return (
+          <Touchable
+            key={bill.id}
+            role="checkbox"
+            aria-checked={isSelected}
+            onPress={() => selection.toggleBill(bill)}
+          >
+            <Row
+              leading={
+                <Icon
+                  icon={isSelected ? SquareCheck : Square}
+                  size={24}
+                  color={isSelected ? 'foreground' : 'muted'}
+                />
+              }
+              title={getBillName(bill)}
+              meta={`${calendar.formatMonth(bill.period)} · ${t(`bills.statuses.${bill.status}`)}`}
+              trailing={<Text variant="label">{formatMoney(bill.amount)}</Text>}
+            />
+          </Touchable>
+        );
+      })}
+    </RowGroup>
+  );
+}

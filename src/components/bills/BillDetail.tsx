@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import type { Bill } from '@/hooks/bills/useBills';
+import { useCalendar } from '@/hooks/useCalendar';
+
+import { AmountHeading } from './AmountHeading';
+import {
+  BILL_STATUS_TONES,
+  getBillName,
+  PAYMENT_STATUS_TONES,
+  UTILITY_TILES,
+} from './billAppearance';
+
+export function BillDetail({ bill }: { bill: Bill }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  return (
+    <>
+      <Card className="p-0">
+        <AmountHeading
+          tile={UTILITY_TILES[bill.utility]}
+          title={getBillName(bill)}
+          amount={bill.amount}
+          status={{
+            label: t(`bills.statuses.${bill.status}`),
+            tone: BILL_STATUS_TONES[bill.status],
+          }}
+        />
+      </Card>
+      {!!bill.pendingUntil && (
+        <Notice
+          icon={Clock}
+          tone="info"
+          message={t('bills.detail.pending', {
+            date: calendar.formatDate(bill.pendingUntil),
+            time: calendar.formatTime(bill.pendingUntil),
+          })}
+        />
+      )}
+      {!!bill.voidedAt && (
+        <Notice
+          icon={Ban}
+          title={t('bills.void.done')}
+          message={`${bill.voidedByName} · ${calendar.formatDateTime(bill.voidedAt)}`}
+        />
+      )}
+      <RowGroup>
+        <DetailRow label={t('bills.fields.period')} value={calendar.formatMonth(bill.period)} />
+        <DetailRow label={t('bills.fields.dueDate')} value={calendar.formatDate(bill.dueDate)} />
+        {!!bill.paidAt && (
+          <DetailRow
+            label={t('bills.fields.paidAt')}
+            value={calendar.formatDateTime(bill.paidAt)}
+          />
+        )}
+        <DetailRow label={t('bills.fields.house')} value={bill.houseNumber} />
+        {!!bill.accountNumber && (
+          <DetailRow label={t('bills.fields.account')} value={bill.accountNumber} />
+        )}
+      </RowGroup>
+      <RowGroup label={t('bills.detail.payments')}>
+        {bill.payments?.map((payment) => (
+          <Row
+            key={payment.id}
+            title={t(`bills.methods.${payment.method}`)}
+            meta={`${calendar.formatDateTime(payment.createdAt)} · ${payment.createdByName}`}
+            metaLines={2}
+            trailing={
+              <Badge
+                label={t(`bills.paymentStatuses.${payment.status}`)}
+                tone={PAYMENT_STATUS_TONES[payment.status]}
+              />
+            }
+            onPress={() => router.push(`/payments/${payment.id}`)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { HouseField } from '@/components/households/HouseField';
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { DayField } from '@/components/ui/DayField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { MoneyField } from '@/components/ui/MoneyField';
+import { PickerField } from '@/components/ui/PickerField';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useBillForm } from '@/hooks/bills/useBills';
+import { usePeriodOptions } from '@/hooks/bills/usePeriodOptions';
+import type { BillResponse } from '@/http/generated/api.schemas';
+import { createBillBody, createBillBodyLabelMaxOne } from '@/http/generated/validation';
+
+interface BillFormScreenProps {
+  bill?: BillResponse;
+  initialHouseId?: string;
+}
+
+export function BillFormScreen({ bill, initialHouseId }: BillFormScreenProps) {
+  const { t } = useTranslation();
+  const form = useBillForm(bill, initialHouseId);
+  const { control } = form;
+  const utility = useWatch({ control, name: 'utility' });
+  const periodOptions = usePeriodOptions(bill?.period);
+  const utilityOptions = createBillBody.shape.utility.options.map((value) => ({
+    value,
+    label: t(`bills.utilities.${value}`),
+  }));
+
+  return (
+    <FormScreen
+      title={bill ? t('bills.form.editTitle') : t('bills.form.newTitle')}
+      form={form}
+      submitLabel={bill ? t('common.save') : t('bills.form.submit')}
+    >
+      {bill ? (
+        <Text variant="heading">{t('common.house', { number: bill.houseNumber })}</Text>
+      ) : (
+        <HouseField control={control} name="houseId" label={t('bills.fields.house')} />
+      )}
+      <ChoiceField
+        control={control}
+        name="utility"
+        label={t('bills.fields.utility')}
+        options={utilityOptions}
+      />
+      {utility === 'other' && (
+        <TextField
+          control={control}
+          name="label"
+          label={t('bills.fields.label')}
+          hint={t('bills.form.labelHint')}
+          lengthLimit={createBillBodyLabelMaxOne}
+        />
+      )}
+      <MoneyField control={control} name="amount" label={t('bills.fields.amount')} />
+      <PickerField
+        control={control}
+        name="period"
+        label={t('bills.fields.period')}
+        options={periodOptions}
+      />
+      <DayField control={control} name="dueDate" label={t('bills.fields.dueDate')} />
+    </FormScreen>
+  );
+}

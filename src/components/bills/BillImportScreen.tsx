@@ -1,0 +1,89 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FileCard } from '@/components/spreadsheets/FileCard';
+import { ImportButton } from '@/components/spreadsheets/ImportButton';
+import { ImportPreviewView } from '@/components/spreadsheets/ImportPreviewView';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Sheet } from '@/components/ui/Sheet';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { useBillImport } from '@/hooks/bills/useBillImport';
+import { useCalendar } from '@/hooks/useCalendar';
+import { BillColumnMeaning, type BillImportResponse } from '@/http/generated/api.schemas';
+
+import { BillDateFields } from './BillDateFields';
+import { BillImportSummary } from './BillImportSummary';
+
+export function BillImportScreen() {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { spreadsheetImport, dates, setDates } = useBillImport();
+  const [isChangingSource, setIsChangingSource] = useState(false);
+  const { file, pickFile } = spreadsheetImport;
+  const meanings = Object.values(BillColumnMeaning).map((value) => ({
+    value,
+    label: t(`bills.import.meanings.${value}`),
+  }));
+
+  function getPublishLabel({ newBillCount, correctionCount }: BillImportResponse): string | null {
+    const count = newBillCount + correctionCount;
+    return count > 0 ? t('bills.import.publish', { count }) : null;
+  }
+
+  function replaceFile(): void {
+    setIsChangingSource(false);
+    pickFile();
+  }
+
+  return (
+    <StackScreen
+      title={t('bills.import.title')}
+      footer={
+        <ImportButton spreadsheetImport={spreadsheetImport} getPublishLabel={getPublishLabel} />
+      }
+    >
+      {file ? (
+        <ScrollContent>
+          <FileCard
+            name={file.name}
+            meta={t('bills.import.dates', {
+              month: calendar.formatMonth(dates.period),
+              date: calendar.formatDate(dates.dueDate),
+            })}
+            onChange={() => setIsChangingSource(true)}
+          />
+          <ImportPreviewView
+            spreadsheetImport={spreadsheetImport}
+            meanings={meanings}
+            renderSummary={(preview) => <BillImportSummary preview={preview} />}
+          />
+        </ScrollContent>
+      ) : (
+        <ScrollContent>
+          <Card className="gap-2 p-5">
+            <IconTile icon={FileSpreadsheet} tone="success" />
+            <Text variant="heading">{t('bills.import.introTitle')}</Text>
+            <Text color="muted">{t('bills.import.introMessage')}</Text>
+          </Card>
+          <BillDateFields dates={dates} onChange={setDates} />
+        </ScrollContent>
+      )}
+      {isChangingSource && (
+        <Sheet title={t('bills.import.sourceTitle')} onClose={() => setIsChangingSource(false)}>
+          <BillDateFields dates={dates} onChange={setDates} />
+          <Button
+            label={t('spreadsheets.chooseAnotherFile')}
+            variant="secondary"
+            onPress={replaceFile}
+          />
+          <Button label={t('common.done')} onPress={() => setIsChangingSource(false)} />
+        </Sheet>
+      )}
+    </StackScreen>
+  );
+}

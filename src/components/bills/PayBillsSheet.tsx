@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { Sheet } from '@/components/ui/Sheet';
+import { sumAmounts } from '@/hooks/bills/billRules';
+import { useOpenBills } from '@/hooks/bills/useBills';
+import { useBillSelection } from '@/hooks/bills/useBillSelection';
+import { useCheckout } from '@/hooks/bills/usePayments';
+import { formatMoney } from '@/utils/money';
+
+import { BillChecklist } from './BillChecklist';
+
+export function PayBillsSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const billsQuery = useOpenBills();
+  const selection = useBillSelection(billsQuery.data ?? []);
+  const checkout = useCheckout(onClose);
+  const { selectedBills } = selection;
+  return (
+    <Sheet title={t('bills.overview.chooseBills')} onClose={onClose}>
+      <QueryView query={billsQuery} skeleton={<RowsSkeleton rowCount={3} />}>
+        {(bills) => <BillChecklist bills={bills} selection={selection} />}
+      </QueryView>
+      <Button
+        label={t('bills.payAmount', { amount: formatMoney(sumAmounts(selectedBills)) })}
+        onPress={() => checkout.payBills(selectedBills)}
+        isDisabled={selectedBills.length === 0}
+        isLoading={checkout.isPending}
+        requiresNetwork
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { PaymentReviewResponse } from '@/http/generated/api.schemas';
+import { formatMoney } from '@/utils/money';
+
+import { getBillName } from './billAppearance';
+import { openHouseBills } from './openHouseBills';
+
+interface PaymentReviewCardProps {
+  review: PaymentReviewResponse;
+  onResolve: () => void;
+}
+
+function formatReportedAmount(amount: number, currency: string | null): string {
+  return currency === 'UAH'
+    ? formatMoney(amount)
+    : formatMoney(amount).replace('₴', () => currency ?? '');
+}
+
+export function PaymentReviewCard({ review, onResolve }: PaymentReviewCardProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { reason, amount, expectedAmount, houseId, resolvedAt } = review;
+  return (
+    <RowGroup>
+      <Row
+        icon={resolvedAt ? CircleCheck : TriangleAlert}
+        tone={resolvedAt ? 'success' : 'warning'}
+        title={t(`bills.reviews.reasons.${reason}`)}
+        meta={calendar.formatDateTime(review.createdAt)}
+      />
+      {amount !== null && (
+        <DetailRow
+          label={t('bills.reviews.received')}
+          value={formatReportedAmount(amount, review.currency)}
+        />
+      )}
+      {expectedAmount !== null && (
+        <DetailRow label={t('bills.reviews.expected')} value={formatMoney(expectedAmount)} />
+      )}
+      <DetailRow
+        label={t('bills.fields.transaction')}
+        value={review.transactionId ?? review.reportedPaymentId}
+      />
+      {!!houseId && (
+        <Row
+          title={t('common.house', { number: review.houseNumber })}
+          meta={review.bills.map(getBillName).join(', ')}
+          metaLines={2}
+          onPress={() => openHouseBills(houseId)}
+        />
+      )}
+      {resolvedAt ? (
+        <Row
+          title={review.resolutionNote ?? t('bills.reviews.done')}
+          meta={`${review.resolvedByName} · ${calendar.formatDateTime(resolvedAt)}`}
+        />
+      ) : (
+        <View className="gap-3 p-4">
+          <Text variant="meta" color="muted">
+            {t(`bills.reviews.hints.${reason}`)}
+          </Text>
+          <Button
+            label={t('bills.reviews.resolve')}
+            variant="secondary"
+            isCompact
+            onPress={onResolve}
+            requiresNetwork
+          />
+        </View>
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { canUndoPayment } from '@/hooks/bills/billRules';
+import { usePayment } from '@/hooks/bills/usePayments';
+import { useRouteId } from '@/hooks/useRouteId';
+import { useServices } from '@/hooks/useServices';
+import { useIsManager } from '@/hooks/useSession';
+import { showErrorToast } from '@/services/i18n';
+
+import { PaymentReceipt } from './PaymentReceipt';
+import { UndoPaymentButton } from './UndoPaymentButton';
+
+export function PaymentScreen() {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const isManager = useIsManager();
+  const query = usePayment(useRouteId());
+  const receiptRef = useRef<View>(null);
+
+  function shareReceipt(): void {
+    sharing.shareViewAsImage(receiptRef).catch(showErrorToast);
+  }
+
+  return (
+    <QueryScreen title={t('bills.payment.title')} query={query}>
+      {(payment) => (
+        <StackScreen
+          title={t('bills.payment.title')}
+          footer={
+            payment.status === 'succeeded' && (
+              <Button label={t('bills.payment.share')} icon={Share} onPress={shareReceipt} />
+            )
+          }
+        >
+          <ScrollContent onRefresh={query.refetch}>
+            <View ref={receiptRef} collapsable={false} className="bg-background">
+              <PaymentReceipt payment={payment} />
+            </View>
+            {isManager && canUndoPayment(payment) && <UndoPaymentButton payment={payment} />}
+          </ScrollContent>
+        </StackScreen>
+      )}
+    </QueryScreen>
+  );
+}

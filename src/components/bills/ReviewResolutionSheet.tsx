@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/ui/FormSheet';
+import { TextField } from '@/components/ui/TextField';
+import { useReviewResolutionForm } from '@/hooks/bills/usePaymentReviews';
+import { resolvePaymentReviewBodyNoteMaxOne } from '@/http/generated/validation';
+
+interface ReviewResolutionSheetProps {
+  reviewId: string;
+  onClose: () => void;
+}
+
+export function ReviewResolutionSheet({ reviewId, onClose }: ReviewResolutionSheetProps) {
+  const { t } = useTranslation();
+  const form = useReviewResolutionForm(reviewId, onClose);
+  return (
+    <FormSheet
+      title={t('bills.reviews.resolveTitle')}
+      form={form}
+      submitLabel={t('common.done')}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('bills.fields.note')}
+        hint={t('bills.reviews.noteHint')}
+        lengthLimit={resolvePaymentReviewBodyNoteMaxOne}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { HousePickerSheet } from '@/components/households/HousePickerSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useBillTotals } from '@/hooks/bills/useBills';
+
+import { AmountCardSkeleton } from './AmountCardSkeleton';
+import { openHouseBills } from './openHouseBills';
+import { TownBillList } from './TownBillList';
+
+export function TownBillsScreen() {
+  const { t } = useTranslation();
+  const latestTotalsQuery = useBillTotals();
+  const [isChoosingHouse, setIsChoosingHouse] = useState(false);
+  const skeleton = (
+    <>
+      <AmountCardSkeleton />
+      <RowsSkeleton />
+    </>
+  );
+  return (
+    <QueryScreen title={t('bills.title')} query={latestTotalsQuery} skeleton={skeleton}>
+      {({ period, reviewCount }) => (
+        <StackScreen
+          title={t('bills.title')}
+          action={
+            <IconButton
+              icon={Search}
+              label={t('bills.town.findHouse')}
+              onPress={() => setIsChoosingHouse(true)}
+            />
+          }
+          footer={
+            <View className="flex-row gap-2">
+              <Button
+                label={t('bills.import.title')}
+                className="flex-1"
+                onPress={() => router.push('/bills/import')}
+                requiresNetwork
+              />
+              <IconButton
+                icon={Plus}
+                label={t('bills.form.newTitle')}
+                className="size-[52px] rounded-xl"
+                onPress={() => router.push('/bills/new')}
+                requiresNetwork
+              />
+            </View>
+          }
+        >
+          <TownBillList latestPeriod={period} reviewCount={reviewCount} />
+          {isChoosingHouse && (
+            <HousePickerSheet
+              title={t('bills.town.findHouse')}
+              onSelect={(house) => openHouseBills(house.id)}
+              onClose={() => setIsChoosingHouse(false)}
+            />
+          )}
+        </StackScreen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useUndoPayment } from '@/hooks/bills/usePayments';
+import type { PaymentResponse } from '@/http/generated/api.schemas';
+import { showConfirmation } from '@/stores/useDialogStore';
+import { formatMoney } from '@/utils/money';
+
+export function UndoPaymentButton({ payment }: { payment: PaymentResponse }) {
+  const { t } = useTranslation();
+  const undoMutation = useUndoPayment(payment.id);
+
+  function confirmUndo(): void {
+    showConfirmation({
+      title: t('bills.undo.title'),
+      message: t('bills.undo.message', { amount: formatMoney(payment.amount) }),
+      confirmLabel: t('bills.undo.action'),
+      cancelLabel: t('bills.undo.cancel'),
+      isDestructive: true,
+      onConfirm: () => undoMutation.mutate(),
+    });
+  }
+
+  return (
+    <Button
+      label={t('bills.undo.action')}
+      icon={Undo2}
+      variant="outline"
+      onPress={confirmUndo}
+      isLoading={undoMutation.isPending}
+      requiresNetwork
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSpreadsheetImport } from '@/hooks/spreadsheets/useSpreadsheetImport';
+import { useCalendar } from '@/hooks/useCalendar';
+import { importBills } from '@/http/generated/api';
+import type { BillImportForm, BillImportResponse } from '@/http/generated/api.schemas';
+import { goBack } from '@/services/navigation';
+import { showToast } from '@/stores/useToastStore';
+
+import { getDefaultBillDates } from './billRules';
+import { BILL_RESOURCES } from './useBills';
+
+export type BillDates = Pick<BillImportForm, 'period' | 'dueDate'>;
+
+export function useBillImport() {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const [dates, setDates] = useState(() => getDefaultBillDates(calendar));
+  const spreadsheetImport = useSpreadsheetImport<BillImportResponse, BillDates>({
+    sendForm: importBills,
+    fields: dates,
+    invalidates: BILL_RESOURCES,
+    onPublished: () => {
+      showToast(t('bills.import.done'));
+      goBack();
+    },
+  });
+  return { spreadsheetImport, dates, setDates };
+}

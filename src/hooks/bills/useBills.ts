@@ -1,0 +1,125 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Resource } from '@/constants/resources';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import {
+  createBill,
+  getBill,
+  getBillOverview,
+  getBillTotals,
+  listBills,
+  listDebtors,
+  updateBill,
+  voidBill,
+} from '@/http/generated/api';
+import type {
+  BillDetailResponse,
+  BillResponse,
+  ListBillsParams,
+} from '@/http/generated/api.schemas';
+import { createBillBody } from '@/http/generated/validation';
+import { fetchAllItems } from '@/http/pagination';
+import { getInitialItemOptions, PERSISTED } from '@/http/queryClient';
+import { goBack } from '@/services/navigation';
+
+import { getDefaultBillDates } from './billRules';
+
+/** Home shows the amount due, and the house detail its debt. */
+export const BILL_RESOURCES: [Resource, ...Resource[]] = ['bills', 'home', 'houses'];
+
+// The generated schema omits the server's exclusive minimum.
+const billSchema = createBillBody.extend({ amount: createBillBody.shape.amount.positive() });
+
+/** A bill opened from a list has no detail fields until its own request succeeds. */
+export type Bill = BillResponse & Partial<BillDetailResponse>;
+
+export function useHouseholdBills() {
+  return usePagedQuery({ queryKey: ['bills', 'list'], fetchPage: listBills, isPersisted: true });
+}
+
+export function useTownBills(filters: Pick<ListBillsParams, 'houseId' | 'period' | 'status'>) {
+  return usePagedQuery({
+    queryKey: ['bills', 'list', filters],
+    fetchPage: (page) => listBills({ ...page, ...filters }),
+  });
+}
+
+/** All unpaid, overdue and pending bills of `houseId`, by default of the user's own house. */
+export function useOpenBills(houseId?: string) {
+  return useQuery({
+    queryKey: ['bills', 'open', { houseId }],
+    queryFn: () => fetchAllItems((page) => listBills({ ...page, houseId, isOpen: true })),
+    gcTime: 0,
+  });
+}
+
+export function useBillOverview() {
+  return useQuery({
+    queryKey: ['bills', 'overview'],
+    queryFn: () => getBillOverview(),
+    meta: PERSISTED,
+  });
+}
+
+/** The totals of `period`, by default of the latest billed one. */
+export function useBillTotals(period?: string) {
+  return useQuery({
+    queryKey: ['bills', 'totals', { period }],
+    queryFn: () => getBillTotals({ period }),
+  });
+}
+
+export function useDebtors() {
+  return usePagedQuery({
+    queryKey: ['bills', 'debtors'],
+    fetchPage: async (pageParams) => {
+      const page = await listDebtors(pageParams);
+      return { ...page, items: page.items.map((debtor) => ({ ...debtor, id: debtor.houseId })) };
+    },
+  });
+}
+
+export function useBill(billId: string) {
+  return useQuery({
+    queryKey: ['bills', 'detail', billId],
+    queryFn: (): Promise<Bill> => getBill(billId),
+    ...getInitialItemOptions<Bill>('bills', billId),
+  });
+}
+
+/** Issues a bill, initially to `initialHouseId`, or corrects `bill`. */
+export function useBillForm(bill?: BillResponse, initialHouseId = '') {
+  const { t } = useTranslation();
+  const { period, dueDate } = getDefaultBillDates(useCalendar());
+  return useApiForm({
+    schema: billSchema,
+    defaultValues: {
+      houseId: bill?.houseId ?? initialHouseId,
+      utility: bill?.utility ?? 'maintenance',
+      label: bill?.label ?? '',
+      amount: bill?.amount ?? null,
+      period: bill?.period ?? period,
+      dueDate: bill?.dueDate ?? dueDate,
+    },
+    submit: ({ houseId, clientId, amount, ...fields }) =>
+      bill
+        ? updateBill(bill.id, { ...fields, amount })
+        : createBill({ ...fields, amount: Number(amount), houseId, clientId }),
+    invalidates: BILL_RESOURCES,
+    successMessage: bill ? t('bills.form.corrected') : t('bills.form.issued'),
+    onSuccess: goBack,
+  });
+}
+
+export function useVoidBill(billId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => voidBill(billId),
+    invalidates: BILL_RESOURCES,
+    successMessage: t('bills.void.done'),
+  });
+}

@@ -1,0 +1,94 @@
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useServices } from '@/hooks/useServices';
+import { createManualPayment, createPayment, getPayment, undoPayment } from '@/http/generated/api';
+import type { BillResponse, ManualPaymentCreateMethod } from '@/http/generated/api.schemas';
+import { createManualPaymentBody } from '@/http/generated/validation';
+import { PERSISTED } from '@/http/queryClient';
+import { showErrorToast } from '@/services/i18n';
+import { showConfirmation } from '@/stores/useDialogStore';
+import { showToast } from '@/stores/useToastStore';
+
+import { BILL_RESOURCES } from './useBills';
+
+export function usePayment(paymentId: string) {
+  return useQuery({
+    queryKey: ['bills', 'payment', paymentId],
+    queryFn: () => getPayment(paymentId),
+    meta: PERSISTED,
+  });
+}
+
+/** Starts an online payment and opens its page. Only the server's webhook makes the bills paid. */
+export function useCheckout(onStarted?: () => void) {
+  const { t } = useTranslation();
+  const { openBrowser } = useServices();
+  // A retry of the same bills repeats its clientId. Other bills must not get that payment back.
+  const clientIdsRef = useRef(new Map<string, string>());
+
+  function getClientId(billIds: string[]): string {
+    const clientId = clientIdsRef.current.get(billIds.join()) ?? randomUUID();
+    clientIdsRef.current.set(billIds.join(), clientId);
+    return clientId;
+  }
+
+  const { mutate: startPayment, isPending } = useApiMutation({
+    mutationFn: (billIds: string[]) => createPayment({ billIds, clientId: getClientId(billIds) }),
+    invalidates: BILL_RESOURCES,
+    onSuccess: ({ paymentUrl }) => {
+      clientIdsRef.current.clear();
+      openBrowser(paymentUrl).catch(showErrorToast);
+      onStarted?.();
+    },
+  });
+
+  /** Warns first if any of `bills` is pending. */
+  function payBills(bills: BillResponse[]): void {
+    const billIds = bills.map((bill) => bill.id);
+    if (bills.some((bill) => bill.status === 'pending')) {
+      showConfirmation({
+        title: t('bills.payAgain.title'),
+        message: t('bills.payAgain.message'),
+        confirmLabel: t('bills.payAgain.confirm'),
+        cancelLabel: t('bills.payAgain.cancel'),
+        onConfirm: () => startPayment(billIds),
+      });
+    } else {
+      startPayment(billIds);
+    }
+  }
+
+  return { startPayment, payBills, isPending };
+}
+
+export function useManualPaymentForm(bills: BillResponse[], onSuccess: () => void) {
+  const { t } = useTranslation();
+  const billIds = bills.map((bill) => bill.id);
+  const form = useApiForm({
+    schema: createManualPaymentBody.omit({ billIds: true }),
+    defaultValues: { method: 'cash' as ManualPaymentCreateMethod, note: '' },
+    submit: (fields) => createManualPayment({ ...fields, billIds }),
+    invalidates: BILL_RESOURCES,
+    successMessage: t('bills.manualPayment.done'),
+    onSuccess,
+  });
+  return {
+    ...form,
+    submitForm: () =>
+      billIds.length > 0 ? form.submitForm() : showToast(t('bills.manualPayment.noBills'), 'error'),
+  };
+}
+
+export function useUndoPayment(paymentId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => undoPayment(paymentId),
+    invalidates: BILL_RESOURCES,
+    successMessage: t('bills.undo.done'),
+  });
+}
