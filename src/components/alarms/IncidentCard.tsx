@@ -16,8 +16,8 @@ import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
 import { CallHouseholdButton } from './CallHouseholdButton';
-import { GuardActionButton } from './GuardActionButton';
 import { EVENT_APPEARANCE, formatIncidentTitle } from './eventAppearance';
+import { GuardActionButton } from './GuardActionButton';
 
 interface IncidentCardProps {
   incident: SecurityEventResponse;

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { IncidentStatus, SecurityEventType } from '@/http/generated/api.schemas';
 import { useCalendar } from '@/hooks/useCalendar';
+import type { IncidentStatus, SecurityEventType } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
 import { EmergencyCallButtons } from './EmergencyCallButtons';

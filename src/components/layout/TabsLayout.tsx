@@ -9,6 +9,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
+import { GuardWatcher } from '@/components/alarms/GuardWatcher';
 import { type Tab, TabBar } from '@/components/ui/TabBar';
 import { useUser } from '@/hooks/useSession';
 
@@ -30,21 +31,24 @@ export function TabsLayout() {
   const tabs = [...(isGuard ? guardTabs : memberTabs), moreTab];
 
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    >
-      <Tabs.Protected guard={!isGuard}>
-        {memberTabs.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs.Protected>
-      <Tabs.Protected guard={isGuard}>
-        {guardTabs.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs.Protected>
-      <Tabs.Screen name={moreTab.name} />
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      >
+        <Tabs.Protected guard={!isGuard}>
+          {memberTabs.map(({ name }) => (
+            <Tabs.Screen key={name} name={name} />
+          ))}
+        </Tabs.Protected>
+        <Tabs.Protected guard={isGuard}>
+          {guardTabs.map(({ name }) => (
+            <Tabs.Screen key={name} name={name} />
+          ))}
+        </Tabs.Protected>
+        <Tabs.Screen name={moreTab.name} />
+      </Tabs>
+      {isGuard && <GuardWatcher />}
+    </>
   );
 }

@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { NetworkError } from '@/http/errors';
 import { getAlarmState, getSecurityOverview, sendAlarmCommand } from '@/http/generated/api';
 import type { CommandMode } from '@/http/generated/api.schemas';
-import { PERSISTED, queryClient } from '@/http/queryClient';
+import { invalidateResources, PERSISTED, queryClient } from '@/http/queryClient';
 import { getErrorMessage } from '@/services/i18n';
 
 import { POLLING_OPTIONS } from './useFreshness';
@@ -28,6 +28,10 @@ export function useAlarmState() {
 
 export function useSecurityOverview() {
   return useQuery({ queryKey: ['home', 'security'], queryFn: () => getSecurityOverview() });
+}
+
+export function useRefreshSecurity(): () => Promise<void> {
+  return () => invalidateResources(['alarm', 'incidents', 'home', 'cameras']);
 }
 
 /** Authenticates the user, then sends one command. A failed command is never retried. */

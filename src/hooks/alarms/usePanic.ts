@@ -29,14 +29,14 @@ export function useRaisePanic(): () => void {
 
 /** Calls `onComplete` after PANIC_HOLD_MS. Unlike `onLongPress`, it tolerates finger movement. */
 export function usePanicHold(onComplete: () => void) {
-  const [phase, setPhase] = useState<'idle' | 'held' | 'completed'>('idle');
+  const [isHeld, setIsHeld] = useState(false);
   const completeHold = useEffectEvent(() => {
-    setPhase('completed');
+    setIsHeld(false);
     onComplete();
   });
 
   useEffect(() => {
-    if (phase !== 'held') {
+    if (!isHeld) {
       return undefined;
     }
     const completionTimer = setTimeout(() => completeHold(), PANIC_HOLD_MS);
@@ -48,7 +48,7 @@ export function usePanicHold(onComplete: () => void) {
       clearTimeout(completionTimer);
       clearInterval(hapticTimer);
     };
-  }, [phase]);
+  }, [isHeld]);
 
-  return { phase, startHold: () => setPhase('held'), endHold: () => setPhase('idle') };
+  return { isHeld, startHold: () => setIsHeld(true), endHold: () => setIsHeld(false) };
 }

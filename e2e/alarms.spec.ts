@@ -1,0 +1,75 @@
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
+import { controlStandIn } from './support/standIns';
+
+test.use({ townOptions: { language: 'en', features: ['alarms'] } });
+
+function getHeading(phone: Phone, name: string) {
+  return phone.page.getByRole('heading', { name, exact: true });
+}
+
+test('acceptance check 9: alarm timeout', async ({ openApp, town }) => {
+  await town.callApi('owner', 'POST', '/alarm/command', { mode: 'disarmed' });
+  await controlStandIn(`/hub-gateway/${town.id}/behaviour`, { behaviour: 'silent' });
+  const phone = await openApp('owner', '/security');
+  await expect(getHeading(phone, 'Disarmed')).toBeVisible();
+
+  const startedAt = Date.now();
+  await phone.pressButton('Arm');
+  await expect(getHeading(phone, 'Sending…')).toBeVisible();
+
+  await expect(phone.getText('Hub did not respond')).toBeVisible({ timeout: 40_000 });
+  expect(Date.now() - startedAt).toBeGreaterThanOrEqual(15_000);
+  await expect(getHeading(phone, 'Disarmed')).toBeVisible();
+});
+
+test('a confirmed command reaches another member’s phone', async ({ openApp }) => {
+  const owner = await openApp('owner', '/security');
+  const resident = await openApp('resident', '/security');
+
+  await owner.pressButton('Night');
+
+  await expect(getHeading(resident, 'Night mode')).toBeVisible();
+});
+
+test('a panic raised offline survives a restart and gets a response', async ({ openApp }) => {
+  const guard = await openApp('guard', '/more');
+  const resident = await openApp('owner', '/security');
+  await expect(getHeading(resident, 'Armed')).toBeVisible();
+  await resident.setOffline(true);
+  await expect(getHeading(resident, 'State unknown')).toBeVisible();
+
+  await resident.getButton('Panic').hover();
+  await resident.page.mouse.down();
+  await expect(resident.getText('Not sent yet')).toBeVisible();
+  await resident.page.mouse.up();
+  await resident.restartApp('/security');
+  await expect(resident.getText('Not sent yet')).toBeVisible();
+  await expect(resident.getButton('Guard desk')).toBeVisible();
+
+  await resident.setOffline(false);
+  await expect(resident.getText('Received')).toBeVisible();
+  await expect(guard.page.getByRole('alertdialog')).toContainText('Panic · House 12');
+  await expect.poll(() => guard.deviceCalls).toContain('siren on');
+
+  await guard.pressButton('Responding');
+  await expect(resident.getText('Guard is responding')).toBeVisible();
+  await expect.poll(() => guard.deviceCalls).toContain('siren off');
+});
+
+test('a false alarm stays open until a guard resolves it', async ({ openApp, town }) => {
+  await controlStandIn(`/hub-gateway/${town.id}/reports`, { houseNumber: '12', type: 'alarm' });
+  const resident = await openApp('owner', '/security');
+  await resident.pressButton('It’s a false alarm');
+  await resident.pressButton('Report false alarm');
+  await expect(resident.getText(/It stays open/)).toBeVisible();
+
+  const guard = await openApp('guard', '/alarms');
+  await guard.page.getByRole('alertdialog').getByRole('button', { name: 'Responding' }).click();
+  await guard.pressButton('Resolve');
+  await guard.getInput('What happened').fill('All doors are locked.');
+  await guard.pressButton('Mark resolved');
+
+  await expect(guard.getText('All quiet')).toBeVisible();
+  await expect(resident.getText(/It stays open/)).toBeHidden();
+});

@@ -1,0 +1,1 @@
+export { EditCameraScreen as default } from '@/components/cameras/EditCameraScreen';

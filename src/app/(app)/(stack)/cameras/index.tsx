@@ -1,0 +1,1 @@
+export { CamerasScreen as default } from '@/components/cameras/CamerasScreen';

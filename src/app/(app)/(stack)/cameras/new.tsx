@@ -1,0 +1,1 @@
+export { CameraFormScreen as default } from '@/components/cameras/CameraFormScreen';

@@ -1,0 +1,1 @@
+export { OfflineHubsScreen as default } from '@/components/alarms/OfflineHubsScreen';

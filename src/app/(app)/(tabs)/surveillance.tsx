@@ -1,0 +1,1 @@
+export { SurveillanceScreen as default } from '@/components/cameras/SurveillanceScreen';

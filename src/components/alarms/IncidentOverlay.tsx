@@ -1,0 +1,74 @@
+import Siren from 'lucide-react-native/icons/siren';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Portal } from '@/components/ui/Portal';
+import { Text } from '@/components/ui/Text';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+import { closeDialog } from '@/stores/useDialogStore';
+
+import { DisconnectedNotice } from './DisconnectedNotice';
+import { formatIncidentTitle } from './eventAppearance';
+import { IncidentCard } from './IncidentCard';
+
+interface IncidentOverlayProps {
+  incidents: SecurityEventResponse[];
+  onSilence: () => void;
+}
+
+export function IncidentOverlay({ incidents, onSilence }: IncidentOverlayProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const announcement = incidents.map(formatIncidentTitle).join('. ');
+  useBackHandler(onSilence);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    closeDialog();
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <Portal>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={t('alarms.desk.interruption')}
+        onAccessibilityEscape={onSilence}
+        className="absolute inset-0 bg-panic"
+        style={{
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
+      >
+        <ScrollView contentContainerClassName="grow justify-center gap-3 p-4">
+          <View className="items-center gap-3 pb-3">
+            <Icon icon={Siren} size={72} color="white" strokeWidth={1.5} />
+            <Text role="heading" variant="title" color="white" className="text-center">
+              {t('alarms.desk.interruption')}
+            </Text>
+          </View>
+          <DisconnectedNotice />
+          {incidents.map((incident) => (
+            <IncidentCard key={incident.id} incident={incident} onOpen={onSilence} />
+          ))}
+        </ScrollView>
+        <Button
+          label={t('alarms.desk.silence')}
+          icon={VolumeX}
+          variant="danger"
+          onPress={onSilence}
+          className="m-4 border border-white"
+        />
+      </View>
+    </Portal>
+  );
+}

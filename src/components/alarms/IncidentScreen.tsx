@@ -1,0 +1,89 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { useFreshness } from '@/hooks/alarms/useFreshness';
+import { useIncident } from '@/hooks/alarms/useIncidents';
+import { useRouteId } from '@/hooks/useRouteId';
+import { useUser } from '@/hooks/useSession';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+import { callPhone } from '@/services/phone';
+
+import { EmergencyCallButtons } from './EmergencyCallButtons';
+import { FalseAlarmButton } from './FalseAlarmButton';
+import { GuardActionButton } from './GuardActionButton';
+import { IncidentSummary } from './IncidentSummary';
+import { IncidentTimeline } from './IncidentTimeline';
+
+export function IncidentScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const query = useIncident(useRouteId());
+  const isOutdated = useFreshness(query) === 'outdated';
+  const title = t('alarms.incident.title');
+
+  function renderActions(incident: SecurityEventResponse) {
+    if (user.role === 'guard') {
+      return (
+        <View className="flex-row">
+          <GuardActionButton incident={incident} />
+        </View>
+      );
+    }
+    return (
+      !!user.houseId && (
+        <>
+          <EmergencyCallButtons />
+          {incident.type !== 'offline' && !incident.falseAlarmAt && (
+            <FalseAlarmButton incidentId={incident.id} />
+          )}
+        </>
+      )
+    );
+  }
+
+  return (
+    <QueryScreen title={title} query={query}>
+      {(incident) => (
+        <StackScreen title={title} footer={!incident.resolved && renderActions(incident)}>
+          <ScrollContent onRefresh={query.refetch}>
+            {isOutdated && !incident.resolved && (
+              <Notice icon={CloudAlert} tone="danger" message={t('alarms.outdated')} />
+            )}
+            <IncidentSummary incident={incident} />
+            {!!incident.resolutionNote && (
+              <>
+                <SectionLabel label={t('alarms.incident.note')} />
+                <Card>
+                  <Text selectable>{incident.resolutionNote}</Text>
+                </Card>
+              </>
+            )}
+            <RowGroup label={t('alarms.incident.contacts')}>
+              {incident.contacts.map(({ name, phone }, index) => (
+                <Row
+                  key={index}
+                  icon={Phone}
+                  title={name}
+                  meta={phone}
+                  onPress={() => callPhone(phone)}
+                />
+              ))}
+            </RowGroup>
+            <IncidentTimeline incident={incident} />
+          </ScrollContent>
+        </StackScreen>
+      )}
+    </QueryScreen>
+  );
+}

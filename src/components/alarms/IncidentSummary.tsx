@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+
+import { EVENT_APPEARANCE, formatIncidentTitle, STATUS_TONES } from './eventAppearance';
+
+export function IncidentSummary({ incident }: { incident: SecurityEventResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  return (
+    <Card className="items-center py-5">
+      <IconTile {...EVENT_APPEARANCE[incident.type]} isLarge />
+      <Text role="heading" variant="heading" className="mt-3 text-center">
+        {formatIncidentTitle(incident)}
+      </Text>
+      <Text variant="meta" color="muted">
+        {calendar.formatDateTime(incident.at)}
+      </Text>
+      <View className="mt-3 flex-row flex-wrap justify-center gap-2">
+        <Badge
+          tone={STATUS_TONES[incident.status]}
+          label={t(`alarms.statuses.${incident.status}`)}
+        />
+        {!!incident.falseAlarmAt && (
+          <Badge tone="warning" label={t('alarms.falseAlarm.reported')} />
+        )}
+      </View>
+    </Card>
+  );
+}

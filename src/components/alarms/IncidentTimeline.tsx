@@ -1,0 +1,58 @@
+import Building from 'lucide-react-native/icons/building';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { EVENT_APPEARANCE } from './eventAppearance';
+
+export function IncidentTimeline({ incident }: { incident: SecurityEventResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isPanic = incident.type === 'panic';
+  const steps = [
+    {
+      at: incident.at,
+      icon: EVENT_APPEARANCE[incident.type].icon,
+      title: t(isPanic ? 'alarms.incident.pressed' : 'alarms.incident.reported'),
+      name: incident.actorName,
+    },
+    { at: isPanic ? incident.receivedAt : null, icon: Inbox, title: t('alarms.incident.received') },
+    { at: incident.forwardedAt, icon: Building, title: t('alarms.incident.forwarded') },
+    {
+      at: incident.acknowledgedAt,
+      icon: Footprints,
+      title: t('alarms.incident.acknowledged'),
+      name: incident.acknowledgedByName,
+    },
+    { at: incident.falseAlarmAt, icon: Flag, title: t('alarms.falseAlarm.reported') },
+    {
+      at: incident.resolvedAt,
+      icon: Check,
+      title: t('alarms.incident.resolved'),
+      name: incident.resolvedByName,
+    },
+  ]
+    .flatMap(({ at, ...step }) => (at ? [{ ...step, at }] : []))
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+
+  return (
+    <RowGroup label={t('alarms.incident.timeline')}>
+      {steps.map(({ at, icon, title, name }) => (
+        <Row
+          key={title}
+          icon={icon}
+          title={title}
+          meta={joinMeta(name, calendar.formatDateTime(at))}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,51 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Moon from 'lucide-react-native/icons/moon';
+import { useTranslation } from 'react-i18next';
+import { twMerge } from 'tailwind-merge';
+
+import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { CommandMode } from '@/http/generated/api.schemas';
+
+const ICONS = { armed: Lock, night: Moon, disarmed: LockOpen };
+
+interface ModeButtonProps {
+  mode: CommandMode;
+  isCurrent: boolean;
+  isSending: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function ModeButton({ mode, isCurrent, isSending, isDisabled, onPress }: ModeButtonProps) {
+  const { t } = useTranslation();
+  const label = t(`alarms.commands.${mode}`);
+  const idleColor = isDisabled ? 'muted' : 'foreground';
+  const color = isCurrent ? 'background' : idleColor;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isSending}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={twMerge(
+        'min-h-16 flex-1 items-center justify-center gap-1 rounded-xl px-1 py-2',
+        isCurrent ? 'bg-foreground' : 'bg-inset',
+      )}
+    >
+      {isSending ? <Spinner color="foreground" /> : <Icon icon={ICONS[mode]} color={color} />}
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="text-[14px] leading-[20px]"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

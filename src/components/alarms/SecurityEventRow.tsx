@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import Moon from 'lucide-react-native/icons/moon';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useUser } from '@/hooks/useSession';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { EVENT_APPEARANCE, formatIncidentTitle } from './eventAppearance';
+
+export function SecurityEventRow({ event }: { event: SecurityEventResponse }) {
+  const { t } = useTranslation();
+  const time = useCalendar().formatDateTime(event.at);
+  const isHouseholdMember = !!useUser().houseId;
+  const { icon, tone } = EVENT_APPEARANCE[event.type];
+
+  if (event.mode) {
+    const isNight = event.mode === 'night';
+    return (
+      <Row
+        icon={isNight ? Moon : icon}
+        title={t(isNight ? 'alarms.modes.night' : `alarms.types.${event.type}`)}
+        meta={joinMeta(event.actorName ?? t('alarms.viaHub'), time)}
+      />
+    );
+  }
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      title={isHouseholdMember ? t(`alarms.types.${event.type}`) : formatIncidentTitle(event)}
+      meta={joinMeta(event.actorName, time, event.resolved && t('alarms.statuses.resolved'))}
+      onPress={() => router.push(`/incidents/${event.id}`)}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useRefreshSecurity } from '@/hooks/alarms/useAlarm';
+import { useSecurityEvents } from '@/hooks/alarms/useIncidents';
+import { useUser } from '@/hooks/useSession';
+
+import { SecurityEventRow } from './SecurityEventRow';
+
+/** A household's events, or the town's resolved incidents, scrolling below `children`. */
+export function SecurityHistory({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const scope = useUser().houseId ? 'household' : 'town';
+  const query = useSecurityEvents(scope === 'town' ? { resolved: true } : {});
+  const refreshSecurity = useRefreshSecurity();
+  return (
+    <PagedList
+      query={query}
+      onRefresh={refreshSecurity}
+      header={
+        <>
+          {children}
+          <SectionLabel label={t('alarms.history')} />
+        </>
+      }
+      renderItem={(event) => <SecurityEventRow event={event} />}
+      skeleton={<RowsSkeleton rowCount={3} />}
+      empty={
+        <EmptyState
+          icon={Clock}
+          title={t(`alarms.empty.${scope}Title`)}
+          message={t(`alarms.empty.${scope}Message`)}
+        />
+      }
+    />
+  );
+}

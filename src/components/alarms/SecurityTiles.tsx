@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Cctv from 'lucide-react-native/icons/cctv';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { StatCard } from '@/components/ui/StatCard';
+import { useSecurityOverview } from '@/hooks/alarms/useAlarm';
+import { useCameraAvailability } from '@/hooks/cameras/useCameras';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
+import { useIsOffline } from '@/stores/useConnectionStore';
+import { capitalizeText } from '@/utils/dates';
+
+const UNKNOWN_VALUE = '—';
+
+export function SecurityTiles() {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isManager = useIsManager();
+  const isOffline = useIsOffline();
+  const passes = useSecurityOverview().data?.passes;
+  const availabilityQuery = useCameraAvailability();
+  const cameras = isOffline || availabilityQuery.isError ? undefined : availabilityQuery.data;
+  const zoneNames = cameras?.zones.map((zone) => t(`cameras.zones.${zone}`)).join(', ');
+
+  return (
+    <View className="flex-row gap-2">
+      {!isManager && (
+        <StatCard
+          icon={QrCode}
+          label={t('alarms.tiles.passes')}
+          value={
+            passes ? t('alarms.tiles.activePasses', { count: passes.activeCount }) : UNKNOWN_VALUE
+          }
+          note={
+            passes?.lastEntryAt
+              ? t('alarms.tiles.lastEntry', { time: calendar.formatAge(passes.lastEntryAt) })
+              : t('alarms.tiles.invite')
+          }
+          onPress={() => router.push('/passes')}
+        />
+      )}
+      <StatCard
+        icon={Cctv}
+        label={t('cameras.title')}
+        value={cameras ? t('cameras.online', { number: cameras.onlineCount }) : UNKNOWN_VALUE}
+        note={zoneNames && capitalizeText(zoneNames.toLowerCase())}
+        onPress={() => router.push('/cameras')}
+      />
+    </View>
+  );
+}

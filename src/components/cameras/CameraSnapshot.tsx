@@ -1,0 +1,37 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { useSnapshot } from '@/hooks/cameras/useSnapshot';
+import { useCalendar } from '@/hooks/useCalendar';
+
+import { SnapshotPlaceholder } from './SnapshotPlaceholder';
+
+/** Fills its parent. The time on it shows that it is a still, and how old. */
+export function CameraSnapshot({ snapshotUrl }: { snapshotUrl: string }) {
+  const calendar = useCalendar();
+  const { source, loadedAt, hasFailed, handleLoad, handleError } = useSnapshot(snapshotUrl);
+  return (
+    <>
+      {!loadedAt && !hasFailed && <Spinner />}
+      <Image
+        source={source}
+        accessibilityLabel=""
+        cachePolicy="none"
+        transition={200}
+        onLoad={handleLoad}
+        onError={handleError}
+        style={StyleSheet.absoluteFill}
+      />
+      {hasFailed && <SnapshotPlaceholder reason="noSignal" />}
+      {!hasFailed && !!loadedAt && (
+        <View className="absolute bottom-2 right-2 rounded-full bg-scrim px-2 py-0.5">
+          <Text variant="caption" color="white">
+            {calendar.formatTime(loadedAt)}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}

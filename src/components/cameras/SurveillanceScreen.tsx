@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/components/ui/TabScreen';
+
+import { CameraGrid } from './CameraGrid';
+
+export function SurveillanceScreen() {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('cameras.title')}>
+      <CameraGrid />
+    </TabScreen>
+  );
+}
