@@ -1,0 +1,1 @@
+export { EditFacilityScreen as default } from '@/components/bookings/EditFacilityScreen';

@@ -1,0 +1,1 @@
+export { FacilityFormScreen as default } from '@/components/bookings/FacilityFormScreen';

@@ -1,0 +1,1 @@
+export { MaintenanceBlockScreen as default } from '@/components/bookings/MaintenanceBlockScreen';

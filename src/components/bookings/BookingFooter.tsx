@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { getCancellationDeadline } from '@/hooks/bookings/slots';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
+import type { SlotResponse } from '@/http/generated/api.schemas';
+import { useIsOffline } from '@/stores/useConnectionStore';
+
+import { formatDeadline, formatSlot } from './formatBooking';
+
+interface BookingFooterProps {
+  slot: SlotResponse | undefined;
+  isBooking: boolean;
+  onBook: () => void;
+}
+
+/** Stays above the tab bar, however many slots the day has. */
+export function BookingFooter({ slot, isBooking, onBook }: BookingFooterProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const now = useNow();
+  const isOffline = useIsOffline();
+  const bottomInset = useBottomInset();
+
+  function getHint(): string {
+    if (isOffline) {
+      return t('common.offline.actionHint');
+    }
+    if (!slot) {
+      return t('bookings.chooseSlot');
+    }
+    const deadline = getCancellationDeadline(slot.start);
+    return deadline < now
+      ? t('bookings.notCancellable')
+      : t('bookings.cancellableUntil', { time: formatDeadline(calendar, deadline, slot.start) });
+  }
+
+  return (
+    <View className="gap-2 px-4 pt-2" style={{ paddingBottom: bottomInset + 10 }}>
+      <Button
+        label={
+          slot ? t('bookings.bookSlot', { period: formatSlot(calendar, slot) }) : t('bookings.book')
+        }
+        isDisabled={!slot}
+        isLoading={isBooking}
+        requiresNetwork
+        onPress={onBook}
+      />
+      <Text variant="meta" color="muted" aria-live="polite" className="text-center">
+        {getHint()}
+      </Text>
+    </View>
+  );
+}

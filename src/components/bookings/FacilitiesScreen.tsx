@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { Row } from '@/components/ui/Row';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useFacilities } from '@/hooks/bookings/useFacilities';
+import { joinMeta } from '@/utils/text';
+
+import { formatDuration } from './formatBooking';
+import { NoFacilitiesState } from './NoFacilitiesState';
+
+export function FacilitiesScreen() {
+  const { t } = useTranslation();
+  const facilities = useFacilities();
+  return (
+    <StackScreen
+      title={t('bookings.facilities.title')}
+      action={
+        <IconButton
+          icon={Plus}
+          label={t('bookings.facilities.create')}
+          variant="primary"
+          requiresNetwork
+          onPress={() => router.push('/facilities/new')}
+        />
+      }
+    >
+      <PagedList
+        query={facilities}
+        empty={<NoFacilitiesState />}
+        renderItem={({ id, name, openFrom, openTo, slotMinutes, active }) => (
+          <Row
+            icon={LandPlot}
+            tone={active ? 'success' : 'neutral'}
+            title={name}
+            meta={joinMeta(`${openFrom}–${openTo}`, formatDuration(t, slotMinutes))}
+            trailing={active ? undefined : <Badge label={t('bookings.facilities.inactive')} />}
+            onPress={() => router.push(`/facilities/${id}`)}
+          />
+        )}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useBookings } from '@/hooks/bookings/useBookings';
+import { joinMeta } from '@/utils/text';
+
+import { BookingForm } from './BookingForm';
+import { MyBookings } from './MyBookings';
+
+export function ResidentBookingsScreen() {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<'book' | 'mine'>('book');
+  const upcomingCount = useBookings({ isUpcoming: true }).data?.length ?? 0;
+
+  return (
+    <TabScreen title={t('common.tabs.bookings')}>
+      <View className="px-4 pb-2">
+        <SegmentedControl
+          value={section}
+          onChange={setSection}
+          options={[
+            { value: 'book', label: t('bookings.book') },
+            {
+              value: 'mine',
+              label: joinMeta(t('bookings.mine'), upcomingCount > 0 && String(upcomingCount)),
+            },
+          ]}
+        />
+      </View>
+      {section === 'book' ? <BookingForm /> : <MyBookings onBook={() => setSection('book')} />}
+    </TabScreen>
+  );
+}

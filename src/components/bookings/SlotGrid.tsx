@@ -1,0 +1,54 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { groupSlotsByDayPart } from '@/hooks/bookings/slots';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { SlotResponse } from '@/http/generated/api.schemas';
+
+import { SlotButton } from './SlotButton';
+
+const LARGE_FONT_SCALE = 1.2;
+
+interface SlotGridProps {
+  slots: SlotResponse[];
+  selectedSlot: SlotResponse | undefined;
+  onSelect: (slot: SlotResponse) => void;
+}
+
+export function SlotGrid({ slots, selectedSlot, onSelect }: SlotGridProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { fontScale } = useWindowDimensions();
+
+  if (slots.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarClock}
+        title={t('bookings.noSlots.title')}
+        message={t('bookings.noSlots.message')}
+      />
+    );
+  }
+  return groupSlotsByDayPart(calendar, slots).map((group) => (
+    <View key={group.name} className="gap-2">
+      <SectionLabel label={t(`bookings.dayParts.${group.name}`)} />
+      <View className="-mx-1 flex-row flex-wrap">
+        {group.slots.map((slot) => (
+          <View
+            key={slot.start}
+            className={fontScale > LARGE_FONT_SCALE ? 'w-1/2 p-1' : 'w-1/4 p-1'}
+          >
+            <SlotButton
+              slot={slot}
+              isSelected={slot.start === selectedSlot?.start}
+              onPress={() => onSelect(slot)}
+            />
+          </View>
+        ))}
+      </View>
+    </View>
+  ));
+}

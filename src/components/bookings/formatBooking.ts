@@ -1,0 +1,47 @@
+import type { TFunction } from 'i18next';
+
+import type { BookingResponse } from '@/http/generated/api.schemas';
+import type { DateInput, TownCalendar } from '@/utils/dates';
+import { joinMeta } from '@/utils/text';
+
+interface Period {
+  start: string;
+  end: string;
+}
+
+/** `19:00–20:00` */
+export function formatTimes(calendar: TownCalendar, { start, end }: Period): string {
+  return `${calendar.formatTime(start)}–${calendar.formatTime(end)}`;
+}
+
+/** `Wed 12 May, 19:00–20:00` */
+export function formatSlot(calendar: TownCalendar, slot: Period): string {
+  return `${calendar.getMoment(slot.start).format('ddd D MMM')}, ${formatTimes(calendar, slot)}`;
+}
+
+/** The time of `deadline`, with its date unless that is the day of `start`. */
+export function formatDeadline(calendar: TownCalendar, deadline: DateInput, start: string): string {
+  const time = calendar.formatTime(deadline);
+  const isSameDay = calendar.getDay(deadline) === calendar.getDay(start);
+  return isSameDay ? time : `${time}, ${calendar.formatDate(deadline)}`;
+}
+
+/** `1 h 30 min` */
+export function formatDuration(t: TFunction, totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [
+    hours > 0 && t('bookings.facilities.hours', { value: hours }),
+    minutes > 0 && t('bookings.facilities.minutes', { value: minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** `Olena Koval · House 12` */
+export function formatBookingUser(
+  t: TFunction,
+  { userName, houseNumber }: BookingResponse,
+): string {
+  return joinMeta(userName, houseNumber && t('common.house', { number: houseNumber }));
+}

@@ -1,0 +1,77 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useClientId } from '@/hooks/useClientId';
+import { useNow } from '@/hooks/useNow';
+import { createBooking, listSlots } from '@/http/generated/api';
+import type { BookingCreate, SlotResponse } from '@/http/generated/api.schemas';
+
+import { filterFutureSlots, isSlotFree } from './slots';
+import { useFacilities } from './useFacilities';
+
+function useSlots(facilityId: string | undefined, date: string, now: number) {
+  return useQuery({
+    queryKey: ['bookings', 'slots', facilityId, date],
+    queryFn: facilityId ? () => listSlots(facilityId, { date }) : skipToken,
+    select: (page) => filterFutureSlots(page.items, now),
+  });
+}
+
+/** The facility, day and slot that a resident has chosen, and the write that books them. */
+export function useSlotSelection() {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const now = useNow();
+  const [clientId, renewClientId] = useClientId();
+  const [chosenFacilityId, setChosenFacilityId] = useState<string>();
+  const [chosenDay, setChosenDay] = useState<string>();
+  const [chosenSlot, setChosenSlot] = useState<Omit<BookingCreate, 'clientId'>>();
+
+  const facilities = useFacilities();
+  const facilityId = (
+    facilities.data?.find(({ id }) => id === chosenFacilityId) ?? facilities.data?.[0]
+  )?.id;
+
+  const today = calendar.getDay(now);
+  const isTodayFull = useSlots(facilityId, today, now).data?.some(isSlotFree) === false;
+  const defaultDay = isTodayFull ? calendar.addDays(today, 1) : today;
+  const day = chosenDay && chosenDay >= today ? chosenDay : defaultDay;
+
+  const slots = useSlots(facilityId, day, now);
+  // Derived, so that a slot that someone else takes meanwhile is no longer selected.
+  const selectedSlot = slots.data?.find(
+    (slot) =>
+      facilityId === chosenSlot?.facilityId && slot.start === chosenSlot?.start && isSlotFree(slot),
+  );
+
+  const booking = useApiMutation({
+    mutationFn: createBooking,
+    invalidates: ['bookings'],
+    successMessage: t('bookings.booked'),
+    onSuccess: () => setChosenSlot(undefined),
+  });
+
+  function selectSlot({ start }: SlotResponse): void {
+    setChosenDay(day);
+    setChosenSlot(facilityId ? { facilityId, start } : undefined);
+    // With the previous id, the server would answer with a booking whose reply was lost.
+    renewClientId();
+  }
+
+  return {
+    facilities,
+    facilityId,
+    selectFacility: setChosenFacilityId,
+    today,
+    day,
+    selectDay: setChosenDay,
+    slots,
+    selectedSlot,
+    selectSlot,
+    bookSelectedSlot: () => chosenSlot && booking.mutate({ ...chosenSlot, clientId }),
+    isBooking: booking.isPending,
+  };
+}
