@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { InstantField } from '@/components/ui/InstantField';
+import { PeriodFields } from '@/components/ui/PeriodFields';
 import { TextField } from '@/components/ui/TextField';
 import { useMaintenanceBlockForm } from '@/hooks/bookings/useMaintenanceBlockForm';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -35,16 +35,10 @@ export function MaintenanceBlockForm({
         label={t('bookings.block.facility')}
         options={facilities.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <InstantField
+      <PeriodFields
         control={form.control}
-        name="start"
-        label={t('bookings.block.start')}
-        minDay={today}
-      />
-      <InstantField
-        control={form.control}
-        name="end"
-        label={t('bookings.block.end')}
+        start={{ name: 'start', label: t('bookings.block.start') }}
+        end={{ name: 'end', label: t('bookings.block.end') }}
         minDay={today}
       />
       <TextField

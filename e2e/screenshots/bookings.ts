@@ -1,0 +1,46 @@
+import { defineScreenshots, openFirstItem, type SceneContext } from '../support/screenshots';
+
+function selectTomorrow({ phone, texts }: SceneContext): Promise<void> {
+  return phone.selectChoice(texts.common.tomorrow);
+}
+
+function openMyBookings({ phone, texts }: SceneContext): Promise<void> {
+  return phone.selectTab(new RegExp(texts.bookings.mine));
+}
+
+defineScreenshots('bookings', [
+  {
+    name: 'book',
+    login: 'owner',
+    path: '/bookings',
+    states: ['empty', 'loading', 'offline', 'error'],
+    async prepare(context) {
+      await selectTomorrow(context);
+      await context.phone.selectChoice('12:00');
+    },
+  },
+  { name: 'my-bookings', login: 'owner', path: '/bookings', prepare: openMyBookings },
+  {
+    name: 'schedule',
+    login: 'manager',
+    path: '/bookings',
+    states: ['empty'],
+    prepare: selectTomorrow,
+  },
+  {
+    name: 'cancel-with-reason',
+    login: 'manager',
+    path: '/bookings',
+    async prepare(context) {
+      await selectTomorrow(context);
+      await context.phone.pressButton(/^17:00/);
+    },
+  },
+  { name: 'maintenance-block', login: 'manager', path: '/maintenance-blocks/new' },
+  { name: 'facilities', login: 'manager', path: '/facilities' },
+  {
+    name: 'edit-facility',
+    login: 'manager',
+    path: openFirstItem('manager', '/facilities', (id) => `/facilities/${id}`),
+  },
+]);

@@ -1,0 +1,34 @@
+import { defineScreenshots, openFirstItem } from '../support/screenshots';
+
+const meterPath = openFirstItem('owner', '/meters', (id) => `/meters/${id}`);
+
+defineScreenshots('meters', [
+  { name: 'meters', login: 'owner', path: '/meters', states: ['empty', 'loading', 'offline'] },
+  { name: 'meter', login: 'owner', path: meterPath, states: ['error'] },
+  {
+    name: 'edit-meter',
+    login: 'owner',
+    path: meterPath,
+    async prepare({ phone, texts }) {
+      await phone.pressButton(texts.common.actions);
+      await phone.pressButton(texts.common.edit);
+    },
+  },
+  {
+    name: 'reading',
+    login: 'owner',
+    async path(town) {
+      const meters = await town.listItems<{ id: string; utility: string }>('owner', '/meters');
+      return `/meters/${meters.find(({ utility }) => utility === 'power')?.id}/readings/new`;
+    },
+    prepare: ({ phone, texts }) => phone.getInput(texts.meters.reading.dayValue).fill('16890,5'),
+  },
+  { name: 'new-meter', login: 'manager', path: '/meters/new' },
+  { name: 'report', login: 'manager', path: '/meters', states: ['empty', 'loading'] },
+  {
+    name: 'reminder',
+    login: 'manager',
+    path: '/meters',
+    prepare: ({ phone, texts }) => phone.pressButton(new RegExp(texts.meters.reminder.title)),
+  },
+]);

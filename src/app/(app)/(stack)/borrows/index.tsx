@@ -1,0 +1,1 @@
+export { BorrowsScreen as default } from '@/components/sharing/BorrowsScreen';

@@ -1,0 +1,1 @@
+export { EditReadingScreen as default } from '@/components/meters/EditReadingScreen';

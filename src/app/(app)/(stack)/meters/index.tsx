@@ -1,0 +1,1 @@
+export { MetersScreen as default } from '@/components/meters/MetersScreen';

@@ -1,0 +1,1 @@
+export { NewMeterScreen as default } from '@/components/meters/NewMeterScreen';

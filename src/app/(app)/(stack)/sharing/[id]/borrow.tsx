@@ -1,0 +1,1 @@
+export { NewBorrowScreen as default } from '@/components/sharing/NewBorrowScreen';

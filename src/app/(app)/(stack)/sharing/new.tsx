@@ -1,0 +1,1 @@
+export { ItemFormScreen as default } from '@/components/sharing/ItemFormScreen';

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/ui/FormSheet';
+import { TextField } from '@/components/ui/TextField';
+import { useEditMeterForm } from '@/hooks/meters/useMeters';
+import type { MeterResponse } from '@/http/generated/api.schemas';
+import { updateMeterBodyNameMaxOne } from '@/http/generated/validation';
+
+export function EditMeterSheet({ meter, onClose }: { meter: MeterResponse; onClose: () => void }) {
+  const { t } = useTranslation();
+  const form = useEditMeterForm(meter, onClose);
+  return (
+    <FormSheet
+      form={form}
+      title={t('meters.meter.edit')}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('meters.meter.name')}
+        placeholder={t('meters.meter.namePlaceholder')}
+        lengthLimit={updateMeterBodyNameMaxOne}
+      />
+      <TextField
+        control={form.control}
+        name="serialNumber"
+        label={t('meters.meter.serialNumber')}
+        autoCorrect={false}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useCanEditMeters, useMeterReadings } from '@/hooks/meters/useMeters';
+import type { MeterResponse } from '@/http/generated/api.schemas';
+import { invalidateResources } from '@/http/queryClient';
+
+import { ConsumptionChart } from './ConsumptionChart';
+import { MeterMenuButton } from './MeterMenuButton';
+import { MeterRow } from './MeterRow';
+import { MeterValues } from './MeterValues';
+import { ReadingRow } from './ReadingRow';
+
+export function MeterDetail({ meter }: { meter: MeterResponse }) {
+  const { t } = useTranslation();
+  const canEdit = useCanEditMeters();
+  const readings = useMeterReadings(meter.id);
+  return (
+    <StackScreen
+      title={t('meters.meter.title')}
+      action={canEdit && <MeterMenuButton meter={meter} />}
+      footer={
+        meter.isDue && (
+          <Button
+            label={t('meters.reading.submit')}
+            requiresNetwork
+            onPress={() => router.push(`/meters/${meter.id}/readings/new`)}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={readings}
+        renderItem={(reading) => <ReadingRow meter={meter} reading={reading} />}
+        getSectionLabel={() => t('meters.history.title')}
+        onRefresh={() => invalidateResources(['meters'])}
+        header={
+          <Card className="p-0 pt-1">
+            <MeterRow meter={meter} />
+            <View className="gap-4 px-4 pb-4">
+              <MeterValues meter={meter} />
+              <ConsumptionChart utility={meter.utility} readings={readings.data ?? []} />
+            </View>
+          </Card>
+        }
+        empty={
+          <EmptyState
+            icon={Gauge}
+            title={t('meters.history.emptyTitle')}
+            message={t('meters.history.emptyMessage')}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

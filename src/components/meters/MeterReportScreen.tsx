@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { listOpenPeriods } from '@/hooks/meters/readings';
+import { useMeterReport, useMeterSubmissions } from '@/hooks/meters/useMeterReport';
+import { useCalendar } from '@/hooks/useCalendar';
+import { invalidateResources } from '@/http/queryClient';
+
+import { MeterReportCard } from './MeterReportCard';
+import { ReminderRow } from './ReminderRow';
+import { SubmissionRow } from './SubmissionRow';
+
+export function MeterReportScreen() {
+  const { t } = useTranslation();
+  const [currentPeriod] = listOpenPeriods(useCalendar());
+  const [period, setPeriod] = useState(currentPeriod);
+  const [isMissing, setIsMissing] = useState(true);
+  const report = useMeterReport(period).data;
+  const submissions = useMeterSubmissions(period, isMissing);
+  const createAction = {
+    label: t('meters.meter.create'),
+    icon: Plus,
+    requiresNetwork: true,
+    onPress: () => router.push('/meters/new'),
+  };
+
+  return (
+    <StackScreen title={t('meters.title')} action={<IconButton {...createAction} />}>
+      <PagedList
+        query={submissions}
+        renderItem={(submission) => <SubmissionRow submission={submission} />}
+        onRefresh={() => invalidateResources(['meters'])}
+        header={
+          <>
+            <MeterReportCard
+              report={report}
+              period={period}
+              currentPeriod={currentPeriod}
+              onChangePeriod={setPeriod}
+            />
+            <ReminderRow />
+            <SegmentedControl
+              value={isMissing}
+              onChange={setIsMissing}
+              options={[
+                { value: true, label: t('meters.report.missing') },
+                { value: false, label: t('meters.report.all') },
+              ]}
+            />
+          </>
+        }
+        empty={
+          report?.houseCount === 0 ? (
+            <EmptyState
+              icon={Gauge}
+              title={t('meters.report.noHousesTitle')}
+              message={t('meters.report.noHousesMessage')}
+              action={createAction}
+            />
+          ) : (
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t('meters.report.noMissingTitle')}
+              message={t('meters.report.noMissingMessage')}
+            />
+          )
+        }
+      />
+    </StackScreen>
+  );
+}

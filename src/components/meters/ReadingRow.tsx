@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { canHouseholdEdit, formatValue, getTotalConsumption } from '@/hooks/meters/readings';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
+import type { MeterReadingResponse, MeterResponse } from '@/http/generated/api.schemas';
+import { openFileViewer } from '@/services/fileViewer';
+import { showMenu } from '@/stores/useDialogStore';
+import { joinMeta } from '@/utils/text';
+
+interface ReadingRowProps {
+  meter: MeterResponse;
+  reading: MeterReadingResponse;
+}
+
+export function ReadingRow({ meter, reading }: ReadingRowProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const canEdit = useIsManager() || canHouseholdEdit(calendar, meter, reading);
+  const month = calendar.formatMonth(reading.period);
+  const consumption = getTotalConsumption(reading);
+  const unit = t(`meters.units.${meter.utility}`);
+  const hasPhotos = reading.photos.length > 0;
+
+  function openMenu(): void {
+    showMenu(month, [
+      canEdit && {
+        label: t('meters.reading.correct'),
+        icon: Pencil,
+        onPress: () => router.push(`/meters/${meter.id}/readings/${reading.id}`),
+      },
+      ...reading.photos.map((photo, index) => ({
+        label: t('meters.history.openPhoto', { number: index + 1 }),
+        icon: ImageIcon,
+        onPress: () => openFileViewer(photo),
+      })),
+    ]);
+  }
+
+  return (
+    <Row
+      title={month}
+      meta={joinMeta(
+        meter.hasNightZone
+          ? `${formatValue(reading.value)} / ${formatValue(reading.nightValue)}`
+          : formatValue(reading.value),
+        reading.isMeterReplaced && t('meters.history.replaced'),
+        reading.correctedAt && t('meters.history.corrected'),
+        hasPhotos && t('meters.history.hasPhoto'),
+      )}
+      value={consumption === null ? undefined : `${formatValue(consumption)} ${unit}`}
+      onPress={canEdit || hasPhotos ? openMenu : undefined}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
+import type { BorrowResponse } from '@/http/generated/api.schemas';
+import { invalidateResources } from '@/http/queryClient';
+import { callPhone } from '@/services/phone';
+
+import { BorrowBadge } from './BorrowBadge';
+import { BorrowNotices } from './BorrowNotices';
+import { CancelBorrowButton } from './CancelBorrowButton';
+import { ItemPhoto } from './ItemPhoto';
+import { ManagerBorrowActions } from './ManagerBorrowActions';
+
+export function BorrowDetail({ borrow }: { borrow: BorrowResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isManager = useIsManager();
+  const { userName, userPhone, houseNumber, returnedAt } = borrow;
+  const Actions = isManager ? ManagerBorrowActions : CancelBorrowButton;
+
+  return (
+    <StackScreen
+      title={t('sharing.borrow.title')}
+      footer={borrow.canCancel && <Actions borrow={borrow} />}
+    >
+      <ScrollContent onRefresh={() => invalidateResources(['sharing'])}>
+        <Card className="p-0" onPress={() => router.push(`/sharing/${borrow.itemId}`)}>
+          <ItemPhoto
+            photo={borrow.itemPhoto}
+            kind={borrow.itemKind}
+            isFullSize
+            className="aspect-[2/1] w-full rounded-none"
+          />
+          <View className="flex-row flex-wrap items-center justify-between gap-2 p-4">
+            <Text variant="heading" className="shrink">
+              {borrow.itemName}
+            </Text>
+            <BorrowBadge borrow={borrow} />
+          </View>
+        </Card>
+        <BorrowNotices borrow={borrow} />
+        <RowGroup>
+          <DetailRow
+            label={t('sharing.form.start')}
+            value={calendar.formatDateTime(borrow.start)}
+          />
+          <DetailRow label={t('sharing.form.end')} value={calendar.formatDateTime(borrow.end)} />
+          {!!returnedAt && (
+            <DetailRow
+              label={t('sharing.borrow.returnedAt')}
+              value={calendar.formatDateTime(returnedAt)}
+            />
+          )}
+          {isManager && (
+            <Row
+              leading={<Avatar name={userName} />}
+              title={userName}
+              meta={houseNumber && t('common.house', { number: houseNumber })}
+              trailing={
+                !!userPhone && (
+                  <IconButton
+                    icon={Phone}
+                    label={t('common.call')}
+                    onPress={() => callPhone(userPhone)}
+                  />
+                )
+              }
+            />
+          )}
+        </RowGroup>
+        {!!borrow.comment && (
+          <>
+            <SectionLabel label={t('sharing.borrow.comment')} />
+            <Card>
+              <Text>{borrow.comment}</Text>
+            </Card>
+          </>
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Notice } from '@/components/ui/Notice';
+import { PeriodFields } from '@/components/ui/PeriodFields';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TextField } from '@/components/ui/TextField';
+import { filterOverlappingPeriods, MAX_BORROW_HOURS } from '@/hooks/sharing/periods';
+import { useBorrowForm } from '@/hooks/sharing/useBorrows';
+import { useBusyPeriods } from '@/hooks/sharing/useSharedItems';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { SharedItemResponse } from '@/http/generated/api.schemas';
+import { createBorrowBodyCommentMax } from '@/http/generated/validation';
+
+import { ItemPhoto } from './ItemPhoto';
+
+export function BorrowForm({ item, day }: { item: SharedItemResponse; day?: string }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const form = useBorrowForm(item.id, day);
+  const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
+  const conflicts = filterOverlappingPeriods(useBusyPeriods(item.id).data ?? [], { start, end });
+
+  return (
+    <FormScreen form={form} title={t('sharing.form.open')} submitLabel={t('sharing.form.submit')}>
+      <RowGroup>
+        <Row
+          leading={<ItemPhoto photo={item.photo} kind={item.kind} />}
+          title={item.name}
+          meta={item.rules}
+          metaLines={3}
+        />
+      </RowGroup>
+      <PeriodFields
+        control={form.control}
+        start={{ name: 'start', label: t('sharing.form.start') }}
+        end={{ name: 'end', label: t('sharing.form.end') }}
+        minDay={calendar.getDay()}
+      />
+      <Notice icon={Clock} message={t('sharing.form.limit', { hours: MAX_BORROW_HOURS })} />
+      {conflicts.length > 0 && (
+        <Notice
+          icon={CalendarX}
+          tone="warning"
+          title={t('sharing.form.taken')}
+          message={conflicts.map((busy) => calendar.formatRange(busy.start, busy.end)).join('\n')}
+        />
+      )}
+      <TextField
+        multiline
+        control={form.control}
+        name="comment"
+        label={t('sharing.form.comment')}
+        placeholder={t('sharing.form.commentPlaceholder')}
+        lengthLimit={createBorrowBodyCommentMax}
+      />
+    </FormScreen>
+  );
+}

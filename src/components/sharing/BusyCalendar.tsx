@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { MonthStepper } from '@/components/ui/MonthStepper';
+import { Text } from '@/components/ui/Text';
+import { filterOverlappingPeriods, getDayPeriod, listCalendarDays } from '@/hooks/sharing/periods';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { BusyPeriodResponse } from '@/http/generated/api.schemas';
+import { capitalizeText, MONTH_FORMAT } from '@/utils/dates';
+
+import { BusyCalendarDay } from './BusyCalendarDay';
+
+const COLUMN_STYLE = { width: '14.28%' } as const;
+
+interface BusyCalendarProps {
+  busyPeriods: BusyPeriodResponse[];
+  selectedDay: string;
+  onSelect: (day: string) => void;
+}
+
+/** A month with its busy days marked, above the busy periods of the selected day. */
+export function BusyCalendar({ busyPeriods, selectedDay, onSelect }: BusyCalendarProps) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const currentMonth = calendar.getMoment().format(MONTH_FORMAT);
+  const [month, setMonth] = useState(currentMonth);
+  const days = listCalendarDays(calendar, month);
+
+  function listPeriodsOfDay(day: string): BusyPeriodResponse[] {
+    return filterOverlappingPeriods(busyPeriods, getDayPeriod(calendar, day));
+  }
+
+  const selectedPeriods = listPeriodsOfDay(selectedDay);
+  return (
+    <Card className="p-1">
+      <MonthStepper month={month} minMonth={currentMonth} onChange={setMonth} />
+      <View aria-hidden className="flex-row pb-1">
+        {days.slice(0, 7).map((day) => (
+          <Text key={day} variant="meta" color="muted" className="text-center" style={COLUMN_STYLE}>
+            {capitalizeText(calendar.getMoment(day).format('dd'))}
+          </Text>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap">
+        {days.map((day) => (
+          <View key={day} style={COLUMN_STYLE}>
+            {day.startsWith(month) && (
+              <BusyCalendarDay
+                day={day}
+                isBusy={listPeriodsOfDay(day).length > 0}
+                isSelected={day === selectedDay}
+                onPress={() => onSelect(day)}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+      <View aria-live="polite" className="mx-3 mt-2 gap-2 border-t border-border py-3">
+        {selectedPeriods.length === 0 && (
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <Text variant="label">{calendar.formatDay(selectedDay)}</Text>
+            <Badge label={t('sharing.calendar.free')} tone="success" />
+          </View>
+        )}
+        {selectedPeriods.map(({ start, end, isMine }) => (
+          <View key={start} className="flex-row items-center gap-2">
+            <Text variant="label" className="flex-1">
+              {calendar.formatRange(start, end)}
+            </Text>
+            <Badge
+              label={t(isMine ? 'sharing.calendar.mine' : 'sharing.calendar.busy')}
+              tone={isMine ? 'info' : 'warning'}
+            />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { useBusyPeriods } from '@/hooks/sharing/useSharedItems';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
+import type { SharedItemResponse } from '@/http/generated/api.schemas';
+import { invalidateResources } from '@/http/queryClient';
+
+import { BusyCalendar } from './BusyCalendar';
+import { ItemAvailability } from './ItemAvailability';
+import { ItemMenuButton } from './ItemMenuButton';
+import { ItemPhoto } from './ItemPhoto';
+
+export function ItemDetail({ item }: { item: SharedItemResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isManager = useIsManager();
+  const busyPeriods = useBusyPeriods(item.id);
+  const [day, setDay] = useState(() => calendar.getDay());
+
+  return (
+    <StackScreen
+      title={t(`sharing.kinds.${item.kind}`)}
+      action={isManager && <ItemMenuButton item={item} />}
+      footer={
+        !isManager && (
+          <Button
+            label={t('sharing.form.open')}
+            isDisabled={!item.active}
+            requiresNetwork
+            onPress={() => router.push(`/sharing/${item.id}/borrow?day=${day}`)}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={() => invalidateResources(['sharing'])}>
+        <Card className="p-0">
+          <ItemPhoto
+            photo={item.photo}
+            kind={item.kind}
+            isFullSize
+            className="aspect-[2/1] w-full rounded-none"
+          />
+          <View className="gap-2 p-4">
+            <Text role="heading" variant="heading">
+              {item.name}
+            </Text>
+            <ItemAvailability item={item} />
+            {!!item.rules && <Text color="muted">{item.rules}</Text>}
+          </View>
+        </Card>
+        <SectionLabel label={t('sharing.calendar.title')} />
+        <QueryView query={busyPeriods} skeleton={<SkeletonBlock className="h-80 rounded-2xl" />}>
+          {(periods) => <BusyCalendar busyPeriods={periods} selectedDay={day} onSelect={setDay} />}
+        </QueryView>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

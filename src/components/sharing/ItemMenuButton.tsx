@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useSetItemActive } from '@/hooks/sharing/useSharedItems';
+import type { SharedItemResponse } from '@/http/generated/api.schemas';
+import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+
+export function ItemMenuButton({ item }: { item: SharedItemResponse }) {
+  const { t } = useTranslation();
+  const setActive = useSetItemActive(item.id);
+
+  function confirmDeactivation(): void {
+    showConfirmation({
+      title: t('sharing.item.retireTitle'),
+      message: t('sharing.item.retireMessage'),
+      confirmLabel: t('sharing.item.retire'),
+      isDestructive: true,
+      onConfirm: () => setActive.mutate(false),
+    });
+  }
+
+  function openMenu(): void {
+    showMenu(item.name, [
+      {
+        label: t('common.edit'),
+        icon: Pencil,
+        onPress: () => router.push(`/sharing/${item.id}/edit`),
+      },
+      item.active && {
+        label: t('sharing.item.retire'),
+        icon: Archive,
+        isDestructive: true,
+        onPress: confirmDeactivation,
+      },
+      !item.active && {
+        label: t('sharing.item.restore'),
+        icon: ArchiveRestore,
+        onPress: () => setActive.mutate(true),
+      },
+    ]);
+  }
+
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={t('common.actions')}
+      requiresNetwork
+      isLoading={setActive.isPending}
+      onPress={openMenu}
+    />
+  );
+}

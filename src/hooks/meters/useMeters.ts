@@ -1,0 +1,103 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useUser } from '@/hooks/useSession';
+import {
+  createMeter,
+  deleteMeter,
+  getMeter,
+  listMeterReadings,
+  listMeters,
+  updateMeter,
+} from '@/http/generated/api';
+import type { MeterResponse, MeterUtility } from '@/http/generated/api.schemas';
+import { createMeterBody, updateMeterBody } from '@/http/generated/validation';
+import { getInitialItemOptions } from '@/http/queryClient';
+import { goBack } from '@/services/navigation';
+
+// The server's limit for one house, so that a count of its meters needs only one page.
+const MAX_METERS_PER_HOUSE = 50;
+
+export function useCanEditMeters(): boolean {
+  const { role } = useUser();
+  return role === 'owner' || role === 'manager';
+}
+
+/** Without `houseId`, lists the meters of the user's own house. */
+export function useMeters(houseId: string | undefined) {
+  return usePagedQuery({
+    queryKey: ['meters', 'list', { houseId }],
+    fetchPage: (page) => listMeters({ ...page, houseId, limit: MAX_METERS_PER_HOUSE }),
+  });
+}
+
+export function useMeter(meterId: string) {
+  return useQuery({
+    queryKey: ['meters', 'detail', meterId],
+    queryFn: () => getMeter(meterId),
+    ...getInitialItemOptions<MeterResponse>('meters', meterId),
+  });
+}
+
+export function useMeterReadings(meterId: string) {
+  return usePagedQuery({
+    queryKey: ['meters', 'readings', meterId],
+    fetchPage: (page) => listMeterReadings(meterId, page),
+  });
+}
+
+export function useNewMeterForm(houseId: string | undefined) {
+  const { t } = useTranslation();
+  const user = useUser();
+  return useApiForm({
+    schema: createMeterBody,
+    defaultValues: {
+      houseId: houseId ?? user.houseId,
+      utility: 'water' as MeterUtility,
+      name: '',
+      serialNumber: '',
+      hasNightZone: false,
+      initialValue: '',
+      initialNightValue: '',
+    },
+    submit: (values) =>
+      createMeter({ ...values, hasNightZone: values.utility === 'power' && values.hasNightZone }),
+    invalidates: ['meters'],
+    successMessage: t('meters.meter.added'),
+    onSuccess: goBack,
+  });
+}
+
+export function useEditMeterForm(meter: MeterResponse, onSuccess: () => void) {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: updateMeterBody,
+    defaultValues: { name: meter.name ?? '', serialNumber: meter.serialNumber ?? '' },
+    submit: ({ name, serialNumber }) => updateMeter(meter.id, { name, serialNumber }),
+    invalidates: ['meters'],
+    successMessage: t('common.saved'),
+    onSuccess,
+  });
+}
+
+export function useSetMeterActive(meterId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (active: boolean) => updateMeter(meterId, { active }),
+    invalidates: ['meters'],
+    successMessage: t('common.saved'),
+  });
+}
+
+export function useDeleteMeter(meterId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => deleteMeter(meterId),
+    invalidates: ['meters'],
+    successMessage: t('meters.meter.deleted'),
+    onSuccess: goBack,
+  });
+}

@@ -1,0 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { createBorrow, getBorrow, listBorrows, setBorrowStatus } from '@/http/generated/api';
+import type { BorrowFilter, BorrowResponse, BorrowStatus } from '@/http/generated/api.schemas';
+import { createBorrowBody, setBorrowStatusBody } from '@/http/generated/validation';
+import { getInitialItemOptions } from '@/http/queryClient';
+import { showToast } from '@/stores/useToastStore';
+
+import { getDefaultBorrowPeriod, isBorrowTooLong, MAX_BORROW_HOURS } from './periods';
+
+export function useBorrows(filter: BorrowFilter) {
+  return usePagedQuery({
+    queryKey: ['sharing', 'list', 'borrows', filter],
+    fetchPage: (page) => listBorrows({ ...page, filter }),
+  });
+}
+
+export function useBorrow(borrowId: string) {
+  return useQuery({
+    queryKey: ['sharing', 'detail', 'borrow', borrowId],
+    queryFn: () => getBorrow(borrowId),
+    ...getInitialItemOptions<BorrowResponse>('sharing', borrowId),
+  });
+}
+
+export function useBorrowForm(itemId: string, day: string | undefined) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  return useApiForm({
+    schema: createBorrowBody.omit({ itemId: true }).refine((period) => !isBorrowTooLong(period), {
+      path: ['end'],
+      error: t('sharing.form.tooLong', { hours: MAX_BORROW_HOURS }),
+    }),
+    defaultValues: { ...getDefaultBorrowPeriod(calendar, day ?? calendar.getDay()), comment: '' },
+    submit: (values) => createBorrow({ ...values, itemId }),
+    invalidates: ['sharing'],
+    successMessage: t('sharing.form.sent'),
+    onSuccess: (borrow) => router.replace(`/borrows/${borrow.id}`),
+  });
+}
+
+export function useSetBorrowStatus(borrowId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (status: BorrowStatus) => setBorrowStatus(borrowId, { status }),
+    invalidates: ['sharing', 'home'],
+    onSuccess: (_borrow, status) => showToast(t(`sharing.statuses.${status}`)),
+  });
+}
+
+/** A manager's change to `status`, with an optional reason for the borrower. */
+export function useBorrowReasonForm(borrowId: string, status: BorrowStatus, onSuccess: () => void) {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: setBorrowStatusBody.pick({ reason: true }),
+    defaultValues: { reason: '' },
+    submit: ({ reason }) => setBorrowStatus(borrowId, { status, reason }),
+    invalidates: ['sharing', 'home'],
+    successMessage: t(`sharing.statuses.${status}`),
+    onSuccess,
+  });
+}

@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useServices } from '@/hooks/useServices';
+import {
+  createSharedItem,
+  getSharedItem,
+  listBusyPeriods,
+  listSharedItems,
+  updateSharedItem,
+} from '@/http/generated/api';
+import type { SharedItemResponse } from '@/http/generated/api.schemas';
+import { createSharedItemBody } from '@/http/generated/validation';
+import { fetchAllItems } from '@/http/pagination';
+import { getInitialItemOptions } from '@/http/queryClient';
+import { type Attachment, uploadAttachments } from '@/services/attachments';
+import { goBack } from '@/services/navigation';
+
+export function useSharedItems() {
+  return usePagedQuery({ queryKey: ['sharing', 'list', 'items'], fetchPage: listSharedItems });
+}
+
+export function useSharedItem(itemId: string) {
+  return useQuery({
+    queryKey: ['sharing', 'detail', 'item', itemId],
+    queryFn: () => getSharedItem(itemId),
+    ...getInitialItemOptions<SharedItemResponse>('sharing', itemId),
+  });
+}
+
+export function useBusyPeriods(itemId: string) {
+  return useQuery({
+    queryKey: ['sharing', 'busyPeriods', itemId],
+    queryFn: () => fetchAllItems((page) => listBusyPeriods(itemId, page)),
+  });
+}
+
+/** Creates an item, or edits `item`. */
+export function useSharedItemForm(item?: SharedItemResponse) {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  return useApiForm({
+    schema: createSharedItemBody,
+    defaultValues: {
+      kind: item?.kind ?? 'tool',
+      name: item?.name ?? '',
+      rules: item?.rules ?? '',
+      photos: (item?.photo ? [item.photo] : []) as Attachment[],
+    },
+    submit: async ({ photos, clientId, ...values }) => {
+      const content = { ...values, fileIds: await uploadAttachments(files, photos) };
+      return item ? updateSharedItem(item.id, content) : createSharedItem({ ...content, clientId });
+    },
+    invalidates: ['sharing', 'home'],
+    successMessage: t('common.saved'),
+    onSuccess: goBack,
+  });
+}
+
+export function useSetItemActive(itemId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (active: boolean) => updateSharedItem(itemId, { active }),
+    invalidates: ['sharing', 'home'],
+    successMessage: t('common.saved'),
+  });
+}
