@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useIsManager } from '@/hooks/useSession';
+
+export function ClosedRequestFooter() {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  return (
+    <>
+      <Notice icon={Lock} message={t('serviceRequests.chat.closed')} />
+      {!isManager && (
+        <Button
+          label={t('serviceRequests.create')}
+          requiresNetwork
+          onPress={() => router.push('/requests/new')}
+        />
+      )}
+    </>
+  );
+}

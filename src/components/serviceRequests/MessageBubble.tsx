@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Text } from '@/components/ui/Text';
+import { type Attachment, isImage } from '@/services/attachments';
+
+import { MessageDocument } from './MessageDocument';
+import { MessagePhoto } from './MessagePhoto';
+
+interface MessageBubbleProps {
+  text: string;
+  attachments: Attachment[];
+  isOwn: boolean;
+  /** The line under the bubble: the author and time, or the delivery state. */
+  children: ReactNode;
+}
+
+export function MessageBubble({ text, attachments, isOwn, children }: MessageBubbleProps) {
+  const photos = attachments.filter(isImage);
+  const documents = attachments.filter((attachment) => !isImage(attachment));
+
+  return (
+    <View className={twMerge('gap-1.5 pt-2.5', isOwn ? 'items-end pl-12' : 'items-start pr-12')}>
+      {photos.length > 0 && (
+        <View className={twMerge('flex-row flex-wrap gap-1.5', isOwn && 'justify-end')}>
+          {photos.map((photo) => (
+            <MessagePhoto key={photo.id} photo={photo} isLarge={photos.length === 1} />
+          ))}
+        </View>
+      )}
+      {(!!text || documents.length > 0) && (
+        <View
+          className={twMerge(
+            'max-w-full gap-2 rounded-2xl px-3.5 py-2.5',
+            isOwn ? 'rounded-br bg-foreground' : 'rounded-bl border border-border bg-surface',
+            documents.length > 0 && 'w-full pb-3.5',
+            !text && 'pt-3.5',
+          )}
+        >
+          {!!text && (
+            <Text selectable color={isOwn ? 'background' : 'foreground'}>
+              {text}
+            </Text>
+          )}
+          {documents.map((document) => (
+            <MessageDocument key={document.id} document={document} />
+          ))}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { QueryView } from '@/components/ui/QueryView';
+import { Spinner } from '@/components/ui/Spinner';
+import { GUTTER } from '@/constants/theme';
+import { type ChatEntry, useChat } from '@/hooks/serviceRequests/useChat';
+import { useIsManager } from '@/hooks/useSession';
+import type { RequestResponse } from '@/http/generated/api.schemas';
+
+import { ChatSkeleton } from './ChatSkeleton';
+import { QueuedMessage } from './QueuedMessage';
+import { ResolvedCard } from './ResolvedCard';
+import { SentMessage } from './SentMessage';
+
+function renderEntry({ item }: { item: ChatEntry }): ReactElement {
+  return 'payload' in item ? <QueuedMessage item={item} /> : <SentMessage message={item} />;
+}
+
+/** An inverted list: its header is at the bottom, and older pages load at the top. */
+export function MessageList({ request }: { request: RequestResponse }) {
+  const isManager = useIsManager();
+  const { query, entries } = useChat(request.id);
+  const listRef = useRef<FlatList<ChatEntry>>(null);
+  const newestQueuedId = entries.find((entry) => 'payload' in entry)?.clientId;
+
+  useEffect(() => {
+    if (newestQueuedId) {
+      listRef.current?.scrollToOffset({ offset: 0 });
+    }
+  }, [newestQueuedId]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={entries}
+      keyExtractor={(entry) => ('payload' in entry ? entry.clientId : entry.id)}
+      renderItem={renderEntry}
+      onEndReached={query.fetchMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      contentContainerStyle={{
+        flexGrow: 1,
+        justifyContent: 'flex-end',
+        paddingHorizontal: GUTTER,
+        paddingTop: 12,
+      }}
+      ListHeaderComponent={
+        !isManager && request.status === 'resolved' && request.closesAt ? (
+          <ResolvedCard requestId={request.id} closesAt={request.closesAt} />
+        ) : null
+      }
+      ListFooterComponent={
+        <View className={query.data ? undefined : 'pt-2'}>
+          <QueryView query={query} skeleton={<ChatSkeleton />}>
+            {() => query.isFetchingMore && <Spinner />}
+          </QueryView>
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { AttachmentField } from '@/components/files/AttachmentField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { PickerField } from '@/components/ui/PickerField';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_FILE_MEGABYTES } from '@/constants/limits';
+import { useRequestForm } from '@/hooks/serviceRequests/useRequests';
+import { RequestCategory } from '@/http/generated/api.schemas';
+import {
+  createRequestBodyDescriptionMax,
+  createRequestBodyFileIdsMax,
+} from '@/http/generated/validation';
+
+export function NewRequestScreen() {
+  const { t } = useTranslation();
+  const form = useRequestForm();
+  return (
+    <FormScreen
+      form={form}
+      title={t('serviceRequests.create')}
+      submitLabel={t('serviceRequests.form.submit')}
+    >
+      <PickerField
+        control={form.control}
+        name="category"
+        label={t('serviceRequests.category')}
+        options={Object.values(RequestCategory).map((value) => ({
+          value,
+          label: t(`serviceRequests.categories.${value}`),
+        }))}
+      />
+      <TextField
+        multiline
+        control={form.control}
+        name="description"
+        label={t('serviceRequests.form.description')}
+        placeholder={t('serviceRequests.form.descriptionPlaceholder')}
+        hint={t('serviceRequests.form.descriptionHint')}
+        lengthLimit={createRequestBodyDescriptionMax}
+        className="min-h-44"
+      />
+      <AttachmentField
+        allowsPdf
+        control={form.control}
+        name="attachments"
+        label={t('serviceRequests.form.attachments')}
+        hint={t('serviceRequests.form.attachmentsHint', { limit: MAX_FILE_MEGABYTES })}
+        maxCount={createRequestBodyFileIdsMax}
+      />
+    </FormScreen>
+  );
+}

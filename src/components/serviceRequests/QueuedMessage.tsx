@@ -1,0 +1,62 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useOfflineQueue } from '@/hooks/useOfflineQueue';
+import { showErrorToast } from '@/services/i18n';
+import type { QueueItem } from '@/services/queue/types';
+import { useIsOffline } from '@/stores/useConnectionStore';
+import { showConfirmation } from '@/stores/useDialogStore';
+
+import { MessageBubble } from './MessageBubble';
+
+export function QueuedMessage({ item }: { item: QueueItem<'message'> }) {
+  const { t } = useTranslation();
+  const queue = useOfflineQueue();
+  const isOffline = useIsOffline();
+  const hasFailed = item.failureMessage !== null;
+  const color = hasFailed ? 'danger' : 'muted';
+
+  function confirmDiscard(): void {
+    showConfirmation({
+      title: t('serviceRequests.chat.discardTitle'),
+      message: t('serviceRequests.chat.discardMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => queue.removeItem(item).catch(showErrorToast),
+    });
+  }
+
+  return (
+    <MessageBubble isOwn text={item.payload.text} attachments={item.payload.attachments}>
+      <View aria-live="polite" className="flex-row items-center gap-1 px-1">
+        <Icon icon={hasFailed ? CircleAlert : Clock} size={13} color={color} />
+        <Text variant="caption" color={color} className="shrink font-regular">
+          {hasFailed
+            ? t('serviceRequests.chat.failed', { reason: item.failureMessage })
+            : t(isOffline ? 'serviceRequests.chat.waiting' : 'serviceRequests.chat.sending')}
+        </Text>
+      </View>
+      {hasFailed && (
+        <View className="flex-row flex-wrap justify-end gap-2">
+          <Button
+            isCompact
+            variant="plain"
+            label={t('serviceRequests.chat.discard')}
+            onPress={confirmDiscard}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={() => queue.retryItem(item).catch(showErrorToast)}
+          />
+        </View>
+      )}
+    </MessageBubble>
+  );
+}

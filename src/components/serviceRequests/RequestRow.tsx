@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
+import type { RequestResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { CATEGORY_APPEARANCE } from './appearance';
+import { RequestStatusBadge } from './RequestStatusBadge';
+
+export function RequestRow({ request }: { request: RequestResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isManager = useIsManager();
+  return (
+    <Touchable
+      onPress={() => router.push(`/requests/${request.id}`)}
+      className="flex-row items-start gap-3 px-4 py-3.5"
+    >
+      <IconTile {...CATEGORY_APPEARANCE[request.category]} />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={2}>
+          {request.title}
+        </Text>
+        <Text variant="meta" color="muted" numberOfLines={2}>
+          {joinMeta(
+            t('serviceRequests.number', { number: request.number }),
+            isManager && t('common.house', { number: request.houseNumber }),
+            calendar.formatAge(request.updatedAt),
+            isManager && request.assigneeName,
+          )}
+        </Text>
+        <View className="mt-2 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+          <RequestStatusBadge status={request.status} />
+          {isManager && request.isLongUnanswered && (
+            <Badge label={t('serviceRequests.longUnanswered')} tone="danger" icon={Clock} />
+          )}
+          {request.unreadCount > 0 && (
+            <Text variant="caption" color="accent">
+              {t('serviceRequests.unreadCount', { count: request.unreadCount })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { useIsManager } from '@/hooks/useSession';
+import type { RequestStatus } from '@/http/generated/api.schemas';
+
+import { STATUS_APPEARANCE } from './appearance';
+
+export function RequestStatusBadge({ status }: { status: RequestStatus }) {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  const label =
+    status === 'waiting_resident' && !isManager
+      ? t('serviceRequests.needsYourReply')
+      : t(`serviceRequests.statuses.${status}`);
+  return <Badge label={label} tone={STATUS_APPEARANCE[status].tone} />;
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ChipBar } from '@/components/ui/ChipBar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useRequestFilter } from '@/hooks/serviceRequests/useRequestFilter';
+import { useRequests } from '@/hooks/serviceRequests/useRequests';
+import { useIsManager } from '@/hooks/useSession';
+import { RequestCategory } from '@/http/generated/api.schemas';
+import { showMenu } from '@/stores/useDialogStore';
+
+import { RequestRow } from './RequestRow';
+
+export function RequestsScreen() {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  const { filters, filter, setFilter, category, setCategory, isFiltered, params } =
+    useRequestFilter();
+  const requests = useRequests(params);
+  const audience = isManager ? 'manager' : 'household';
+  const emptyReason = isFiltered ? 'filtered' : audience;
+
+  function openCategoryMenu(): void {
+    showMenu(
+      t('serviceRequests.category'),
+      [undefined, ...Object.values(RequestCategory)].map((option) => ({
+        label: option ? t(`serviceRequests.categories.${option}`) : t('common.all'),
+        isSelected: option === category,
+        onPress: () => setCategory(option),
+      })),
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t('serviceRequests.title')}
+      action={
+        isManager && (
+          <IconButton
+            icon={ListFilter}
+            label={t('serviceRequests.category')}
+            hasDot={!!category}
+            onPress={openCategoryMenu}
+          />
+        )
+      }
+      footer={
+        !isManager && (
+          <Button
+            label={t('serviceRequests.create')}
+            icon={Plus}
+            requiresNetwork
+            onPress={() => router.push('/requests/new')}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={requests}
+        renderItem={(request) => <RequestRow request={request} />}
+        header={
+          <>
+            <ChipBar
+              value={filter}
+              onChange={setFilter}
+              options={filters.map((value) => ({
+                value,
+                label: t(`serviceRequests.filters.${value}`),
+              }))}
+            />
+            {category && <SectionLabel label={t(`serviceRequests.categories.${category}`)} />}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={MessageSquare}
+            title={t(`serviceRequests.empty.${emptyReason}.title`)}
+            message={t(`serviceRequests.empty.${emptyReason}.message`)}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useUser } from '@/hooks/useSession';
+import type { MessageResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { MessageBubble } from './MessageBubble';
+
+export const SentMessage = memo(function SentMessage({ message }: { message: MessageResponse }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isOwn = useUser().id === message.authorId;
+  const author =
+    message.authorRole === 'manager'
+      ? t('serviceRequests.chat.managerName', { name: message.authorName })
+      : message.authorName;
+
+  return (
+    <MessageBubble text={message.text} attachments={message.attachments} isOwn={isOwn}>
+      <Text variant="caption" color="muted" className="px-1 font-regular">
+        {joinMeta(!isOwn && author, calendar.formatDateTime(message.createdAt))}
+      </Text>
+    </MessageBubble>
+  );
+});

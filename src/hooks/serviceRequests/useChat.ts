@@ -1,0 +1,71 @@
+import { focusManager } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useQueueItems } from '@/hooks/useOfflineQueue';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { listMessages, markRequestRead } from '@/http/generated/api';
+import type { MessageResponse } from '@/http/generated/api.schemas';
+import { invalidateResources } from '@/http/queryClient';
+import { getMessagesQueryKey } from '@/services/queue/messageHandler';
+import type { QueueItem } from '@/services/queue/types';
+import { joinRoom } from '@/services/socket';
+import { useIsOffline } from '@/stores/useConnectionStore';
+
+export type ChatEntry = MessageResponse | QueueItem<'message'>;
+
+/** Newest first. A queued message is omitted once `messages` has its `clientId`. */
+function mergeEntries(
+  messages: MessageResponse[],
+  queuedItems: QueueItem<'message'>[],
+): ChatEntry[] {
+  const sentClientIds = new Set(messages.map((message) => message.clientId));
+  const unsentItems = queuedItems.filter((item) => !sentClientIds.has(item.clientId));
+  return [...unsentItems.reverse(), ...messages];
+}
+
+/** Calls the API each time `latestMessageId` changes while the chat is visible. */
+function useMarkRequestRead(requestId: string, latestMessageId: string | undefined): void {
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isOffline = useIsOffline();
+  const { mutate } = useApiMutation({
+    mutationFn: markRequestRead,
+    invalidates: ['requests', 'home', 'notifications'],
+    isSilent: true,
+  });
+
+  useEffect(() => {
+    if (latestMessageId && isScreenFocused && isAppActive && !isOffline) {
+      mutate(requestId);
+    }
+  }, [mutate, requestId, latestMessageId, isScreenFocused, isAppActive, isOffline]);
+}
+
+/** The live messages of a request, together with those still in the offline queue. */
+export function useChat(requestId: string) {
+  const query = usePagedQuery({
+    queryKey: getMessagesQueryKey(requestId),
+    fetchPage: (page) => listMessages(requestId, page),
+    isPersisted: true,
+  });
+  const queuedItems = useQueueItems('message');
+  const entries = useMemo(
+    () =>
+      mergeEntries(
+        query.data ?? [],
+        queuedItems.filter((item) => item.payload.requestId === requestId),
+      ),
+    [query.data, queuedItems, requestId],
+  );
+
+  // No event announced the messages sent before the join, so refetch after it.
+  useEffect(
+    () => joinRoom(`request:${requestId}`, () => void invalidateResources(['messages'])),
+    [requestId],
+  );
+  useMarkRequestRead(requestId, query.data?.[0]?.id);
+
+  return { query, entries };
+}

@@ -1,0 +1,101 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useServices } from '@/hooks/useServices';
+import {
+  assignRequest,
+  createRequest,
+  getRequest,
+  listMembers,
+  listRequests,
+  updateRequestStatus,
+} from '@/http/generated/api';
+import type {
+  ListRequestsParams,
+  RequestCategory,
+  RequestDetailResponse,
+  RequestResponse,
+  RequestStatus,
+} from '@/http/generated/api.schemas';
+import { createRequestBody } from '@/http/generated/validation';
+import { fetchAllItems } from '@/http/pagination';
+import { getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
+import { type Attachment, uploadAttachments } from '@/services/attachments';
+
+function cacheRequest(request: RequestDetailResponse): void {
+  queryClient.setQueryData(['requests', 'detail', request.id], request);
+}
+
+export function useRequests(params: ListRequestsParams) {
+  return usePagedQuery({
+    queryKey: ['requests', 'list', params],
+    fetchPage: (page) => listRequests({ ...page, ...params }),
+    isPersisted: true,
+  });
+}
+
+/** Starts from the list's copy, so that any listed request accepts a message offline. */
+export function useRequest(requestId: string) {
+  const listCopyOptions = getInitialItemOptions<RequestResponse>('requests', requestId);
+  return useQuery({
+    queryKey: ['requests', 'detail', requestId],
+    queryFn: () => getRequest(requestId),
+    meta: PERSISTED,
+    ...listCopyOptions,
+    initialData: (): RequestDetailResponse | undefined => {
+      const listCopy = listCopyOptions.initialData();
+      return listCopy && { ...listCopy, attachments: [], timeline: [], allowedStatuses: [] };
+    },
+  });
+}
+
+export function useRequestForm() {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  return useApiForm({
+    schema: createRequestBody,
+    defaultValues: {
+      category: 'other' as RequestCategory,
+      description: '',
+      attachments: [] as Attachment[],
+    },
+    submit: async ({ attachments, ...fields }) =>
+      createRequest({ ...fields, fileIds: await uploadAttachments(files, attachments) }),
+    invalidates: ['requests', 'home'],
+    successMessage: t('serviceRequests.form.sent'),
+    onSuccess: (request) => {
+      cacheRequest(request);
+      router.replace(`/requests/${request.id}`);
+    },
+  });
+}
+
+export function useUpdateRequestStatus(requestId: string) {
+  return useApiMutation({
+    mutationFn: (status: RequestStatus) => updateRequestStatus(requestId, { status }),
+    invalidates: ['requests', 'home'],
+    onSuccess: cacheRequest,
+  });
+}
+
+export function useAssignRequest(requestId: string) {
+  return useApiMutation({
+    mutationFn: (assigneeId: string | null) => assignRequest(requestId, { assigneeId }),
+    invalidates: ['requests'],
+    onSuccess: cacheRequest,
+  });
+}
+
+export function useManagers() {
+  return useQuery({
+    queryKey: ['members', 'managers'],
+    queryFn: async () => {
+      const staff = await fetchAllItems((page) => listMembers({ ...page, isStaff: true }));
+      return staff.filter((member) => member.role === 'manager');
+    },
+  });
+}
