@@ -1,0 +1,1 @@
+export { EditServiceScreen as default } from '@/components/serviceOrders/EditServiceScreen';

@@ -1,0 +1,1 @@
+export { ServiceFormScreen as default } from '@/components/serviceOrders/ServiceFormScreen';

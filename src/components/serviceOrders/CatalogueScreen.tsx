@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useIsManager } from '@/hooks/useSession';
+
+import { CatalogueList } from './CatalogueList';
+
+export function CatalogueScreen() {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  return (
+    <StackScreen
+      title={t('serviceOrders.catalogue.title')}
+      action={
+        isManager && (
+          <IconButton
+            icon={Plus}
+            variant="primary"
+            label={t('serviceOrders.catalogue.new')}
+            requiresNetwork
+            onPress={() => router.push('/catalogue/new')}
+          />
+        )
+      }
+    >
+      <CatalogueList />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TextField } from '@/components/ui/TextField';
+import { useOrderForm } from '@/hooks/serviceOrders/useOrders';
+import type { ServiceItemResponse } from '@/http/generated/api.schemas';
+import { createServiceOrderBodyCommentMax } from '@/http/generated/validation';
+
+import { ServiceRow } from './ServiceRow';
+import { SlotField } from './SlotField';
+
+export function OrderForm({ service }: { service: ServiceItemResponse }) {
+  const { t } = useTranslation();
+  const form = useOrderForm(service.id);
+  return (
+    <FormScreen
+      form={form}
+      title={t('serviceOrders.form.title')}
+      submitLabel={t('serviceOrders.form.submit')}
+    >
+      <RowGroup>
+        <ServiceRow service={service} />
+      </RowGroup>
+      <SlotField control={form.control} name="slotStart" label={t('serviceOrders.when')} />
+      <TextField
+        multiline
+        control={form.control}
+        name="comment"
+        label={t('serviceOrders.comment')}
+        placeholder={t('serviceOrders.form.commentPlaceholder')}
+        lengthLimit={createServiceOrderBodyCommentMax}
+      />
+      <Notice
+        icon={Info}
+        message={t(
+          service.price === null ? 'serviceOrders.form.unpricedNote' : 'serviceOrders.form.note',
+        )}
+      />
+    </FormScreen>
+  );
+}

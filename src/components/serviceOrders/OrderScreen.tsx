@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { isOrderOpen, useOrder } from '@/hooks/serviceOrders/useOrders';
+import { useRouteId } from '@/hooks/useRouteId';
+
+import { OrderActions } from './OrderActions';
+import { OrderDetail } from './OrderDetail';
+
+export function OrderScreen() {
+  const { t } = useTranslation();
+  const query = useOrder(useRouteId());
+  return (
+    <QueryScreen title={t('serviceOrders.order')} query={query}>
+      {(order) => (
+        <StackScreen
+          title={t('serviceOrders.order')}
+          footer={isOrderOpen(order) && <OrderActions order={order} />}
+        >
+          <ScrollContent onRefresh={query.refetch}>
+            <OrderDetail order={order} />
+          </ScrollContent>
+        </StackScreen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import Package from 'lucide-react-native/icons/package';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { type OrderFilter, useOrders } from '@/hooks/serviceOrders/useOrders';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
+
+import { OrderRow } from './OrderRow';
+
+export function OrdersScreen() {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isManager = useIsManager();
+  const [filter, setFilter] = useState<OrderFilter>('open');
+  const orders = useOrders(filter);
+  const filters: OrderFilter[] = isManager ? ['open', 'new', 'past'] : ['open', 'past'];
+
+  return (
+    <StackScreen title={t(`serviceOrders.tiles.${isManager ? 'manager' : 'household'}.orders`)}>
+      <PagedList
+        query={orders}
+        renderItem={(order) => <OrderRow order={order} />}
+        getSectionLabel={(order) => calendar.formatDay(order.slotStart)}
+        header={
+          <SegmentedControl
+            value={filter}
+            onChange={setFilter}
+            options={filters.map((value) => ({
+              value,
+              label: t(`serviceOrders.filters.${value}`),
+            }))}
+          />
+        }
+        empty={
+          <EmptyState
+            icon={Package}
+            title={t(`serviceOrders.empty.${filter}.title`)}
+            message={t(`serviceOrders.empty.${filter}.message`)}
+            action={
+              !isManager && {
+                label: t('serviceOrders.browse'),
+                onPress: () => router.push('/catalogue'),
+              }
+            }
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

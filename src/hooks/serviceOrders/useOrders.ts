@@ -1,0 +1,92 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import {
+  createServiceOrder,
+  getServiceOrder,
+  listServiceOrders,
+  setServiceOrderStatus,
+} from '@/http/generated/api';
+import type {
+  ListServiceOrdersParams,
+  ServiceOrderResponse,
+  ServiceOrderStatus,
+} from '@/http/generated/api.schemas';
+import { createServiceOrderBody, setServiceOrderStatusBody } from '@/http/generated/validation';
+import { getInitialItemOptions, queryClient } from '@/http/queryClient';
+
+import { getDefaultSlot } from './slots';
+
+const FILTER_PARAMS = {
+  open: { isOpen: true },
+  new: { status: 'new' },
+  past: { isOpen: false },
+} satisfies Record<string, ListServiceOrdersParams>;
+
+export type OrderFilter = keyof typeof FILTER_PARAMS;
+
+function cacheOrder(order: ServiceOrderResponse): void {
+  queryClient.setQueryData(['orders', 'detail', order.id], order);
+}
+
+export function isOrderOpen({ status }: ServiceOrderResponse): boolean {
+  return status === 'new' || status === 'confirmed';
+}
+
+export function useOrders(filter: OrderFilter) {
+  return usePagedQuery({
+    queryKey: ['orders', 'list', filter],
+    fetchPage: (page) => listServiceOrders({ ...page, ...FILTER_PARAMS[filter] }),
+  });
+}
+
+export function useOrder(orderId: string) {
+  return useQuery({
+    queryKey: ['orders', 'detail', orderId],
+    queryFn: () => getServiceOrder(orderId),
+    ...getInitialItemOptions<ServiceOrderResponse>('orders', orderId),
+  });
+}
+
+export function useOrderForm(serviceId: string) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  return useApiForm({
+    schema: createServiceOrderBody.omit({ serviceId: true }),
+    defaultValues: { slotStart: getDefaultSlot(calendar), comment: '' },
+    submit: (values) => createServiceOrder({ ...values, serviceId }),
+    invalidates: ['orders', 'serviceItems', 'home'],
+    successMessage: t('serviceOrders.form.placed'),
+    onSuccess: (order) => {
+      cacheOrder(order);
+      router.replace(`/orders/${order.id}`);
+    },
+  });
+}
+
+export function useSetOrderStatus(orderId: string) {
+  return useApiMutation({
+    mutationFn: (status: ServiceOrderStatus) => setServiceOrderStatus(orderId, { status }),
+    invalidates: ['orders', 'home'],
+    onSuccess: cacheOrder,
+  });
+}
+
+/** A manager's cancellation, with an optional reason for the household. */
+export function useCancelOrderForm(orderId: string, onSuccess: () => void) {
+  return useApiForm({
+    schema: setServiceOrderStatusBody.pick({ reason: true }),
+    defaultValues: { reason: '' },
+    submit: ({ reason }) => setServiceOrderStatus(orderId, { status: 'cancelled', reason }),
+    invalidates: ['orders', 'home'],
+    onSuccess: (order) => {
+      cacheOrder(order);
+      onSuccess();
+    },
+  });
+}
