@@ -1,3 +1,4 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,7 +11,6 @@ import { Spinner } from '@/components/ui/Spinner';
 import { useAssignRequest, useManagers } from '@/hooks/serviceRequests/useRequests';
 import { useUser } from '@/hooks/useSession';
 import type { RequestResponse } from '@/http/generated/api.schemas';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 interface AssigneeSheetProps {
   request: RequestResponse;
