@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 
 import { Phone, type TestFile } from './Phone';
 import { createTown, type Login, type Town, type TownOptions } from './town';
@@ -9,7 +9,11 @@ interface Fixtures {
   townOptions: TownOptions;
   town: Town;
   /** Starts the app on a new phone at `path`, signed in as `login`, or signed out for null. */
-  openApp: (login: Login | null, path?: string) => Promise<Phone>;
+  openApp: (
+    login: Login | null,
+    path?: string,
+    setUpPage?: (page: Page) => Promise<void>,
+  ) => Promise<Phone>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -21,9 +25,10 @@ export const test = base.extend<Fixtures>({
 
   openApp: async ({ browser, town }, provide) => {
     const phones: Phone[] = [];
-    await provide(async (login, path = '/') => {
+    await provide(async (login, path = '/', setUpPage) => {
       const phone = await Phone.create(await (await browser.newContext()).newPage());
       phones.push(phone);
+      await setUpPage?.(phone.page);
       await phone.page.goto(login ? `${path}#token=${town.logins[login].token}` : path);
       return phone;
     });

@@ -7,6 +7,7 @@ import { Feed } from '@/components/posts/Feed';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useHome } from '@/hooks/home/useHome';
+import { useIsManager } from '@/hooks/useSession';
 
 import { Greeting } from './Greeting';
 import { HomeSummary } from './HomeSummary';
@@ -19,6 +20,8 @@ export function HomeScreen() {
   const unreadCount = home?.unreadNotificationCount ?? 0;
   const inboxLabel =
     unreadCount > 0 ? t('home.inboxUnread', { count: unreadCount }) : t('notifications.title');
+  const isManager = useIsManager();
+  const shortcuts = <Shortcuts pendingPollCount={home?.pendingPollCount ?? 0} />;
 
   return (
     <TabScreen
@@ -37,12 +40,13 @@ export function HomeScreen() {
         summary={
           <>
             <ActiveIncidentBanner incident={home?.alarm.activeIncident ?? null} />
+            {isManager && shortcuts}
             {home ? (
               <HomeSummary home={home} />
             ) : (
               <HomeSummaryPlaceholder hasFailed={isError} onRetry={refetch} />
             )}
-            <Shortcuts pendingPollCount={home?.pendingPollCount ?? 0} />
+            {!isManager && shortcuts}
           </>
         }
       />
