@@ -75,3 +75,19 @@ def test_unusable_stream_returns_502(snapshot_path, gateway, owner, file_name, c
     gateway.files[file_name] = content
 
     assert owner.get(snapshot_path).json["code"] == "camera_unavailable"
+
+
+def test_frozen_stream_has_no_snapshot(snapshot_path, owner, time_machine):
+    owner.get(snapshot_path)
+    time_machine.move_to(get_now() + timedelta(seconds=30))
+
+    assert owner.get(snapshot_path).status_code == 502
+
+
+def test_stream_with_a_new_segment_is_not_frozen(snapshot_path, gateway, owner, time_machine):
+    owner.get(snapshot_path)
+    gateway.files["index.m3u8"] = b"#EXTM3U\n#EXTINF:1,\nlatest.ts\n"
+    gateway.files["latest.ts"] = encode_video("mpegts")
+    time_machine.move_to(get_now() + timedelta(seconds=30))
+
+    assert owner.get(snapshot_path).status_code == 200
