@@ -26,7 +26,7 @@ export function AlarmCard() {
   const isOffline = useIsOffline();
   const query = useAlarmState();
   const freshness = useFreshness(query);
-  const { sendCommand, pendingMode, isBusy, failureMessage } = useAlarmCommand();
+  const { sendCommand, pendingMode, isBusy, failureMessage } = useAlarmCommand(query.data);
   const { icon, tone, title, note, confirmedMode }: AlarmDescription = pendingMode
     ? {
         icon: Shield,

@@ -13,7 +13,7 @@ import { SecurityTiles } from './SecurityTiles';
 export function HouseholdSecurityScreen() {
   const { t } = useTranslation();
   const incidentQuery = useActiveIncident();
-  const isOutdated = useFreshness(incidentQuery) === 'outdated';
+  const isOutdated = useFreshness(incidentQuery) !== 'live';
   return (
     <TabScreen title={t('common.tabs.security')} offlineMessage={t('alarms.offline')}>
       <SecurityHistory>

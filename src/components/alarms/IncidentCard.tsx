@@ -32,6 +32,7 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
   const isGuard = useUser().role === 'guard';
   const { icon, tone } = EVENT_APPEARANCE[incident.type];
   const isUrgent = incident.status === 'open' && tone === 'danger';
+  const metaColor = isUrgent ? 'danger' : 'muted';
   // Re-renders, so that the age stays current.
   useNow();
 
@@ -48,15 +49,16 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
           <Text variant="heading" color={isUrgent ? 'danger' : 'foreground'}>
             {formatIncidentTitle(incident)}
           </Text>
-          <Text variant="meta" color={isUrgent ? 'danger' : 'muted'}>
-            {joinMeta(
-              calendar.formatTime(incident.at),
-              calendar.formatAge(incident.at),
-              incident.actorName,
-            )}
+          <Text variant="meta" color={metaColor}>
+            {joinMeta(calendar.formatTime(incident.at), calendar.formatAge(incident.at))}
           </Text>
+          {!!incident.actorName && (
+            <Text variant="meta" color={metaColor} numberOfLines={1}>
+              {incident.actorName}
+            </Text>
+          )}
         </View>
-        <Icon icon={ChevronRight} size={18} color={isUrgent ? 'danger' : 'muted'} />
+        <Icon icon={ChevronRight} size={18} color={metaColor} />
       </Touchable>
       {!!(incident.acknowledgedByName ?? incident.falseAlarmAt) && (
         <View className="flex-row flex-wrap gap-2">

@@ -52,9 +52,14 @@ export function IncidentOverlay({ incidents, onSilence }: IncidentOverlayProps) 
         <ScrollView contentContainerClassName="grow justify-center gap-3 p-4">
           <View className="items-center gap-3 pb-3">
             <Icon icon={Siren} size={72} color="white" strokeWidth={1.5} />
-            <Text role="heading" variant="title" color="white" className="text-center">
+            <Text role="heading" variant="header" color="white" className="text-center">
               {t('alarms.desk.interruption')}
             </Text>
+            {incidents.length === 1 && (
+              <Text variant="hero" color="white" className="text-center">
+                {t('common.house', { number: incidents[0]?.houseNumber })}
+              </Text>
+            )}
           </View>
           <DisconnectedNotice />
           {incidents.map((incident) => (

@@ -13,7 +13,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useFreshness } from '@/hooks/alarms/useFreshness';
-import { useIncident } from '@/hooks/alarms/useIncidents';
+import { canReportFalseAlarm, useIncident } from '@/hooks/alarms/useIncidents';
 import { useRouteId } from '@/hooks/useRouteId';
 import { useUser } from '@/hooks/useSession';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
@@ -40,16 +40,7 @@ export function IncidentScreen() {
         </View>
       );
     }
-    return (
-      !!user.houseId && (
-        <>
-          <EmergencyCallButtons />
-          {incident.type !== 'offline' && !incident.falseAlarmAt && (
-            <FalseAlarmButton incidentId={incident.id} />
-          )}
-        </>
-      )
-    );
+    return !!user.houseId && <EmergencyCallButtons />;
   }
 
   return (
@@ -61,6 +52,9 @@ export function IncidentScreen() {
               <Notice icon={CloudAlert} tone="danger" message={t('alarms.outdated')} />
             )}
             <IncidentSummary incident={incident} />
+            {!!user.houseId && canReportFalseAlarm(incident) && (
+              <FalseAlarmButton incidentId={incident.id} />
+            )}
             {!!incident.resolutionNote && (
               <>
                 <SectionLabel label={t('alarms.incident.note')} />

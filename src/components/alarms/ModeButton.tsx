@@ -32,7 +32,7 @@ export function ModeButton({ mode, isCurrent, isSending, isDisabled, onPress }: 
       disabled={isDisabled}
       onPress={onPress}
       className={twMerge(
-        'min-h-16 flex-1 items-center justify-center gap-1 rounded-xl px-1 py-2',
+        'min-h-16 min-w-[28%] grow items-center justify-center gap-1 rounded-xl px-2 py-2',
         isCurrent ? 'bg-foreground' : 'bg-inset',
       )}
     >
@@ -40,8 +40,7 @@ export function ModeButton({ mode, isCurrent, isSending, isDisabled, onPress }: 
       <Text
         variant="label"
         color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+
         className="text-[14px] leading-[20px]"
       >
         {label}

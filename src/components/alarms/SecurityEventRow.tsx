@@ -31,7 +31,11 @@ export function SecurityEventRow({ event }: { event: SecurityEventResponse }) {
       icon={icon}
       tone={tone}
       title={isHouseholdMember ? t(`alarms.types.${event.type}`) : formatIncidentTitle(event)}
-      meta={joinMeta(event.actorName, time, event.resolved && t('alarms.statuses.resolved'))}
+      meta={joinMeta(
+        event.actorName,
+        time,
+        isHouseholdMember && event.resolved && t('alarms.statuses.resolved'),
+      )}
       onPress={() => router.push(`/incidents/${event.id}`)}
     />
   );

@@ -30,7 +30,8 @@ export const STATUS_TONES: Record<IncidentStatus, Tone> = {
   resolved: 'success',
 };
 
-/** `Panic · House 47` */
+/** `Panic · House 47`, with no line break before the number. */
 export function formatIncidentTitle({ type, houseNumber }: SecurityEventResponse): string {
-  return joinMeta(i18n.t(`alarms.types.${type}`), i18n.t('common.house', { number: houseNumber }));
+  const house = i18n.t('common.house', { number: houseNumber }).replace(' ', '\u00A0');
+  return joinMeta(i18n.t(`alarms.types.${type}`), house);
 }

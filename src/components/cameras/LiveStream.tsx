@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { usePlayback } from '@/hooks/cameras/usePlayback';
 import { useServices } from '@/hooks/useServices';
 import { getApiUrl } from '@/http/client';
+import { useIsOffline } from '@/stores/useConnectionStore';
 
 interface LiveStreamProps {
   streamRef: string;
@@ -22,6 +23,7 @@ interface LiveStreamProps {
 export function LiveStream({ streamRef, isRetrying, onRetry }: LiveStreamProps) {
   const { t } = useTranslation();
   const { VideoPlayer } = useServices();
+  const isOffline = useIsOffline();
   const { status, handleProgress, handleError } = usePlayback();
 
   if (status === 'failed') {
@@ -30,7 +32,7 @@ export function LiveStream({ streamRef, isRetrying, onRetry }: LiveStreamProps) 
         <EmptyState
           icon={VideoOff}
           title={t('cameras.failure.title')}
-          message={t('cameras.failure.message')}
+          message={t(isOffline ? 'common.errors.network' : 'cameras.failure.message')}
           action={{
             label: t('common.retry'),
             icon: RotateCw,

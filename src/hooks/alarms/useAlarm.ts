@@ -7,7 +7,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useServices } from '@/hooks/useServices';
 import { NetworkError } from '@/http/errors';
 import { getAlarmState, getSecurityOverview, sendAlarmCommand } from '@/http/generated/api';
-import type { CommandMode } from '@/http/generated/api.schemas';
+import type { AlarmStateResponse, CommandMode } from '@/http/generated/api.schemas';
 import { invalidateResources, PERSISTED, queryClient } from '@/http/queryClient';
 import { getErrorMessage } from '@/services/i18n';
 
@@ -35,11 +35,11 @@ export function useRefreshSecurity(): () => Promise<void> {
 }
 
 /** Authenticates the user, then sends one command. A failed command is never retried. */
-export function useAlarmCommand() {
+export function useAlarmCommand(currentState: AlarmStateResponse | undefined) {
   const { t } = useTranslation();
   const { authenticateUser } = useServices();
   const [isAuthenticating, setIsAuthenticating] = useState(false);
-  const [failureMessage, setFailureMessage] = useState<string>();
+  const [failure, setFailure] = useState<{ message: string; stateUpdatedAt?: string | null }>();
   const command = useApiMutation({
     mutationFn: (mode: CommandMode) => sendAlarmCommand({ mode }, { timeout: COMMAND_TIMEOUT_MS }),
     invalidates: ['alarm', 'incidents'],
@@ -50,6 +50,11 @@ export function useAlarmCommand() {
     },
   });
 
+  function setFailureMessage(message: string): void {
+    const state = queryClient.getQueryData<AlarmStateResponse>(ALARM_QUERY_KEY);
+    setFailure({ message, stateUpdatedAt: state?.updatedAt });
+  }
+
   function showFailure(error: unknown): void {
     setFailureMessage(
       error instanceof NetworkError ? t('alarms.hub.noAnswer') : getErrorMessage(error),
@@ -58,7 +63,7 @@ export function useAlarmCommand() {
   }
 
   async function sendCommand(mode: CommandMode): Promise<void> {
-    setFailureMessage(undefined);
+    setFailure(undefined);
     setIsAuthenticating(true);
     const result = await authenticateUser(t(`alarms.prompts.${mode}`)).finally(() =>
       setIsAuthenticating(false),
@@ -74,6 +79,8 @@ export function useAlarmCommand() {
     sendCommand: (mode: CommandMode) => void sendCommand(mode).catch(showFailure),
     pendingMode: command.isPending ? command.variables : undefined,
     isBusy: isAuthenticating || command.isPending,
-    failureMessage,
+    // A later report from the hub supersedes the failure.
+    failureMessage:
+      failure?.stateUpdatedAt === currentState?.updatedAt ? failure?.message : undefined,
   };
 }

@@ -27,6 +27,10 @@ export function isEmergency({ type }: SecurityEventResponse): boolean {
   return type === 'panic' || type === 'alarm';
 }
 
+export function canReportFalseAlarm(incident: SecurityEventResponse): boolean {
+  return !incident.resolved && !incident.falseAlarmAt && incident.type !== 'offline';
+}
+
 /** Loads every page, since an unanswered alarm may be sorted after any number of panics. */
 async function fetchOpenIncidents(): Promise<Omit<OpenIncidentsResponse, 'nextCursor'>> {
   let offlineHubs: OpenIncidentsResponse['offlineHubs'] = null;

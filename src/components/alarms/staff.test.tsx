@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+import { pressButton, typeText } from '@/testing/interactions';
+import { type ApiCall, createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
+import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
+import { createIncident } from '@/testing/securityEvents';
+
+import { AlarmsScreen } from './AlarmsScreen';
+import { GuardWatcher } from './GuardWatcher';
+import { IncidentScreen } from './IncidentScreen';
+import { OfflineHubsScreen } from './OfflineHubsScreen';
+import { SecurityScreen } from './SecurityScreen';
+
+function mockOpenIncidents(incidents: SecurityEventResponse[], offlineHubs: object | null = null) {
+  mockApi({
+    'GET /security/open-incidents': { ...createPage(incidents), offlineHubs },
+    'GET /security/events': createPage([]),
+  });
+}
+
+describe('guard watcher', () => {
+  async function renderWatcher(incidents: SecurityEventResponse[]) {
+    mockOpenIncidents(incidents);
+    const { services } = await renderScreen(GuardWatcher, { role: 'guard' });
+    await advanceTime(100);
+    return services.attention;
+  }
+
+  test('keeps the screen awake', async () => {
+    const attention = await renderWatcher([]);
+
+    expect(attention.keepScreenAwake).toHaveBeenCalledTimes(1);
+  });
+
+  test('finds a panic by polling when no socket event arrives', async () => {
+    const attention = await renderWatcher([]);
+
+    mockOpenIncidents([createIncident()]);
+    await advanceTime(10_000);
+
+    expect(await screen.findByText('Panic · House 47')).toBeOnTheScreen();
+    expect(attention.startSiren).toHaveBeenCalledTimes(1);
+  });
+
+  test('finds an alarm beyond the first page', async () => {
+    await renderWatcher([]);
+
+    mockApi({
+      'GET /security/open-incidents': ({ params }: ApiCall) =>
+        params.cursor ? createPage([createIncident({ type: 'alarm' })]) : createPage([], 'page-2'),
+    });
+    await advanceTime(10_000);
+
+    expect(await screen.findByText('Alarm · House 47')).toBeOnTheScreen();
+  });
+
+  test('sounds no siren for tampering', async () => {
+    const attention = await renderWatcher([createIncident({ type: 'tamper' })]);
+
+    expect(attention.startSiren).not.toHaveBeenCalled();
+  });
+
+  test('stops the siren once another guard responds', async () => {
+    const attention = await renderWatcher([createIncident()]);
+
+    mockOpenIncidents([createIncident({ status: 'acknowledged' })]);
+    await advanceTime(10_100);
+
+    expect(attention.startSiren.mock.results[0]?.value).toHaveBeenCalled();
+  });
+
+  test('sounds again for a new panic after one was silenced', async () => {
+    const attention = await renderWatcher([createIncident()]);
+    await pressButton('Silence and close');
+
+    mockOpenIncidents([createIncident(), createIncident({ id: 'incident-2' })]);
+    await advanceTime(10_100);
+
+    expect(attention.startSiren).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('Alarms tab', () => {
+  test('replaces All quiet with a warning when offline', async () => {
+    mockOpenIncidents([]);
+    await renderScreen(AlarmsScreen, { role: 'guard' });
+    await screen.findByText('All quiet');
+
+    await setOffline(true);
+
+    expect(screen.queryByText('All quiet')).toBeNull();
+    expect(screen.getByText('Alarms can’t reach this phone')).toBeOnTheScreen();
+  });
+
+  test('shows Disconnected when the server answers with errors', async () => {
+    mockApi({
+      'GET /security/open-incidents': createErrorReply(503, 'unavailable', 'Unavailable'),
+    });
+    await renderScreen(AlarmsScreen, { role: 'guard' });
+
+    await advanceTime(3000);
+
+    expect(screen.getByText('Disconnected')).toBeOnTheScreen();
+  });
+
+  test('shows offline hubs as one row', async () => {
+    mockOpenIncidents([], { count: 300, since: '2027-05-10T08:00:00Z' });
+    await renderScreen(AlarmsScreen, { role: 'guard' });
+
+    expect(await screen.findByText('300 hubs offline')).toBeOnTheScreen();
+  });
+});
+
+test('a manager sees an open incident without the guard’s actions', async () => {
+  mockOpenIncidents([createIncident()]);
+  await renderScreen(SecurityScreen, { role: 'manager' });
+
+  expect(await screen.findByText('Panic · House 47')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Responding' })).toBeNull();
+});
+
+test('a guard resolves all offline hubs with one note', async () => {
+  mockApi({
+    'GET /security/offline-hubs': createPage([createIncident({ type: 'offline' })]),
+    'POST /security/offline-hubs/resolve': null,
+  });
+  await renderScreen(OfflineHubsScreen, { role: 'guard' });
+
+  await pressButton('Resolve all');
+  await typeText('What happened', 'Power cut');
+  await pressButton('Mark resolved');
+
+  expect(listCalls('POST /security/offline-hubs/resolve')[0]?.body).toEqual({ note: 'Power cut' });
+});
+
+test('a resolved incident shows the guard’s note', async () => {
+  mockApi({
+    'GET /security/events/incident-1': createIncident({
+      status: 'resolved',
+      resolved: true,
+      resolutionNote: 'All is locked.',
+    }),
+  });
+  await renderScreen(IncidentScreen, { params: { id: 'incident-1' } });
+
+  expect(await screen.findByText('All is locked.')).toBeOnTheScreen();
+});

@@ -1,0 +1,29 @@
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
+
+/** By default an open panic of house 47. */
+export function createIncident(
+  overrides: Partial<SecurityEventResponse> = {},
+): SecurityEventResponse {
+  return {
+    id: 'incident-1',
+    houseId: 'house-47',
+    houseNumber: '47',
+    type: 'panic',
+    source: 'app',
+    at: '2027-05-10T08:59:00Z',
+    receivedAt: '2027-05-10T08:59:01Z',
+    mode: null,
+    actorName: 'Viktor',
+    status: 'open',
+    resolved: false,
+    acknowledgedAt: null,
+    acknowledgedByName: null,
+    resolvedAt: null,
+    resolvedByName: null,
+    resolutionNote: null,
+    falseAlarmAt: null,
+    forwardedAt: null,
+    contacts: [],
+    ...overrides,
+  };
+}
