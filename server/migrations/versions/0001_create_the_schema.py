@@ -466,6 +466,7 @@ def upgrade() -> None:
         sa.Column("town_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column(
             "role",
@@ -489,12 +490,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_house_id"), "users", ["house_id"], unique=False)
     op.create_index(
+        "ix_users_members",
+        "users",
+        ["town_id", "role"],
+        unique=False,
+        postgresql_where=sa.text("removed_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_users_town_id_created_at_id"),
         "users",
         ["town_id", "created_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_users_town_id_role"), "users", ["town_id", "role"], unique=False)
     op.create_index(
         "uq_users_house_owner",
         "users",
@@ -858,6 +865,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_meter_readings_town_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meter_readings")),
         sa.UniqueConstraint("meter_id", "period", name=op.f("uq_meter_readings_meter_id_period")),
+    )
+    op.create_index(
+        op.f("ix_meter_readings_town_id_period_meter_id"),
+        "meter_readings",
+        ["town_id", "period", "meter_id"],
+        unique=False,
     )
     op.create_table(
         "muted_categories",
@@ -1380,16 +1393,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_service_requests_town_id_unanswered_since"),
-        "service_requests",
-        ["town_id", "unanswered_since"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_service_requests_town_id_updated_at_id"),
         "service_requests",
         ["town_id", "updated_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_service_requests_unanswered",
+        "service_requests",
+        ["town_id", "updated_at", "id", "unanswered_since"],
+        unique=False,
+        postgresql_where=sa.text("unanswered_since IS NOT NULL"),
     )
     op.create_table(
         "sessions",
@@ -1487,6 +1501,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_bills_open_by_due_date",
+        "bills",
+        ["town_id", "due_date", "house_id"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL AND voided_at IS NULL"),
+    )
+    op.create_index(
         "ix_bills_open_by_house",
         "bills",
         ["house_id"],
@@ -1496,9 +1517,23 @@ def upgrade() -> None:
     op.create_index(
         "ix_bills_open_by_town",
         "bills",
-        ["town_id", "period", "created_at", "house_id", "id"],
+        ["town_id", "period", "created_at", "house_id", "id", "due_date"],
         unique=False,
         postgresql_where=sa.text("paid_at IS NULL AND voided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_bills_paid_by_town",
+        "bills",
+        ["town_id", "period", "created_at", "house_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_bills_pending_by_town",
+        "bills",
+        ["town_id", "period", "created_at", "house_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("pending_until IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_bills_pending_until"),
@@ -1512,6 +1547,13 @@ def upgrade() -> None:
         "bills",
         ["town_id", "period", "created_at", "house_id", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_bills_void_by_town",
+        "bills",
+        ["town_id", "period", "created_at", "house_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("voided_at IS NOT NULL"),
     )
     op.create_index(
         "uq_bills_charge",

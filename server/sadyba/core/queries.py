@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     DateTime,
+    Integer,
     Select,
     String,
     Uuid,
@@ -62,6 +63,11 @@ def build_household_scope(model: type[HouseholdRecord], role: Role) -> ColumnEle
     if role is Role.MANAGER:
         return model.town_id == ACTOR_TOWN_ID
     return model.household_id == ACTOR_HOUSEHOLD_ID
+
+
+def build_limit(row_count: int) -> ColumnElement[int]:
+    """Write a LIMIT as a literal. PostgreSQL plans a bound one anew on every execution."""
+    return literal_column(f"{row_count:d}", Integer())
 
 
 def build_json_object(statement: AnySelect) -> ColumnElement[Any]:

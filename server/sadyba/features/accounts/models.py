@@ -3,12 +3,13 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from sadyba.core.access import Role
 from sadyba.core.clock import get_now
 from sadyba.core.database import Base, Record, TownRecord
 from sadyba.core.i18n import Language
+from sadyba.core.text import normalize_search_text
 from sadyba.integrations.push_gateway import PushPlatform
 
 
@@ -18,7 +19,7 @@ class User(TownRecord):
     __tablename__ = "users"
     __table_args__ = (
         Index(None, "town_id", "created_at", "id"),
-        Index(None, "town_id", "role"),
+        Index("ix_users_members", "town_id", "role", postgresql_where=text("removed_at IS NULL")),
         Index(
             "uq_users_house_owner",
             "house_id",
@@ -29,11 +30,17 @@ class User(TownRecord):
 
     email: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str]
+    search_name: Mapped[str]
     phone: Mapped[str | None]
     role: Mapped[Role]
     language: Mapped[Language]
     house_id: Mapped[UUID | None] = mapped_column(ForeignKey("houses.id"), index=True)
     removed_at: Mapped[datetime | None]
+
+    @validates("display_name")
+    def derive_search_name(self, _key: str, display_name: str) -> str:
+        self.search_name = normalize_search_text(display_name)
+        return display_name
 
 
 class UserSession(Record):

@@ -15,6 +15,7 @@ from sadyba.core.queries import (
     AnySelect,
     build_json_array,
     build_json_object,
+    build_limit,
     fetch_one,
     require_row,
 )
@@ -52,7 +53,7 @@ ACTIVE_INCIDENT = build_json_object(
     )
     .where(SecurityEvent.household_id == ACTOR_HOUSEHOLD_ID, IS_OPEN, IS_URGENT)
     .order_by(SecurityEvent.priority.desc(), SecurityEvent.created_at.desc())
-    .limit(1)
+    .limit(build_limit(1))
 )
 
 ALARM_STATE = (

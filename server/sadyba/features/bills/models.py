@@ -40,8 +40,31 @@ class Bill(HouseholdRecord):
         Index("ix_bills_town_list", "town_id", *LIST_ORDER),
         Index("ix_bills_household_list", "household_id", *LIST_ORDER),
         Index("ix_bills_house_list", "house_id", "period", "created_at", "id"),
-        Index("ix_bills_open_by_town", "town_id", *LIST_ORDER, postgresql_where=OPEN_ROWS),
+        # The trailing due_date lets a scan tell unpaid from overdue without reading the rows.
+        Index(
+            "ix_bills_open_by_town", "town_id", *LIST_ORDER, "due_date", postgresql_where=OPEN_ROWS
+        ),
         Index("ix_bills_open_by_house", "house_id", postgresql_where=OPEN_ROWS),
+        Index(
+            "ix_bills_open_by_due_date",
+            *("town_id", "due_date", "house_id"),
+            postgresql_where=OPEN_ROWS,
+        ),
+        Index(
+            "ix_bills_pending_by_town",
+            *("town_id", *LIST_ORDER),
+            postgresql_where=text("pending_until IS NOT NULL"),
+        ),
+        Index(
+            "ix_bills_paid_by_town",
+            *("town_id", *LIST_ORDER),
+            postgresql_where=text("paid_at IS NOT NULL"),
+        ),
+        Index(
+            "ix_bills_void_by_town",
+            *("town_id", *LIST_ORDER),
+            postgresql_where=text("voided_at IS NOT NULL"),
+        ),
         Index(None, "pending_until", postgresql_where=text("pending_until IS NOT NULL")),
     )
 

@@ -10,6 +10,7 @@ from sadyba.core.queries import (
     AnySelect,
     build_household_scope,
     build_json_array,
+    build_limit,
     fetch_one,
 )
 from sadyba.features.accounts.models import User
@@ -86,7 +87,7 @@ def build_bill_detail(role: Role) -> AnySelect:
         .join(PaymentItem, PaymentItem.payment_id == Payment.id)
         .where(PaymentItem.bill_id == RECORD_ID)
         .order_by(Payment.created_at.desc())
-        .limit(MAX_LISTED_PAYMENTS)
+        .limit(build_limit(MAX_LISTED_PAYMENTS))
     )
     return (
         select_bills(role)

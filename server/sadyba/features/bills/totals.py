@@ -1,11 +1,18 @@
 """Sums over bills: a household's overview, and the manager's month totals and debtors."""
 
-from sqlalchemy import ColumnElement, Text, bindparam, func, select, true
+from sqlalchemy import ColumnElement, Text, any_, bindparam, func, select, true
 
 from sadyba.core.access import Actor
 from sadyba.core.clock import get_today
 from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import ACTOR_HOUSEHOLD_ID, ACTOR_TOWN_ID, build_json_array, require_row
+from sadyba.core.queries import (
+    ACTOR_HOUSEHOLD_ID,
+    ACTOR_TOWN_ID,
+    TODAY,
+    build_json_array,
+    build_limit,
+    require_row,
+)
 from sadyba.features.bills.models import Bill
 from sadyba.features.bills.payment_schemas import MAX_BILLS_PER_PAYMENT
 from sadyba.features.bills.schemas import (
@@ -48,14 +55,14 @@ DUE_BILLS = (
     select(Bill.id)
     .where(IS_ACTOR_OPEN_BILL, IS_DUE)
     .order_by(Bill.due_date, Bill.id)
-    .limit(MAX_BILLS_PER_PAYMENT)
+    .limit(build_limit(MAX_BILLS_PER_PAYMENT))
 )
 BILLED_MONTHS = (
     select(Bill.period, func.sum(Bill.amount).label("amount"))
     .where(Bill.household_id == ACTOR_HOUSEHOLD_ID, ~IS_VOID)
     .group_by(Bill.period)
     .order_by(Bill.period.desc())
-    .limit(CHART_MONTH_COUNT)
+    .limit(build_limit(CHART_MONTH_COUNT))
 )
 HAS_PAYMENT_PAGE = select(Town.payment_url_template.is_not(None)).where(Town.id == ACTOR_TOWN_ID)
 OVERVIEW = BILL_SUMMARY.add_columns(
@@ -111,11 +118,18 @@ HOUSE_DEBT = (
     .where(Bill.house_id == House.id, IS_OPEN)
     .lateral()
 )
+# An array is computed once, so only these houses are summed and not every house of the town.
+PAST_DUE_HOUSE_IDS = func.array(
+    select(Bill.house_id)
+    .where(Bill.town_id == ACTOR_TOWN_ID, IS_OPEN, Bill.due_date < TODAY)
+    .distinct()
+    .scalar_subquery()
+)
 DEBTORS = Paginator(
     Page[DebtorResponse],
     select(House.id.label("house_id"), House.number.label("house_number"), HOUSE_DEBT)
     .join_from(House, HOUSE_DEBT, HOUSE_DEBT.c.overdue_count > 0)
-    .where(House.town_id == ACTOR_TOWN_ID),
+    .where(House.town_id == ACTOR_TOWN_ID, House.id == any_(PAST_DUE_HOUSE_IDS)),
     [House.sort_key, House.id],
     descending=False,
 )

@@ -13,6 +13,7 @@ from sadyba.core.queries import (
     RECORD_ID,
     AnySelect,
     build_household_scope,
+    build_limit,
     fetch_one,
     fetch_rows,
 )
@@ -32,7 +33,6 @@ from sadyba.features.service_requests.models import ServiceRequest
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
 
-CYRILLIC_CAPITALS = "АБВГҐДЕЄЁЖЗИІЇЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ"
 SEARCH_TEXT = bindparam("search_text", type_=String())
 SEARCH_NUMBER = bindparam("search_number", type_=String())
 
@@ -41,14 +41,10 @@ IS_HOUSE_OWNER = and_(IS_HOUSE_MEMBER, User.role == Role.OWNER)
 IS_OWNER_INVITE = and_(Invite.house_id == House.id, Invite.role == Role.OWNER, IS_ACTIVE_INVITE)
 HAS_OWNER = select(User.id).where(IS_HOUSE_OWNER).correlate(House).exists()
 # Unlike EXISTS, a scalar subquery is never planned as a hash of every town's invites.
-HAS_OWNER_INVITE = select(Invite.id).where(IS_OWNER_INVITE).limit(1).scalar_subquery().is_not(None)
-MEMBER_COUNT = select(func.count(User.id)).where(IS_HOUSE_MEMBER).correlate(House).scalar_subquery()
-# The SQL counterpart of normalize_search_text; `lower` alone skips Cyrillic in the C locale.
-NORMALIZED_DISPLAY_NAME = func.translate(
-    func.lower(User.display_name),
-    CYRILLIC_CAPITALS + "’ʼ‘`´",
-    CYRILLIC_CAPITALS.lower() + "'''''",
+HAS_OWNER_INVITE = (
+    select(Invite.id).where(IS_OWNER_INVITE).limit(build_limit(1)).scalar_subquery().is_not(None)
 )
+MEMBER_COUNT = select(func.count(User.id)).where(IS_HOUSE_MEMBER).correlate(House).scalar_subquery()
 
 
 def select_houses(role: Role) -> AnySelect:
@@ -79,7 +75,7 @@ def build_house_search(role: Role) -> ColumnElement[bool]:
     member_house_ids = (
         select(User.house_id)
         .where(User.town_id == ACTOR_TOWN_ID, IS_MEMBER)
-        .where(func.strpos(NORMALIZED_DISPLAY_NAME, SEARCH_TEXT) > 0)
+        .where(func.strpos(User.search_name, SEARCH_TEXT) > 0)
         .correlate(None)
     )
     matches_account = func.lower(House.account_number) == SEARCH_TEXT

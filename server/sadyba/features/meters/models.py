@@ -42,7 +42,10 @@ class MeterReading(HouseholdRecord):
     """On a meter with a night zone, `value` is the day zone's."""
 
     __tablename__ = "meter_readings"
-    __table_args__ = (UniqueConstraint("meter_id", "period"),)
+    __table_args__ = (
+        UniqueConstraint("meter_id", "period"),
+        Index(None, "town_id", "period", "meter_id"),
+    )
 
     meter_id: Mapped[UUID] = mapped_column(ForeignKey("meters.id"))
     period: Mapped[str]

@@ -21,7 +21,7 @@ PERIOD = bindparam("period", type_=String())
 
 # The conditions below apply to meters outer-joined to readings on IS_PERIOD_READING.
 IS_PERIOD_READING = and_(MeterReading.meter_id == Meter.id, MeterReading.period == PERIOD)
-IS_SUBMITTED = MeterReading.id.is_not(None)
+IS_SUBMITTED = MeterReading.meter_id.is_not(None)
 IS_MISSING = and_(~IS_SUBMITTED, Meter.active, Meter.first_period <= PERIOD)
 IS_REPORTED = or_(IS_SUBMITTED, IS_MISSING)
 
@@ -46,13 +46,18 @@ SUBMISSION_ROWS = (
     .join_from(House, HOUSE_METERS, true())
     .where(House.town_id == ACTOR_TOWN_ID, HOUSE_METERS.c.meter_count > 0)
 )
-REPORT_TOTALS = (
-    select(
-        func.count(Meter.house_id.distinct()).label("house_count"),
-        func.count(Meter.house_id.distinct()).filter(IS_MISSING).label("missing_house_count"),
+REPORTED_HOUSES = (
+    select(func.bool_or(IS_MISSING).label("is_missing"))
+    .outerjoin_from(
+        Meter, MeterReading, and_(IS_PERIOD_READING, MeterReading.town_id == ACTOR_TOWN_ID)
     )
-    .outerjoin_from(Meter, MeterReading, IS_PERIOD_READING)
     .where(Meter.town_id == ACTOR_TOWN_ID, IS_REPORTED)
+    .group_by(Meter.house_id)
+    .subquery()
+)
+REPORT_TOTALS = select(
+    func.count().label("house_count"),
+    func.count().filter(REPORTED_HOUSES.c.is_missing).label("missing_house_count"),
 )
 
 

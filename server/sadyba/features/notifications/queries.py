@@ -3,7 +3,7 @@ from sqlalchemy import func, select
 from sadyba.core.access import Actor
 from sadyba.core.database import db
 from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import ACTOR_ID, ACTOR_LANGUAGE
+from sadyba.core.queries import ACTOR_ID, ACTOR_LANGUAGE, build_limit
 from sadyba.features.notifications.models import InboxEntry, MutedCategory, Notification
 from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
 
@@ -30,7 +30,7 @@ UNREAD_NOTIFICATION_COUNT = (
     .select_from(
         select(InboxEntry.user_id)
         .where(InboxEntry.user_id == ACTOR_ID, InboxEntry.read_at.is_(None))
-        .limit(MAX_UNREAD_COUNT)
+        .limit(build_limit(MAX_UNREAD_COUNT))
         .subquery()
     )
     .scalar_subquery()

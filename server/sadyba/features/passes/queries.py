@@ -2,7 +2,17 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, and_, bindparam, case, literal_column, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    String,
+    and_,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    select,
+    true,
+)
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.database import HouseholdRecord
@@ -13,6 +23,7 @@ from sadyba.core.queries import (
     NOW,
     RECORD_ID,
     AnySelect,
+    build_limit,
     fetch_one,
 )
 from sadyba.features.accounts.models import User
@@ -30,7 +41,9 @@ from sadyba.features.towns.models import House
 # A literal, because a prepared statement cannot match a bind parameter to a partial index.
 IS_STORED_ACTIVE = Pass.status == literal_column("'active'")
 HAS_ENDED = Pass.valid_to <= NOW
-IS_ACTIVE = and_(IS_STORED_ACTIVE, or_(Pass.valid_to.is_(None), ~HAS_ENDED))
+# With a plain comparison, the planner applies the ended passes' share to the active ones, expects
+# few rows, and sorts all active passes in place of reading one page from the index.
+IS_ACTIVE = and_(IS_STORED_ACTIVE, func.coalesce(~HAS_ENDED, true()))
 PASS_STATUS = case((and_(IS_STORED_ACTIVE, HAS_ENDED), PassStatus.EXPIRED.value), else_=Pass.status)
 REFUSAL_REASON = case(
     (Pass.status == PassStatus.USED, PassRefusalReason.USED.value),
@@ -100,7 +113,7 @@ LOOKUP_BY_TOKEN = LOOKUP_ROWS.where(Pass.token == bindparam("token", type_=Strin
 LOOKUP_BY_CODE = (
     LOOKUP_ROWS.where(Pass.code == bindparam("code", type_=String()))
     .order_by(IS_STORED_ACTIVE.desc(), Pass.created_at.desc())
-    .limit(1)
+    .limit(build_limit(1))
 )
 
 

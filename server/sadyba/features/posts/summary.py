@@ -1,6 +1,7 @@
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
+from sadyba.core.queries import build_limit
 from sadyba.features.posts.models import Post
 from sadyba.features.posts.queries import (
     BLOCKED_AUTHOR_IDS,
@@ -20,7 +21,7 @@ def select_unread_post_count(role: Role) -> ColumnElement[int]:
             build_content_scope(Post, role), IS_RECENT, Post.author_id.not_in(BLOCKED_AUTHOR_IDS)
         )
         .order_by(Post.created_at.desc())
-        .limit(MAX_UNREAD_COUNT)
+        .limit(build_limit(MAX_UNREAD_COUNT))
         .subquery()
     )
     return select(func.count()).where(newest_posts.c.is_unread).scalar_subquery()

@@ -4,7 +4,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import NOW, build_household_scope, build_json_object
+from sadyba.core.queries import NOW, build_household_scope, build_json_object, build_limit
 from sadyba.core.schemas import Schema
 from sadyba.features.service_orders.models import ServiceOrder, ServiceOrderStatus
 
@@ -20,7 +20,7 @@ class ServiceOrderSummary(Schema):
 
 
 def select_order_count(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
-    orders = select(ServiceOrder.id).where(*conditions).limit(MAX_ORDER_COUNT)
+    orders = select(ServiceOrder.id).where(*conditions).limit(build_limit(MAX_ORDER_COUNT))
     return select(func.count()).select_from(orders.subquery()).scalar_subquery()
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.database import Base, HouseholdRecord, TownRecord
@@ -38,7 +38,11 @@ class ServiceRequest(HouseholdRecord):
         Index(None, "house_id", "updated_at", "id"),
         Index(None, "household_id", "updated_at", "id"),
         Index(None, "household_id", "status"),
-        Index(None, "town_id", "unanswered_since"),
+        Index(
+            "ix_service_requests_unanswered",
+            *("town_id", "updated_at", "id", "unanswered_since"),
+            postgresql_where=text("unanswered_since IS NOT NULL"),
+        ),
         Index(None, "status", "closes_at"),
     )
 

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import build_household_scope, build_json_object
+from sadyba.core.queries import build_household_scope, build_json_object, build_limit
 from sadyba.core.schemas import Schema
 from sadyba.features.service_requests.models import RequestStatus, ServiceRequest
 from sadyba.features.service_requests.queries import IS_LONG_UNANSWERED, select_unread_count
@@ -28,7 +28,7 @@ def count_requests(role: Role, condition: ColumnElement[bool]) -> ColumnElement[
     requests = (
         select(ServiceRequest.town_id)
         .where(build_household_scope(ServiceRequest, role), condition)
-        .limit(MAX_COUNTED_REQUESTS)
+        .limit(build_limit(MAX_COUNTED_REQUESTS))
         .subquery()
     )
     return select(func.count()).select_from(requests).scalar_subquery()
@@ -41,7 +41,7 @@ def count_unread_replies(role: Role) -> ColumnElement[int]:
             build_household_scope(ServiceRequest, role),
             ServiceRequest.status.in_([*OPEN_STATUSES, RequestStatus.RESOLVED]),
         )
-        .limit(MAX_COUNTED_REQUESTS)
+        .limit(build_limit(MAX_COUNTED_REQUESTS))
         .subquery()
     )
     return select(func.coalesce(func.sum(requests.c.unread_count), 0)).scalar_subquery()

@@ -14,6 +14,7 @@ from sadyba.core.queries import (
     RECORD_ID,
     AnySelect,
     build_json_object,
+    build_limit,
     fetch_one,
     require_row,
 )
@@ -56,7 +57,7 @@ BUSY_UNTIL = (
     select(Borrow.end)
     .where(Borrow.item_id == SharedItem.id, IS_IN_USE)
     .order_by(Borrow.start.desc())
-    .limit(literal_column("1"))
+    .limit(build_limit(1))
     .scalar_subquery()
 )
 IS_AVAILABLE = and_(SharedItem.active, BUSY_UNTIL.is_(None))

@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import ACTOR_TOWN_ID, build_json_object
+from sadyba.core.queries import ACTOR_TOWN_ID, build_json_object, build_limit
 from sadyba.core.schemas import Schema
 from sadyba.features.sharing.models import Borrow, SharedItem
 from sadyba.features.sharing.queries import IS_AVAILABLE, IS_LATE, IS_PENDING
@@ -24,7 +24,7 @@ def select_borrow_count(condition: ColumnElement[bool]) -> ColumnElement[int]:
     borrows = select(Borrow.id).where(Borrow.town_id == ACTOR_TOWN_ID, condition)
     return (
         select(func.count())
-        .select_from(borrows.limit(MAX_BORROW_COUNT).subquery())
+        .select_from(borrows.limit(build_limit(MAX_BORROW_COUNT)).subquery())
         .scalar_subquery()
     )
 

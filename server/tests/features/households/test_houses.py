@@ -159,3 +159,9 @@ def test_guard_cannot_search_by_name(house, guard):
 
 def test_guard_cannot_filter_by_owner(neighbour, guard):
     assert list_numbers(guard, hasOwner="false") == ["12", "14"]
+
+
+def test_search_finds_a_member_by_their_new_name(numbered_houses, owner, manager):
+    owner.patch("/me", {"displayName": "Зоряна"})
+
+    assert list_numbers(manager, search="зоряна") == ["12"]
