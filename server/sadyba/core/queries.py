@@ -4,6 +4,7 @@ Statements refer to the caller through the bind parameters below instead of embe
 a feature builds each statement once (at import or under `functools.cache`) and not per request.
 """
 
+from enum import StrEnum
 from typing import Any, TypeVar
 
 from pydantic import BaseModel
@@ -68,6 +69,11 @@ def build_household_scope(model: type[HouseholdRecord], role: Role) -> ColumnEle
 def build_limit(row_count: int) -> ColumnElement[int]:
     """Write a LIMIT as a literal. PostgreSQL plans a bound one anew on every execution."""
     return literal_column(f"{row_count:d}", Integer())
+
+
+def build_enum_literal(member: StrEnum) -> ColumnElement[Any]:
+    """Write `member` as a literal, which a reused plan can match to statistics and indexes."""
+    return literal_column(f"'{member.value}'")
 
 
 def build_json_object(statement: AnySelect) -> ColumnElement[Any]:

@@ -3,7 +3,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Uuid, and_, bindparam, literal_column, select
+from sqlalchemy import ColumnElement, DateTime, Uuid, and_, bindparam, select
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.clock import get_day_start, get_now
@@ -16,6 +16,7 @@ from sadyba.core.queries import (
     NOW,
     RECORD_ID,
     AnySelect,
+    build_enum_literal,
     fetch_one,
     fetch_rows,
 )
@@ -25,6 +26,7 @@ from sadyba.features.bookings.models import (
     MAX_BLOCK_DURATION,
     Booking,
     BookingKind,
+    BookingStatus,
     Facility,
 )
 from sadyba.features.bookings.schemas import (
@@ -39,8 +41,7 @@ from sadyba.features.towns.models import House
 DAY_START = bindparam("day_start", type_=DateTime(timezone=True))
 DAY_END = bindparam("day_end", type_=DateTime(timezone=True))
 
-# A literal, because a prepared statement cannot match a parameter to a partial index.
-IS_BOOKED = Booking.status == literal_column("'booked'")
+IS_BOOKED = Booking.status == build_enum_literal(BookingStatus.BOOKED)
 
 
 def match_booked_after(instant: ColumnElement[datetime]) -> ColumnElement[bool]:

@@ -13,6 +13,7 @@ from sadyba.core.queries import (
     NOW,
     RECORD_ID,
     AnySelect,
+    build_enum_literal,
     build_json_array,
     fetch_one,
 )
@@ -27,8 +28,7 @@ CALL_OFFER_DELAY = timedelta(seconds=60)
 REQUEST_LIFETIME = timedelta(minutes=10)
 
 EXPIRES_AT = EntryRequest.created_at + REQUEST_LIFETIME
-# A literal, because a prepared statement cannot match a bind parameter to a partial index.
-IS_STORED_PENDING = EntryRequest.status == literal_column("'pending'")
+IS_STORED_PENDING = EntryRequest.status == build_enum_literal(EntryRequestStatus.PENDING)
 HAS_TIMED_OUT = and_(IS_STORED_PENDING, EXPIRES_AT <= NOW)
 IS_PENDING = and_(IS_STORED_PENDING, EXPIRES_AT > NOW)
 REQUEST_STATUS = case((HAS_TIMED_OUT, EntryRequestStatus.EXPIRED.value), else_=EntryRequest.status)

@@ -9,7 +9,6 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
-    literal_column,
     select,
     true,
 )
@@ -23,6 +22,7 @@ from sadyba.core.queries import (
     NOW,
     RECORD_ID,
     AnySelect,
+    build_enum_literal,
     build_limit,
     fetch_one,
 )
@@ -38,8 +38,7 @@ from sadyba.features.passes.schemas import (
 )
 from sadyba.features.towns.models import House
 
-# A literal, because a prepared statement cannot match a bind parameter to a partial index.
-IS_STORED_ACTIVE = Pass.status == literal_column("'active'")
+IS_STORED_ACTIVE = Pass.status == build_enum_literal(PassStatus.ACTIVE)
 HAS_ENDED = Pass.valid_to <= NOW
 # With a plain comparison, the planner applies the ended passes' share to the active ones, expects
 # few rows, and sorts all active passes in place of reading one page from the index.

@@ -4,7 +4,13 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import NOW, build_household_scope, build_json_object, build_limit
+from sadyba.core.queries import (
+    NOW,
+    build_enum_literal,
+    build_household_scope,
+    build_json_object,
+    build_limit,
+)
 from sadyba.core.schemas import Schema
 from sadyba.features.service_orders.models import ServiceOrder, ServiceOrderStatus
 
@@ -26,7 +32,7 @@ def select_order_count(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
 
 def select_service_order_summary(role: Role) -> ColumnElement[Any]:
     is_open = build_household_scope(ServiceOrder, role) & ServiceOrder.is_open
-    is_new = ServiceOrder.status == ServiceOrderStatus.NEW
+    is_new = ServiceOrder.status == build_enum_literal(ServiceOrderStatus.NEW)
     next_slot_start = select(func.min(ServiceOrder.slot_start)).where(
         is_open, ServiceOrder.slot_start > NOW
     )

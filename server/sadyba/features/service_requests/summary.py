@@ -5,7 +5,12 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import build_household_scope, build_json_object, build_limit
+from sadyba.core.queries import (
+    build_enum_literal,
+    build_household_scope,
+    build_json_object,
+    build_limit,
+)
 from sadyba.core.schemas import Schema
 from sadyba.features.service_requests.models import RequestStatus, ServiceRequest
 from sadyba.features.service_requests.queries import IS_LONG_UNANSWERED, select_unread_count
@@ -24,6 +29,10 @@ class RequestSummary(Schema):
     long_unanswered_count: int = 0
 
 
+def match_stored_status(*statuses: RequestStatus) -> ColumnElement[bool]:
+    return ServiceRequest.status.in_([build_enum_literal(status) for status in statuses])
+
+
 def count_requests(role: Role, condition: ColumnElement[bool]) -> ColumnElement[int]:
     requests = (
         select(ServiceRequest.town_id)
@@ -39,7 +48,7 @@ def count_unread_replies(role: Role) -> ColumnElement[int]:
         select(select_unread_count(role).label("unread_count"))
         .where(
             build_household_scope(ServiceRequest, role),
-            ServiceRequest.status.in_([*OPEN_STATUSES, RequestStatus.RESOLVED]),
+            match_stored_status(*OPEN_STATUSES, RequestStatus.RESOLVED),
         )
         .limit(build_limit(MAX_COUNTED_REQUESTS))
         .subquery()
@@ -52,12 +61,12 @@ def select_request_summary(role: Role) -> ColumnElement[Any]:
     if role is Role.MANAGER:
         counts = [
             count_requests(role, ServiceRequest.is_open.expression).label("open_count"),
-            count_requests(role, ServiceRequest.status == RequestStatus.NEW).label("new_count"),
+            count_requests(role, match_stored_status(RequestStatus.NEW)).label("new_count"),
             count_requests(role, IS_LONG_UNANSWERED).label("long_unanswered_count"),
         ]
     else:
         counts = [
-            count_requests(role, ServiceRequest.status.in_(OPEN_STATUSES)).label("open_count"),
+            count_requests(role, match_stored_status(*OPEN_STATUSES)).label("open_count"),
             count_unread_replies(role).label("unread_reply_count"),
         ]
     return build_json_object(select(*counts))

@@ -6,9 +6,10 @@ from sadyba.core.access import Role
 from sadyba.core.queries import ACTOR_TOWN_ID, build_json_object, build_limit
 from sadyba.core.schemas import Schema
 from sadyba.features.sharing.models import Borrow, SharedItem
-from sadyba.features.sharing.queries import IS_AVAILABLE, IS_LATE, IS_PENDING
+from sadyba.features.sharing.queries import IS_IN_USE, IS_LATE, IS_PENDING
 
 MAX_BORROW_COUNT = 100
+BUSY_ITEM_IDS = select(Borrow.item_id).where(Borrow.town_id == ACTOR_TOWN_ID, IS_IN_USE)
 
 
 class SharingSummary(Schema):
@@ -31,7 +32,8 @@ def select_borrow_count(condition: ColumnElement[bool]) -> ColumnElement[int]:
 
 def select_sharing_summary(role: Role) -> ColumnElement[Any]:
     statement = select(
-        func.count().label("item_count"), func.count().filter(IS_AVAILABLE).label("available_count")
+        func.count().label("item_count"),
+        func.count().filter(SharedItem.id.not_in(BUSY_ITEM_IDS)).label("available_count"),
     ).where(SharedItem.town_id == ACTOR_TOWN_ID, SharedItem.active)
     if role is not Role.MANAGER:
         return build_json_object(statement)
