@@ -1,5 +1,5 @@
 import { createPassEntry } from '@/http/generated/api';
-import { invalidateResources } from '@/http/queryClient';
+import { queryClient } from '@/http/queryClient';
 
 import type { QueueHandler } from './types';
 
@@ -12,6 +12,7 @@ export const passEntryHandler: QueueHandler<'passEntry'> = {
       enteredAt: payload.enteredAt,
       isOffline: true,
     });
-    await invalidateResources(['passes']);
+    // Only the log: reloading the town's passes after each entry would slow a long queue.
+    await queryClient.invalidateQueries({ queryKey: ['passes', 'entries'] });
   },
 };

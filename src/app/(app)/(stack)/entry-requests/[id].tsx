@@ -1,0 +1,1 @@
+export { EntryRequestScreen as default } from '@/components/entryRequests/EntryRequestScreen';

@@ -1,0 +1,1 @@
+export { EntryRequestFormScreen as default } from '@/components/entryRequests/EntryRequestFormScreen';

@@ -1,0 +1,1 @@
+export { PassFormScreen as default } from '@/components/passes/PassFormScreen';

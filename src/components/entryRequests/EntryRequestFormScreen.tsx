@@ -1,0 +1,24 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+
+import { HouseField } from '@/components/households/HouseField';
+import { GuestFields } from '@/components/passes/GuestFields';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Notice } from '@/components/ui/Notice';
+import { useEntryRequestForm } from '@/hooks/entryRequests/useEntryRequests';
+
+export function EntryRequestFormScreen() {
+  const { t } = useTranslation();
+  const form = useEntryRequestForm();
+  return (
+    <FormScreen
+      form={form}
+      title={t('entryRequests.title')}
+      submitLabel={t('entryRequests.form.submit')}
+    >
+      <HouseField control={form.control} name="houseId" label={t('passes.house')} />
+      <GuestFields control={form.control} />
+      <Notice icon={BellRing} message={t('entryRequests.form.hint')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GuestHeading } from '@/components/passes/GuestHeading';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/constants/theme';
+import { useWaitingTime } from '@/hooks/entryRequests/useEntryRequests';
+import type { EntryRequestResponse } from '@/http/generated/api.schemas';
+
+import { DecisionButtons } from './DecisionButtons';
+
+const SCREEN_MARGIN = 8;
+
+interface EntryRequestPromptProps {
+  request: EntryRequestResponse;
+  onDismiss: () => void;
+}
+
+/** A floating card, not a modal sheet, so that it never blocks Panic or interrupts typing. */
+export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { elapsedTime, hasExpiredOffline } = useWaitingTime(request);
+  const title = t('entryRequests.prompt');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}: ${request.guestName}`);
+    notificationAsync(NotificationFeedbackType.Warning).catch(() => undefined);
+  }, [title, request.guestName]);
+
+  if (hasExpiredOffline) {
+    return null;
+  }
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(MOTION_DURATION_MS)}
+      exiting={FadeOut.duration(MOTION_DURATION_MS)}
+      style={{
+        position: 'absolute',
+        top: insets.top + SCREEN_MARGIN,
+        left: insets.left + SCREEN_MARGIN,
+        right: insets.right + SCREEN_MARGIN,
+      }}
+    >
+      <View
+        className="gap-3.5 rounded-3xl border-2 border-accent bg-surface p-4 pt-1.5"
+        style={FLOATING_SHADOW}
+      >
+        <View>
+          <View className="flex-row items-center gap-2">
+            <Icon icon={BellRing} size={16} color="accent" strokeWidth={2.4} />
+            <Text role="heading" variant="overline" color="accent" className="flex-1">
+              {title}
+            </Text>
+            <IconButton
+              icon={X}
+              label={t('entryRequests.dismiss')}
+              variant="plain"
+              onPress={onDismiss}
+              className="-mr-2.5"
+            />
+          </View>
+          <GuestHeading guest={request} meta={t('entryRequests.waitingFor', { elapsedTime })} />
+        </View>
+        <DecisionButtons requestId={request.id} />
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,30 @@
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import type { EntryRequestContact } from '@/http/generated/api.schemas';
+import { callPhone } from '@/services/phone';
+
+export function HouseholdContacts({ contacts }: { contacts: EntryRequestContact[] }) {
+  const { t } = useTranslation();
+  if (contacts.length === 0) {
+    return <Notice icon={PhoneOff} message={t('entryRequests.noContacts')} />;
+  }
+  return (
+    <RowGroup>
+      {contacts.map(({ displayName, phone }, index) => (
+        <Row
+          key={index}
+          icon={Phone}
+          tone="success"
+          title={t('entryRequests.call', { name: displayName })}
+          meta={phone}
+          onPress={() => callPhone(phone)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

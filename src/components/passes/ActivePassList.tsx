@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { useActivePasses } from '@/hooks/passes/usePasses';
+import { useUser } from '@/hooks/useSession';
+
+import { PassRow } from './PassRow';
+
+export function ActivePassList() {
+  const { t } = useTranslation();
+  const isGuard = useUser().role === 'guard';
+  return (
+    <PagedList
+      query={useActivePasses()}
+      renderItem={(pass) => <PassRow pass={pass} />}
+      empty={
+        <EmptyState
+          icon={QrCode}
+          title={t('passes.empty.activeTitle')}
+          message={isGuard ? t('passes.empty.guardMessage') : t('passes.empty.activeMessage')}
+          action={
+            !isGuard && {
+              label: t('passes.form.submit'),
+              icon: Plus,
+              requiresNetwork: true,
+              onPress: () => router.push('/passes/new'),
+            }
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBadge } from '@/components/alarms/ConnectionBadge';
+import { UrgentIncidentCards } from '@/components/alarms/UrgentIncidentCards';
+import { RecentEntryRequests } from '@/components/entryRequests/RecentEntryRequests';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useActivePasses } from '@/hooks/passes/usePasses';
+import { invalidateResources } from '@/http/queryClient';
+
+import { GateSearch } from './GateSearch';
+import { QueuedEntries } from './QueuedEntries';
+import { RecentEntries } from './RecentEntries';
+
+export function GateScreen() {
+  const { t } = useTranslation();
+  const passCount = useActivePasses().data?.length;
+  return (
+    <TabScreen
+      title={t('common.tabs.gate')}
+      action={<ConnectionBadge />}
+      offlineMessage={t('passes.offline.gate')}
+    >
+      <ScrollContent
+        onRefresh={() => invalidateResources(['passes', 'entryRequests', 'incidents'])}
+      >
+        <UrgentIncidentCards />
+        <GateSearch />
+        <RowGroup>
+          <Row
+            icon={UserPlus}
+            title={t('entryRequests.title')}
+            meta={t('entryRequests.form.submit')}
+            onPress={() => router.push('/entry-requests/new')}
+          />
+          <Row
+            icon={QrCode}
+            title={t('passes.gate.activePasses')}
+            value={passCount?.toString()}
+            onPress={() => router.push('/passes')}
+          />
+        </RowGroup>
+        <RecentEntryRequests />
+        <QueuedEntries />
+        <RecentEntries />
+      </ScrollContent>
+    </TabScreen>
+  );
+}

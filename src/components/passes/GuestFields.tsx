@@ -1,0 +1,36 @@
+import type { Control, Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '@/components/ui/TextField';
+import { createPassBodyGuestNameMax, createPassBodyPlateMaxOne } from '@/http/generated/validation';
+
+interface GuestValues {
+  guestName: string;
+  plate: string | null;
+}
+
+export function GuestFields<Values extends GuestValues>({ control }: { control: Control<Values> }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        control={control}
+        name={'guestName' as Path<Values>}
+        label={t('passes.form.guestName')}
+        placeholder={t('passes.form.guestNamePlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        lengthLimit={createPassBodyGuestNameMax}
+      />
+      <TextField
+        control={control}
+        name={'plate' as Path<Values>}
+        label={t('passes.form.plate')}
+        placeholder="AA 1234 BB"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        lengthLimit={createPassBodyPlateMaxOne}
+      />
+    </>
+  );
+}

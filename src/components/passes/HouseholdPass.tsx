@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { getPassState, isUsable } from '@/hooks/passes/passValidity';
+import { useRevokePass } from '@/hooks/passes/usePasses';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import type { PassResponse } from '@/http/generated/api.schemas';
+import { showErrorToast } from '@/services/i18n';
+import { showConfirmation } from '@/stores/useDialogStore';
+
+import { PassEntries } from './PassEntries';
+import { PassTicket } from './PassTicket';
+
+interface HouseholdPassProps {
+  pass: PassResponse;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function HouseholdPass({ pass, onRefresh }: HouseholdPassProps) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const ticketRef = useRef<View>(null);
+  const revocation = useRevokePass(pass.id);
+  const state = getPassState(pass, useNow(1000));
+
+  function confirmRevocation(): void {
+    showConfirmation({
+      title: t('passes.revoke.title'),
+      message: t('passes.revoke.message'),
+      confirmLabel: t('passes.revoke.confirm'),
+      isDestructive: true,
+      onConfirm: () => revocation.mutate(),
+    });
+  }
+
+  function openPrefilledForm(): void {
+    const { guestName, plate, type } = pass;
+    router.push({ pathname: '/passes/new', params: { guestName, plate: plate ?? '', type } });
+  }
+
+  const footer = isUsable(state) ? (
+    <View className="flex-row flex-wrap-reverse gap-2">
+      <Button
+        label={t('passes.revoke.action')}
+        variant="secondary"
+        isLoading={revocation.isPending}
+        requiresNetwork
+        onPress={confirmRevocation}
+        className="grow"
+      />
+      <Button
+        label={t('passes.share')}
+        icon={Share}
+        onPress={() => void sharing.shareViewAsImage(ticketRef).catch(showErrorToast)}
+        className="max-w-full grow-[3]"
+      />
+    </View>
+  ) : (
+    <Button
+      label={t('passes.inviteAgain')}
+      icon={Repeat}
+      requiresNetwork
+      onPress={openPrefilledForm}
+    />
+  );
+
+  return (
+    <StackScreen
+      title={t('passes.passTitle')}
+      offlineMessage={isUsable(state) ? t('passes.offline.pass') : undefined}
+      footer={footer}
+    >
+      <ScrollContent onRefresh={onRefresh}>
+        <View ref={ticketRef} collapsable={false} className="bg-background">
+          <PassTicket pass={pass} state={state} />
+        </View>
+        <PassEntries passId={pass.id} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { usePassForm } from '@/hooks/passes/usePassForm';
+
+import { GuestFields } from './GuestFields';
+import { ValidityFields } from './ValidityFields';
+
+export function PassFormScreen() {
+  const { t } = useTranslation();
+  const form = usePassForm();
+  return (
+    <FormScreen form={form} title={t('passes.form.title')} submitLabel={t('passes.form.submit')}>
+      <GuestFields control={form.control} />
+      <ValidityFields control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { usePassText } from '@/hooks/passes/usePassText';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useOfflineQueue, useQueueItems } from '@/hooks/useOfflineQueue';
+import { showErrorToast } from '@/services/i18n';
+import type { QueueItem } from '@/services/queue/types';
+import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { joinMeta } from '@/utils/text';
+
+/** The entries recorded on this phone that the server has not acknowledged, newest first. */
+export function QueuedEntries() {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { getGuestName } = usePassText();
+  const queue = useOfflineQueue();
+  const items = [...useQueueItems('passEntry')].reverse();
+
+  function confirmRemoval(item: QueueItem): void {
+    showConfirmation({
+      title: t('passes.entries.deleteTitle'),
+      message: t('passes.entries.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => void queue.removeItem(item).catch(showErrorToast),
+    });
+  }
+
+  function showFailureMenu(item: QueueItem<'passEntry'>): void {
+    showMenu(getGuestName(item.payload), [
+      {
+        label: t('common.retry'),
+        icon: RefreshCw,
+        onPress: () => void queue.retryItem(item).catch(showErrorToast),
+      },
+      {
+        label: t('common.delete'),
+        icon: Trash,
+        isDestructive: true,
+        onPress: () => confirmRemoval(item),
+      },
+    ]);
+  }
+
+  return (
+    <RowGroup label={t('passes.entries.queued')}>
+      {items.map((item) => {
+        const { payload, failureMessage } = item;
+        const house = t('common.house', { number: payload.houseNumber });
+        return (
+          <Row
+            key={item.clientId}
+            icon={failureMessage ? CloudAlert : CloudUpload}
+            tone={failureMessage ? 'danger' : 'warning'}
+            title={getGuestName(payload)}
+            meta={joinMeta(house, payload.plate, failureMessage)}
+            metaColor={failureMessage ? 'danger' : 'muted'}
+            value={calendar.formatTime(payload.enteredAt)}
+            onPress={failureMessage ? () => showFailureMenu(item) : undefined}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

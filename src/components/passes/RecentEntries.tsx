@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { usePassEntries } from '@/hooks/passes/usePassEntries';
+
+import { EntryRow } from './EntryRow';
+
+const ROW_COUNT = 5;
+
+export function RecentEntries() {
+  const { t } = useTranslation();
+  const query = usePassEntries();
+  return (
+    <>
+      <SectionLabel label={t('passes.entries.recent')} />
+      <QueryView query={query} skeleton={<RowsSkeleton rowCount={ROW_COUNT} />}>
+        {(entries) =>
+          entries.length === 0 ? (
+            <EmptyState
+              icon={DoorOpen}
+              title={t('passes.empty.entriesTitle')}
+              message={t('passes.empty.entriesMessage')}
+            />
+          ) : (
+            <RowGroup>
+              {entries.slice(0, ROW_COUNT).map((entry) => (
+                <EntryRow key={entry.id} entry={entry} />
+              ))}
+              <Row
+                title={t('passes.entries.openLog')}
+                onPress={() => router.push('/passes?tab=entries')}
+              />
+            </RowGroup>
+          )
+        }
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { DayField } from '@/components/ui/DayField';
+import { InstantField } from '@/components/ui/InstantField';
+import { MAX_DAYS_AHEAD, type PassFormValues } from '@/hooks/passes/usePassForm';
+import { useCalendar } from '@/hooks/useCalendar';
+import { PassType } from '@/http/generated/api.schemas';
+
+export function ValidityFields({ control }: { control: Control<PassFormValues> }) {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const [type, oneTimePeriod, permanentPeriod] = useWatch({
+    control,
+    name: ['type', 'oneTimePeriod', 'permanentPeriod'],
+  });
+  const isOneTime = type === 'one_time';
+  const period = isOneTime ? oneTimePeriod : permanentPeriod;
+  const today = calendar.getDay();
+  const dateProps = { control, minDay: today, maxDay: calendar.addDays(today, MAX_DAYS_AHEAD) };
+  const oneTimeOptions = [
+    { value: 'default', label: t('passes.form.periods.default') },
+    { value: 'day', label: t('passes.form.periods.day') },
+    { value: 'range', label: t('passes.form.periods.range') },
+  ];
+  const permanentOptions = [
+    { value: 'default', label: t('passes.noEnd') },
+    { value: 'through', label: t('passes.form.periods.through') },
+  ];
+
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('passes.form.type')}
+        hint={t(`passes.form.typeHints.${type}`)}
+        options={Object.values(PassType).map((value) => ({
+          value,
+          label: t(`passes.types.${value}`),
+        }))}
+      />
+      <ChoiceField
+        key={type}
+        control={control}
+        name={isOneTime ? 'oneTimePeriod' : 'permanentPeriod'}
+        label={t('passes.form.period')}
+        options={isOneTime ? oneTimeOptions : permanentOptions}
+      />
+      {(period === 'day' || period === 'through') && (
+        <DayField
+          {...dateProps}
+          name="validThrough"
+          label={isOneTime ? t('passes.form.visitDay') : t('passes.form.lastDay')}
+          hint={t('passes.form.dayHint')}
+        />
+      )}
+      {period === 'range' && (
+        <>
+          <InstantField {...dateProps} name="validFrom" label={t('passes.validFrom')} />
+          <InstantField {...dateProps} name="validTo" label={t('passes.validTo')} />
+        </>
+      )}
+    </>
+  );
+}

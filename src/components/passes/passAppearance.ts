@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Car from 'lucide-react-native/icons/car';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import User from 'lucide-react-native/icons/user';
+
+import type { Tone } from '@/constants/theme';
+import type { PassState } from '@/hooks/passes/passValidity';
+
+export const STATE_APPEARANCE: Record<PassState, { icon: LucideIcon; tone: Tone }> = {
+  active: { icon: QrCode, tone: 'success' },
+  not_yet_valid: { icon: CalendarClock, tone: 'info' },
+  used: { icon: CheckCheck, tone: 'neutral' },
+  revoked: { icon: Ban, tone: 'danger' },
+  expired: { icon: TimerOff, tone: 'neutral' },
+};
+
+export function getGuestIcon({ plate }: { plate: string | null }): LucideIcon {
+  return plate ? Car : User;
+}

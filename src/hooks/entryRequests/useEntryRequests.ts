@@ -1,0 +1,107 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useNow } from '@/hooks/useNow';
+import {
+  cancelEntryRequest,
+  createEntryRequest,
+  decideEntryRequest,
+  getEntryRequest,
+  listEntryRequests,
+} from '@/http/generated/api';
+import type { EntryRequestResponse, EntryRequestStatus } from '@/http/generated/api.schemas';
+import { createEntryRequestBody } from '@/http/generated/validation';
+import { queryClient } from '@/http/queryClient';
+import { useIsOffline } from '@/stores/useConnectionStore';
+import { showToast } from '@/stores/useToastStore';
+
+// While a visitor waits, polling covers a dropped socket.
+const POLL_INTERVAL_MS = 5000;
+const RECENT_AGE_MS = 15 * 60 * 1000;
+
+function cacheEntryRequest(request: EntryRequestResponse): void {
+  queryClient.setQueryData(['entryRequests', 'detail', request.id], request);
+}
+
+/** Newest first. */
+export function usePendingEntryRequests(): EntryRequestResponse[] {
+  const { data } = useQuery({
+    queryKey: ['entryRequests', 'pending'],
+    queryFn: () => listEntryRequests({ isPending: true }),
+    refetchInterval: ({ state }) => (state.data?.items.length ? POLL_INTERVAL_MS : false),
+  });
+  return data?.items ?? [];
+}
+
+/** The guard's requests that are pending or have just ended, so that no answer goes unseen. */
+export function useRecentEntryRequests(): EntryRequestResponse[] {
+  const now = useNow();
+  const { data } = useQuery({
+    queryKey: ['entryRequests', 'recent'],
+    queryFn: () => listEntryRequests(),
+    refetchInterval: ({ state }) =>
+      state.data?.items.some(({ status }) => status === 'pending') ? POLL_INTERVAL_MS : false,
+  });
+  return (data?.items ?? []).filter(
+    ({ status, createdAt }) =>
+      status === 'pending' ||
+      (status !== 'cancelled' && now - Date.parse(createdAt) < RECENT_AGE_MS),
+  );
+}
+
+export function useEntryRequest(requestId: string) {
+  return useQuery({
+    queryKey: ['entryRequests', 'detail', requestId],
+    queryFn: () => getEntryRequest(requestId),
+    refetchInterval: ({ state }) => (state.data?.status === 'pending' ? POLL_INTERVAL_MS : false),
+  });
+}
+
+/** The wait so far. The call is offered early when offline, since no answer can arrive. */
+export function useWaitingTime(request: EntryRequestResponse) {
+  const now = useNow(1000);
+  const isOffline = useIsOffline();
+  const seconds = Math.max(0, Math.floor((now - Date.parse(request.createdAt)) / 1000));
+  return {
+    elapsedTime: `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
+    isCallOffered: isOffline || now >= Date.parse(request.callOfferedAt),
+    hasExpiredOffline: isOffline && now >= Date.parse(request.expiresAt),
+  };
+}
+
+export function useEntryRequestForm() {
+  return useApiForm({
+    schema: createEntryRequestBody,
+    defaultValues: { houseId: '', guestName: '', plate: '' },
+    submit: (values) => createEntryRequest(values),
+    invalidates: ['entryRequests'],
+    onSuccess: (request) => {
+      cacheEntryRequest(request);
+      router.replace(`/entry-requests/${request.id}`);
+    },
+  });
+}
+
+export function useDecideEntryRequest(requestId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (status: Extract<EntryRequestStatus, 'approved' | 'declined'>) =>
+      decideEntryRequest(requestId, { approved: status === 'approved' }),
+    invalidates: ['entryRequests', 'passes', 'notifications'],
+    onSuccess: (request, status) => {
+      cacheEntryRequest(request);
+      showToast(t(`entryRequests.decisionSent.${status}`));
+    },
+  });
+}
+
+export function useCancelEntryRequest(requestId: string) {
+  return useApiMutation({
+    mutationFn: () => cancelEntryRequest(requestId),
+    invalidates: ['entryRequests'],
+    onSuccess: cacheEntryRequest,
+  });
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useClientId } from '@/hooks/useClientId';
+import { useNow } from '@/hooks/useNow';
+import { useOfflineQueue } from '@/hooks/useOfflineQueue';
+import { isTemporaryError } from '@/http/errors';
+import { createPassEntry } from '@/http/generated/api';
+import type { PassResponse } from '@/http/generated/api.schemas';
+import { useIsOffline } from '@/stores/useConnectionStore';
+import { showToast } from '@/stores/useToastStore';
+
+import { getPassState } from './passValidity';
+import { recordUsedPass, useUsedPasses } from './useUsedPasses';
+
+// Shorter than the default timeout, because a car is waiting and the queue takes over.
+const ENTRY_TIMEOUT_MS = 5000;
+
+/** Returns false if the server gave no verdict. Throws its refusal. */
+async function sendEntry(passId: string, clientId: string): Promise<boolean> {
+  try {
+    await createPassEntry(passId, { clientId }, { timeout: ENTRY_TIMEOUT_MS });
+    return true;
+  } catch (error) {
+    if (isTemporaryError(error)) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/** Checks `listedPass` against the clock and this phone's entries, and records one entry on it. */
+export function useAdmission(listedPass: PassResponse) {
+  const { t } = useTranslation();
+  const queue = useOfflineQueue();
+  const isOffline = useIsOffline();
+  const [clientId] = useClientId();
+  const now = useNow(1000);
+  const pass = useUsedPasses()?.find(({ id }) => id === listedPass.id) ?? listedPass;
+
+  async function recordEntry(): Promise<'sent' | 'queued'> {
+    const { id: passId, guestName, houseNumber, plate } = pass;
+    const enteredAt = new Date().toISOString();
+    const isSent = !isOffline && (await sendEntry(passId, clientId));
+    if (!isSent) {
+      const payload = { passId, enteredAt, guestName, houseNumber, plate };
+      // The same clientId, because the unanswered attempt may have reached the server.
+      await queue.enqueueItem('passEntry', payload, clientId);
+    }
+    if (pass.type === 'one_time') {
+      recordUsedPass(pass, enteredAt);
+    }
+    return isSent ? 'sent' : 'queued';
+  }
+
+  const mutation = useApiMutation({
+    mutationFn: recordEntry,
+    invalidates: ['passes'],
+    onSuccess: (outcome) => showToast(t(`passes.gate.outcomes.${outcome}`)),
+  });
+  return { pass, state: getPassState(pass, now), mutation };
+}

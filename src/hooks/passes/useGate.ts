@@ -1,0 +1,72 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { hasErrorCode } from '@/http/errors';
+import { lookUpPass } from '@/http/generated/api';
+import type { PassLookup, PassResponse } from '@/http/generated/api.schemas';
+import { useIsOffline } from '@/stores/useConnectionStore';
+
+import { buildPassIndex, parsePassCode, type PassIndex, searchPasses } from './passSearch';
+import { useActivePasses } from './usePasses';
+import { useUsedPasses } from './useUsedPasses';
+
+/** Why a search or a scan has no pass to show. */
+export interface MissingPass {
+  reason: 'noMatches' | 'noList' | 'checking' | 'unknown' | 'offline' | 'failed';
+  retry: () => void;
+}
+
+/** Indexes the cached list, followed by the passes that this phone has used. */
+function usePassIndex(): PassIndex {
+  const activePasses = useActivePasses().data;
+  const usedPasses = useUsedPasses();
+  return useMemo(() => {
+    const usedIds = new Set(usedPasses?.map(({ id }) => id));
+    const unusedPasses = activePasses?.filter(({ id }) => !usedIds.has(id)) ?? [];
+    return buildPassIndex(unusedPasses.concat(usedPasses ?? []));
+  }, [activePasses, usedPasses]);
+}
+
+function usePassLookup(lookup: PassLookup | undefined) {
+  const isOffline = useIsOffline();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['passes', 'lookup', lookup],
+    queryFn: lookup ? () => lookUpPass(lookup) : skipToken,
+    // A verdict is never reused for a later visitor.
+    gcTime: 0,
+  });
+
+  function getReason(): MissingPass['reason'] {
+    if (hasErrorCode(error, 'pass_not_found')) {
+      return 'unknown';
+    }
+    if (isOffline) {
+      return 'offline';
+    }
+    return error ? 'failed' : 'checking';
+  }
+
+  const missingPass: MissingPass = { reason: getReason(), retry: () => void refetch() };
+  return { pass: data, missingPass };
+}
+
+/** Searches the cached list. A whole code that no active pass in it has is sent to the server. */
+export function usePassSearch(text: string): { passes: PassResponse[]; missingPass: MissingPass } {
+  const hasList = !!useActivePasses().data;
+  const index = usePassIndex();
+  const matches = useMemo(() => searchPasses(index, text), [index, text]);
+  const code = parsePassCode(text);
+  const isListed = matches.some((pass) => pass.code === code && pass.status === 'active');
+  const { pass, missingPass } = usePassLookup(code && !isListed ? { code } : undefined);
+
+  return {
+    passes: pass ? [pass, ...matches.filter(({ id }) => id !== pass.id)] : matches,
+    missingPass: code ? missingPass : { ...missingPass, reason: hasList ? 'noMatches' : 'noList' },
+  };
+}
+
+export function useScannedPass(token: string | undefined) {
+  const listedPass = usePassIndex().passesByToken.get(token ?? '');
+  const { pass, missingPass } = usePassLookup(token && !listedPass ? { token } : undefined);
+  return { pass: listedPass ?? pass, missingPass };
+}

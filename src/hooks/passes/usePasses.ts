@@ -1,0 +1,71 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useIsManager } from '@/hooks/useSession';
+import { getPass, listPasses, revokePass } from '@/http/generated/api';
+import type { PassResponse } from '@/http/generated/api.schemas';
+import { fetchAllItems } from '@/http/pagination';
+import { getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
+
+const ACTIVE_PASSES_QUERY = queryOptions({
+  queryKey: ['passes', 'active'],
+  queryFn: ({ signal }) =>
+    fetchAllItems((page) =>
+      // A refetch that a newer one has replaced requests no further pages.
+      signal.aborted
+        ? Promise.reject(new Error('The active passes query was cancelled'))
+        : listPasses({ ...page, state: 'active' }),
+    ),
+  meta: PERSISTED,
+});
+
+/** Every active pass of the household, or of the town for a guard. */
+export function useActivePasses() {
+  return useQuery(ACTIVE_PASSES_QUERY);
+}
+
+/** Keeps the active passes cached for offline use, whichever screen is open. */
+export function useActivePassSync(): void {
+  useQuery({ ...ACTIVE_PASSES_QUERY, enabled: !useIsManager(), notifyOnChangeProps: [] });
+}
+
+export function cacheCreatedPass(pass: PassResponse): void {
+  queryClient.setQueryData(
+    ACTIVE_PASSES_QUERY.queryKey,
+    (passes) => passes && [pass, ...passes.filter(({ id }) => id !== pass.id)],
+  );
+}
+
+export function usePastPasses() {
+  return usePagedQuery({
+    queryKey: ['passes', 'list', 'past'],
+    fetchPage: (page) => listPasses({ ...page, state: 'past' }),
+    isPersisted: true,
+  });
+}
+
+export function usePass(passId: string) {
+  const findPastPass = getInitialItemOptions<PassResponse>('passes', passId).initialData;
+  const findActivePass = () =>
+    queryClient.getQueryData(ACTIVE_PASSES_QUERY.queryKey)?.find(({ id }) => id === passId);
+  return useQuery({
+    queryKey: ['passes', 'detail', passId],
+    queryFn: () => getPass(passId),
+    initialData: () => findPastPass() ?? findActivePass(),
+    staleTime: 0,
+    // The lists are fresher than a detail left from an earlier visit.
+    gcTime: 0,
+  });
+}
+
+export function useRevokePass(passId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => revokePass(passId),
+    invalidates: ['passes', 'home'],
+    successMessage: t('passes.revoke.done'),
+    onSuccess: (pass) => queryClient.setQueryData(['passes', 'detail', passId], pass),
+  });
+}
