@@ -1,0 +1,36 @@
+import { defineScreenshots } from '../support/screenshots';
+import type { Town } from '../support/town';
+
+async function createRequestPath(town: Town): Promise<string> {
+  const fields = { houseId: town.houseIds['12'], guestName: 'Nova Poshta', plate: 'AA 0935 TX' };
+  return `/entry-requests/${(await town.callApi('guard', 'POST', '/entry-requests', fields)).id}`;
+}
+
+defineScreenshots('entryRequests', [
+  { name: 'form', login: 'guard', path: '/entry-requests/new' },
+  {
+    name: 'unanswered',
+    login: 'guard',
+    path: createRequestPath,
+    prepare: ({ phone }) => phone.page.clock.setFixedTime(Date.now() + 70_000),
+    states: ['offline', 'loading'],
+  },
+  {
+    name: 'approved',
+    login: 'guard',
+    async path(town) {
+      const path = await createRequestPath(town);
+      await town.callApi('owner', 'PUT', `${path}/decision`, { approved: true });
+      return path;
+    },
+  },
+  { name: 'household', login: 'owner', path: createRequestPath },
+  {
+    name: 'prompt',
+    login: 'owner',
+    async path(town) {
+      await createRequestPath(town);
+      return '/';
+    },
+  },
+]);

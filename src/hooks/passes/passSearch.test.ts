@@ -1,0 +1,42 @@
+import { buildPass } from '@/testing/passes';
+
+import { buildPassIndex, parsePassCode, searchPasses } from './passSearch';
+
+const PASS = buildPass({ guestName: 'Іван Мар’янчук', plate: 'ВС 1234 НІ', houseNumber: '7А' });
+
+test.each(['bc1234hi', 'вс 1234', '1234', 'іван', "мар'ян ІВАН", '482 915', '482', '7a', '7-а'])(
+  'finds the pass by "%s"',
+  (text) => {
+    expect(searchPasses(buildPassIndex([PASS]), text)).toEqual([PASS]);
+  },
+);
+
+test.each(['', ' - ', '9999', 'іван петренко', '.*'])('finds nothing by "%s"', (text) => {
+  expect(searchPasses(buildPassIndex([PASS]), text)).toEqual([]);
+});
+
+test('finds a Latin plate by Cyrillic letters', () => {
+  const pass = buildPass({ plate: 'KA 4821 BI' });
+
+  expect(searchPasses(buildPassIndex([pass]), 'ка4821ві')).toEqual([pass]);
+});
+
+test('ranks an exact house number before partial matches', () => {
+  const passes = ['121', '12/1', '12'].map((houseNumber) => buildPass({ houseNumber }));
+
+  expect(searchPasses(buildPassIndex(passes), '12')[0]?.houseNumber).toBe('12');
+});
+
+test('keeps house 12/1 distinct from house 121', () => {
+  const index = buildPassIndex([buildPass({ houseNumber: '121' })]);
+
+  expect(searchPasses(index, '12/1')).toEqual([]);
+});
+
+test.each([
+  [' 482 915 ', '482915'],
+  ['48291', undefined],
+  ['4829150', undefined],
+])('parses "%s" as the code %s', (text, expectedCode) => {
+  expect(parsePassCode(text)).toBe(expectedCode);
+});
