@@ -4,6 +4,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useSlotSelection } from '@/hooks/bookings/useSlotSelection';
 import { BottomInsetContext } from '@/hooks/useBottomInset';
 import { invalidateResources } from '@/http/queryClient';
+import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { BookingFooter } from './BookingFooter';
 import { DayStrip } from './DayStrip';
@@ -13,12 +14,14 @@ import { SlotsSkeleton } from './SlotsSkeleton';
 
 export function BookingForm() {
   const selection = useSlotSelection();
+  const isOffline = useIsOffline();
 
   function refreshBookings(): Promise<void> {
     return invalidateResources(['bookings']);
   }
 
-  if (selection.facilities.data?.length === 0) {
+  // Offline, a stored empty list may be out of date.
+  if (selection.facilities.data?.length === 0 && !isOffline) {
     return (
       <ScrollContent onRefresh={refreshBookings}>
         <NoFacilitiesState />

@@ -1,0 +1,177 @@
+import { screen } from '@testing-library/react-native';
+
+import type { BookingResponse, FacilityResponse, SlotResponse } from '@/http/generated/api.schemas';
+import { getSocket } from '@/testing/fakeSocket';
+import { pressButton, typeText } from '@/testing/interactions';
+import { createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
+import { renderScreen, setOffline } from '@/testing/renderScreen';
+
+import { BookingsScreen } from './BookingsScreen';
+import { EditFacilityScreen } from './EditFacilityScreen';
+import { FacilitiesScreen } from './FacilitiesScreen';
+import { MaintenanceBlockScreen } from './MaintenanceBlockScreen';
+
+const COURT: FacilityResponse = {
+  id: 'court',
+  townId: 'town',
+  name: 'Tennis court',
+  slotMinutes: 90,
+  openFrom: '08:00',
+  openTo: '00:00',
+  active: true,
+};
+
+const BOOKING: BookingResponse = {
+  id: 'booking-1',
+  facilityId: COURT.id,
+  facilityName: COURT.name,
+  userId: 'owner',
+  userName: 'Olena Koval',
+  houseNumber: '12',
+  kind: 'slot',
+  status: 'booked',
+  start: '2027-05-10T15:00:00Z',
+  end: '2027-05-10T16:00:00Z',
+  cancellableUntil: '2027-05-10T13:00:00Z',
+  canCancel: true,
+  blockReason: null,
+  cancellationReason: null,
+  createdAt: '2027-05-09T09:00:00Z',
+};
+
+function createSlot(start: string, overrides: Partial<SlotResponse> = {}): SlotResponse {
+  const end = new Date(Date.parse(start) + 3_600_000).toISOString();
+  const flags = { isTaken: false, isMine: false, isMaintenance: false, isPast: false };
+  return { start, end, ...flags, ...overrides };
+}
+
+function mockSlots(...slots: SlotResponse[]): void {
+  mockApi({ 'GET /facilities/court/slots': createPage(slots) });
+}
+
+beforeEach(() => {
+  mockApi({ 'GET /facilities': createPage([COURT]), 'GET /bookings': createPage([BOOKING]) });
+  mockSlots(createSlot('2027-05-10T10:00:00Z'), createSlot(BOOKING.start));
+});
+
+describe('booking form', () => {
+  test.each(['2027-03-27T16:00:00Z', '2027-03-28T15:00:00Z'])(
+    'shows %s as 18:00',
+    async (start) => {
+      mockSlots(createSlot(start));
+      await renderScreen(BookingsScreen, { now: '2027-03-27T09:00:00Z' });
+
+      expect(await screen.findByRole('radio', { name: '18:00' })).toBeVisible();
+    },
+  );
+
+  test('opens on tomorrow when today has no free slot', async () => {
+    mockSlots(createSlot(BOOKING.start, { isTaken: true }));
+    await renderScreen(BookingsScreen);
+
+    expect(await screen.findByRole('radio', { name: 'Tomorrow', checked: true })).toBeVisible();
+  });
+
+  test('says until when the selected slot can be cancelled', async () => {
+    await renderScreen(BookingsScreen);
+
+    await pressButton('18:00');
+
+    expect(screen.getByText('You can cancel until 16:00.')).toBeVisible();
+  });
+
+  test('warns that a slot within 2 hours cannot be cancelled', async () => {
+    await renderScreen(BookingsScreen);
+
+    await pressButton('13:00');
+
+    expect(screen.getByText(/can’t be cancelled/)).toBeVisible();
+  });
+
+  test('deselects a slot that someone else takes', async () => {
+    await renderScreen(BookingsScreen);
+    await pressButton('18:00');
+
+    mockSlots(createSlot(BOOKING.start, { isTaken: true }));
+    getSocket().receiveEvent('booking:changed');
+
+    await screen.findByRole('radio', { name: '18:00, Taken' });
+    expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
+  });
+
+  test('renews the client id for another slot but not for a retry', async () => {
+    mockApi({ 'POST /bookings': createErrorReply(503, 'unavailable', 'Try later.') });
+    await renderScreen(BookingsScreen);
+
+    await pressButton('18:00');
+    await pressButton(/^Book Mon/);
+    await pressButton(/^Book Mon/);
+    await pressButton('13:00');
+    await pressButton(/^Book Mon/);
+
+    const [firstId, retryId, otherId] = listCalls('POST /bookings').map(
+      ({ body }) => body.clientId,
+    );
+    expect(retryId).toBe(firstId);
+    expect(otherId).not.toBe(firstId);
+  });
+
+  test('disables Book offline', async () => {
+    await renderScreen(BookingsScreen);
+    await pressButton('18:00');
+
+    await setOffline(true);
+
+    expect(screen.getByRole('button', { name: /^Book Mon/ })).toBeDisabled();
+  });
+});
+
+test('My bookings offers no cancellation past the deadline', async () => {
+  await renderScreen(BookingsScreen, { now: '2027-05-10T13:01:00Z' });
+
+  await pressButton('My bookings · 1');
+
+  expect(await screen.findByText(/can’t be cancelled/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+describe('manager', () => {
+  test('cannot cancel a booking without a reason', async () => {
+    await renderScreen(BookingsScreen, { role: 'manager' });
+
+    await pressButton(/Olena Koval/);
+    await pressButton('Cancel booking');
+
+    expect(await screen.findByText('Fill in this field.')).toBeVisible();
+    expect(listCalls('POST /bookings/booking-1/cancel')).toEqual([]);
+  });
+
+  test('blocks a facility that closes at 00:00 until the end of the day', async () => {
+    await renderScreen(MaintenanceBlockScreen, { role: 'manager', params: { day: '2027-05-11' } });
+
+    await typeText('Reason', 'New surface');
+    await pressButton('Block time');
+
+    expect(listCalls('POST /facilities/court/blocks')[0]?.body).toMatchObject({
+      start: '2027-05-11T05:00:00.000Z',
+      end: '2027-05-11T21:00:00.000Z',
+      cancelBookings: false,
+    });
+  });
+
+  test('sees the hours and slot length of a facility', async () => {
+    await renderScreen(FacilitiesScreen, { role: 'manager' });
+
+    expect(await screen.findByText('08:00–00:00 · 1 h 30 min')).toBeVisible();
+  });
+
+  test('is asked before closing a facility', async () => {
+    mockApi({ 'GET /facilities/court': COURT });
+    await renderScreen(EditFacilityScreen, { role: 'manager', params: { id: COURT.id } });
+
+    await pressButton('Close this place');
+
+    expect(await screen.findByText(/future bookings will be cancelled/)).toBeVisible();
+    expect(listCalls('PATCH /facilities/court')).toEqual([]);
+  });
+});
