@@ -1,0 +1,129 @@
+import { defineScreenshots, openFirstItem, type SceneContext } from '../support/screenshots';
+import { createCsvFile } from '../support/spreadsheets';
+import type { Town } from '../support/town';
+
+const HEADER = 'Будинок;Електроенергія;Водопостачання;До сплати';
+const VALID_FILE = createCsvFile('Нарахування.csv', [
+  HEADER,
+  '1;1 382,40;412,00;0',
+  '12;1 400,00;415,00;0',
+]);
+const INVALID_FILE = createCsvFile('Нарахування.csv', [
+  HEADER,
+  '1;1 382,40;412,00;0',
+  '112Б;900,00;300,00;0',
+  '2;1.250,0.0;280,00;0',
+]);
+const CORRUPT_FILE = createCsvFile('Нарахування.csv', []);
+
+function openBill(status: string, suffix = '') {
+  return openFirstItem('owner', `/bills?status=${status}`, (id) => `/bills/${id}${suffix}`);
+}
+
+async function getHouseBillsPath(town: Town): Promise<string> {
+  return `/bills?houseId=${town.houseIds['12']}`;
+}
+
+async function recordCashPayment(town: Town): Promise<string> {
+  const bills = await town.listItems('owner', '/bills?status=unpaid');
+  const billIds = bills.map((bill) => bill.id);
+  const payment = await town.callApi('manager', 'POST', '/payments/manual', {
+    billIds,
+    method: 'cash',
+  });
+  return `/payments/${payment.id}`;
+}
+
+function pickFile(file: typeof VALID_FILE) {
+  return async ({ phone, texts }: SceneContext) => {
+    await phone.pickFiles(texts.spreadsheets.chooseFile, [file]);
+    await phone.getText(file.name).waitFor();
+  };
+}
+
+defineScreenshots('bills', [
+  {
+    name: 'payments',
+    login: 'owner',
+    path: '/bills',
+    states: ['loading', 'error', 'offline', 'empty'],
+  },
+  {
+    name: 'choose-bills',
+    login: 'owner',
+    path: '/bills',
+    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.overview.chooseBills),
+  },
+  { name: 'bill', login: 'owner', path: openBill('overdue'), states: ['loading'] },
+  { name: 'pending-bill', login: 'owner', path: openBill('pending') },
+  {
+    name: 'pay-again',
+    login: 'owner',
+    path: openBill('pending'),
+    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.payAgain.action),
+  },
+  {
+    name: 'confirmation',
+    login: 'owner',
+    path: openBill('paid'),
+    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.detail.viewConfirmation),
+  },
+  { name: 'town', login: 'manager', path: '/bills', states: ['empty', 'loading'] },
+  { name: 'house', login: 'manager', path: getHouseBillsPath },
+  {
+    name: 'manual-payment',
+    login: 'manager',
+    path: getHouseBillsPath,
+    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.manualPayment.title),
+  },
+  { name: 'cash-payment', login: 'manager', path: recordCashPayment },
+  {
+    name: 'bill-menu',
+    login: 'manager',
+    path: openBill('unpaid'),
+    prepare: ({ phone, texts }) => phone.pressButton(texts.common.actions),
+  },
+  {
+    name: 'new-bill',
+    login: 'manager',
+    path: '/bills/new',
+    prepare: ({ phone, texts }) => phone.selectChoice(texts.bills.utilities.other),
+  },
+  { name: 'edit-bill', login: 'manager', path: openBill('unpaid', '/edit') },
+  { name: 'debtors', login: 'manager', path: '/bills/debtors', states: ['empty'] },
+  { name: 'reviews', login: 'manager', path: '/payment-reviews', states: ['empty'] },
+  {
+    name: 'resolve-review',
+    login: 'manager',
+    path: '/payment-reviews',
+    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.reviews.resolve),
+  },
+  { name: 'import', login: 'manager', path: '/bills/import' },
+  {
+    name: 'import-preview',
+    login: 'manager',
+    path: '/bills/import',
+    prepare: pickFile(VALID_FILE),
+  },
+  {
+    name: 'import-errors',
+    login: 'manager',
+    path: '/bills/import',
+    prepare: pickFile(INVALID_FILE),
+  },
+  {
+    name: 'import-corrupt',
+    login: 'manager',
+    path: '/bills/import',
+    prepare: pickFile(CORRUPT_FILE),
+  },
+  {
+    name: 'import-source',
+    login: 'manager',
+    path: '/bills/import',
+    async prepare(context) {
+      await pickFile(VALID_FILE)(context);
+      await context.phone.pressButton(/Нарахування/);
+    },
+  },
+]);
