@@ -1,0 +1,22 @@
+import { defineScreenshots, openFirstItem } from '../support/screenshots';
+
+const nextEventPath = openFirstItem('owner', '/events?period=upcoming', (id) => `/events/${id}`);
+
+defineScreenshots('events', [
+  { name: 'events', login: 'manager', path: '/events', states: ['empty', 'loading', 'error'] },
+  { name: 'event', login: 'owner', path: nextEventPath, states: ['loading', 'offline'] },
+  {
+    name: 'event-cancellation',
+    login: 'manager',
+    path: nextEventPath,
+    async prepare({ phone, texts }) {
+      await phone.pressButton(texts.common.actions);
+      await phone.pressButton(texts.events.cancel.label);
+    },
+  },
+  {
+    name: 'edit-event',
+    login: 'manager',
+    path: async (town) => `${await nextEventPath(town)}/edit`,
+  },
+]);
