@@ -15,8 +15,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
-import { isEventActive, useUpdateAttendance } from '@/hooks/events/useEvents';
+import { isEventActive, isReminderPending, useUpdateAttendance } from '@/hooks/events/useEvents';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
 import { useIsManager } from '@/hooks/useSession';
 import type { EventDetailResponse } from '@/http/generated/api.schemas';
 
@@ -33,6 +34,7 @@ interface EventDetailProps {
 export function EventDetail({ event, onRefresh }: EventDetailProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const now = useNow();
   const isManager = useIsManager();
   const updateAttendance = useUpdateAttendance(event.id);
   const isActive = isEventActive(event);
@@ -76,7 +78,7 @@ export function EventDetail({ event, onRefresh }: EventDetailProps) {
             meta={event.isGoing ? t('events.includingYou') : null}
           />
         </RowGroup>
-        {event.isGoing && event.status === 'scheduled' && (
+        {event.isGoing && isReminderPending(event, now) && (
           <Notice icon={Bell} message={t('events.reminder')} />
         )}
         {!!event.description && (

@@ -65,6 +65,12 @@ describe('event', () => {
     expect(listCalls('PUT /events/event-1/attendance')[0]?.body).toEqual({ going: false });
   });
 
+  test('promises no reminder within 2 hours of the start', async () => {
+    await renderEvent({ ...EVENT, isGoing: true, startsAt: '2027-05-10T10:00:00Z' });
+
+    expect(screen.queryByText(/remind you/)).toBeNull();
+  });
+
   test.each(['ended', 'cancelled'] as const)('has no actions once %s', async (status) => {
     await renderEvent({ ...EVENT, status }, 'manager');
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { useDeleteFaqItem } from '@/hooks/faq/useFaq';
 import { showConfirmation } from '@/stores/useDialogStore';
 
@@ -23,7 +24,7 @@ export function FaqItemActions({ itemId }: { itemId: string }) {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row items-center justify-between gap-2">
       <Button
         label={t('common.edit')}
         icon={Pencil}
@@ -32,11 +33,10 @@ export function FaqItemActions({ itemId }: { itemId: string }) {
         requiresNetwork
         onPress={() => router.push(`/faq/${itemId}/edit`)}
       />
-      <Button
+      <IconButton
         label={t('common.delete')}
         icon={Trash}
-        variant="outline"
-        isCompact
+        variant="plain"
         requiresNetwork
         isLoading={deleteItem.isPending}
         onPress={confirmDeletion}

@@ -23,9 +23,16 @@ import { createEventBody } from '@/http/generated/validation';
 import { queryClient } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 
+const REMINDER_LEAD_TIME_MS = 2 * 3_600_000;
+
 /** True while `event` accepts edits and attendance. */
 export function isEventActive(event: EventResponse): boolean {
   return event.status === 'scheduled' || event.status === 'ongoing';
+}
+
+/** True if the server has yet to send the reminder of `event` at the timestamp `now`. */
+export function isReminderPending(event: EventResponse, now: number): boolean {
+  return event.status === 'scheduled' && now < Date.parse(event.startsAt) - REMINDER_LEAD_TIME_MS;
 }
 
 function cacheEvent(event: EventDetailResponse): void {
