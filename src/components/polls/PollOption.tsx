@@ -42,7 +42,7 @@ export function PollOption({
     >
       <View className="flex-row items-center gap-3">
         {(isSelected || !!onSelect) && <Icon icon={isSelected ? CircleCheck : Circle} size={22} />}
-        <Text variant="label" className="flex-1 text-[16px] leading-[22px]">
+        <Text variant="label" className="min-w-0 flex-1 text-[16px] leading-[22px]">
           {option.label}
         </Text>
         {option.voteCount !== null && <Text variant="label">{Math.round(fraction * 100)}%</Text>}
