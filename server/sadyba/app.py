@@ -16,6 +16,7 @@ from sadyba.core.error_handlers import init_error_handlers
 from sadyba.core.i18n import init_i18n
 from sadyba.core.query_plans import init_query_plans
 from sadyba.core.rate_limits import init_rate_limits
+from sadyba.core.read_concurrency import init_read_concurrency
 from sadyba.core.realtime import init_realtime
 from sadyba.features import register_features
 from sadyba.features.accounts.sessions import init_sessions
@@ -38,6 +39,7 @@ def create_app(
 
     init_database(app, settings)
     init_query_plans(app)
+    init_read_concurrency(app)
     init_i18n(app)
     init_error_handlers(app)
     init_sessions(app)

@@ -16,7 +16,7 @@ MAX_PREPARED_STATEMENTS = 500
 
 
 def commit_read(response: Response) -> Response:
-    if request.method == "GET" and response.status_code < 400:
+    if request.method == "GET" and response.status_code < 400 and db.session().in_transaction():
         db.session.commit()
     return response
 
