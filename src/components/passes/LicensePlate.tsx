@@ -8,7 +8,7 @@ export function LicensePlate({ plate }: { plate: string }) {
     <ThemeScope scheme="light" style={{ flexShrink: 1 }}>
       <View className="flex-row overflow-hidden rounded-md border border-foreground bg-white">
         <View className="w-2 bg-info" />
-        <Text className="shrink px-2 py-0.5 font-bold text-[14px] uppercase tracking-[0.5px]">
+        <Text variant="overline" className="shrink px-2 py-0.5 text-[14px] leading-[21px]">
           {plate}
         </Text>
       </View>

@@ -40,7 +40,11 @@ export function PassTicket({ pass, state }: { pass: PassResponse; state: PassSta
             t(`passes.types.${pass.type}`).toLowerCase(),
           )}
         />
-        <Text variant="heading" className="max-w-full text-center text-[24px] leading-[30px]">
+        <Text
+          variant="heading"
+          numberOfLines={2}
+          className="max-w-full text-center text-[24px] leading-[30px]"
+        >
           {getGuestName(pass)}
         </Text>
         {isUsable(state) ? (
