@@ -19,7 +19,7 @@ export function AmountHeading({ tile, title, amount, status }: AmountHeadingProp
   return (
     <View className="items-center gap-2 px-4 py-6">
       <IconTile {...tile} isLarge />
-      <Text role="heading" variant="header" className="mt-2 text-center">
+      <Text role="heading" variant="header" className="mt-2 self-stretch text-center">
         {title}
       </Text>
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
