@@ -32,13 +32,15 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const shareInvite = useShareInvite(invite);
-  const revocation = useRevokeInvite(invite.id, onClose);
+  const revocation = useRevokeInvite(invite.id);
 
   function copyCode(): void {
     setStringAsync(invite.code).then(() => showToast(t('common.copied')), showErrorToast);
   }
 
   function confirmRevocation(): void {
+    // Two open modal sheets would hide each other from screen readers.
+    onClose();
     showConfirmation({
       title: t('households.invites.revokeTitle'),
       message: t('households.invites.revokeMessage'),
@@ -87,7 +89,6 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps) {
           variant="secondary"
           icon={Ban}
           label={t('households.invites.revoke')}
-          isLoading={revocation.isPending}
           requiresNetwork
           onPress={confirmRevocation}
           className="grow"

@@ -45,13 +45,12 @@ export function useCreateInvite(houseId: string | undefined) {
   });
 }
 
-export function useRevokeInvite(inviteId: string, onSuccess: () => void) {
+export function useRevokeInvite(inviteId: string) {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: () => revokeInvite(inviteId),
     invalidates: ['invites', 'houses', 'home'],
     successMessage: t('households.invites.revoked'),
-    onSuccess,
   });
 }
 
