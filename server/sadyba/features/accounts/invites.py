@@ -14,6 +14,7 @@ from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.i18n import Language
 from sadyba.core.idempotency import claim_record_id
 from sadyba.core.queries import load_record
+from sadyba.features.accounts.events import publish_member_change
 from sadyba.features.accounts.models import Invite, User
 from sadyba.features.accounts.queries import IS_MEMBER, build_invite_scope
 from sadyba.features.accounts.schemas import InviteCreate
@@ -121,4 +122,5 @@ def redeem_invite(invite: Invite, *, email: str, display_name: str, language: La
     db.session.add(user)
     db.session.flush()
     invite.used_by = user.id
+    publish_member_change(invite.town_id, household_id)
     return user

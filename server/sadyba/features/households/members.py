@@ -11,15 +11,14 @@ from sadyba.core.clock import get_now
 from sadyba.core.database import acquire_lock, db
 from sadyba.core.errors import ConflictError, UnauthorizedError
 from sadyba.core.queries import load_record
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
 from sadyba.core.transaction import commit_transaction
+from sadyba.features.accounts.events import publish_member_change
 from sadyba.features.accounts.models import Invite, User, UserSession
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.accounts.sessions import end_sessions
 from sadyba.features.bills.operations import transfer_unpaid_bills
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
 from sadyba.features.households.queries import build_member_scope
-from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
 
 
@@ -62,13 +61,6 @@ def revoke_invites(*conditions: ColumnElement[bool]) -> None:
     )
 
 
-def publish_member_change(town_id: UUID, house: House | None) -> None:
-    rooms = [get_role_room(town_id, Role.MANAGER)]
-    if house:
-        rooms.append(get_household_room(house.household_id))
-    publish_event("member:changed", rooms)
-
-
 def end_memberships(user_ids: list[UUID]) -> None:
     revoke_invites(Invite.created_by.in_(user_ids))
     end_member_records(user_ids)
@@ -98,7 +90,7 @@ def end_membership(actor: Actor, member: User) -> None:
     house = load_house(actor, member.house_id, lock=True) if member.house_id else None
     check_removal(actor, member)
     end_memberships([member.id])
-    publish_member_change(actor.town_id, house)
+    publish_member_change(actor.town_id, house.household_id if house else None)
 
 
 def remove_member(actor: Actor, user_id: UUID) -> None:
@@ -134,7 +126,7 @@ def assign_owner(actor: Actor, user_id: UUID) -> None:
     )
     member.role = Role.OWNER
     revoke_invites(Invite.house_id == house.id, Invite.role == Role.OWNER)
-    publish_member_change(actor.town_id, house)
+    publish_member_change(actor.town_id, house.household_id)
 
 
 def transfer_house(actor: Actor, house_id: UUID) -> None:
@@ -147,4 +139,4 @@ def transfer_house(actor: Actor, house_id: UUID) -> None:
     end_memberships(list_member_ids(User.house_id == house.id))
     house.household_id = uuid4()
     transfer_unpaid_bills(house)
-    publish_member_change(actor.town_id, house)
+    publish_member_change(actor.town_id, house.household_id)

@@ -7,6 +7,7 @@ import pytest
 from sadyba.core.access import Role
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
+from sadyba.core.realtime import get_household_room, get_role_room
 from tests.features.accounts.factories import create_invite
 from tests.support.client import run_concurrently
 from tests.support.factories import UserFactory
@@ -125,3 +126,15 @@ def test_member_does_not_spend_an_invite(invite, neighbour, manager, start_sign_
 
     assert user["houseNumber"] == "14"
     assert manager.get(f"/invites/{invite.id}").json["status"] == "active"
+
+
+def test_joining_is_published_to_the_household_and_managers(
+    invite, house, start_sign_in, socket_events
+):
+    start_sign_in()(invite.code)
+
+    [rooms] = [event.rooms for event in socket_events if event.name == "member:changed"]
+    assert set(rooms) == {
+        get_role_room(house.town_id, Role.MANAGER),
+        get_household_room(house.household_id),
+    }
