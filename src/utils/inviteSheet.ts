@@ -24,7 +24,7 @@ const STYLES = `
     height: 64mm; padding: 5mm; border: 0.2mm dashed ${muted}; overflow-wrap: anywhere; }
   h1 { font-size: 17pt; line-height: 1.15; }
   h1.long { font-size: 9pt; }
-  svg { flex: none; width: 26mm; height: 26mm; margin-right: 5mm; }
+  svg { flex: none; width: 23mm; height: 23mm; margin-right: 5mm; }
   .town { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; font-weight: 600;
     color: ${accent}; }
   .invite { display: flex; align-items: center; }

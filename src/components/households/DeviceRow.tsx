@@ -8,6 +8,7 @@ import { useSignOutDevice } from '@/hooks/households/useDevices';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SessionResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';
+import { joinMeta } from '@/utils/text';
 
 export function DeviceRow({ device }: { device: SessionResponse }) {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function DeviceRow({ device }: { device: SessionResponse }) {
         icon={Smartphone}
         tone="success"
         title={name}
+        titleLines={2}
         meta={t('households.devices.current')}
         metaColor="success"
       />
@@ -40,7 +42,8 @@ export function DeviceRow({ device }: { device: SessionResponse }) {
     <Row
       icon={Smartphone}
       title={name}
-      meta={t('households.devices.lastUsed', { day: calendar.formatDay(device.lastUsedAt) })}
+      titleLines={2}
+      meta={joinMeta(t('households.devices.lastUsed'), calendar.formatDay(device.lastUsedAt))}
       trailing={
         <IconButton
           icon={LogOut}

@@ -41,7 +41,7 @@ export function HousesScreen() {
           isCompact
           variant="outline"
           icon={Printer}
-          label={t('households.inviteSheet.title')}
+          label={t('households.houses.inviteSheet')}
           onPress={() => router.push('/houses/invites')}
           className="grow"
         />

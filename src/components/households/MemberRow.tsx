@@ -15,6 +15,8 @@ import type { MemberResponse } from '@/http/generated/api.schemas';
 import { callPhone } from '@/services/phone';
 import { showConfirmation, showMenu } from '@/stores/useDialogStore';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function MemberRow({ member }: { member: MemberResponse }) {
   const { t } = useTranslation();
   const user = useUser();
@@ -49,7 +51,7 @@ export function MemberRow({ member }: { member: MemberResponse }) {
   function showActions(): void {
     showMenu(name, [
       !!phone && {
-        label: t('households.members.call', { phone }),
+        label: t('households.members.call', { phone: phone.replace(/ /g, NO_BREAK_SPACE) }),
         icon: Phone,
         onPress: () => callPhone(phone),
       },
@@ -73,6 +75,7 @@ export function MemberRow({ member }: { member: MemberResponse }) {
     <Row
       leading={<Avatar name={name} isHighlighted={role === 'owner' || role === 'manager'} />}
       title={name}
+      titleLines={2}
       meta={`${t(`common.roles.${role}`)}\n${member.email}`}
       trailing={isCurrentUser ? <Badge label={t('households.members.you')} /> : indicator}
       onPress={isCurrentUser ? undefined : showActions}
