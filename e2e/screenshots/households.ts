@@ -1,6 +1,6 @@
 import { defineScreenshots, type SceneContext } from '../support/screenshots';
-import { readSignInCode, type Town } from '../support/town';
 import { API_URL } from '../support/stack';
+import { readSignInCode, type Town } from '../support/town';
 
 const HOUSES_CSV =
   'Будинок;Особовий рахунок;Примітка\n12;200012;\n50;200050;Кутовий\n51;200051;\n51;200052;\n';

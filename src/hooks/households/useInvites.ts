@@ -10,9 +10,9 @@ import { createInvite, inviteOwners, listInvites, revokeInvite } from '@/http/ge
 import type { InviteResponse, Role } from '@/http/generated/api.schemas';
 import { fetchAllItems } from '@/http/pagination';
 import { showErrorToast } from '@/services/i18n';
+import { buildInviteSheetHtml } from '@/services/inviteSheet';
 import { showToast } from '@/stores/useToastStore';
 import { buildInviteLink } from '@/utils/inviteCodes';
-import { buildInviteSheetHtml } from '@/utils/inviteSheet';
 
 import type { MemberFilter } from './useMembers';
 

@@ -1,6 +1,6 @@
-import { i18n } from '@/services/i18n';
+import { TownCalendar } from '@/utils/dates';
 
-import { TownCalendar } from './dates';
+import { i18n } from './i18n';
 import { buildInviteSheetHtml } from './inviteSheet';
 
 const CALENDAR = new TownCalendar('Europe/Kyiv', 'en', { today: '', yesterday: '', tomorrow: '' });

@@ -3,9 +3,8 @@ import { toString as renderQrCode } from 'qrcode';
 
 import { PALETTES } from '@/constants/theme';
 import type { InviteSheetResponse, OwnerInviteResponse } from '@/http/generated/api.schemas';
-
-import type { TownCalendar } from './dates';
-import { buildInviteLink, formatInviteCode } from './inviteCodes';
+import type { TownCalendar } from '@/utils/dates';
+import { buildInviteLink, formatInviteCode } from '@/utils/inviteCodes';
 
 const SLIPS_PER_PAGE = 8;
 const PAGES_PER_BATCH = 20;
