@@ -51,7 +51,7 @@ export function BookingCard({ booking }: { booking: BookingResponse }) {
         </View>
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Text variant="header" className="shrink">
+            <Text variant="header" className="max-w-full">
               {booking.facilityName}
             </Text>
             <Badge label={t(`bookings.statuses.${status}`)} tone={STATUS_TONES[status]} />

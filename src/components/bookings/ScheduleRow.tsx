@@ -42,6 +42,8 @@ export function ScheduleRow({ booking, day, onCancel }: ScheduleRowProps) {
   return (
     <Row
       title={booking.facilityName}
+      titleLines={2}
+      metaLines={3}
       meta={
         isBlock
           ? joinMeta(t('bookings.block.title'), booking.blockReason)

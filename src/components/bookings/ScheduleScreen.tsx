@@ -66,7 +66,7 @@ export function ScheduleScreen() {
               />
               <DayStrip firstDay={today} selectedDay={day} onSelect={setChosenDay} />
               <View className="flex-row flex-wrap gap-2">
-                <View className="min-w-36 flex-1">
+                <View className="min-w-36 flex-[4]">
                   <DayPicker label={t('bookings.day')} day={day} onChange={setChosenDay} />
                 </View>
                 <Button
@@ -75,6 +75,7 @@ export function ScheduleScreen() {
                   variant="secondary"
                   isCompact
                   isDisabled={day < today}
+                  className="grow"
                   requiresNetwork
                   onPress={() =>
                     router.push({

@@ -22,7 +22,7 @@ export function BorrowCard({ borrow }: { borrow: BorrowResponse }) {
       className="flex-row items-center gap-3.5 p-2.5"
       onPress={() => router.push(`/borrows/${borrow.id}`)}
     >
-      <ItemPhoto photo={borrow.itemPhoto} kind={borrow.itemKind} className="h-24 w-[34%]" />
+      <ItemPhoto photo={borrow.itemPhoto} kind={borrow.itemKind} className="size-20" />
       <View className="flex-1 items-start">
         <Text variant="header" numberOfLines={2}>
           {borrow.itemName}

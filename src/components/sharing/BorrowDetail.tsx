@@ -46,7 +46,7 @@ export function BorrowDetail({ borrow }: { borrow: BorrowResponse }) {
             className="aspect-[2/1] w-full rounded-none"
           />
           <View className="flex-row flex-wrap items-center justify-between gap-2 p-4">
-            <Text variant="heading" className="shrink">
+            <Text variant="heading" className="max-w-full">
               {borrow.itemName}
             </Text>
             <BorrowBadge borrow={borrow} />
