@@ -1,4 +1,5 @@
 import { type FieldValues, useController } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { ChipBar } from '@/components/ui/ChipBar';
 import type { FormFieldProps } from '@/components/ui/types';
@@ -17,10 +18,12 @@ export function CategorySuggestions<Values extends FieldValues>({
     return null;
   }
   return (
-    <ChipBar<string>
-      value={value}
-      onChange={onChange}
-      options={categories.map((category) => ({ value: category, label: category }))}
-    />
+    <View className="-mt-3">
+      <ChipBar<string>
+        value={value}
+        onChange={onChange}
+        options={categories.map((category) => ({ value: category, label: category }))}
+      />
+    </View>
   );
 }

@@ -31,7 +31,7 @@ export function MessageDocument({ document }: { document: Attachment }) {
         <Text variant="meta" numberOfLines={2} className="font-semibold">
           {document.name}
         </Text>
-        <Text variant="caption" color="muted" className="font-regular">
+        <Text variant="meta" color="muted" className="text-[12px] leading-[16px]">
           {joinMeta('PDF', formatFileSize(t, document.size))}
         </Text>
       </View>

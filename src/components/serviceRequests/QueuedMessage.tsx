@@ -35,7 +35,7 @@ export function QueuedMessage({ item }: { item: QueueItem<'message'> }) {
     <MessageBubble isOwn text={item.payload.text} attachments={item.payload.attachments}>
       <View aria-live="polite" className="flex-row items-center gap-1 px-1">
         <Icon icon={hasFailed ? CircleAlert : Clock} size={13} color={color} />
-        <Text variant="caption" color={color} className="shrink font-regular">
+        <Text variant="meta" color={color} className="shrink text-[12px] leading-[16px]">
           {hasFailed
             ? t('serviceRequests.chat.failed', { reason: item.failureMessage })
             : t(isOffline ? 'serviceRequests.chat.waiting' : 'serviceRequests.chat.sending')}

@@ -27,7 +27,7 @@ export function RequestProgress({ request }: { request: RequestDetailResponse })
             {t(`serviceRequests.timeline.${status}`)}
           </Text>
           {!!reachedAt && (
-            <Text variant="caption" color="muted" className="font-regular">
+            <Text variant="meta" color="muted" className="text-[12px] leading-[16px]">
               {formatStepTime(reachedAt)}
             </Text>
           )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,13 +35,15 @@ export function RequestRow({ request }: { request: RequestResponse }) {
             t('serviceRequests.number', { number: request.number }),
             isManager && t('common.house', { number: request.houseNumber }),
             calendar.formatAge(request.updatedAt),
-            isManager && request.assigneeName,
           )}
         </Text>
         <View className="mt-2 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
           <RequestStatusBadge status={request.status} />
           {isManager && request.isLongUnanswered && (
             <Badge label={t('serviceRequests.longUnanswered')} tone="danger" icon={Clock} />
+          )}
+          {isManager && !!request.assigneeName && (
+            <Badge label={request.assigneeName} icon={UserRound} />
           )}
           {request.unreadCount > 0 && (
             <Text variant="caption" color="accent">

@@ -20,7 +20,7 @@ export const SentMessage = memo(function SentMessage({ message }: { message: Mes
 
   return (
     <MessageBubble text={message.text} attachments={message.attachments} isOwn={isOwn}>
-      <Text variant="caption" color="muted" className="px-1 font-regular">
+      <Text variant="meta" color="muted" className="px-1 text-[12px] leading-[16px]">
         {joinMeta(!isOwn && author, calendar.formatDateTime(message.createdAt))}
       </Text>
     </MessageBubble>
