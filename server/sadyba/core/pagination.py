@@ -7,7 +7,7 @@ from typing import Annotated, Any, Generic
 
 from flask_babel import gettext as _
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Integer, Label, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import Integer, Label, SQLColumnExpression, bindparam, select, tuple_
 
 from sadyba.core.access import Actor
 from sadyba.core.errors import InvalidFieldError
@@ -65,7 +65,9 @@ class Paginator(Generic[SchemaT]):
             .limit(bindparam("row_limit", type_=Integer(), literal_execute=True))
         )
         row_key = tuple_(*sort_keys)
-        cursor_key = tuple_(*(bindparam(column.name, type_=column.type) for column in columns))
+        # Subqueries hide the cursor's values from the planner, so one plan serves every depth.
+        cursor_values = (bindparam(column.name, type_=column.type) for column in columns)
+        cursor_key = tuple_(*(select(value).scalar_subquery() for value in cursor_values))
         self.next_page_statement = self.first_page_statement.where(
             row_key < cursor_key if descending else row_key > cursor_key
         )
