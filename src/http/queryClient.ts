@@ -33,9 +33,31 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** For the user's own write: restarts running refetches, whose answers would undo it on screen. */
 export async function invalidateResources(resources: Resource[]): Promise<void> {
   await Promise.all(
     resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
+  );
+}
+
+/**
+ * For a change on the server, to `resources` or to anything. A running fetch may predate the
+ * change, so another follows it; cancelling it would show nothing during a burst of changes.
+ */
+export async function refreshResources(resources?: Resource[]): Promise<void> {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ queryKey }) => resources?.includes(queryKey[0]) ?? true });
+  await Promise.all(
+    queries.map(async (query) => {
+      if (query.state.fetchStatus === 'fetching') {
+        await Promise.allSettled([query.promise]);
+      }
+      await queryClient.invalidateQueries(
+        { predicate: (candidate) => candidate === query },
+        { cancelRefetch: false },
+      );
+    }),
   );
 }
 

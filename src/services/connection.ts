@@ -3,7 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 import { getHealth } from '@/http/generated/api';
-import { queryClient } from '@/http/queryClient';
+import { refreshResources } from '@/http/queryClient';
 import { setServerReachable, useConnectionStore } from '@/stores/useConnectionStore';
 
 const PROBE_INTERVAL_MS = 4000;
@@ -23,7 +23,7 @@ export function watchConnection(): () => void {
       if (state.isServerReachable !== previousState.isServerReachable) {
         setOnline(state.isServerReachable);
         if (state.isServerReachable) {
-          void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+          void refreshResources();
         }
       }
     }),
@@ -38,7 +38,7 @@ export function watchConnection(): () => void {
     focusManager.setFocused(status === 'active');
     if (status === 'active') {
       probeServer();
-      void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      void refreshResources();
     }
   });
   const probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);

@@ -1,7 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
 
 import { type Resource, STALE_RESOURCES_BY_EVENT } from '@/constants/resources';
-import { invalidateResources, queryClient } from '@/http/queryClient';
+import { refreshResources } from '@/http/queryClient';
 import { setServerReachable, useConnectionStore } from '@/stores/useConnectionStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 
@@ -18,7 +18,7 @@ function createInvalidator(): (resources: Resource[]) => void {
   return (resources) => {
     if (staleResources.size === 0) {
       setTimeout(() => {
-        void invalidateResources([...staleResources]);
+        void refreshResources([...staleResources]);
         staleResources.clear();
       }, INVALIDATION_INTERVAL_MS);
     }
@@ -52,7 +52,7 @@ export function connectSocket(apiUrl: string, token: string): () => void {
     setServerReachable(true);
     // Events sent while the socket was down are lost, so refetch once the rooms are joined.
     void Promise.allSettled(joinedRooms.map((room) => socket.emitWithAck('join', room))).then(() =>
-      queryClient.invalidateQueries(),
+      refreshResources(),
     );
   });
   socket.on('disconnect', (reason) => {
