@@ -14,7 +14,6 @@ from sadyba.core.celery import init_celery
 from sadyba.core.database import init_database
 from sadyba.core.error_handlers import init_error_handlers
 from sadyba.core.i18n import init_i18n
-from sadyba.core.query_plans import init_query_plans
 from sadyba.core.rate_limits import init_rate_limits
 from sadyba.core.read_concurrency import init_read_concurrency
 from sadyba.core.realtime import init_realtime
@@ -38,7 +37,6 @@ def create_app(
     check_access_rules(app)
 
     init_database(app, settings)
-    init_query_plans(app)
     init_read_concurrency(app)
     init_i18n(app)
     init_error_handlers(app)

@@ -1,9 +1,6 @@
 """Tries every route of the OpenAPI file anonymously, from another town and from another house."""
 
-import json
 import re
-from importlib import import_module
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -11,34 +8,16 @@ import pytest
 from sadyba.core.access import Anonymous
 from tests.support.access import EVERYONE
 from tests.support.community import Community
+from tests.support.routes import CASES, ROUTES, build_path_parameters, create_record
 
-TEST_DIRECTORY = Path(__file__).parent
-OPENAPI_PATHS = json.loads((TEST_DIRECTORY.parent / "openapi.json").read_bytes())["paths"]
-ROUTES = {
-    operation["operationId"]: (method.upper(), path)
-    for path, path_item in OPENAPI_PATHS.items()
-    for method, operation in path_item.items()
-}
 PUBLIC_OPERATIONS = {"getHealth", "requestSignInCode", "verifySignInCode"}
-CASES = [
-    case
-    for path in sorted(TEST_DIRECTORY.glob("features/*/access_cases.py"))
-    for case in import_module(f"tests.features.{path.parent.name}.access_cases").CASES
-]
 
 for_each_case = pytest.mark.parametrize("case", CASES, ids=lambda case: case.operation_id)
 
 
-def create_record(case, community):
-    return case.create_record(community) if case.create_record else None
-
-
 def call_route(client, case, record):
     method, path = ROUTES[case.operation_id]
-    if case.build_path:
-        path = path.format(**case.build_path(record))
-    else:
-        path = re.sub(r"{\w+}", lambda _match: str(record.id), path)
+    path = path.format(**build_path_parameters(case, record))
     options = case.build_request(record) if case.build_request else {}
     return client.send_request(method, path, **options)
 

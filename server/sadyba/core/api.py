@@ -15,6 +15,7 @@ from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from sadyba.core.access import Actor, Anonymous, Roles
 from sadyba.core.database import db
+from sadyba.core.deadline import enforce_deadline
 from sadyba.core.error_handlers import build_size_error
 from sadyba.core.errors import ApiError, ForbiddenError, InvalidInputError, NotFoundError
 from sadyba.core.openapi import BEARER_SCHEME, spec
@@ -83,16 +84,19 @@ def build_endpoint(view: View, tag: str, options: RouteOptions) -> View:
         if "json" in parameter_names:
             read_json_body()
         if "form" in parameter_names:
-            authorize_request(options, arguments)
-            db.session.close()
+            with enforce_deadline():
+                authorize_request(options, arguments)
+                db.session.close()
             read_multipart_body()
-        actor = authorize_request(options, arguments)
-        if "json" in parameter_names:
-            check_json_body()
-        if "actor" in parameter_names:
-            arguments["actor"] = actor
-        response = handler(**arguments)
-        if request.method != "GET":
+        with enforce_deadline():
+            actor = authorize_request(options, arguments)
+            if "json" in parameter_names:
+                check_json_body()
+            if "actor" in parameter_names:
+                arguments["actor"] = actor
+            response = handler(**arguments)
+            # Also for a read: on a rollback, psycopg discards its prepared statements, and
+            # planning a read again takes PostgreSQL longer than running it.
             commit_transaction()
         return response
 

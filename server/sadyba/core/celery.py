@@ -12,6 +12,8 @@ from sadyba.core.jobs import RUN_JOB_TASK, periodic_tasks, run_job
 from sadyba.core.redis import REDIS_CLIENT_OPTIONS
 from sadyba.core.transaction import commit_transaction
 
+TASK_TIMEOUT_SECONDS = 300
+
 
 def add_task(celery: Celery, app: Flask, name: str, function: Callable[..., None]) -> None:
     @celery.task(name=name, shared=False)
@@ -28,6 +30,7 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery = Celery("sadyba", broker=settings.redis_url)
     celery.conf.update(
         task_ignore_result=True,
+        task_time_limit=TASK_TIMEOUT_SECONDS,
         broker_connection_max_retries=None,
         broker_transport_options={
             **REDIS_CLIENT_OPTIONS,

@@ -9,7 +9,19 @@ from uuid import UUID, uuid4
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Select, Text, func, make_url, select
+from psycopg import Connection
+from sqlalchemy import (
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Select,
+    Text,
+    event,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from sadyba.config import Settings
@@ -19,6 +31,8 @@ from sadyba.core.errors import NotFoundError
 MIGRATION_DIRECTORY = Path(__file__).parents[2] / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MILLISECONDS = 10_000
+# More than the application's distinct statements, so that none is evicted.
+MAX_PREPARED_STATEMENTS = 500
 
 
 class Base(DeclarativeBase):
@@ -83,6 +97,10 @@ def acquire_lock(key: str) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
+def configure_connection(connection: Connection, _pool_entry: object) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENTS
+
+
 def init_database(app: Flask, settings: Settings) -> None:
     url = make_url(settings.database_url).set(drivername="postgresql+psycopg")
     app.config["SQLALCHEMY_DATABASE_URI"] = url
@@ -99,4 +117,6 @@ def init_database(app: Flask, settings: Settings) -> None:
         },
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "connect", configure_connection)
     Migrate(app, db, directory=str(MIGRATION_DIRECTORY), render_as_batch=False)

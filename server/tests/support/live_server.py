@@ -1,10 +1,11 @@
 """gunicorn with the production configuration, for tests that need real sockets."""
 
 import os
+import signal
 import subprocess
 import sys
 import time
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from pathlib import Path
 
 import httpx
@@ -32,23 +33,30 @@ def is_healthy(url):
 
 
 @contextmanager
+def run_process(command, **options):
+    """Run `command` in its own process group, and kill the group on exit."""
+    with subprocess.Popen(command, process_group=0, **options) as process:
+        try:
+            yield process
+        finally:
+            with suppress(ProcessLookupError):
+                os.killpg(process.pid, signal.SIGKILL)
+
+
+@contextmanager
 def run_module(settings, *arguments):
     """Run `python -m *arguments` in the server directory with `settings` as its environment."""
     values = settings.model_dump(exclude_none=True)
     environment = os.environ | {name.upper(): str(value) for name, value in values.items()}
     command = [sys.executable, "-m", *arguments]
-    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment) as process:
-        try:
-            yield process
-        finally:
-            process.terminate()
+    with run_process(command, cwd=SERVER_DIRECTORY, env=environment) as process:
+        yield process
 
 
 @contextmanager
-def run_api(settings):
-    address = f"127.0.0.1:{find_free_port()}"
-    options = ["--bind", address, "--workers", "1", "--graceful-timeout", "1"]
-    with run_module(settings, "gunicorn", *options, "sadyba.wsgi:app"):
+def run_api(settings, port=None):
+    address = f"127.0.0.1:{port or find_free_port()}"
+    with run_module(settings, "gunicorn", "--bind", address, "--workers", "1", "sadyba.wsgi:app"):
         wait_until(lambda: is_healthy(f"http://{address}"), timeout_seconds=90)
         yield f"http://{address}"
 
