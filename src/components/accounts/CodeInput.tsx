@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
+import { mergeClasses } from '@/utils/classNames';
 
 export const CODE_LENGTH = 6;
 
@@ -20,7 +20,7 @@ export function CodeInput({ label, code, hasError, onChange }: CodeInputProps) {
         {Array.from({ length: CODE_LENGTH }, (_item, index) => (
           <View
             key={index}
-            className={twMerge(
+            className={mergeClasses(
               'min-h-[60px] flex-1 items-center justify-center rounded-xl border border-border bg-surface',
               index === code.length && 'border-foreground',
               hasError && 'border-danger',

@@ -2,13 +2,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
-import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CommandMode } from '@/http/generated/api.schemas';
+import { mergeClasses } from '@/utils/classNames';
 
 const ICONS = { armed: Lock, night: Moon, disarmed: LockOpen };
 
@@ -31,7 +31,7 @@ export function ModeButton({ mode, isCurrent, isSending, isDisabled, onPress }: 
       aria-busy={isSending}
       disabled={isDisabled}
       onPress={onPress}
-      className={twMerge(
+      className={mergeClasses(
         'min-h-16 min-w-[28%] grow items-center justify-center gap-1 rounded-xl px-2 py-2',
         isCurrent ? 'bg-foreground' : 'bg-inset',
       )}

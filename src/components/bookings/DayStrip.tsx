@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCalendar } from '@/hooks/useCalendar';
+import { mergeClasses } from '@/utils/classNames';
 import { capitalizeText } from '@/utils/dates';
 
 // Four weeks, so that no day number appears twice.
@@ -42,7 +42,7 @@ export function DayStrip({ firstDay, selectedDay, onSelect }: DayStripProps) {
             aria-label={calendar.formatDay(day)}
             aria-checked={isSelected}
             onPress={() => onSelect(day)}
-            className={twMerge(
+            className={mergeClasses(
               'min-h-16 min-w-[50px] items-center justify-center rounded-2xl border px-2 py-2',
               isSelected ? 'border-foreground bg-foreground' : 'border-border bg-surface',
             )}

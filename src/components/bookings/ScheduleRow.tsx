@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +7,7 @@ import { useCancelBooking } from '@/hooks/bookings/useBookings';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BookingResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';
+import { mergeClasses } from '@/utils/classNames';
 import { joinMeta } from '@/utils/text';
 
 import { formatBookingUser } from './formatBooking';
@@ -52,7 +52,7 @@ export function ScheduleRow({ booking, day, onCancel }: ScheduleRowProps) {
       metaColor={isBlock ? 'warning' : 'muted'}
       leading={
         <View
-          className={twMerge(
+          className={mergeClasses(
             'min-w-16 items-center rounded-xl px-2 py-1.5',
             isBlock ? 'bg-warning-tint' : 'bg-inset',
           )}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -7,6 +6,7 @@ import type { ColorToken } from '@/constants/theme';
 import { getSlotState, type SlotState } from '@/hooks/bookings/slots';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SlotResponse } from '@/http/generated/api.schemas';
+import { mergeClasses } from '@/utils/classNames';
 
 const STYLES: Record<SlotState | 'selected', { className: string; color: ColorToken }> = {
   free: { className: 'border-border bg-surface', color: 'foreground' },
@@ -36,7 +36,7 @@ export function SlotButton({ slot, isSelected, onPress }: SlotButtonProps) {
       aria-checked={isSelected}
       disabled={state !== 'free'}
       onPress={onPress}
-      className={twMerge(
+      className={mergeClasses(
         'min-h-[52px] grow items-center justify-center rounded-xl border py-1',
         className,
       )}

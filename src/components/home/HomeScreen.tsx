@@ -16,7 +16,7 @@ import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { data: home, isError, refetch } = useHome();
+  const { data: home, isError, isFetchedAfterMount, refetch } = useHome();
   const unreadCount = home?.unreadNotificationCount ?? 0;
   const inboxLabel =
     unreadCount > 0 ? t('home.inboxUnread', { count: unreadCount }) : t('notifications.title');
@@ -39,7 +39,10 @@ export function HomeScreen() {
         unreadCount={home?.unreadPostCount ?? 0}
         summary={
           <>
-            <ActiveIncidentBanner incident={home?.alarm.activeIncident ?? null} />
+            <ActiveIncidentBanner
+              incident={home?.alarm.activeIncident}
+              isOutdated={isError || !isFetchedAfterMount || undefined}
+            />
             {isManager && shortcuts}
             {home ? (
               <HomeSummary home={home} />

@@ -2,7 +2,6 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getFraction } from '@/hooks/polls/pollResults';
 import type { PollOptionResponse } from '@/http/generated/api.schemas';
+import { mergeClasses } from '@/utils/classNames';
 
 interface PollOptionProps {
   option: PollOptionResponse;
@@ -35,7 +35,7 @@ export function PollOption({
       aria-checked={isSelected}
       disabled={!onSelect}
       onPress={() => onSelect?.(option.id)}
-      className={twMerge(
+      className={mergeClasses(
         'gap-3 rounded-2xl bg-surface',
         isSelected ? 'border-2 border-foreground p-[15px]' : 'border border-border p-4',
       )}

@@ -1,13 +1,13 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Field } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import type { FormFieldProps } from '@/components/ui/types';
 import { ServiceIcon } from '@/http/generated/api.schemas';
+import { mergeClasses } from '@/utils/classNames';
 
 import { SERVICE_APPEARANCE } from './appearance';
 
@@ -30,7 +30,7 @@ export function ServiceIconField<Values extends FieldValues>({
             aria-label={t(`serviceOrders.icons.${icon}`)}
             aria-checked={icon === value}
             onPress={() => onChange(icon)}
-            className={twMerge(
+            className={mergeClasses(
               'rounded-2xl border-2 p-0.5',
               icon === value ? 'border-foreground' : 'border-transparent',
             )}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { type Attachment, isImage } from '@/services/attachments';
+import { mergeClasses } from '@/utils/classNames';
 
 import { MessageDocument } from './MessageDocument';
 import { MessagePhoto } from './MessagePhoto';
@@ -21,9 +21,11 @@ export function MessageBubble({ text, attachments, isOwn, children }: MessageBub
   const documents = attachments.filter((attachment) => !isImage(attachment));
 
   return (
-    <View className={twMerge('gap-1.5 pt-2.5', isOwn ? 'items-end pl-12' : 'items-start pr-12')}>
+    <View
+      className={mergeClasses('gap-1.5 pt-2.5', isOwn ? 'items-end pl-12' : 'items-start pr-12')}
+    >
       {photos.length > 0 && (
-        <View className={twMerge('flex-row flex-wrap gap-1.5', isOwn && 'justify-end')}>
+        <View className={mergeClasses('flex-row flex-wrap gap-1.5', isOwn && 'justify-end')}>
           {photos.map((photo) => (
             <MessagePhoto key={photo.id} photo={photo} isLarge={photos.length === 1} />
           ))}
@@ -31,7 +33,7 @@ export function MessageBubble({ text, attachments, isOwn, children }: MessageBub
       )}
       {(!!text || documents.length > 0) && (
         <View
-          className={twMerge(
+          className={mergeClasses(
             'max-w-full gap-2 rounded-2xl px-3.5 py-2.5',
             isOwn ? 'rounded-br bg-foreground' : 'rounded-bl border border-border bg-surface',
             documents.length > 0 && 'w-full pb-3.5',

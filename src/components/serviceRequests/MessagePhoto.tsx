@@ -1,10 +1,9 @@
-import { twMerge } from 'tailwind-merge';
-
 import { FileImage } from '@/components/files/FileImage';
 import { UploadProgress } from '@/components/files/UploadProgress';
 import { Touchable } from '@/components/ui/Touchable';
 import { type Attachment, isLocalAttachment } from '@/services/attachments';
 import { openFileViewer } from '@/services/fileViewer';
+import { mergeClasses } from '@/utils/classNames';
 
 export function MessagePhoto({ photo, isLarge }: { photo: Attachment; isLarge: boolean }) {
   return (
@@ -12,7 +11,10 @@ export function MessagePhoto({ photo, isLarge }: { photo: Attachment; isLarge: b
       aria-label={photo.name}
       disabled={isLocalAttachment(photo)}
       onPress={isLocalAttachment(photo) ? undefined : () => openFileViewer(photo)}
-      className={twMerge('overflow-hidden rounded-2xl bg-inset', isLarge ? 'h-36 w-56' : 'size-28')}
+      className={mergeClasses(
+        'overflow-hidden rounded-2xl bg-inset',
+        isLarge ? 'h-36 w-56' : 'size-28',
+      )}
     >
       <FileImage file={photo} />
       <UploadProgress attachmentId={photo.id} />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCalendar } from '@/hooks/useCalendar';
+import { mergeClasses } from '@/utils/classNames';
 import { joinMeta } from '@/utils/text';
 
 interface BusyCalendarDayProps {
@@ -29,7 +29,7 @@ export function BusyCalendarDay({ day, isBusy, isSelected, onPress }: BusyCalend
       className="min-h-11 p-0.5"
     >
       <View
-        className={twMerge(
+        className={mergeClasses(
           'grow items-center justify-center rounded-xl',
           isBusy && 'bg-warning-tint',
           isSelected && 'bg-foreground',
@@ -41,7 +41,7 @@ export function BusyCalendarDay({ day, isBusy, isSelected, onPress }: BusyCalend
         </Text>
         {isBusy && (
           <View
-            className={twMerge(
+            className={mergeClasses(
               'absolute bottom-1 size-1 rounded-full',
               isSelected ? 'bg-background' : 'bg-warning',
             )}

@@ -1,11 +1,11 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import Drill from 'lucide-react-native/icons/drill';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { FileImage } from '@/components/files/FileImage';
 import { Icon } from '@/components/ui/Icon';
 import type { FileResponse, SharedItemKind } from '@/http/generated/api.schemas';
+import { mergeClasses } from '@/utils/classNames';
 
 const KIND_ICONS = { car: CarFront, tool: Drill };
 
@@ -22,7 +22,7 @@ export function ItemPhoto({ photo, kind, isFullSize, className = 'size-16' }: It
   return (
     <View
       aria-hidden
-      className={twMerge(
+      className={mergeClasses(
         'items-center justify-center overflow-hidden rounded-xl bg-inset',
         className,
       )}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Text } from './Text';
 
@@ -22,7 +23,7 @@ export function Avatar({ name, isHighlighted, isLarge }: AvatarProps) {
   return (
     <View
       aria-hidden
-      className={twMerge(
+      className={mergeClasses(
         'items-center justify-center rounded-full',
         isLarge ? 'size-14' : 'size-10',
         isHighlighted ? 'bg-foreground' : 'bg-inset',

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Text } from './Text';
 
@@ -34,7 +35,7 @@ export function BarChart({ bars }: { bars: Bar[] }) {
           <View key={index} accessible role="img" aria-label={description} className="flex-1 gap-1">
             {!!valueLabel && <Text {...textProps}>{valueLabel}</Text>}
             <View
-              className={twMerge('rounded-md', isLast ? 'bg-accent' : 'bg-muted opacity-30')}
+              className={mergeClasses('rounded-md', isLast ? 'bg-accent' : 'bg-muted opacity-30')}
               style={{ height: Math.max(height, MIN_BAR_HEIGHT) }}
             />
             <Text {...textProps}>{label}</Text>

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { twMerge } from 'tailwind-merge';
 
 import type { ColorToken } from '@/constants/theme';
 import { useIsOffline } from '@/stores/useConnectionStore';
+import { mergeClasses } from '@/utils/classNames';
 
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -55,7 +55,7 @@ export function Button({
       accessibilityHint={isBlockedOffline ? t('common.offline.actionHint') : undefined}
       disabled={isUnavailable || isLoading}
       onPress={() => onPress()}
-      className={twMerge(
+      className={mergeClasses(
         'flex-row items-center justify-center gap-2 rounded-xl py-2',
         isCompact ? 'min-h-11 px-3.5' : 'min-h-[52px] px-4',
         variantClassName,
@@ -67,7 +67,7 @@ export function Button({
       <Text
         variant="label"
         color={color}
-        className={twMerge('shrink text-center', !isCompact && 'text-[16px] leading-[21px]')}
+        className={mergeClasses('shrink text-center', !isCompact && 'text-[16px] leading-[21px]')}
       >
         {label}
       </Text>

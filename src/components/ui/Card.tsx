@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Touchable } from './Touchable';
 
@@ -11,7 +12,7 @@ interface CardProps {
 }
 
 export function Card({ children, onPress, className }: CardProps) {
-  const cardClassName = twMerge(
+  const cardClassName = mergeClasses(
     'overflow-hidden rounded-2xl border border-border bg-surface p-4',
     className,
   );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,7 +20,10 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
       className="min-h-11 max-w-full justify-center"
     >
       <View
-        className={twMerge('rounded-full px-4 py-2', isSelected ? 'bg-foreground' : 'bg-inset')}
+        className={mergeClasses(
+          'rounded-full px-4 py-2',
+          isSelected ? 'bg-foreground' : 'bg-inset',
+        )}
       >
         <Text
           color={isSelected ? 'background' : 'foreground'}

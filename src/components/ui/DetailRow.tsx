@@ -11,7 +11,7 @@ export function DetailRow({ label, value }: { label: string; value: ReactNode })
         {label}
       </Text>
       {typeof value === 'string' ? (
-        <Text variant="label" className="flex-1 text-right">
+        <Text variant="label" className="min-w-0 flex-1 text-right">
           {value}
         </Text>
       ) : (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Divider } from './Divider';
 
@@ -14,7 +15,7 @@ interface GroupedItemProps {
 export function GroupedItem({ isFirst, isLast, children }: GroupedItemProps) {
   return (
     <View
-      className={twMerge(
+      className={mergeClasses(
         'overflow-hidden border-x border-border bg-surface',
         isFirst && 'rounded-t-2xl border-t',
         isLast && 'mb-3 rounded-b-2xl border-b',

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { useIsOffline } from '@/stores/useConnectionStore';
+import { mergeClasses } from '@/utils/classNames';
 
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -44,7 +44,7 @@ export function IconButton({
       aria-label={label}
       disabled={isUnavailable || isLoading}
       onPress={() => onPress()}
-      className={twMerge(
+      className={mergeClasses(
         'size-11 items-center justify-center rounded-full',
         VARIANT_CLASSES[variant],
         isUnavailable && 'opacity-40',

@@ -1,8 +1,8 @@
 import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
-import { useScheme } from '@/hooks/useTheme';
+import { usePalette, useScheme } from '@/hooks/useTheme';
+import { mergeClasses } from '@/utils/classNames';
 
 export interface InputProps extends TextInputProps {
   'aria-label': string;
@@ -13,9 +13,11 @@ export interface InputProps extends TextInputProps {
 export function Input({ hasError, className, onFocus, onBlur, ...props }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const scheme = useScheme();
+  const palette = usePalette();
   return (
     <TextInput
       keyboardAppearance={scheme}
+      placeholderTextColor={palette.muted}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...props}
       onFocus={(event) => {
@@ -26,8 +28,8 @@ export function Input({ hasError, className, onFocus, onBlur, ...props }: InputP
         setIsFocused(false);
         onBlur?.(event);
       }}
-      className={twMerge(
-        'min-h-14 rounded-xl border border-border bg-surface px-4 font-regular text-[16px] text-foreground placeholder:text-muted',
+      className={mergeClasses(
+        'min-h-14 rounded-xl border border-border bg-surface px-4 font-regular text-[16px] text-foreground',
         props.multiline && 'min-h-32 py-4',
         isFocused && 'border-foreground',
         hasError && 'border-danger',

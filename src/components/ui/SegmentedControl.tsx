@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,14 +20,14 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
             className="min-h-11 flex-1 p-1"
           >
             <View
-              className={twMerge(
+              className={mergeClasses(
                 'flex-1 justify-center rounded-[20px] border px-2 py-1',
                 isSelected ? 'border-border bg-surface' : 'border-transparent',
               )}
             >
               <Text
                 color={isSelected ? 'foreground' : 'muted'}
-                className={twMerge(
+                className={mergeClasses(
                   'text-center text-[14px] leading-[18px]',
                   isSelected ? 'font-semibold' : 'font-medium',
                 )}

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,7 +23,7 @@ export function SelectBox({ label, text, icon = ChevronDown, hasError, onPress }
   const shownText = text ?? t('common.choose');
   const content = (
     <View
-      className={twMerge(
+      className={mergeClasses(
         'min-h-14 flex-row items-center gap-2 rounded-xl border bg-surface px-4 py-2',
         hasError ? 'border-danger' : 'border-border',
       )}

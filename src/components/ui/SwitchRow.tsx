@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/classNames';
 
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
@@ -25,13 +26,15 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
         {...rowProps}
         trailing={
           <View
-            className={twMerge(
+            className={mergeClasses(
               'h-7 w-12 justify-center rounded-full border px-1',
               isOn ? 'items-end border-foreground bg-foreground' : 'border-muted bg-inset',
               isDisabled && 'opacity-40',
             )}
           >
-            <View className={twMerge('size-5 rounded-full', isOn ? 'bg-background' : 'bg-muted')} />
+            <View
+              className={mergeClasses('size-5 rounded-full', isOn ? 'bg-background' : 'bg-muted')}
+            />
           </View>
         }
       />

@@ -1,8 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import type { ColorToken } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
+import { mergeClasses } from '@/utils/classNames';
 
 const VARIANT_CLASSES = {
   hero: 'font-semibold text-[42px] leading-[46px] tracking-[-1.2px]',
@@ -32,7 +32,7 @@ export function Text({
   return (
     <NativeText
       {...props}
-      className={twMerge(VARIANT_CLASSES[variant], className)}
+      className={mergeClasses(VARIANT_CLASSES[variant], className)}
       style={[{ color: palette[color] }, style]}
     />
   );
