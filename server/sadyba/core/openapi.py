@@ -5,11 +5,19 @@ from typing import Any
 from flask import Request
 from pydantic import ValidationError
 from spectree import SpecTree
+from spectree.model_adapter.pydantic_adapter import PydanticModelAdapter
 
 from sadyba.core.schemas import ErrorResponse
 from sadyba.core.validation import convert_validation_error
 
 BEARER_SCHEME = "sessionToken"
+
+
+class InputOmittingAdapter(PydanticModelAdapter):
+    """spectree serializes errors before `raise_validation_error` runs; an upload is not JSON."""
+
+    def validation_errors(self, err: ValidationError) -> Any:
+        return err.errors(include_context=False, include_input=False)
 
 
 def raise_validation_error(
@@ -28,6 +36,7 @@ def get_schema_name(model: type) -> str:
 spec = SpecTree(
     "flask",
     title="Sadyba API",
+    model_adapter=InputOmittingAdapter(),
     before=raise_validation_error,
     validation_error_model=ErrorResponse,
     naming_strategy=get_schema_name,

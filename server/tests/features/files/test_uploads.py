@@ -118,3 +118,10 @@ def test_retry_returns_the_first_file(owner):
     )
 
     assert first.json == second.json
+
+
+@pytest.mark.parametrize("path", ["/files", "/bills/import", "/houses/import"])
+def test_file_under_another_field_name_returns_422(manager, path):
+    response = manager.post(path, data={"attachment": (BytesIO(PDF_CONTENT), "scan.pdf")})
+
+    assert (response.status_code, "file" in response.json["fields"]) == (422, True)
