@@ -13,7 +13,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...colors, transparent: 'transparent' },
+    // In a browser, Tailwind's reset gives placeholders the colour `gray.400`.
+    colors: { ...colors, transparent: 'transparent', gray: { 400: colors.muted } },
     // Each weight is its own font file, so a weight is chosen by family.
     fontWeight: {},
     fontFamily: {
