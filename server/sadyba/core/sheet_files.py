@@ -1,6 +1,9 @@
 """Turns an uploaded workbook or delimited text file into sheets of numbered rows."""
 
 import csv
+import fnmatch
+import re
+import zlib
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -18,6 +21,7 @@ from python_calamine import (
     SheetTypeEnum,
     SheetVisibleEnum,
 )
+from xlsxwriter.utility import xl_cell_to_rowcol
 
 MAX_ROW_COUNT = 50_000
 # Leaves room for titles, totals and an empty row after each data row.
@@ -29,7 +33,20 @@ MAX_UNPACKED_BYTES = 100 * 2**20
 ENCODINGS = ["utf_8", "utf_16", "cp1251"]
 DELIMITERS = ";\t,"
 ZIP_SIGNATURE = b"PK\x03\x04"
+# A cell with a value, not only a style, from row 100,000 or column AAA onwards.
+DISTANT_VALUE_PATTERN = re.compile(rb'<c r="([A-Z]{1,3}\d{6,7}|[A-Z]{3}\d{1,5})"[^<>]*><(?:v|is)>')
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+
+# zipfile raises RuntimeError for an encrypted member or an unknown compression method.
+ARCHIVE_ERRORS = (
+    BadZipFile,
+    CalamineError,
+    EOFError,
+    OSError,
+    RuntimeError,
+    ValueError,
+    zlib.error,
+)
 
 # Text is trimmed, and an empty cell is "". Only workbooks have numbers and dates.
 Cell = str | float | date
@@ -91,11 +108,15 @@ def is_workbook(content: bytes) -> bool:
     return content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE))
 
 
-def check_unpacked_size(content: bytes) -> None:
-    if content.startswith(ZIP_SIGNATURE):
-        unpacked_bytes = sum(part.file_size for part in ZipFile(BytesIO(content)).infolist())
-        if unpacked_bytes > MAX_UNPACKED_BYTES:
-            raise SheetTooLargeError(f"The workbook unpacks to {unpacked_bytes} bytes")
+def check_archive_size(archive: ZipFile) -> None:
+    """Refuse an XLSX file before calamine allocates each sheet's whole bounding rectangle."""
+    unpacked_bytes = sum(part.file_size for part in archive.infolist())
+    if unpacked_bytes > MAX_UNPACKED_BYTES:
+        raise SheetTooLargeError(f"The workbook unpacks to {unpacked_bytes} bytes")
+    for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
+        for match in DISTANT_VALUE_PATTERN.finditer(archive.read(name)):
+            row_index, column_index = xl_cell_to_rowcol(match[1].decode())
+            check_sheet_size(row_index + 1, column_index + 1)
 
 
 def convert_worksheet(worksheet: CalamineSheet) -> Sheet:
@@ -108,14 +129,15 @@ def convert_worksheet(worksheet: CalamineSheet) -> Sheet:
 def read_workbook(content: bytes) -> list[Sheet]:
     """Return the visible worksheets of an XLSX or XLS file."""
     try:
-        check_unpacked_size(content)
+        if content.startswith(ZIP_SIGNATURE):
+            check_archive_size(ZipFile(BytesIO(content)))
         workbook = CalamineWorkbook.from_filelike(BytesIO(content))
         return [
             convert_worksheet(workbook.get_sheet_by_name(sheet.name, load_merged_cells=False))
             for sheet in workbook.sheets_metadata
             if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible
         ]
-    except (BadZipFile, CalamineError, NotImplementedError, OSError, ValueError) as error:
+    except ARCHIVE_ERRORS as error:
         raise UnreadableFileError from error
 
 
