@@ -31,6 +31,10 @@ export function getApiUrl(path: string, params?: object): string {
 }
 
 function convertError({ response, code }: AxiosError<Partial<ErrorResponse> | null>): Error {
+  // An abort comes from this phone, so it says nothing about the server's reachability.
+  if (code === 'ERR_CANCELED' || code === 'ECONNABORTED') {
+    return new NetworkError('aborted');
+  }
   setServerReachable(!!response || code === 'ETIMEDOUT');
   if (!response) {
     return new NetworkError(code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');

@@ -12,7 +12,7 @@ export class ApiError extends Error {
 
 /** No answer arrived, so the request may or may not have taken effect. */
 export class NetworkError extends Error {
-  constructor(readonly reason: 'timeout' | 'unreachable' | 'session_changed') {
+  constructor(readonly reason: 'timeout' | 'unreachable' | 'aborted' | 'session_changed') {
     super(`Request failed: ${reason}`);
   }
 }
