@@ -6,6 +6,8 @@ export interface MenuItem {
   icon?: LucideIcon;
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** Disables the item while offline. */
+  requiresNetwork?: boolean;
   onPress: () => void;
 }
 
@@ -15,6 +17,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Disables the confirm button while offline. */
+  requiresNetwork?: boolean;
   onConfirm: () => void;
 }
 

@@ -33,6 +33,7 @@ export function DialogSheet() {
               titleColor={item.isDestructive ? 'danger' : 'foreground'}
               isSelected={item.isSelected}
               trailing={item.isSelected ? undefined : null}
+              requiresNetwork={item.requiresNetwork}
               onPress={() => closeAndRun(item.onPress)}
             />
           ))}
@@ -47,6 +48,7 @@ export function DialogSheet() {
           <Button
             label={dialog.confirmLabel}
             variant={dialog.isDestructive ? 'danger' : 'primary'}
+            requiresNetwork={dialog.requiresNetwork}
             onPress={() => closeAndRun(dialog.onConfirm)}
           />
           <Button

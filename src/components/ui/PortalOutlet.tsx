@@ -1,8 +1,19 @@
-import { Fragment } from 'react';
+import { View } from 'react-native';
 
 import { usePortalStore } from '@/stores/usePortalStore';
 
+/** Stacks the portals in mounting order, and exposes only the last one to screen readers. */
 export function PortalOutlet() {
-  const portals = usePortalStore((state) => state.portals);
-  return Object.entries(portals).map(([id, content]) => <Fragment key={id}>{content}</Fragment>);
+  const portals = Object.entries(usePortalStore((state) => state.portals));
+  return portals.map(([id, content], index) => (
+    <View
+      key={id}
+      aria-hidden={index < portals.length - 1}
+      collapsable={false}
+      pointerEvents="box-none"
+      className="absolute inset-0"
+    >
+      {content}
+    </View>
+  ));
 }

@@ -2,9 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ColorToken, Tone } from '@/constants/theme';
+import { useIsOffline } from '@/stores/useConnectionStore';
+import { mergeClasses } from '@/utils/classNames';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -28,6 +31,8 @@ export interface RowProps {
   trailing?: ReactNode;
   /** Makes the row one choice of several, with a check mark when true. */
   isSelected?: boolean;
+  /** Disables the row while offline. */
+  requiresNetwork?: boolean;
   onPress?: () => void;
 }
 
@@ -45,8 +50,11 @@ export function Row({
   value,
   trailing,
   isSelected,
+  requiresNetwork,
   onPress,
 }: RowProps) {
+  const { t } = useTranslation();
+  const isBlockedOffline = useIsOffline() && !!requiresNetwork;
   const isChoice = isSelected !== undefined;
   const indicator = isChoice
     ? isSelected && <Icon icon={Check} />
@@ -78,8 +86,10 @@ export function Row({
     <Touchable
       role={isChoice ? 'radio' : 'button'}
       aria-checked={isSelected}
+      accessibilityHint={isBlockedOffline ? t('common.offline.actionHint') : undefined}
+      disabled={isBlockedOffline}
       onPress={() => onPress()}
-      className={className}
+      className={mergeClasses(className, isBlockedOffline && 'opacity-40')}
     >
       {content}
     </Touchable>

@@ -1,77 +1,17 @@
-import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeOut, SlideInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { MOTION_DURATION_MS } from '@/constants/theme';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useIsFocused } from 'expo-router';
 
 import { Portal } from './Portal';
-import { Text } from './Text';
+import { SheetPanel, type SheetProps } from './SheetPanel';
 
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/** A bottom sheet, open for as long as it is mounted. Its children are 12 points apart. */
-export function Sheet({ title, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  useBackHandler(onClose);
-  useEffect(() => Keyboard.dismiss(), []);
-
-  return (
+/**
+ * A bottom sheet, open for as long as it is mounted. Its children are 12 points apart. It is hidden
+ * while another screen, such as one opened by a notification, covers the screen that owns it.
+ */
+export function Sheet(props: SheetProps) {
+  const isFocused = useIsFocused();
+  return isFocused ? (
     <Portal>
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        entering={FadeIn.duration(MOTION_DURATION_MS)}
-        exiting={FadeOut.duration(MOTION_DURATION_MS)}
-        style={StyleSheet.absoluteFill}
-      >
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={{ flex: 1 }}
-        >
-          <View className="absolute inset-0 bg-scrim" />
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            className="grow"
-            style={{ minHeight: insets.top + 44 }}
-          />
-          <Animated.View
-            entering={SlideInDown.duration(MOTION_DURATION_MS)}
-            style={{ flexShrink: 1 }}
-          >
-            <View className="shrink rounded-t-3xl bg-background">
-              <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border" />
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{
-                  gap: 12,
-                  padding: 16,
-                  paddingTop: 6,
-                  paddingBottom: insets.bottom + 16,
-                }}
-              >
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-                {children}
-              </ScrollView>
-            </View>
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </Animated.View>
+      <SheetPanel {...props} />
     </Portal>
-  );
+  ) : null;
 }
