@@ -16,6 +16,8 @@ export const TONE_COLORS: Record<Tone, { text: ColorToken; tint: ColorToken }> =
   info: { text: 'info', tint: 'info-tint' },
 };
 
+/** Layouts hold up to 200% text. iOS offers over 350%, at which single words exceed the screen. */
+export const MAX_FONT_SCALE = 2;
 export const GUTTER = 16;
 export const TAB_BAR_HEIGHT = 64;
 export const MOTION_DURATION_MS = 240;

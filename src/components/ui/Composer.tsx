@@ -19,7 +19,7 @@ interface ComposerProps {
   leading?: ReactNode;
 }
 
-/** The message input in the footer of a StackScreen with `isChat`. */
+/** The message input in the footer of a StackScreen with `isChat`. It grows with its text. */
 export function Composer({
   label,
   text,
@@ -43,7 +43,6 @@ export function Composer({
         {leading}
         <Input
           multiline
-          numberOfLines={text ? 4 : 1}
           aria-label={label}
           placeholder={label}
           value={text}

@@ -1,6 +1,7 @@
 import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { usePalette, useScheme } from '@/hooks/useTheme';
 import { mergeClasses } from '@/utils/classNames';
 
@@ -16,6 +17,7 @@ export function Input({ hasError, className, onFocus, onBlur, ...props }: InputP
   const palette = usePalette();
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={scheme}
       placeholderTextColor={palette.muted}
       textAlignVertical={props.multiline ? 'top' : 'center'}

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import type { ColorToken } from '@/constants/theme';
+import { type ColorToken, MAX_FONT_SCALE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import { mergeClasses } from '@/utils/classNames';
 
@@ -31,6 +31,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       className={mergeClasses(VARIANT_CLASSES[variant], className)}
       style={[{ color: palette[color] }, style]}
