@@ -10,6 +10,9 @@ const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Sadyba uses the camera to attach photos and to scan guest passes.',
     NSPhotoLibraryUsageDescription:
       'Sadyba attaches the photos that you choose to posts and requests.',
+    // The share sheet's Save Image action needs it.
+    NSPhotoLibraryAddUsageDescription:
+      'Sadyba saves the passes and receipts that you choose to your photos.',
     NSFaceIDUsageDescription:
       'Sadyba uses Face ID to confirm that it is you who controls the alarm.',
   },
@@ -17,6 +20,8 @@ const PERMISSION_TEXTS = {
     NSCameraUsageDescription:
       'Sadyba використовує камеру, щоб додавати фото й сканувати перепустки.',
     NSPhotoLibraryUsageDescription: 'Sadyba додає обрані вами фото до дописів і звернень.',
+    NSPhotoLibraryAddUsageDescription:
+      'Sadyba зберігає обрані вами перепустки й квитанції у ваші фото.',
     NSFaceIDUsageDescription: 'Sadyba використовує Face ID, щоб охороною керували саме ви.',
   },
 };
@@ -35,6 +40,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: defaultTexts.NSPhotoLibraryAddUsageDescription,
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
@@ -47,12 +55,12 @@ const config: ExpoConfig = {
     },
     // A backup would copy one user's cache and unsent items to another phone.
     allowBackup: false,
-    // Libraries declare these by default; the app uses none of them.
+    // Libraries declare these by default; the app uses none of them. WRITE_EXTERNAL_STORAGE stays,
+    // because expo-image-picker requires it to take a photo on Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [

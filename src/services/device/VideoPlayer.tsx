@@ -1,5 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import type { VideoPlayerProps } from '../types';
 
@@ -17,6 +19,16 @@ export function VideoPlayer({ uri, onProgress, onError }: VideoPlayerProps) {
       player.play();
     }
   });
+  // expo-video pauses in the background and does not resume by itself.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') {
+        player.play();
+      }
+    });
+    return () => subscription.remove();
+  }, [player]);
+
   return (
     <VideoView
       player={player}

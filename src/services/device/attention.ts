@@ -9,6 +9,11 @@ import type { AttentionService } from '../types';
 
 const VIBRATION_PATTERN_MS = [0, 600, 400];
 
+/** The manifest allows rotation for the camera player, and only iOS has an initial orientation. */
+export function lockPortraitOrientation(): void {
+  lockAsync(OrientationLock.PORTRAIT_UP).catch(reportError);
+}
+
 export const attention: AttentionService = {
   keepScreenAwake() {
     const tag = randomUUID();
@@ -18,7 +23,7 @@ export const attention: AttentionService = {
 
   allowRotation() {
     lockAsync(OrientationLock.DEFAULT).catch(reportError);
-    return () => void lockAsync(OrientationLock.PORTRAIT_UP).catch(reportError);
+    return lockPortraitOrientation;
   },
 
   startSiren() {

@@ -23,7 +23,9 @@ async function downsizePhoto(asset: ImagePicker.ImagePickerAsset): Promise<Local
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();
   context.release();
-  return { uri, name: asset.fileName ?? 'photo.jpg', mime: 'image/jpeg', size: new File(uri).size };
+  // The original may be HEIC or PNG, and other apps identify a shared file by its extension.
+  const name = `${(asset.fileName ?? 'photo').replace(/\.\w+$/, '')}.jpg`;
+  return { uri, name, mime: 'image/jpeg', size: new File(uri).size };
 }
 
 /** Decodes one photo at a time, since several camera-sized bitmaps can exhaust memory. */

@@ -3,7 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Services } from '../types';
-import { attention } from './attention';
+import { attention, lockPortraitOrientation } from './attention';
 import { authenticateUser } from './authentication';
 import { files } from './files';
 import { Pager } from './Pager';
@@ -17,6 +17,7 @@ import { VideoPlayer } from './VideoPlayer';
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createDeviceServices(apiUrl: string): Services {
+  lockPortraitOrientation();
   return {
     apiUrl,
     secureStorage: {
