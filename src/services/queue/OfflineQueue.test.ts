@@ -70,20 +70,62 @@ test('a panic does not wait for a message that is still sending', async () => {
   await waitFor(() => expect(queue.store.getState().items).toMatchObject([{ kind: 'message' }]));
 });
 
-test('an item stored in the first database format is sent after migrating', async () => {
+/** Opens the queue on a database as the first release left it, holding one item. Never edit the SQL. */
+async function openVersion1Queue(kind: string, channel: string, payloadJson: string) {
   const services = createFakeServices();
-  await (
-    await services.openDatabase()
-  ).execAsync(`
-    CREATE TABLE cached_queries (user_id, query_key, data, updated_at, PRIMARY KEY (user_id, query_key));
-    CREATE TABLE queue_items (sequence INTEGER PRIMARY KEY AUTOINCREMENT, user_id, client_id UNIQUE,
-      kind, channel, payload, created_at, failure_message);
-    INSERT INTO queue_items VALUES (1, 'owner', 'c1', 'message', 'request:r1',
-      '{"requestId":"r1","text":"Hello","attachments":[]}', '2027-01-10T09:00:00Z', NULL);
+  const database = await services.openDatabase();
+  await database.execAsync(`
+    CREATE TABLE cached_queries (user_id TEXT NOT NULL, query_key TEXT NOT NULL, data TEXT NOT NULL,
+      updated_at INTEGER NOT NULL, PRIMARY KEY (user_id, query_key));
+    CREATE TABLE queue_items (sequence INTEGER PRIMARY KEY AUTOINCREMENT, user_id TEXT NOT NULL,
+      client_id TEXT NOT NULL UNIQUE, kind TEXT NOT NULL, channel TEXT NOT NULL,
+      payload TEXT NOT NULL, created_at TEXT NOT NULL, failure_message TEXT);
+    INSERT INTO queue_items VALUES
+      (1, 'owner', 'c1', '${kind}', '${channel}', '${payloadJson}', '2027-01-10T09:00:00Z', NULL);
     PRAGMA user_version = 1;`);
-  mockApi({ [MESSAGES]: {} });
+  return openQueue(services);
+}
 
-  await (await openQueue(services)).flushQueue();
+test('a message stored by version 1 is sent with its photo after an update', async () => {
+  mockApi({ 'POST /files': { id: 'f1' }, [MESSAGES]: {} });
+  const queue = await openVersion1Queue(
+    'message',
+    'request:r1',
+    `{"requestId":"r1","text":"Hello","attachments":[
+      {"id":"a1","uri":"file:///queue/a1","name":"photo.jpg","mime":"image/jpeg","size":1000}]}`,
+  );
 
-  expect(listCalls(MESSAGES)[0]?.body).toEqual({ clientId: 'c1', text: 'Hello', fileIds: [] });
+  await queue.flushQueue();
+
+  expect(listCalls(MESSAGES)[0]?.body).toEqual({ clientId: 'c1', text: 'Hello', fileIds: ['f1'] });
+});
+
+test('a panic stored by version 1 is sent after an update', async () => {
+  mockApi({ 'POST /security/panic': {} });
+  const queue = await openVersion1Queue('panic', 'panic', '{"pressedAt":"2027-01-10T09:00:00Z"}');
+
+  await queue.flushQueue();
+
+  expect(listCalls('POST /security/panic')[0]?.body).toEqual({
+    clientId: 'c1',
+    pressedAt: '2027-01-10T09:00:00Z',
+  });
+});
+
+test('a pass entry stored by version 1 is sent after an update', async () => {
+  mockApi({ 'POST /passes/p1/entries': {} });
+  const queue = await openVersion1Queue(
+    'passEntry',
+    'gate',
+    `{"passId":"p1","enteredAt":"2027-01-10T09:00:00Z","guestName":"Olha","houseNumber":"12",
+      "plate":null}`,
+  );
+
+  await queue.flushQueue();
+
+  expect(listCalls('POST /passes/p1/entries')[0]?.body).toEqual({
+    clientId: 'c1',
+    enteredAt: '2027-01-10T09:00:00Z',
+    isOffline: true,
+  });
 });
