@@ -7,13 +7,11 @@ from sqlalchemy import delete, select, update
 from sadyba.core.access import Actor, Role
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
-from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError, UnauthorizedError
+from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from sadyba.core.idempotency import claim_record_id
 from sadyba.core.queries import load_record
 from sadyba.core.realtime import get_household_room, publish_event
 from sadyba.core.updates import apply_changes
-from sadyba.features.accounts.models import User
-from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.polls.models import Poll, PollOption, Vote
 from sadyba.features.polls.notices import notify_opening, notify_result, publish_poll_change
 from sadyba.features.polls.queries import (
@@ -164,15 +162,7 @@ def adjust_vote_counts(poll: Poll, option_id: UUID, delta: int) -> None:
     )
 
 
-def lock_membership(actor: Actor) -> None:
-    """Serialize with `end_member_votes`, so that a vote cannot outlive a concurrent removal."""
-    statement = select(User.id).where(User.id == actor.id, IS_MEMBER).with_for_update(read=True)
-    if db.session.scalar(statement) is None:
-        raise UnauthorizedError
-
-
 def cast_vote(actor: Actor, poll_id: UUID, option_id: UUID) -> None:
-    lock_membership(actor)
     poll = load_poll(actor, poll_id, lock=True)
     if poll.per_house and actor.role is not Role.OWNER:
         raise ForbiddenError("owner_only", _("Only the owner of the house can vote in this poll."))
@@ -201,9 +191,8 @@ def end_member_votes(user_ids: list[UUID]) -> None:
     """Withdraw the users' votes in open per-person polls. A house's vote stands.
 
     A person who joins again is a new user and would otherwise be counted twice.
+    The caller has locked the users' sessions, so none of them is casting a vote.
     """
-    users = select(User.id).where(User.id.in_(user_ids)).order_by(User.id)
-    db.session.execute(users.with_for_update(key_share=True))
     is_members_vote = Vote.user_id.in_(user_ids)
     polls = (
         select(Poll)

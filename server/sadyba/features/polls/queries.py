@@ -40,11 +40,13 @@ ACTOR_VOTE = select(Vote.option_id).where(
 )
 HAS_VOTED = ACTOR_VOTE.scalar_subquery().is_not(None)
 
+HAS_VISIBLE_RESULTS = or_(IS_CLOSED, and_(IS_OPEN, Poll.live_results))
+
 OPTION_ROWS = (
     select(
         PollOption.id,
         PollOption.label,
-        case((or_(Poll.live_results, IS_CLOSED), PollOption.vote_count)).label("vote_count"),
+        case((HAS_VISIBLE_RESULTS, PollOption.vote_count)).label("vote_count"),
     )
     .where(PollOption.poll_id == Poll.id)
     .order_by(PollOption.position)

@@ -25,7 +25,6 @@ def list_questions(client, **query):
     "fields",
     [
         {"options": build_options(1)},
-        {"options": build_options(51)},
         {"options": [{"label": "Так"}, {"label": " так "}]},
         {"closesAt": "2020-01-01T00:00:00Z"},
     ],
@@ -34,6 +33,25 @@ def test_invalid_field_returns_422(manager, fields):
     response = manager.post("/polls", build_poll_fields(**fields))
 
     assert response.json["fields"].keys() == fields.keys()
+
+
+@pytest.mark.parametrize(("option_count", "expected"), [(50, 201), (51, 422)])
+def test_option_count_limit(manager, option_count, expected):
+    fields = build_poll_fields(options=build_options(option_count))
+
+    assert manager.post("/polls", fields).status_code == expected
+
+
+@pytest.mark.parametrize(("length", "expected"), [(200, 201), (201, 422)])
+def test_option_label_length_limit(manager, length, expected):
+    fields = build_poll_fields(options=[{"label": "я" * length}, {"label": "Gym"}])
+
+    assert manager.post("/polls", fields).status_code == expected
+
+
+@pytest.mark.parametrize(("length", "expected"), [(500, 201), (501, 422)])
+def test_question_length_limit(manager, length, expected):
+    assert manager.post("/polls", build_poll_fields(question="я" * length)).status_code == expected
 
 
 def test_retried_create_returns_the_first_poll(manager):
@@ -104,6 +122,12 @@ def test_draft_past_its_closing_time_cannot_be_opened(manager, time_machine):
     time_machine.move_to(get_now() + timedelta(days=4))
 
     assert update_status(manager, poll, "open").status_code == 422
+
+
+def test_draft_with_live_results_has_no_vote_counts(manager):
+    poll = create_poll(manager, status="draft", liveResults=True)
+
+    assert [option["voteCount"] for option in poll["options"]] == [None, None]
 
 
 def test_draft_cannot_be_closed(manager):
