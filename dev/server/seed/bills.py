@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from dev.server.sample_town import TIMEZONE, SampleTown, get_day, get_past_instant
 from sadyba.core.database import db
+from sadyba.core.months import get_period, shift_period
 from sadyba.features.bills.models import (
     Bill,
     Payment,
@@ -15,7 +16,7 @@ from sadyba.features.bills.models import (
     Utility,
 )
 from sadyba.features.bills.status import PENDING_DURATION
-from sadyba.features.bills.totals import shift_period
+from sadyba.features.towns.models import House
 
 POWER, WATER, GAS, MAINTENANCE = Utility.POWER, Utility.WATER, Utility.GAS, Utility.MAINTENANCE
 # House 12's charges in kopecks, from last month backwards.
@@ -58,12 +59,14 @@ class BillSeed:
 
     def add_month(self, login: str, month_index: int, percentage: int = 100) -> list[Bill]:
         due_date = get_due_date(month_index)
+        house = db.session.get_one(House, self.sample.users[login].house_id)
         bills = [
             Bill(
                 **self.sample.get_household_columns(login),
                 id=uuid4(),
+                house_sort_key=house.sort_key,
                 utility=utility,
-                period=shift_period(f"{get_day(0):%Y-%m}", -1 - month_index),
+                period=shift_period(get_period(get_day(0)), -1 - month_index),
                 amount=amount if utility is MAINTENANCE else amount * percentage // 100,
                 due_date=due_date,
                 created_at=get_noon(due_date - timedelta(days=12)) + timedelta(seconds=index),

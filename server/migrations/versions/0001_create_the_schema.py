@@ -1449,6 +1449,7 @@ def upgrade() -> None:
         "bills",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("town_id", sa.Uuid(), nullable=False),
+        sa.Column("house_sort_key", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "utility",
             sa.Enum(
@@ -1492,12 +1493,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bills")),
     )
     op.create_index(
-        "ix_bills_house_list", "bills", ["house_id", "period", "created_at", "id"], unique=False
+        "ix_bills_house_list",
+        "bills",
+        ["house_id", "period", "house_sort_key", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         "ix_bills_household_list",
         "bills",
-        ["household_id", "period", "created_at", "house_id", "id"],
+        ["household_id", "period", "house_sort_key", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -1517,21 +1521,21 @@ def upgrade() -> None:
     op.create_index(
         "ix_bills_open_by_town",
         "bills",
-        ["town_id", "period", "created_at", "house_id", "id", "due_date"],
+        ["town_id", "period", "house_sort_key", "created_at", "id", "due_date"],
         unique=False,
         postgresql_where=sa.text("paid_at IS NULL AND voided_at IS NULL"),
     )
     op.create_index(
         "ix_bills_paid_by_town",
         "bills",
-        ["town_id", "period", "created_at", "house_id", "id"],
+        ["town_id", "period", "house_sort_key", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("paid_at IS NOT NULL"),
     )
     op.create_index(
         "ix_bills_pending_by_town",
         "bills",
-        ["town_id", "period", "created_at", "house_id", "id"],
+        ["town_id", "period", "house_sort_key", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("pending_until IS NOT NULL"),
     )
@@ -1545,13 +1549,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_bills_town_list",
         "bills",
-        ["town_id", "period", "created_at", "house_id", "id"],
+        ["town_id", "period", "house_sort_key", "created_at", "id"],
         unique=False,
     )
     op.create_index(
         "ix_bills_void_by_town",
         "bills",
-        ["town_id", "period", "created_at", "house_id", "id"],
+        ["town_id", "period", "house_sort_key", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("voided_at IS NOT NULL"),
     )

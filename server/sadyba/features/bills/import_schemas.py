@@ -4,9 +4,9 @@ from typing import Annotated
 from pydantic import Field
 
 from sadyba.core.import_previews import ImportColumn, ImportForm, ImportPreview
+from sadyba.core.months import Period
 from sadyba.core.schemas import Day, Schema
 from sadyba.features.bills.models import Utility
-from sadyba.features.bills.schemas import Period
 
 
 class BillColumnMeaning(StrEnum):

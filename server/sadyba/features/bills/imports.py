@@ -163,10 +163,11 @@ def insert_bills(town_id: UUID, charges: list[Charge], form: BillImportForm) -> 
     rows = func.unnest(
         literal([charge.house.id for charge in charges], ARRAY(Uuid)),
         literal([charge.house.household_id for charge in charges], ARRAY(Uuid)),
+        literal([charge.house.sort_key for charge in charges], ARRAY(Text)),
         literal([charge.utility.value for charge in charges], ARRAY(Text)),
         literal([charge.label for charge in charges], ARRAY(Text)),
         literal([charge.amount for charge in charges], ARRAY(Integer)),
-    ).table_valued("house_id", "household_id", "utility", "label", "amount")
+    ).table_valued("house_id", "household_id", "house_sort_key", "utility", "label", "amount")
     bills = select(
         rows.render_derived(),
         func.gen_random_uuid().label("id"),

@@ -2,12 +2,12 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.database import Base, HouseholdRecord, TownRecord
 
-LIST_ORDER = ("period", "created_at", "house_id", "id")
+LIST_ORDER = ("period", "house_sort_key", "created_at", "id")
 OPEN_ROWS = text("paid_at IS NULL AND voided_at IS NULL")
 
 
@@ -39,7 +39,7 @@ class Bill(HouseholdRecord):
         ),
         Index("ix_bills_town_list", "town_id", *LIST_ORDER),
         Index("ix_bills_household_list", "household_id", *LIST_ORDER),
-        Index("ix_bills_house_list", "house_id", "period", "created_at", "id"),
+        Index("ix_bills_house_list", "house_id", *LIST_ORDER),
         # The trailing due_date lets a scan tell unpaid from overdue without reading the rows.
         Index(
             "ix_bills_open_by_town", "town_id", *LIST_ORDER, "due_date", postgresql_where=OPEN_ROWS
@@ -68,6 +68,8 @@ class Bill(HouseholdRecord):
         Index(None, "pending_until", postgresql_where=text("pending_until IS NOT NULL")),
     )
 
+    # A copy of House.sort_key, so that one index lists a month by house number.
+    house_sort_key: Mapped[str] = mapped_column(Text(collation="C"))
     utility: Mapped[Utility]
     # Set for the utility `other` only.
     label: Mapped[str | None]

@@ -1,7 +1,8 @@
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select, update
+from sqlalchemy import Connection, event, inspect, select, update
+from sqlalchemy.orm import Mapper
 
 from sadyba.core.access import Actor
 from sadyba.core.clock import get_now
@@ -75,6 +76,7 @@ def create_bill(actor: Actor, fields: BillCreate) -> UUID:
         id=claim.record_id,
         town_id=house.town_id,
         household_id=house.household_id,
+        house_sort_key=house.sort_key,
         **fields.model_dump(by_alias=False, exclude={"client_id"}),
     )
     normalize_label(bill)
@@ -116,3 +118,12 @@ def transfer_unpaid_bills(house: House) -> None:
         .where(Bill.house_id == house.id, IS_OPEN)
         .values(household_id=house.household_id)
     )
+
+
+@event.listens_for(House, "after_update")
+def copy_house_sort_key(_mapper: Mapper[House], connection: Connection, house: House) -> None:
+    """Keep `Bill.house_sort_key` current when `house` is renumbered."""
+    if inspect(house).attrs.sort_key.history.has_changes():
+        connection.execute(
+            update(Bill).where(Bill.house_id == house.id).values(house_sort_key=house.sort_key)
+        )

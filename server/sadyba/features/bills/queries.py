@@ -1,7 +1,8 @@
 from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, Uuid, and_, bindparam, case, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, Uuid, and_, bindparam, case, select
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.pagination import Page, Paginator
@@ -66,11 +67,11 @@ def build_bill_paginator(
         statement = statement.where(IS_OPEN)
     if has_house:
         statement = statement.where(Bill.house_id == bindparam("house_id", type_=Uuid()))
+    sort_keys: list[SQLColumnExpression[Any]] = [Bill.house_sort_key, Bill.created_at, Bill.id]
     if has_period:
         statement = statement.where(Bill.period == bindparam("period", type_=Text()))
-    return Paginator(
-        Page[BillResponse], statement, [Bill.period, Bill.created_at, Bill.house_id, Bill.id]
-    )
+        return Paginator(Page[BillResponse], statement, sort_keys, descending=False)
+    return Paginator(Page[BillResponse], statement, [Bill.period, *sort_keys])
 
 
 def list_bills(actor: Actor, query: BillListQuery) -> Page[BillResponse]:

@@ -44,7 +44,10 @@ routes = Router("bills")
 
 @routes.get("/bills", access=READERS)
 def list_bills(actor: Actor, query: BillListQuery) -> Page[BillResponse]:
-    """The latest period first. Void bills are listed only for a manager, with `status=void`."""
+    """By house number with `period`, otherwise the latest period first.
+
+    Void bills are listed only for a manager, with `status=void`.
+    """
     return queries.list_bills(actor, query)
 
 

@@ -4,14 +4,13 @@ from uuid import UUID
 
 from pydantic import Field
 
+from sadyba.core.months import Period
 from sadyba.core.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Day, Kopecks, OptionalName, Schema
 from sadyba.features.bills.models import Utility
 from sadyba.features.bills.payment_schemas import PaymentRecord
 from sadyba.features.bills.status import BillStatus
 from sadyba.features.bills.summary import BillSummary
-
-Period = Annotated[str, Field(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$", description="YYYY-MM")]
 
 
 class BillListQuery(PageQuery):

@@ -3,7 +3,7 @@
 from sqlalchemy import ColumnElement, Text, any_, bindparam, func, select, true
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_today
+from sadyba.core.months import get_current_period, shift_period
 from sadyba.core.pagination import Page, PageQuery, Paginator
 from sadyba.core.queries import (
     ACTOR_HOUSEHOLD_ID,
@@ -41,16 +41,6 @@ from sadyba.features.towns.models import House, Town
 CHART_MONTH_COUNT = 6
 
 
-def get_current_period(actor: Actor) -> str:
-    return f"{get_today(actor.timezone):%Y-%m}"
-
-
-def shift_period(period: str, month_offset: int) -> str:
-    year, month = map(int, period.split("-"))
-    year_offset, month_index = divmod(month - 1 + month_offset, 12)
-    return f"{year + year_offset}-{month_index + 1:02}"
-
-
 DUE_BILLS = (
     select(Bill.id)
     .where(IS_ACTOR_OPEN_BILL, IS_DUE)
@@ -75,7 +65,7 @@ OVERVIEW = BILL_SUMMARY.add_columns(
 def get_overview(actor: Actor) -> BillOverviewResponse:
     row = require_row(OVERVIEW, actor)
     amounts = {month["period"]: month["amount"] for month in row.pop("billed_months")}
-    last_period = max(amounts, default=get_current_period(actor))
+    last_period = max(amounts, default=get_current_period(actor.timezone))
     periods = [shift_period(last_period, offset) for offset in range(1 - CHART_MONTH_COUNT, 1)]
     return BillOverviewResponse(
         due_bill_ids=[bill["id"] for bill in row.pop("due_bills")],
@@ -103,7 +93,7 @@ MONTH_TOTALS = select(
 
 def get_month_totals(actor: Actor, query: BillTotalsQuery) -> BillTotalsResponse:
     row = require_row(
-        MONTH_TOTALS, actor, period=query.period, current_period=get_current_period(actor)
+        MONTH_TOTALS, actor, period=query.period, current_period=get_current_period(actor.timezone)
     )
     return BillTotalsResponse.model_validate(row)
 

@@ -10,13 +10,13 @@ from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from sadyba.core.idempotency import claim_record_id
+from sadyba.core.months import get_current_period, shift_period
 from sadyba.core.queries import build_household_scope, load_record
 from sadyba.core.realtime import get_household_room, get_role_room, publish_event
 from sadyba.core.updates import apply_changes
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.files.operations import set_attachments
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
-from sadyba.features.meters.periods import get_current_period, list_open_periods
 from sadyba.features.meters.plausibility import check_reading_values, check_upper_bounds
 from sadyba.features.meters.queries import build_meter_scope
 from sadyba.features.meters.schemas import (
@@ -106,8 +106,14 @@ def delete_meter(actor: Actor, meter_id: UUID) -> None:
     db.session.delete(meter)
 
 
+def list_open_periods(actor: Actor) -> list[str]:
+    """Return the periods that accept readings: the previous month and the current one."""
+    current_period = get_current_period(actor.timezone)
+    return [shift_period(current_period, -1), current_period]
+
+
 def check_accepts_reading(actor: Actor, meter: Meter, period: str) -> None:
-    if period not in list_open_periods(actor.timezone):
+    if period not in list_open_periods(actor):
         raise InvalidFieldError("period", _("Readings are accepted for this month and the last."))
     if not meter.active:
         raise ConflictError("meter_inactive", _("This meter is no longer in use."))
@@ -157,7 +163,7 @@ def create_reading(actor: Actor, meter_id: UUID, fields: MeterReadingCreate) -> 
 
 def check_household_may_edit(actor: Actor, meter: Meter, reading: MeterReading) -> None:
     is_latest = reading.period == meter.last_period
-    is_open = reading.period in list_open_periods(actor.timezone)
+    is_open = reading.period in list_open_periods(actor)
     if reading.corrected_at or not (is_latest and is_open):
         message = _("Only the management company can change this reading now.")
         raise ConflictError("reading_locked", message)

@@ -9,8 +9,8 @@ from sqlalchemy import select
 
 from sadyba.core.database import db
 from sadyba.core.errors import ConflictError, InvalidFieldError
+from sadyba.core.months import count_months_between
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
-from sadyba.features.meters.periods import count_months_between
 from sadyba.features.meters.schemas import MeterReadingValues
 
 HISTORY_READING_COUNT = 6

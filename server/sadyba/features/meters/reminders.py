@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sadyba.core.access import Actor
 from sadyba.core.clock import get_today
 from sadyba.core.database import db
+from sadyba.core.months import get_period
 from sadyba.features.accounts.models import User
 from sadyba.features.meters.models import Meter, MeterReminder
 from sadyba.features.meters.operations import METERS_PATH
@@ -38,7 +39,7 @@ def update_settings(actor: Actor, settings: MeterSettings) -> None:
 
 def is_reminder_due(reminder: MeterReminder, local_time: datetime) -> bool:
     """A reminder that was missed during a worker outage stays due until the month ends."""
-    if reminder.reminder_day is None or reminder.last_sent_period == f"{local_time:%Y-%m}":
+    if reminder.reminder_day is None or reminder.last_sent_period == get_period(local_time):
         return False
     today = local_time.date()
     _first_weekday, day_count = monthrange(today.year, today.month)

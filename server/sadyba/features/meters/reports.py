@@ -5,10 +5,10 @@ from functools import cache
 from sqlalchemy import String, and_, bindparam, func, or_, select, true
 
 from sadyba.core.access import Actor
+from sadyba.core.months import get_current_period
 from sadyba.core.pagination import Page, Paginator
 from sadyba.core.queries import ACTOR_TOWN_ID, require_row
 from sadyba.features.meters.models import Meter, MeterReading
-from sadyba.features.meters.periods import get_current_period
 from sadyba.features.meters.schemas import (
     MeterPeriodQuery,
     MeterReportResponse,

@@ -7,6 +7,7 @@ from uuid import UUID
 from flask_babel import gettext as _
 from pydantic import BeforeValidator, Field, WithJsonSchema
 
+from sadyba.core.months import Period
 from sadyba.core.pagination import PageQuery
 from sadyba.core.schemas import (
     BlankAsNone,
@@ -35,7 +36,6 @@ MeterValue = Annotated[
     WithJsonSchema({"type": "string", "pattern": METER_VALUE_PATTERN}),
 ]
 OptionalMeterValue = Annotated[MeterValue | None, BlankAsNone]
-Period = Annotated[str, Field(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
 PhotoIds = Annotated[list[UUID], Field(max_length=2)]
 
 

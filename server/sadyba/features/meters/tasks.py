@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.jobs import run_periodically
+from sadyba.core.months import get_period
 from sadyba.features.meters.models import MeterReminder
 from sadyba.features.meters.reminders import is_reminder_due, remind_missing_houses
 from sadyba.features.towns.models import Town
@@ -22,5 +23,5 @@ def send_meter_reminders() -> None:
     for reminder, timezone in db.session.execute(TOWN_REMINDERS).all():
         local_time = get_now().astimezone(ZoneInfo(timezone))
         if is_reminder_due(reminder, local_time):
-            reminder.last_sent_period = f"{local_time:%Y-%m}"
+            reminder.last_sent_period = get_period(local_time)
             remind_missing_houses(reminder.town_id, reminder.last_sent_period)

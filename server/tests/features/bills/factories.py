@@ -23,6 +23,7 @@ class BillFactory(HouseholdRecordFactory):
     class Meta:
         model = Bill
 
+    house_sort_key = LazyAttribute(lambda bill: bill.house.sort_key)
     utility = Utility.POWER
     period = Sequence(lambda index: f"{2000 + index // 12 % 20}-{index % 12 + 1:02}")
     amount = 100_00

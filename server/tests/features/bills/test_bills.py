@@ -11,11 +11,16 @@ from tests.features.bills.factories import (
     record_payment,
 )
 from tests.support.client import run_concurrently
+from tests.support.factories import HouseFactory
 
 
 def create_bill(manager, house, **fields):
     defaults = {"utility": "gas", "period": "2027-04", "amount": 358_10, "dueDate": "2099-05-20"}
     return manager.post("/bills", {"houseId": str(house.id), **defaults, **fields})
+
+
+def list_house_numbers(bills):
+    return [bill["houseNumber"] for bill in bills]
 
 
 def test_created_bill_is_unpaid_for_the_household(manager, resident, house):
@@ -56,9 +61,17 @@ def test_other_bills_with_different_labels_share_a_month(manager, house):
     assert create_bill(manager, house, utility="other", label="Gate remote").status_code == 201
 
 
-@pytest.mark.parametrize(
-    "fields", [{"amount": 0}, {"amount": 10_000_000_01}, {"amount": 1.5}, {"period": "2027-13"}]
-)
+@pytest.mark.parametrize(("amount", "expected"), [(10_000_000_00, 201), (10_000_000_01, 422)])
+def test_amount_limit(manager, house, amount, expected):
+    assert create_bill(manager, house, amount=amount).status_code == expected
+
+
+@pytest.mark.parametrize(("length", "expected"), [(200, 201), (201, 422)])
+def test_label_length_limit(manager, house, length, expected):
+    assert create_bill(manager, house, utility="other", label="я" * length).status_code == expected
+
+
+@pytest.mark.parametrize("fields", [{"amount": 0}, {"amount": 1.5}, {"period": "2027-13"}])
 def test_invalid_field_returns_422(manager, house, fields):
     assert create_bill(manager, house, **fields).status_code == 422
 
@@ -71,6 +84,25 @@ def test_list_pages_from_the_latest_period(owner, house):
     items = first_page["items"] + owner.list_items("/bills", cursor=first_page["nextCursor"])
 
     assert [bill["period"] for bill in items] == ["2027-04", "2027-03", "2027-02"]
+
+
+def test_month_is_paged_in_the_natural_order_of_house_numbers(manager, town):
+    for number in ("100", "9", "20"):
+        create_bill(manager, HouseFactory(town=town, number=number))
+
+    first_page = manager.get("/bills?period=2027-04&limit=2").json
+    last_items = manager.list_items("/bills", period="2027-04", cursor=first_page["nextCursor"])
+
+    assert list_house_numbers(first_page["items"] + last_items) == ["9", "20", "100"]
+
+
+def test_bills_of_a_renumbered_house_sort_by_its_new_number(manager, town, house):
+    create_bill(manager, house)
+    create_bill(manager, HouseFactory(town=town, number="20"))
+
+    manager.patch(f"/houses/{house.id}", {"number": "30"})
+
+    assert list_house_numbers(manager.list_items("/bills", period="2027-04")) == ["20", "30"]
 
 
 @pytest.mark.parametrize("status", ["unpaid", "overdue", "paid", "pending", "void"])

@@ -159,3 +159,32 @@ def test_invalid_column_mapping_returns_422(manager):
     response = import_file(manager, TABLE, columnMapping='{"1": "salary"}')
 
     assert "columnMapping" in response.json["fields"]
+
+
+def test_imported_bills_are_listed_by_house_number(manager, town):
+    HouseFactory(town=town, number="9")
+    import_file(manager, "house,gas\n14,1\n9,1\n12,1\n")
+
+    bills = manager.list_items("/bills", period="2027-04")
+
+    assert [bill["houseNumber"] for bill in bills] == ["9", "12", "14"]
+
+
+@pytest.mark.parametrize(("amount", "expected"), [("10000000.00", 200), ("10000000.01", 422)])
+def test_amount_limit(manager, amount, expected):
+    assert import_file(manager, f"house,gas\n12,{amount}\n").status_code == expected
+
+
+@pytest.mark.parametrize(("row_count", "expected"), [(50_000, 200), (50_001, 422)])
+def test_row_count_limit(manager, row_count, expected):
+    content = "house,gas\n12,100\n" + "14,0\n" * (row_count - 1)
+
+    assert import_file(manager, content).status_code == expected
+
+
+@pytest.mark.parametrize(("size", "expected"), [(15 * 2**20, 200), (15 * 2**20 + 1, 413)])
+def test_file_size_limit(manager, size, expected):
+    padding_row = "14,0," + "x" * 10_000 + "\n"
+    content = "house,gas,notes\n12,100,\n" + padding_row * (size // len(padding_row) + 1)
+
+    assert import_file(manager, content[:size]).status_code == expected

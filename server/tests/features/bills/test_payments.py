@@ -156,3 +156,8 @@ def test_online_payment_cannot_be_undone(manager, town, payment):
     report_payment(town, payment)
 
     assert manager.post(f"/payments/{payment['id']}/undo").json["code"] == "online_payment"
+
+
+@pytest.mark.parametrize(("length", "expected"), [(200, 201), (201, 422)])
+def test_manual_payment_note_length_limit(manager, bill, length, expected):
+    assert record_payment(manager, bill, note="я" * length).status_code == expected

@@ -134,3 +134,13 @@ def test_summary_is_the_next_event_that_is_not_cancelled(owner, town):
     summary = fetch_summary(owner, select_next_event_summary(Role.OWNER))
 
     assert (summary["title"], summary["is_going"], summary["going_count"]) == ("next", True, 1)
+
+
+@pytest.mark.parametrize(
+    ("field", "limit"), [("title", 200), ("place", 200), ("description", 10_000)]
+)
+@pytest.mark.parametrize(("excess", "expected"), [(0, 201), (1, 422)])
+def test_text_length_limit(manager, field, limit, excess, expected):
+    fields = build_event_fields() | {field: "я" * (limit + excess)}
+
+    assert manager.post("/events", fields).status_code == expected

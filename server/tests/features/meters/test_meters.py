@@ -57,3 +57,9 @@ def test_deactivated_meter_refuses_readings(owner, house):
     owner.patch(f"/meters/{meter.id}", {"active": False})
 
     assert submit_reading(owner, meter, "1").json["code"] == "meter_inactive"
+
+
+@pytest.mark.parametrize("field", ["name", "serialNumber"])
+@pytest.mark.parametrize(("length", "expected"), [(200, 201), (201, 422)])
+def test_text_length_limit(owner, field, length, expected):
+    assert owner.post("/meters", {"utility": "gas", field: "я" * length}).status_code == expected

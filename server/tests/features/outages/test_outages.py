@@ -137,3 +137,10 @@ def test_summary_lists_current_then_planned_outages(owner, town):
     outages = fetch_summary(owner, select_outage_summary())
 
     assert [outage["status"] for outage in outages] == ["current", "planned"]
+
+
+@pytest.mark.parametrize(("length", "expected"), [(1000, 201), (1001, 422)])
+def test_description_length_limit(manager, length, expected):
+    fields = build_outage_fields(description="я" * length)
+
+    assert manager.post("/outages", fields).status_code == expected
