@@ -14,6 +14,7 @@ defineScreenshots('events', [
       await phone.pressButton(texts.events.cancel.label);
     },
   },
+  { name: 'new-event', login: 'manager', path: '/events/new' },
   {
     name: 'edit-event',
     login: 'manager',

@@ -23,6 +23,15 @@ defineScreenshots('meters', [
     },
     prepare: ({ phone, texts }) => phone.getInput(texts.meters.reading.dayValue).fill('16890,5'),
   },
+  {
+    name: 'edit-reading',
+    login: 'manager',
+    async path(town) {
+      const readingsPath = `${await meterPath(town)}/readings`;
+      const [reading] = await town.listItems('manager', readingsPath);
+      return `${readingsPath}/${reading?.id}`;
+    },
+  },
   { name: 'new-meter', login: 'manager', path: '/meters/new' },
   { name: 'report', login: 'manager', path: '/meters', states: ['empty', 'loading'] },
   {

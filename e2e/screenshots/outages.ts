@@ -31,5 +31,10 @@ defineScreenshots('outages', [
     states: ['offline'],
   },
   { name: 'current-outage', login: 'manager', path: createCurrentOutage },
+  {
+    name: 'edit-outage',
+    login: 'manager',
+    path: async (town) => `${await createCurrentOutage(town)}/edit`,
+  },
   { name: 'new-outage', login: 'manager', path: '/outages/new' },
 ]);

@@ -11,6 +11,11 @@ defineScreenshots('polls', [
   { name: 'closed-poll', login: 'owner', path: openFirstPoll('closed') },
   { name: 'draft', login: 'manager', path: openFirstPoll('draft') },
   {
+    name: 'edit-poll',
+    login: 'manager',
+    path: async (town) => `${await openFirstPoll('draft')(town)}/edit`,
+  },
+  {
     name: 'closing-time',
     login: 'manager',
     path: openFirstPoll('open'),

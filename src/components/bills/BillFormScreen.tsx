@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useBillForm } from '@/hooks/bills/useBills';
 import { usePeriodOptions } from '@/hooks/bills/usePeriodOptions';
+import { useResetHiddenField } from '@/hooks/useResetHiddenField';
 import type { BillResponse } from '@/http/generated/api.schemas';
 import { createBillBody, createBillBodyLabelMaxOne } from '@/http/generated/validation';
 
@@ -23,7 +24,8 @@ export function BillFormScreen({ bill, initialHouseId }: BillFormScreenProps) {
   const { t } = useTranslation();
   const form = useBillForm(bill, initialHouseId);
   const { control } = form;
-  const utility = useWatch({ control, name: 'utility' });
+  const hasLabel = useWatch({ control, name: 'utility' }) === 'other';
+  useResetHiddenField(form, 'label', hasLabel);
   const periodOptions = usePeriodOptions(bill?.period);
   const utilityOptions = createBillBody.shape.utility.options.map((value) => ({
     value,
@@ -47,7 +49,7 @@ export function BillFormScreen({ bill, initialHouseId }: BillFormScreenProps) {
         label={t('bills.fields.utility')}
         options={utilityOptions}
       />
-      {utility === 'other' && (
+      {hasLabel && (
         <TextField
           control={control}
           name="label"

@@ -7,6 +7,7 @@ import { useBill } from '@/hooks/bills/useBills';
 import { useRouteId } from '@/hooks/useRouteId';
 import { useIsManager } from '@/hooks/useSession';
 
+import { AmountDetailSkeleton } from './AmountDetailSkeleton';
 import { BillAction } from './BillAction';
 import { BillDetail } from './BillDetail';
 import { BillMenuButton } from './BillMenuButton';
@@ -16,7 +17,7 @@ export function BillScreen() {
   const isManager = useIsManager();
   const query = useBill(useRouteId());
   return (
-    <QueryScreen title={t('bills.detail.title')} query={query}>
+    <QueryScreen title={t('bills.detail.title')} query={query} skeleton={<AmountDetailSkeleton />}>
       {(bill) => (
         <StackScreen
           title={t('bills.detail.title')}

@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/useServices';
 import { useIsManager } from '@/hooks/useSession';
 import { showErrorToast } from '@/services/i18n';
 
+import { AmountDetailSkeleton } from './AmountDetailSkeleton';
 import { PaymentReceipt } from './PaymentReceipt';
 import { UndoPaymentButton } from './UndoPaymentButton';
 
@@ -29,7 +30,7 @@ export function PaymentScreen() {
   }
 
   return (
-    <QueryScreen title={t('bills.payment.title')} query={query}>
+    <QueryScreen title={t('bills.payment.title')} query={query} skeleton={<AmountDetailSkeleton />}>
       {(payment) => (
         <StackScreen
           title={t('bills.payment.title')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipBar } from '@/components/ui/ChipBar';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MonthStepper } from '@/components/ui/MonthStepper';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { useBillTotals, useTownBills } from '@/hooks/bills/useBills';
@@ -12,7 +13,6 @@ import type { BillStatus } from '@/http/generated/api.schemas';
 import { AmountCardSkeleton } from './AmountCardSkeleton';
 import { BillRow } from './BillRow';
 import { MonthTotalsCard } from './MonthTotalsCard';
-import { PeriodStepper } from './PeriodStepper';
 import { TownBillLinks } from './TownBillLinks';
 
 const STATUSES: BillStatus[] = ['unpaid', 'overdue', 'pending', 'paid', 'void'];
@@ -41,7 +41,7 @@ export function TownBillList({ latestPeriod, reviewCount }: TownBillListProps) {
       onRefresh={() => Promise.all([billsQuery.refetch(), totalsQuery.refetch()])}
       header={
         <>
-          <PeriodStepper period={period} onChange={setSelectedPeriod} />
+          <MonthStepper month={period} onChange={setSelectedPeriod} />
           <QueryView query={totalsQuery} skeleton={<AmountCardSkeleton />}>
             {(totals) => totals.billCount > 0 && <MonthTotalsCard totals={totals} />}
           </QueryView>

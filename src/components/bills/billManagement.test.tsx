@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBill, createPayment, HOUSE_ID } from '@/testing/bills';
 import { pressButton, typeText } from '@/testing/interactions';
-import { createPage, listCalls, mockApi } from '@/testing/mockApi';
+import { createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { BillScreen } from './BillScreen';
@@ -29,7 +29,7 @@ test('the previous month is counted from the latest billed one', async () => {
   mockApi({ 'GET /bills/totals': { period: '2027-01', billCount: 0, reviewCount: 0 } });
   await renderScreen(BillsScreen, { role: 'manager' });
 
-  await pressButton('Previous month');
+  await pressButton('December 2026');
 
   expect(listCalls('GET /bills').at(-1)?.params.period).toBe('2026-12');
 });
@@ -71,6 +71,18 @@ test('a bill of zero is rejected', async () => {
   expect(await screen.findByText('This value isn’t valid.')).toBeOnTheScreen();
 });
 
+test('a bill is issued although its hidden label was too long', async () => {
+  await renderScreen(NewBillScreen, HOUSE_OPTIONS);
+
+  await pressButton('Other');
+  await typeText('What it is for', 'x'.repeat(201));
+  await pressButton('Gas');
+  await typeText('Amount', '1500');
+  await pressButton('Issue bill');
+
+  expect(listCalls('POST /bills')[0]?.body).toMatchObject({ utility: 'gas', label: null });
+});
+
 test('a correction sends the amount in kopecks', async () => {
   mockApi({ 'PATCH /bills/gas': createBill() });
   await renderScreen(EditBillScreen, BILL_OPTIONS);
@@ -100,6 +112,22 @@ test('a manual payment needs a selected bill', async () => {
   // The query treats a toast beside a modal sheet as hidden.
   const options = { includeHiddenElements: true };
   expect(await screen.findByText('Tick the bills that were paid.', options)).toBeOnTheScreen();
+});
+
+test('a manual payment of other bills after a failure gets a new clientId', async () => {
+  mockApi({
+    'GET /bills': createPage([createBill(), createBill({ id: 'power', utility: 'power' })]),
+    'POST /payments/manual': createErrorReply(503, 'unavailable', 'Try later.'),
+  });
+  await renderScreen(BillsScreen, HOUSE_OPTIONS);
+  await pressButton('Record a payment');
+  await pressButton(/Record 716,20/);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Gas/ }));
+  await pressButton(/Record 358,10/);
+
+  const clientIds = listCalls('POST /payments/manual').map(({ body }) => body.clientId);
+  expect(new Set(clientIds).size).toBe(2);
 });
 
 test.each([

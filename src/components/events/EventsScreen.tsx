@@ -16,6 +16,7 @@ import { useIsManager } from '@/hooks/useSession';
 import type { EventCategory, EventPeriod } from '@/http/generated/api.schemas';
 
 import { EventCard } from './EventCard';
+import { EventsSkeleton } from './EventsSkeleton';
 import { EVENT_CATEGORIES } from './eventCategories';
 
 const PERIODS: EventPeriod[] = ['upcoming', 'past'];
@@ -42,6 +43,7 @@ export function EventsScreen() {
         query={events}
         layout="cards"
         renderItem={(event) => <EventCard event={event} />}
+        skeleton={<EventsSkeleton />}
         getSectionLabel={(event) => calendar.formatMonth(event.startsAt)}
         header={
           <>

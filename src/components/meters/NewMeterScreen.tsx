@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchField } from '@/components/ui/SwitchField';
 import { TextField } from '@/components/ui/TextField';
 import { useNewMeterForm } from '@/hooks/meters/useMeters';
+import { useResetHiddenField } from '@/hooks/useResetHiddenField';
 import { useIsManager } from '@/hooks/useSession';
 import { MeterUtility } from '@/http/generated/api.schemas';
 import { createMeterBodyNameMaxOne } from '@/http/generated/validation';
@@ -20,6 +21,7 @@ export function NewMeterScreen() {
   const { control } = form;
   const [utility, hasNightZone] = useWatch({ control, name: ['utility', 'hasNightZone'] });
   const hasTwoZones = utility === 'power' && hasNightZone;
+  useResetHiddenField(form, 'initialNightValue', hasTwoZones);
   const unit = t(`meters.units.${utility}`);
 
   return (

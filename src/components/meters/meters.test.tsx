@@ -124,6 +124,8 @@ describe('reading form', () => {
 });
 
 describe('meter', () => {
+  const houseId = '7b0f6c1e-5d0a-4c56-9f6e-2f4a8d9c1b3e';
+
   test('charts the consumption of both zones', async () => {
     mockReadings({ ...READING, nightConsumption: 5 }, { ...READING, id: 'old', period: '2027-03' });
     await renderScreen(MeterScreen, { params });
@@ -147,7 +149,6 @@ describe('meter', () => {
   });
 
   test('loses its night zone when the utility changes from power', async () => {
-    const houseId = '7b0f6c1e-5d0a-4c56-9f6e-2f4a8d9c1b3e';
     await renderScreen(NewMeterScreen, { params: { houseId } });
 
     await pressButton('Power');
@@ -159,6 +160,18 @@ describe('meter', () => {
       utility: 'gas',
       hasNightZone: false,
     });
+  });
+
+  test('is saved although its hidden night field was invalid', async () => {
+    await renderScreen(NewMeterScreen, { params: { houseId } });
+
+    await pressButton('Power');
+    await pressButton('Day and night zones');
+    await typeText('Starting night reading (optional)', '1,2,3');
+    await pressButton('Day and night zones');
+    await pressButton('Save');
+
+    expect(listCalls('POST /meters')[0]?.body).toMatchObject({ initialNightValue: null });
   });
 });
 

@@ -1,6 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
@@ -15,6 +13,7 @@ import { showConfirmation } from '@/stores/useDialogStore';
 import { showToast } from '@/stores/useToastStore';
 
 import { BILL_RESOURCES } from './useBills';
+import { usePaymentClientIds } from './usePaymentClientIds';
 
 export function usePayment(paymentId: string) {
   return useQuery({
@@ -28,20 +27,13 @@ export function usePayment(paymentId: string) {
 export function useCheckout(onStarted?: () => void) {
   const { t } = useTranslation();
   const { openBrowser } = useServices();
-  // A retry of the same bills repeats its clientId. Other bills must not get that payment back.
-  const clientIdsRef = useRef(new Map<string, string>());
-
-  function getClientId(billIds: string[]): string {
-    const clientId = clientIdsRef.current.get(billIds.join()) ?? randomUUID();
-    clientIdsRef.current.set(billIds.join(), clientId);
-    return clientId;
-  }
+  const { getClientId, clearClientIds } = usePaymentClientIds();
 
   const { mutate: startPayment, isPending } = useApiMutation({
     mutationFn: (billIds: string[]) => createPayment({ billIds, clientId: getClientId(billIds) }),
     invalidates: BILL_RESOURCES,
     onSuccess: ({ paymentUrl }) => {
-      clientIdsRef.current.clear();
+      clearClientIds();
       openBrowser(paymentUrl).catch(showErrorToast);
       onStarted?.();
     },
@@ -69,10 +61,11 @@ export function useCheckout(onStarted?: () => void) {
 export function useManualPaymentForm(bills: BillResponse[], onSuccess: () => void) {
   const { t } = useTranslation();
   const billIds = bills.map((bill) => bill.id);
+  const { getClientId } = usePaymentClientIds();
   const form = useApiForm({
     schema: createManualPaymentBody.omit({ billIds: true }),
     defaultValues: { method: 'cash' as ManualPaymentCreateMethod, note: '' },
-    submit: (fields) => createManualPayment({ ...fields, billIds }),
+    submit: (fields) => createManualPayment({ ...fields, billIds, clientId: getClientId(billIds) }),
     invalidates: BILL_RESOURCES,
     successMessage: t('bills.manualPayment.done'),
     onSuccess,
