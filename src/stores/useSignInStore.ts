@@ -5,5 +5,6 @@ export const useSignInStore = create(() => ({
   email: '',
   code: '',
   inviteCode: '',
+  displayName: '',
   codeRequestedAt: 0,
 }));

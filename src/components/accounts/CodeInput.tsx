@@ -12,6 +12,13 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
+/** Digits appended to `previousCode` replace it if the result would exceed CODE_LENGTH. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const replacesCode = digits.length > CODE_LENGTH && digits.startsWith(previousCode);
+  return digits.slice(replacesCode ? previousCode.length : 0).slice(0, CODE_LENGTH);
+}
+
 /** Six boxes under one transparent input, so that paste and autofill work. */
 export function CodeInput({ label, code, hasError, onChange }: CodeInputProps) {
   return (
@@ -37,7 +44,7 @@ export function CodeInput({ label, code, hasError, onChange }: CodeInputProps) {
         caretHidden
         aria-label={label}
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseCode(text, code))}
         inputMode="numeric"
         autoComplete="one-time-code"
         className="absolute inset-0 text-transparent opacity-[0.02]"

@@ -22,6 +22,7 @@ beforeEach(() => {
     email: 'olena@sadyba.test',
     code: '482915',
     inviteCode: '',
+    displayName: '',
     codeRequestedAt: Date.parse(NOW),
   });
 });
@@ -59,6 +60,17 @@ test('a pasted code with a space signs in', async () => {
   expect(useSessionStore.getState().session?.token).toBe('new-token');
 });
 
+test.each(['12', '111111'])('a code pasted after "%s" replaces it', async (previousCode) => {
+  mockApi({ 'POST /auth/verify': createErrorReply(422, 'code_invalid', 'Wrong code.') });
+  await renderScreen(CodeScreen, SIGNED_OUT);
+  await typeText('Code from the e-mail', previousCode);
+  await advanceTime(100);
+
+  await typeText('Code from the e-mail', `${previousCode}654321`);
+
+  expect(listCalls('POST /auth/verify').at(-1)?.body.code).toBe('654321');
+});
+
 test('an e-mail without an account continues to the invite', async () => {
   mockApi({ 'POST /auth/verify': createErrorReply(409, 'invite_required', 'Enter your invite.') });
   const { getPathname } = await renderScreen(CodeScreen, SIGNED_OUT);
@@ -87,6 +99,17 @@ test('joining needs a name', async () => {
 
   expect(await screen.findByText('Fill in this field.')).toBeVisible();
   expect(listCalls('POST /auth/verify')).toEqual([]);
+});
+
+test('the invite and name are kept when the e-mail code has expired', async () => {
+  mockApi({ 'POST /auth/verify': createErrorReply(422, 'code_expired', 'Expired.') });
+  await renderScreen(InviteCodeScreen, SIGNED_OUT);
+  await typeText('Invite code', 'K7MQ2XHD');
+  await typeText('Your name', 'Taras');
+
+  await pressButton('Join the town');
+
+  expect(useSignInStore.getState()).toMatchObject({ inviteCode: 'K7MQ2XHD', displayName: 'Taras' });
 });
 
 test('an invite link fills in the invite code', async () => {

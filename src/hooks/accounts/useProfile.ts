@@ -21,7 +21,7 @@ export function useProfileForm() {
     schema: PROFILE_SCHEMA,
     defaultValues: { displayName: user.displayName, phone: user.phone },
     submit: ({ displayName, phone }) => updateProfile({ displayName, phone }),
-    invalidates: ['profile', 'members', 'posts'],
+    invalidates: ['profile', 'members', 'houses', 'posts', 'comments'],
     successMessage: t('common.saved'),
     onSuccess: goBack,
   });

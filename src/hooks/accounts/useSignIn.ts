@@ -82,11 +82,13 @@ export function useVerifyCode() {
 }
 
 export function useJoinForm() {
+  const draft = useSignInStore.getState();
   return useApiForm({
     schema: JOIN_SCHEMA,
-    defaultValues: { inviteCode: useSignInStore.getState().inviteCode, displayName: '' },
+    defaultValues: { inviteCode: draft.inviteCode, displayName: draft.displayName },
     submit: ({ inviteCode, displayName }) => {
-      useSignInStore.setState({ inviteCode });
+      // Stored because `code_expired` unmounts this form.
+      useSignInStore.setState({ inviteCode, displayName });
       return verifyCode({ inviteCode, displayName });
     },
     onSuccess: useCompleteSignIn(),
