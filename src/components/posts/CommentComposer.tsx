@@ -15,6 +15,11 @@ export function CommentComposer({ postId }: { postId: string }) {
   const hasText = !!text.trim();
   useDiscardConfirmation(hasText);
 
+  function removeSentText(sentText: string): void {
+    // The input stays editable during the request, so it can hold more than `sentText`.
+    setText((currentText) => currentText.replace(sentText, '').trimStart());
+  }
+
   return (
     <Composer
       label={t('posts.commentPlaceholder')}
@@ -23,7 +28,7 @@ export function CommentComposer({ postId }: { postId: string }) {
       lengthLimit={createCommentBodyTextMax}
       canSend={hasText && !isOffline}
       isSending={createComment.isPending}
-      onSend={() => createComment.mutate(text, { onSuccess: () => setText('') })}
+      onSend={() => createComment.mutate(text, { onSuccess: () => removeSentText(text) })}
     />
   );
 }

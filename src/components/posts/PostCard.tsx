@@ -24,7 +24,7 @@ export function PostCard({ post }: { post: PostResponse }) {
   return (
     <Card onPress={() => router.push(`/posts/${post.id}`)} className="p-0">
       {coverImage && (
-        <View className="aspect-[2/1] flex-row items-start gap-2 bg-inset p-3">
+        <View className="aspect-[5/2] flex-row items-start gap-2 bg-inset p-3">
           <FileImage file={coverImage} />
           <View className="flex-1">
             <PostBadges post={post} />
@@ -35,7 +35,7 @@ export function PostCard({ post }: { post: PostResponse }) {
       <View className="gap-1 p-4">
         {!coverImage && <PostBadges post={post} />}
         <View className="flex-row items-center gap-2">
-          <Text variant="meta" color="muted" className="flex-1">
+          <Text variant="meta" color="muted" numberOfLines={2} className="flex-1">
             {joinMeta(
               post.authorRole !== 'manager' && post.authorName,
               formatAuthorOrigin(t, post),

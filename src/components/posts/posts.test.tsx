@@ -83,6 +83,30 @@ describe('post', () => {
     expect(listCalls('POST /posts/post-1/read')).toHaveLength(1);
   });
 
+  test('keeps the text typed while a comment is being sent', async () => {
+    mockApi({
+      'POST /posts/post-1/comments': () => new Promise((resolve) => setTimeout(resolve, 5000, {})),
+    });
+    await renderScreen(PostScreen, { params: { id: POST.id } });
+    await typeText('Write a comment', 'She is ours.');
+    await pressButton('Send');
+
+    await typeText('Write a comment', 'She is ours. Coming now');
+    await advanceTime(5100);
+
+    expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Coming now');
+  });
+
+  test('confirms that a comment was added', async () => {
+    mockApi({ 'POST /posts/post-1/comments': {} });
+    await renderScreen(PostScreen, { params: { id: POST.id } });
+    await typeText('Write a comment', 'She is ours.');
+
+    await pressButton('Send');
+
+    expect(await screen.findByText('Comment added')).toBeOnTheScreen();
+  });
+
   test('can be pinned by a manager', async () => {
     await renderScreen(PostScreen, { role: 'manager', params: { id: POST.id } });
 

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useClientId } from '@/hooks/useClientId';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -12,10 +14,13 @@ export function useComments(postId: string) {
 }
 
 export function useCreateComment(postId: string) {
+  const { t } = useTranslation();
   const [clientId, renewClientId] = useClientId();
   return useApiMutation({
     mutationFn: (text: string) => createComment(postId, { text, clientId }),
     invalidates: ['comments', 'posts'],
+    // The comment is appended to the list, often below the visible area.
+    successMessage: t('posts.commentAdded'),
     onSuccess: renewClientId,
   });
 }
