@@ -31,6 +31,13 @@ defineScreenshots('accounts', [
     },
   },
   { name: 'more', login: 'owner', path: '/more' },
+  {
+    name: 'more-account',
+    login: 'manager',
+    path: '/more',
+    prepare: ({ phone }) => phone.getText(/^Sadyba \d/).scrollIntoViewIfNeeded(),
+  },
+  { name: 'more-guard', login: 'guard', path: '/more' },
   { name: 'profile', login: 'owner', path: '/profile' },
   { name: 'inbox', login: 'owner', path: '/notifications', states: ['empty', 'loading', 'error'] },
   { name: 'notification-settings', login: 'owner', path: '/notification-settings' },

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Shield from 'lucide-react-native/icons/shield';
@@ -34,6 +35,10 @@ export function TownRows() {
           meta={t('more.householdHint')}
           onPress={() => router.push('/household')}
         />
+      )}
+      {/* Other roles open the inbox from Home, which a guard does not have. */}
+      {role === 'guard' && (
+        <Row icon={Inbox} title={t('more.inbox')} onPress={() => router.push('/notifications')} />
       )}
       <Row icon={CircleHelp} title={t('more.faq')} onPress={() => router.push('/faq')} />
       <Row icon={ZapOff} title={t('more.outages')} onPress={() => router.push('/outages')} />

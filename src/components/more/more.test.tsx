@@ -19,6 +19,14 @@ test.each([
   expect(screen.queryAllByText('Household')).toHaveLength(expectedCount);
 });
 
+test('a guard opens the inbox from More', async () => {
+  const { getPathname } = await renderScreen(MoreScreen, { role: 'guard' });
+
+  await pressButton('Recent notifications');
+
+  expect(getPathname()).toBe('/notifications');
+});
+
 test('the appearance can be set to dark', async () => {
   await renderScreen(MoreScreen);
 
