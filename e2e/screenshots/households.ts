@@ -19,6 +19,18 @@ async function signInOtherDevice({ phone, town }: SceneContext): Promise<void> {
   await phone.getText(/^Pixel 9/).waitFor();
 }
 
+/** Every sample town has houses, so the empty list is a mocked response. */
+async function reopenWithoutHouses({ phone, texts }: SceneContext): Promise<void> {
+  await phone.page.route(`${API_URL}/houses?*`, (route) =>
+    route.fulfill({
+      json: { items: [], nextCursor: null },
+      headers: { 'access-control-allow-origin': '*' },
+    }),
+  );
+  await phone.restartApp('/houses');
+  await phone.getText(texts.households.houses.emptyTitle).waitFor();
+}
+
 defineScreenshots('households', [
   { name: 'manage', login: 'manager', path: '/manage' },
   { name: 'houses', login: 'manager', path: '/houses', states: ['loading', 'error', 'offline'] },
@@ -31,6 +43,15 @@ defineScreenshots('households', [
       await phone.getText(texts.households.houses.noMatchTitle).waitFor();
     },
   },
+  { name: 'no-houses', login: 'manager', path: '/houses', prepare: reopenWithoutHouses },
+  {
+    name: 'house-picker',
+    login: 'manager',
+    path: '/bills/new',
+    prepare: ({ phone, texts }) =>
+      phone.pressButton(`${texts.bills.fields.house}: ${texts.common.choose}`),
+  },
+  { name: 'house-new', login: 'manager', path: '/houses/new' },
   { name: 'house', login: 'manager', path: openHouse('12'), states: ['loading', 'error'] },
   { name: 'house-unjoined', login: 'manager', path: openHouse('5') },
   { name: 'house-edit', login: 'manager', path: openHouse('12', '/edit') },

@@ -36,6 +36,20 @@ export function HousePickerSheet({ title, selectedId, onSelect, onClose }: House
     onClose();
   }
 
+  const emptyState = search.trim() ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('households.houses.noMatchTitle')}
+      message={t('households.houses.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={House}
+      title={t('households.houses.emptyTitle')}
+      message={t('households.houses.emptyPickerMessage')}
+    />
+  );
+
   return (
     <Sheet title={title} onClose={onClose}>
       <SearchInput
@@ -48,11 +62,7 @@ export function HousePickerSheet({ title, selectedId, onSelect, onClose }: House
         <QueryView query={query} skeleton={<RowsSkeleton />}>
           {(houses) =>
             houses.length === 0 ? (
-              <EmptyState
-                icon={SearchX}
-                title={t('households.houses.noMatchTitle')}
-                message={t('households.houses.noMatchMessage')}
-              />
+              emptyState
             ) : (
               <RowGroup>
                 {houses.map((house) => (

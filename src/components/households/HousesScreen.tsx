@@ -66,6 +66,7 @@ export function HousesScreen() {
         <IconButton
           icon={Plus}
           label={t('households.houses.add')}
+          requiresNetwork
           onPress={() => router.push('/houses/new')}
         />
       }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/ui/QueryScreen';
-import { useTown } from '@/hooks/towns/useTown';
+import { useEditableTown } from '@/hooks/towns/useTown';
 
 import { TownFormScreen } from './TownFormScreen';
 
 export function TownScreen() {
   const { t } = useTranslation();
-  const query = useTown();
+  const query = useEditableTown();
   return (
     <QueryScreen title={t('households.manage.town.title')} query={query}>
       {(town) => <TownFormScreen town={town} />}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
+import { queryClient } from '@/http/queryClient';
 import { createFakeServices } from '@/testing/fakeServices';
 import { HOUSE, INVITE } from '@/testing/households';
 import { pressButton, typeText } from '@/testing/interactions';
@@ -11,6 +12,7 @@ import { EditHouseScreen } from './EditHouseScreen';
 import { HouseField } from './HouseField';
 import { HouseFormScreen } from './HouseFormScreen';
 import { HouseImportScreen } from './HouseImportScreen';
+import { HousePickerSheet } from './HousePickerSheet';
 import { HouseScreen } from './HouseScreen';
 import { HousesScreen } from './HousesScreen';
 import { InviteSheetScreen } from './InviteSheetScreen';
@@ -48,6 +50,17 @@ test('the house field shows the house chosen in its sheet', async () => {
   await pressButton(/House 12/);
 
   expect(await screen.findByRole('button', { name: 'House: House 12' })).toBeVisible();
+});
+
+test('the house picker says when the town has no houses', async () => {
+  mockApi({ 'GET /houses': createPage([]) });
+
+  await renderScreen(
+    () => <HousePickerSheet title="House" onSelect={jest.fn()} onClose={jest.fn()} />,
+    OPTIONS,
+  );
+
+  expect(await screen.findByText('No houses yet')).toBeOnTheScreen();
 });
 
 describe('house list', () => {
@@ -199,6 +212,15 @@ describe('town details', () => {
     await pressButton('Save');
 
     expect(listCalls('PATCH /town')[0]?.body).toMatchObject({ guardPhone: '+380 44 000 00 02' });
+  });
+
+  test('starts from the current values instead of the cached ones', async () => {
+    await renderScreen(() => {
+      queryClient.setQueryData(['town'], { ...town, name: 'Previous name' });
+      return <TownScreen />;
+    }, OPTIONS);
+
+    expect(await screen.findByLabelText('Town name')).toHaveDisplayValue('Sosnovyi Bir');
   });
 
   test('requires a name', async () => {

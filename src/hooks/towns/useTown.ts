@@ -7,3 +7,8 @@ import { PERSISTED } from '@/http/queryClient';
 export function useTown() {
   return useQuery({ queryKey: ['town'], queryFn: () => getTown(), meta: PERSISTED });
 }
+
+/** Never cached: the form reads its default values once, and would save outdated ones back. */
+export function useEditableTown() {
+  return useQuery({ queryKey: ['town', 'editable'], queryFn: () => getTown(), gcTime: 0 });
+}
