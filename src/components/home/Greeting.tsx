@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
 import { joinMeta } from '@/utils/text';
+
+const MIN_REGULAR_WIDTH = 360;
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 5 || hour >= 18) {
@@ -18,7 +21,8 @@ export function Greeting() {
   const { displayName, townName, houseNumber } = useUser();
   const hour = useCalendar().getMoment(useNow()).hour();
   const [firstName] = displayName.split(' ');
-  const sizeClassName = 'text-[28px] leading-[36px]';
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const sizeClassName = isNarrow ? 'text-[21px] leading-[28px]' : 'text-[28px] leading-[36px]';
 
   return (
     <>

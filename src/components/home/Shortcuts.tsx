@@ -31,12 +31,14 @@ const MANAGER_SHORTCUTS = [
 export function Shortcuts({ pendingPollCount }: { pendingPollCount: number }) {
   const { t } = useTranslation();
   const shortcuts = useIsManager() ? MANAGER_SHORTCUTS : HOUSEHOLD_SHORTCUTS;
+  const pollHint = pendingPollCount > 0 ? t('home.shortcuts.pendingPoll') : undefined;
   return (
     <View className="flex-row flex-wrap gap-y-2 py-1">
       {shortcuts.map(({ name, icon, path }) => (
         <Touchable
           key={name}
           aria-label={t(`home.shortcuts.${name}`)}
+          accessibilityHint={name === 'polls' ? pollHint : undefined}
           onPress={() => router.push(path)}
           className="min-w-[60px] grow items-center gap-1.5"
         >

@@ -64,6 +64,13 @@ test('a payment that awaits confirmation is not shown as paid', async () => {
   expect(await screen.findByText('Confirming payment')).toBeVisible();
 });
 
+test('a screen reader announces a pending poll', async () => {
+  mockHome({ pendingPollCount: 1 });
+  await renderScreen(HomeScreen);
+
+  expect(await screen.findByHintText('You haven’t voted yet')).toHaveAccessibleName('Polls');
+});
+
 test("the greeting follows the town's time", async () => {
   mockHome();
   await renderScreen(HomeScreen, { now: '2027-05-10T16:00:00Z' });

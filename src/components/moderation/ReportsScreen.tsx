@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { ChipBar } from '@/components/ui/ChipBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useReports } from '@/hooks/moderation/useReports';
@@ -26,7 +26,7 @@ export function ReportsScreen() {
         layout="cards"
         renderItem={(report) => <ReportCard report={report} />}
         header={
-          <SegmentedControl
+          <ChipBar
             value={status}
             onChange={setStatus}
             options={STATUSES.map((value) => ({
