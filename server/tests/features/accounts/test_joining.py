@@ -138,3 +138,12 @@ def test_joining_is_published_to_the_household_and_managers(
         get_role_room(house.town_id, Role.MANAGER),
         get_household_room(house.household_id),
     }
+
+
+def test_invite_failure_limit_ends_after_an_hour(invite, start_sign_in, time_machine):
+    join_town = start_sign_in()
+    for _index in range(10):
+        join_town("00000000")
+    time_machine.move_to(get_now() + timedelta(hours=1))
+
+    assert start_sign_in()(invite.code).status_code == 200

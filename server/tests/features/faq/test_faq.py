@@ -74,3 +74,11 @@ def test_concurrent_creates_stop_at_200_items(manager, town):
     responses = run_concurrently([partial(manager.post, "/faq", FAQ_FIELDS)] * 3)
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
+
+
+@pytest.mark.parametrize(("field", "limit"), [("question", 300), ("answer", 10_000)])
+@pytest.mark.parametrize(("excess_length", "expected_status"), [(0, 201), (1, 422)])
+def test_text_length_limit(manager, field, limit, excess_length, expected_status):
+    translations = {**FAQ_FIELDS[field], "uk": "я" * (limit + excess_length)}
+
+    assert manager.post("/faq", {**FAQ_FIELDS, field: translations}).status_code == expected_status

@@ -138,3 +138,10 @@ def test_summary_counts_open_reports(post, comment, owner, manager):
     resolve_report(manager, create_report(owner, post.id).json["id"], "dismissed")
 
     assert fetch_summary(manager, select_open_report_count()) == 1
+
+
+@pytest.mark.parametrize(("length", "expected_status"), [(1000, 201), (1001, 422)])
+def test_details_length_limit(post, owner, length, expected_status):
+    fields = {"postId": str(post.id), "reason": "spam", "details": "я" * length}
+
+    assert owner.post("/reports", fields).status_code == expected_status

@@ -26,8 +26,11 @@ def test_comment_count_follows_additions_and_deletions(post_path, neighbour):
     assert neighbour.get(post_path).json["commentCount"] == 1
 
 
-def test_comment_over_1000_characters_returns_422(post_path, neighbour):
-    assert neighbour.post(f"{post_path}/comments", {"text": "я" * 1001}).status_code == 422
+@pytest.mark.parametrize(("length", "expected_status"), [(1000, 201), (1001, 422)])
+def test_comment_length_limit(post_path, neighbour, length, expected_status):
+    response = neighbour.post(f"{post_path}/comments", {"text": "я" * length})
+
+    assert response.status_code == expected_status
 
 
 def test_author_is_notified_of_others_comments_only(post_path, owner, neighbour):

@@ -25,10 +25,11 @@ def test_text_is_accepted_up_to_its_limit(owner, field, limit):
     )
 
 
-def test_seventh_image_returns_422(owner):
-    file_ids = [upload_photo(owner) for _index in range(7)]
+@pytest.mark.parametrize(("image_count", "expected_status"), [(6, 201), (7, 422)])
+def test_post_holds_six_images(owner, image_count, expected_status):
+    file_ids = [upload_photo(owner) for _index in range(image_count)]
 
-    assert owner.post("/posts", {**FIELDS, "fileIds": file_ids}).status_code == 422
+    assert owner.post("/posts", {**FIELDS, "fileIds": file_ids}).status_code == expected_status
 
 
 def test_pdf_cannot_be_attached_to_a_post(owner):
