@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { PassResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
 import {
   createErrorReply,
@@ -91,6 +92,37 @@ describe('entry', () => {
 
     expect(await screen.findByText('Don’t let in')).toBeVisible();
     expect(listCalls(ENTRY_ROUTE)).toHaveLength(1);
+  });
+
+  describe('on a pass revoked since the list loaded', () => {
+    const revokedPass = buildPass({ status: 'revoked', revokedAt: '2027-05-10T08:00:00Z' });
+
+    async function attemptEntry(refetchedPasses: PassResponse[]) {
+      await renderGate();
+      mockApi({
+        [ENTRY_ROUTE]: createErrorReply(409, 'pass_revoked', 'Revoked.'),
+        'GET /passes/pass-1': revokedPass,
+        'GET /passes': createPage(refetchedPasses),
+      });
+      await searchFor('4821');
+      await pressButton('Mark used');
+      await advanceTime(1000);
+    }
+
+    test('keeps the refusal on screen after the list drops the pass', async () => {
+      await attemptEntry([]);
+
+      expect(screen.getByText('Don’t let in')).toBeVisible();
+    });
+
+    test('refuses the pass offline while a stale list shows it as active', async () => {
+      await attemptEntry([PASS]);
+      await setOffline(true);
+      await searchFor('');
+      await searchFor('4821');
+
+      expect(screen.getByText('Revoked on 10 May, 11:00')).toBeVisible();
+    });
   });
 
   test('queues an unanswered attempt under the same clientId', async () => {

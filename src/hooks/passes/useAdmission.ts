@@ -5,16 +5,24 @@ import { useClientId } from '@/hooks/useClientId';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { isTemporaryError } from '@/http/errors';
-import { createPassEntry } from '@/http/generated/api';
+import { createPassEntry, getPass } from '@/http/generated/api';
 import type { PassResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 import { showToast } from '@/stores/useToastStore';
 
 import { getPassState } from './passValidity';
-import { recordUsedPass, useUsedPasses } from './useUsedPasses';
+import { storeEndedPass, useEndedPasses } from './useEndedPasses';
 
 // Shorter than the default timeout, because a car is waiting and the queue takes over.
 const ENTRY_TIMEOUT_MS = 5000;
+
+/** Keeps the refusal on screen once the list drops the pass, and in force offline if it does not. */
+async function storeRefusedPass(passId: string): Promise<void> {
+  const pass = await getPass(passId, { timeout: ENTRY_TIMEOUT_MS }).catch(() => undefined);
+  if (pass && pass.status !== 'active') {
+    storeEndedPass(pass);
+  }
+}
 
 /** Returns false if the server gave no verdict. Throws its refusal. */
 async function sendEntry(passId: string, clientId: string): Promise<boolean> {
@@ -25,6 +33,7 @@ async function sendEntry(passId: string, clientId: string): Promise<boolean> {
     if (isTemporaryError(error)) {
       return false;
     }
+    await storeRefusedPass(passId);
     throw error;
   }
 }
@@ -36,7 +45,7 @@ export function useAdmission(listedPass: PassResponse) {
   const isOffline = useIsOffline();
   const [clientId] = useClientId();
   const now = useNow(1000);
-  const pass = useUsedPasses()?.find(({ id }) => id === listedPass.id) ?? listedPass;
+  const pass = useEndedPasses()?.find(({ id }) => id === listedPass.id) ?? listedPass;
 
   async function recordEntry(): Promise<'sent' | 'queued'> {
     const { id: passId, guestName, houseNumber, plate } = pass;
@@ -48,7 +57,7 @@ export function useAdmission(listedPass: PassResponse) {
       await queue.enqueueItem('passEntry', payload, clientId);
     }
     if (pass.type === 'one_time') {
-      recordUsedPass(pass, enteredAt);
+      storeEndedPass({ ...pass, status: 'used', usedAt: enteredAt });
     }
     return isSent ? 'sent' : 'queued';
   }

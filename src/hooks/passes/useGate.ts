@@ -7,8 +7,8 @@ import type { PassLookup, PassResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { buildPassIndex, parsePassCode, type PassIndex, searchPasses } from './passSearch';
+import { useEndedPasses } from './useEndedPasses';
 import { useActivePasses } from './usePasses';
-import { useUsedPasses } from './useUsedPasses';
 
 /** Why a search or a scan has no pass to show. */
 export interface MissingPass {
@@ -16,15 +16,15 @@ export interface MissingPass {
   retry: () => void;
 }
 
-/** Indexes the cached list, followed by the passes that this phone has used. */
+/** Indexes the cached list, followed by the passes that this phone knows have ended. */
 function usePassIndex(): PassIndex {
   const activePasses = useActivePasses().data;
-  const usedPasses = useUsedPasses();
+  const endedPasses = useEndedPasses();
   return useMemo(() => {
-    const usedIds = new Set(usedPasses?.map(({ id }) => id));
-    const unusedPasses = activePasses?.filter(({ id }) => !usedIds.has(id)) ?? [];
-    return buildPassIndex(unusedPasses.concat(usedPasses ?? []));
-  }, [activePasses, usedPasses]);
+    const endedIds = new Set(endedPasses?.map(({ id }) => id));
+    const remainingPasses = activePasses?.filter(({ id }) => !endedIds.has(id)) ?? [];
+    return buildPassIndex(remainingPasses.concat(endedPasses ?? []));
+  }, [activePasses, endedPasses]);
 }
 
 function usePassLookup(lookup: PassLookup | undefined) {
