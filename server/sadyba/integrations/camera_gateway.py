@@ -67,8 +67,8 @@ def fetch_file(stream_url: str, file_name: str) -> bytes:
     return download_file(stream_url, file_name)
 
 
-def fetch_latest_segment(stream_url: str) -> bytes:
-    """Return the newest segment of the first variant, preceded by its initialization section."""
+def fetch_media_playlist(stream_url: str) -> str:
+    """Return the playlist of the first variant. It has at least one segment."""
     playlist = fetch_playlist(stream_url, INDEX_FILE_NAME)
     entries = list_entries(playlist)
     if entries and "#EXT-X-STREAM-INF" in playlist:
@@ -76,5 +76,10 @@ def fetch_latest_segment(stream_url: str) -> bytes:
         entries = list_entries(playlist)
     if not entries:
         raise CameraGatewayError("The playlist has no segments")
-    file_names = [*INITIALIZATION_PATTERN.findall(playlist)[-1:], entries[-1]]
+    return playlist
+
+
+def fetch_latest_segment(stream_url: str, playlist: str) -> bytes:
+    """Return the newest segment of a media `playlist`, preceded by its initialization section."""
+    file_names = [*INITIALIZATION_PATTERN.findall(playlist)[-1:], list_entries(playlist)[-1]]
     return b"".join(download_file(stream_url, file_name) for file_name in file_names)

@@ -1,22 +1,16 @@
 """Turns the newest segment of a stream into a JPEG."""
 
-from datetime import datetime, timedelta
-from hashlib import sha256
 from io import BytesIO
 
 import av
 
-from sadyba.core.clock import get_now
 from sadyba.core.concurrency import run_in_thread
+from sadyba.features.cameras.liveness import fetch_live_playlist
 from sadyba.integrations.camera_gateway import CameraGatewayError, fetch_latest_segment
 
 MAX_SNAPSHOT_SIZE = (960, 960)
 JPEG_QUALITY = 80
 MPEG_TS_SYNC_BYTE = b"\x47"
-MAX_SEGMENT_AGE = timedelta(seconds=30)
-
-# By stream URL: the digest of the newest segment, and when this process first saw it.
-latest_segments: dict[str, tuple[bytes, datetime]] = {}
 
 
 def encode_first_frame(segment: bytes) -> bytes | None:
@@ -33,20 +27,10 @@ def encode_first_frame(segment: bytes) -> bytes | None:
     return output.getvalue()
 
 
-def track_segment_age(stream_url: str, segment: bytes) -> timedelta:
-    """Return how long `segment` is known to have been the newest one of `stream_url`."""
-    digest = sha256(segment).digest()
-    if stream_url not in latest_segments or latest_segments[stream_url][0] != digest:
-        latest_segments[stream_url] = (digest, get_now())
-    return get_now() - latest_segments[stream_url][1]
-
-
 def capture_snapshot(stream_url: str) -> bytes | None:
     """Return None if the stream is unavailable, is frozen or has no decodable frame."""
     try:
-        segment = fetch_latest_segment(stream_url)
-        if track_segment_age(stream_url, segment) >= MAX_SEGMENT_AGE:
-            return None
+        segment = fetch_latest_segment(stream_url, fetch_live_playlist(stream_url))
         return run_in_thread(encode_first_frame, segment)
     except (CameraGatewayError, av.FFmpegError):
         return None

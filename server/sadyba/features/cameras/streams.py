@@ -11,17 +11,12 @@ from sadyba.core.errors import NotFoundError, UnauthorizedError, UpstreamError
 from sadyba.core.transaction import commit_transaction
 from sadyba.features.accounts.sessions import load_actor
 from sadyba.features.cameras.expiring_cache import ExpiringCache
+from sadyba.features.cameras.liveness import fetch_live_playlist
 from sadyba.features.cameras.queries import get_source, list_sources
 from sadyba.features.cameras.schemas import CameraAvailabilityResponse
 from sadyba.features.cameras.snapshots import capture_snapshot
 from sadyba.features.cameras.tokens import decode_stream_token
-from sadyba.integrations.camera_gateway import (
-    INDEX_FILE_NAME,
-    CameraGatewayError,
-    fetch_file,
-    fetch_playlist,
-    get_mime_type,
-)
+from sadyba.integrations.camera_gateway import CameraGatewayError, fetch_file, get_mime_type
 
 CACHE_MAX_AGE = timedelta(seconds=10)
 MAX_CONCURRENT_PROBES = 32
@@ -34,7 +29,7 @@ class CameraUnavailableError(UpstreamError):
 
 def probe_stream(stream_url: str) -> bool:
     try:
-        fetch_playlist(stream_url, INDEX_FILE_NAME)
+        fetch_live_playlist(stream_url)
     except CameraGatewayError:
         return False
     return True

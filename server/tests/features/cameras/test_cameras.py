@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 import pytest
 from werkzeug import Response
 
+from sadyba.core.clock import get_now
 from sadyba.features.cameras.models import CameraZone
 from tests.features.cameras.factories import CameraFactory, serve_stream_file
 
@@ -31,6 +34,12 @@ def test_stream_name_that_is_not_a_plain_path_returns_422(manager, stream_name):
     assert list(response.json["fields"]) == ["streamName"]
 
 
+@pytest.mark.parametrize("field", ["name", "streamName"])
+@pytest.mark.parametrize(("length", "status_code"), [(200, 201), (201, 422)])
+def test_text_length_is_limited(manager, field, length, status_code):
+    assert manager.post("/cameras", {**FIELDS, field: "a" * length}).status_code == status_code
+
+
 def test_update_changes_only_the_given_fields(camera, manager):
     updated_camera = manager.patch(f"/cameras/{camera.id}", {"name": "Gate 2"}).json
 
@@ -55,3 +64,22 @@ def test_availability_counts_the_streams_that_answer(gateway, town, camera, owne
         "onlineCount": 1,
         "zones": ["entrance", "public"],
     }
+
+
+@pytest.mark.parametrize(("seconds", "online_count"), [(29, 1), (30, 0)])
+def test_stream_is_offline_after_30_seconds_without_a_new_segment(
+    gateway, camera, owner, time_machine, seconds, online_count
+):
+    time_machine.move_to(get_now(), tick=False)
+    owner.get("/cameras/availability")
+    time_machine.shift(timedelta(seconds=seconds))
+
+    assert owner.get("/cameras/availability").json["onlineCount"] == online_count
+
+
+def test_stream_with_a_new_segment_stays_online(gateway, camera, owner, time_machine):
+    owner.get("/cameras/availability")
+    gateway.files["video.m3u8"] += b"#EXTINF:1,\nnext.mp4\n"
+    time_machine.move_to(get_now() + timedelta(seconds=30))
+
+    assert owner.get("/cameras/availability").json["onlineCount"] == 1
