@@ -99,6 +99,11 @@ def test_resolution_needs_a_note(incident_path, guard):
     assert guard.post(f"{incident_path}/resolve", {"note": " "}).status_code == 422
 
 
+@pytest.mark.parametrize(("length", "status_code"), [(1000, 200), (1001, 422)])
+def test_resolution_note_length_is_limited(incident_path, guard, length, status_code):
+    assert guard.post(f"{incident_path}/resolve", {"note": "Я" * length}).status_code == status_code
+
+
 def test_manager_cannot_resolve(incident_path, manager):
     assert manager.post(f"{incident_path}/resolve", NOTE).status_code == 403
 

@@ -172,3 +172,13 @@ def test_erasure_removes_the_visitor_name(owner, guard, request_path, path):
     commit_transaction()
 
     assert "Courier" not in guard.get(path).text
+
+
+@pytest.mark.parametrize(
+    ("field", "length", "status_code"),
+    [("plate", 20, 201), ("plate", 21, 422), ("guestName", 200, 201), ("guestName", 201, 422)],
+)
+def test_text_length_is_limited(guard, house, owner, field, length, status_code):
+    fields = {**VISITOR, "houseId": str(house.id), field: "Я" * length}
+
+    assert guard.post("/entry-requests", fields).status_code == status_code

@@ -52,6 +52,21 @@ def test_plate_needs_no_pattern(owner):
     assert owner.post("/passes", {**ONE_TIME, "plate": " Бджілка 1 "}).json["plate"] == "Бджілка 1"
 
 
+@pytest.mark.parametrize(
+    ("field", "length", "status_code"),
+    [("plate", 20, 201), ("plate", 21, 422), ("guestName", 200, 201), ("guestName", 201, 422)],
+)
+def test_text_length_is_limited(owner, field, length, status_code):
+    assert owner.post("/passes", {**ONE_TIME, field: "Я" * length}).status_code == status_code
+
+
+def test_house_has_at_most_500_active_passes(owner):
+    PassFactory.create_batch(499, issuer=owner.user)
+
+    assert owner.post("/passes", ONE_TIME).status_code == 201
+    assert owner.post("/passes", ONE_TIME).json["code"] == "pass_limit"
+
+
 def test_pass_is_accepted_through_the_365th_day(owner):
     assert owner.post("/passes", {**PERMANENT, "validThrough": "2028-06-09"}).status_code == 201
 
