@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useDecideEntryRequest } from '@/hooks/entryRequests/useEntryRequests';
 
-export function DecisionButtons({ requestId }: { requestId: string }) {
+interface DecisionButtonsProps {
+  requestId: string;
+  isApprovalDisabled?: boolean;
+}
+
+export function DecisionButtons({ requestId, isApprovalDisabled }: DecisionButtonsProps) {
   const { t } = useTranslation();
   const { mutate, isPending, variables } = useDecideEntryRequest(requestId);
   const pendingDecision = isPending ? variables : undefined;
@@ -24,7 +29,7 @@ export function DecisionButtons({ requestId }: { requestId: string }) {
         label={t('entryRequests.approve')}
         icon={Check}
         isLoading={pendingDecision === 'approved'}
-        isDisabled={pendingDecision === 'declined'}
+        isDisabled={isApprovalDisabled || pendingDecision === 'declined'}
         requiresNetwork
         onPress={() => mutate('approved')}
         className="grow-[2]"

@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
@@ -18,6 +18,8 @@ import type { EntryRequestResponse } from '@/http/generated/api.schemas';
 import { DecisionButtons } from './DecisionButtons';
 
 const SCREEN_MARGIN = 8;
+// The card appears unprompted, so a tap meant for the screen or the previous visitor can land on it.
+const APPROVAL_DELAY_MS = 1000;
 
 interface EntryRequestPromptProps {
   request: EntryRequestResponse;
@@ -29,7 +31,13 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { elapsedTime, hasExpiredOffline } = useWaitingTime(request);
+  const [isApprovalDisabled, setIsApprovalDisabled] = useState(true);
   const title = t('entryRequests.prompt');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsApprovalDisabled(false), APPROVAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}: ${request.guestName}`);
@@ -70,7 +78,7 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
           </View>
           <GuestHeading guest={request} meta={t('entryRequests.waitingFor', { elapsedTime })} />
         </View>
-        <DecisionButtons requestId={request.id} />
+        <DecisionButtons requestId={request.id} isApprovalDisabled={isApprovalDisabled} />
       </View>
     </Animated.View>
   );

@@ -75,6 +75,15 @@ describe('household', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
+  test('cannot approve until the prompt has been visible for a second', async () => {
+    mockApi({ 'GET /entry-requests': createPage([REQUEST]) });
+    await renderScreen(EntryRequestOverlay);
+    expect(await screen.findByRole('button', { name: 'Let in' })).toBeDisabled();
+
+    await advanceTime(1000);
+    expect(screen.getByRole('button', { name: 'Let in' })).toBeEnabled();
+  });
+
   test('sees the next visitor after dismissing the longest-waiting one', async () => {
     const newerRequest = { ...REQUEST, id: 'request-2', guestName: 'Taxi' };
     mockApi({ 'GET /entry-requests': createPage([newerRequest, REQUEST]) });
