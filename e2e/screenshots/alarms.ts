@@ -50,6 +50,8 @@ defineScreenshots('alarms', [
       await phone.setOffline(true);
       await phone.pressButton(texts.alarms.panic.title);
       await phone.pressButton(texts.alarms.panic.confirm);
+      await phone.page.getByText(texts.alarms.progress.queued).waitFor();
+      await phone.page.getByText(texts.alarms.panic.sending).waitFor({ state: 'hidden' });
     },
   },
   {

@@ -184,16 +184,44 @@ describe('panic', () => {
     expect(screen.getByText('Received')).toBeOnTheScreen();
   });
 
-  test('is sent directly when the phone cannot store it', async () => {
+  test('gives feedback before it is stored', async () => {
     const { sessionManager } = await renderSecurity();
-    mockApi({ 'POST /security/panic': createIncident() });
-    Object.assign(sessionManager.queue ?? {}, {
-      enqueueItem: () => Promise.reject(new Error('Disk is full')),
+    Object.assign(sessionManager.queue ?? {}, { enqueueItem: () => new Promise(() => undefined) });
+
+    await pressButton('Panic');
+    await pressButton('Send panic alert');
+
+    expect(screen.getByText('Sending your panic alert…')).toBeOnTheScreen();
+  });
+
+  describe('that the phone cannot store', () => {
+    async function renderWithFullDisk() {
+      const { sessionManager } = await renderSecurity();
+      Object.assign(sessionManager.queue ?? {}, {
+        enqueueItem: () => Promise.reject(new Error('Disk is full')),
+      });
+    }
+
+    test('is sent directly', async () => {
+      await renderWithFullDisk();
+      mockApi({ 'POST /security/panic': createIncident() });
+
+      await holdPanicButton(2000);
+
+      expect(listCalls('POST /security/panic')).toHaveLength(1);
     });
 
-    await holdPanicButton(2000);
+    test('is retried until the server receives it', async () => {
+      await renderWithFullDisk();
+      mockApi({ 'POST /security/panic': NETWORK_FAILURE });
+      await holdPanicButton(2000);
 
-    expect(listCalls('POST /security/panic')).toHaveLength(1);
+      const incident = createIncident();
+      mockApi({ 'POST /security/panic': incident, 'GET /alarm': NETWORK_FAILURE });
+      await advanceTime(4000);
+
+      expect(screen.getByText('Received')).toBeOnTheScreen();
+    });
   });
 
   test('calls the guard desk', async () => {
