@@ -46,6 +46,7 @@ defineScreenshots('passes', [
     states: ['empty', 'offline', 'error', 'loading'],
   },
   { name: 'gate-refusal', login: 'guard', path: '/gate', prepare: searchFor('604118') },
+  { name: 'gate-no-match', login: 'guard', path: '/gate', prepare: searchFor('ZZ 0000') },
   {
     name: 'gate-queue',
     login: 'guard',
@@ -64,6 +65,7 @@ defineScreenshots('passes', [
       const [pass] = await town.listItems<{ token: string }>('guard', '/passes');
       await phone.getInput('QR text').fill(String(pass?.token));
       await phone.getInput('QR text').press('Enter');
+      await phone.getInput('QR text').clear();
     },
   },
   { name: 'guard-pass', login: 'guard', path: activePassPath },

@@ -54,13 +54,13 @@ export function HouseholdPass({ pass, onRefresh }: HouseholdPassProps) {
         isLoading={revocation.isPending}
         requiresNetwork
         onPress={confirmRevocation}
-        className="grow"
+        className="grow px-3"
       />
       <Button
         label={t('passes.share')}
         icon={Share}
         onPress={() => void sharing.shareViewAsImage(ticketRef).catch(showErrorToast)}
-        className="max-w-full grow-[3]"
+        className="max-w-full grow-[3] px-3"
       />
     </View>
   ) : (

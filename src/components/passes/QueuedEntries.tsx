@@ -59,6 +59,7 @@ export function QueuedEntries() {
             icon={failureMessage ? CloudAlert : CloudUpload}
             tone={failureMessage ? 'danger' : 'warning'}
             title={getGuestName(payload)}
+            titleLines={2}
             meta={joinMeta(house, payload.plate, failureMessage)}
             metaColor={failureMessage ? 'danger' : 'muted'}
             value={calendar.formatTime(payload.enteredAt)}
