@@ -32,5 +32,8 @@ defineScreenshots('entryRequests', [
       await createRequestPath(town);
       return '/';
     },
+    // A trial click waits until the button is enabled.
+    prepare: ({ phone, texts }) =>
+      phone.getButton(texts.entryRequests.approve).click({ trial: true }),
   },
 ]);
