@@ -95,6 +95,20 @@ test('a resident sees why a manager cancelled their booking', async ({ openApp, 
   await expect(owner.getText('The net is torn')).toBeVisible();
 });
 
+test('a cancellation notification opens the cancelled booking', async ({ openApp, town }) => {
+  const response = await requestEveningSlot(town, 'owner', await createCourt(town));
+  const cancelPath = `/bookings/${(await response.json()).id}/cancel`;
+  await town.callApi('manager', 'POST', cancelPath, { reason: 'The net is torn' });
+  const phone = await openApp('owner', '/bookings');
+  await phone.selectTab('Feed');
+
+  await phone.pressButton(/^Notifications/);
+  await phone.pressButton(/Your booking was cancelled/);
+
+  await expect(phone.page.getByRole('radio', { name: 'Past' })).toBeChecked();
+  await expect(phone.getText('The net is torn')).toBeVisible();
+});
+
 test('a maintenance block replaces a booking once confirmed', async ({ openApp, town }) => {
   await requestEveningSlot(town, 'owner', await createCourt(town));
   const manager = await openApp('manager', '/bookings');

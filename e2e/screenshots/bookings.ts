@@ -4,10 +4,6 @@ function selectTomorrow({ phone, texts }: SceneContext): Promise<void> {
   return phone.selectChoice(texts.common.tomorrow);
 }
 
-function openMyBookings({ phone, texts }: SceneContext): Promise<void> {
-  return phone.selectTab(new RegExp(texts.bookings.mine));
-}
-
 defineScreenshots('bookings', [
   {
     name: 'book',
@@ -19,7 +15,8 @@ defineScreenshots('bookings', [
       await context.phone.selectChoice('12:00');
     },
   },
-  { name: 'my-bookings', login: 'owner', path: '/bookings', prepare: openMyBookings },
+  { name: 'my-bookings', login: 'owner', path: '/bookings?section=upcoming', states: ['empty'] },
+  { name: 'past-bookings', login: 'owner', path: '/bookings?section=past' },
   {
     name: 'schedule',
     login: 'manager',

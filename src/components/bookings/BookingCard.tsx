@@ -25,6 +25,7 @@ export function BookingCard({ booking }: { booking: BookingResponse }) {
   const now = useNow();
   const cancellation = useCancelBooking(t('bookings.cancel.done'));
   const date = calendar.getMoment(booking.start);
+  const hasStarted = Date.parse(booking.start) <= now;
   const hasEnded = booking.status === 'booked' && Date.parse(booking.end) <= now;
   const status = hasEnded ? 'ended' : booking.status;
   const canCancel = booking.canCancel && Date.parse(booking.cancellableUntil) >= now;
@@ -68,7 +69,7 @@ export function BookingCard({ booking }: { booking: BookingResponse }) {
           message={booking.cancellationReason}
         />
       )}
-      {status === 'booked' && (
+      {status === 'booked' && !hasStarted && (
         <View className="flex-row items-center gap-3 border-t border-border pt-3">
           <Text variant="meta" color="muted" className="flex-1">
             {canCancel

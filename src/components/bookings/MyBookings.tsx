@@ -1,17 +1,22 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipBar } from '@/components/ui/ChipBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useBookings } from '@/hooks/bookings/useBookings';
+import type { BookingSection } from '@/hooks/bookings/useBookingSection';
 
 import { BookingCard } from './BookingCard';
 
-export function MyBookings({ onBook }: { onBook: () => void }) {
+interface MyBookingsProps {
+  section: BookingSection;
+  onChangeSection: (section: BookingSection) => void;
+}
+
+export function MyBookings({ section, onChangeSection }: MyBookingsProps) {
   const { t } = useTranslation();
-  const [isUpcoming, setIsUpcoming] = useState(true);
+  const isUpcoming = section === 'upcoming';
   const bookings = useBookings({ isUpcoming });
   const emptyKey = isUpcoming ? 'noUpcoming' : 'noPast';
 
@@ -22,11 +27,11 @@ export function MyBookings({ onBook }: { onBook: () => void }) {
       renderItem={(booking) => <BookingCard key={booking.id} booking={booking} />}
       header={
         <ChipBar
-          value={isUpcoming}
-          onChange={setIsUpcoming}
+          value={section}
+          onChange={onChangeSection}
           options={[
-            { value: true, label: t('bookings.upcoming') },
-            { value: false, label: t('bookings.past') },
+            { value: 'upcoming', label: t('bookings.upcoming') },
+            { value: 'past', label: t('bookings.past') },
           ]}
         />
       }
@@ -35,7 +40,12 @@ export function MyBookings({ onBook }: { onBook: () => void }) {
           icon={CalendarDays}
           title={t(`bookings.${emptyKey}.title`)}
           message={t(`bookings.${emptyKey}.message`)}
-          action={isUpcoming && { label: t('bookings.noUpcoming.action'), onPress: onBook }}
+          action={
+            isUpcoming && {
+              label: t('bookings.noUpcoming.action'),
+              onPress: () => onChangeSection('book'),
+            }
+          }
         />
       }
     />

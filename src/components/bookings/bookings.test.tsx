@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { BookingResponse, FacilityResponse, SlotResponse } from '@/http/generated/api.schemas';
 import { getSocket } from '@/testing/fakeSocket';
 import { pressButton, typeText } from '@/testing/interactions';
 import { createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
-import { renderScreen, setOffline } from '@/testing/renderScreen';
+import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 
 import { BookingsScreen } from './BookingsScreen';
 import { EditFacilityScreen } from './EditFacilityScreen';
@@ -135,6 +136,26 @@ test('My bookings offers no cancellation past the deadline', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
 
+test('My bookings omits the cancellation deadline of a started booking', async () => {
+  await renderScreen(BookingsScreen, {
+    params: { section: 'upcoming' },
+    now: '2027-05-10T15:30:00Z',
+  });
+
+  await screen.findByText('Booked');
+
+  expect(screen.queryByText(/can’t be cancelled/)).toBeNull();
+});
+
+test.each([
+  ['upcoming', 'Upcoming'],
+  ['past', 'Past'],
+])('section=%s opens My bookings on %s', async (section, expectedFilter) => {
+  await renderScreen(BookingsScreen, { params: { section } });
+
+  expect(await screen.findByRole('radio', { name: expectedFilter, checked: true })).toBeVisible();
+});
+
 describe('manager', () => {
   test('cannot cancel a booking without a reason', async () => {
     await renderScreen(BookingsScreen, { role: 'manager' });
@@ -163,6 +184,19 @@ describe('manager', () => {
     await renderScreen(FacilitiesScreen, { role: 'manager' });
 
     expect(await screen.findByText('08:00–00:00 · 1 h 30 min')).toBeVisible();
+  });
+
+  test('edits the current values of a facility that changed since the last visit', async () => {
+    mockApi({ 'GET /facilities/court': COURT });
+    await renderScreen(EditFacilityScreen, { role: 'manager', params: { id: COURT.id } });
+    await screen.findByDisplayValue(COURT.name);
+    await act(async () => router.back());
+    await advanceTime(100);
+
+    mockApi({ 'GET /facilities/court': { ...COURT, name: 'Padel court' } });
+    await act(async () => router.push(`/screen?id=${COURT.id}`));
+
+    expect(await screen.findByDisplayValue('Padel court')).toBeVisible();
   });
 
   test('is asked before closing a facility', async () => {

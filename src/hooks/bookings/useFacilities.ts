@@ -18,10 +18,12 @@ export function useFacilities() {
   });
 }
 
+/** Not cached: the form takes its values once, and an edit sends every field. */
 export function useFacility(facilityId: string) {
   return useQuery({
     queryKey: ['bookings', 'facility', facilityId],
     queryFn: () => getFacility(facilityId),
+    gcTime: 0,
   });
 }
 

@@ -22,7 +22,7 @@ def publish_booking_change(booking: Booking) -> None:
     publish_facility_change(db.session.get_one(Facility, booking.facility_id))
 
 
-def notify_booking_user(booking: Booking, render_title: Callable[[], str]) -> None:
+def notify_booking_user(booking: Booking, path: str, render_title: Callable[[], str]) -> None:
     facility = db.session.get_one(Facility, booking.facility_id)
     timezone = get_town_timezone(booking.town_id)
 
@@ -31,14 +31,16 @@ def notify_booking_user(booking: Booking, render_title: Callable[[], str]) -> No
         return ". ".join(filter(None, [summary, booking.cancellation_reason]))
 
     content = NotificationContent(
-        NotificationCategory.RESERVATIONS, "/bookings", render_title, render_body
+        NotificationCategory.RESERVATIONS, path, render_title, render_body
     )
     notify_users(booking.town_id, match_users([booking.user_id]), content)
 
 
 def notify_cancellation(booking: Booking) -> None:
-    notify_booking_user(booking, lambda: _("Your booking was cancelled"))
+    notify_booking_user(booking, "/bookings?section=past", lambda: _("Your booking was cancelled"))
 
 
 def notify_upcoming_start(booking: Booking) -> None:
-    notify_booking_user(booking, lambda: _("Your booking starts soon"))
+    notify_booking_user(
+        booking, "/bookings?section=upcoming", lambda: _("Your booking starts soon")
+    )

@@ -175,6 +175,12 @@ def test_resident_is_told_the_managers_reason(owner, manager, cancel_path):
     assert owner.list_items("/notifications")[0]["body"] == "Tennis court, 12 May, 18:00. Flooded"
 
 
+def test_cancellation_notification_opens_past_bookings(owner, manager, cancel_path):
+    manager.post(cancel_path, {"reason": "Flooded"})
+
+    assert owner.list_items("/notifications")[0]["path"] == "/bookings?section=past"
+
+
 @pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(30, 200), (61, 409)])
 def test_manager_can_cancel_until_the_end(
     manager, cancel_path, time_machine, elapsed_minutes, expected_status
@@ -195,6 +201,15 @@ def test_one_reminder_is_sent_within_3_hours_before_the_start(
     run_periodic_task(send_booking_reminders)
 
     assert len(owner.list_items("/notifications")) == expected_count
+
+
+def test_reminder_opens_upcoming_bookings(owner, facility, time_machine):
+    book_slot(owner, facility)
+    time_machine.move_to(SLOT_START - timedelta(hours=3))
+
+    run_periodic_task(send_booking_reminders)
+
+    assert owner.list_items("/notifications")[0]["path"] == "/bookings?section=upcoming"
 
 
 def test_cancelled_booking_gets_no_reminder(owner, cancel_path, time_machine):
