@@ -1,9 +1,14 @@
 import { createPhoto } from '../support/fixtures';
 import { defineScreenshots, openFirstItem, type SceneContext } from '../support/screenshots';
-import type { Login } from '../support/town';
+import type { Login, Town } from '../support/town';
 
 function openRequest(login: Login, status: string) {
   return openFirstItem(login, `/requests?status=${status}`, (id) => `/requests/${id}`);
+}
+
+async function closeWaitingRequest(town: Town): Promise<void> {
+  const path = await openRequest('owner', 'waiting_resident')(town);
+  await town.callApi('manager', 'PUT', `${path}/status`, { status: 'closed' });
 }
 
 async function selectMenuItem({ phone, texts }: SceneContext, label: string): Promise<void> {
@@ -38,11 +43,20 @@ defineScreenshots('serviceRequests', [
       await phone.setOffline(true);
       await phone.getInput(chat.message).fill(texts.common.tomorrow);
       await phone.pressButton(texts.common.send);
-      const path = await openRequest('owner', 'waiting_resident')(town);
-      await town.callApi('manager', 'PUT', `${path}/status`, { status: 'closed' });
+      await closeWaitingRequest(town);
       await phone.setOffline(false);
       await phone.getButton(chat.discard).waitFor();
       await phone.getText(chat.closed).waitFor();
+    },
+  },
+  {
+    name: 'chat-closed-draft',
+    login: 'owner',
+    path: openRequest('owner', 'waiting_resident'),
+    async prepare({ phone, town, texts }) {
+      await phone.getInput(texts.serviceRequests.chat.message).fill(texts.common.tomorrow);
+      await closeWaitingRequest(town);
+      await phone.getText(texts.serviceRequests.chat.closed).waitFor();
     },
   },
   { name: 'chat-resolved', login: 'owner', path: openRequest('owner', 'resolved') },

@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -5,13 +6,22 @@ import { ScrollView } from 'react-native';
 import { AttachmentTile } from '@/components/files/AttachmentTile';
 import { Composer } from '@/components/ui/Composer';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { useAttachmentPicker } from '@/hooks/files/useAttachmentPicker';
 import { useMessageDraft } from '@/hooks/serviceRequests/useMessageDraft';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { createMessageBodyFileIdsMax, createMessageBodyTextMax } from '@/http/generated/validation';
 
+import { ClosedRequestFooter } from './ClosedRequestFooter';
+
+interface MessageComposerProps {
+  requestId: string;
+  /** Disables sending. An unsent draft stays visible, so that it can be copied. */
+  isClosed: boolean;
+}
+
 /** Holds the draft itself, so that typing does not render the message list again. */
-export function MessageComposer({ requestId }: { requestId: string }) {
+export function MessageComposer({ requestId, isClosed }: MessageComposerProps) {
   const { t } = useTranslation();
   const { text, setText, attachments, setAttachments, hasContent, isEnqueuing, enqueueDraft } =
     useMessageDraft(requestId);
@@ -22,8 +32,12 @@ export function MessageComposer({ requestId }: { requestId: string }) {
   });
   useDiscardConfirmation(hasContent);
 
+  if (isClosed && !hasContent) {
+    return <ClosedRequestFooter />;
+  }
   return (
     <>
+      {isClosed && <Notice icon={Lock} message={t('serviceRequests.chat.closed')} />}
       {attachments.length > 0 && (
         <ScrollView
           horizontal
@@ -46,7 +60,7 @@ export function MessageComposer({ requestId }: { requestId: string }) {
         text={text}
         onChangeText={setText}
         lengthLimit={createMessageBodyTextMax}
-        canSend={hasContent && !isEnqueuing}
+        canSend={hasContent && !isEnqueuing && !isClosed}
         onSend={() => void enqueueDraft()}
         leading={<IconButton icon={Paperclip} label={t('files.attach')} onPress={openPicker} />}
       />

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { RequestDetailResponse } from '@/http/generated/api.schemas';
 
-import { ClosedRequestFooter } from './ClosedRequestFooter';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { RequestHistorySheet } from './RequestHistorySheet';
@@ -23,7 +22,7 @@ export function RequestDetail({ request }: { request: RequestDetailResponse }) {
       title={t('serviceRequests.numberedTitle', { number: request.number })}
       action={<RequestMenuButton request={request} onOpenHistory={() => setIsHistoryOpen(true)} />}
       offlineMessage={isClosed ? undefined : t('serviceRequests.chat.offline')}
-      footer={isClosed ? <ClosedRequestFooter /> : <MessageComposer requestId={request.id} />}
+      footer={<MessageComposer requestId={request.id} isClosed={isClosed} />}
     >
       <View className="px-4 pb-1">
         <RequestSummaryCard request={request} onPress={() => setIsHistoryOpen(true)} />

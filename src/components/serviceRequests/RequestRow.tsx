@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,7 +44,12 @@ export function RequestRow({ request }: { request: RequestResponse }) {
             <Badge label={t('serviceRequests.longUnanswered')} tone="danger" icon={Clock} />
           )}
           {isManager && !!request.assigneeName && (
-            <Badge label={request.assigneeName} icon={UserRound} />
+            <View className="max-w-full flex-row items-center gap-1">
+              <Icon icon={UserRound} size={13} color="muted" />
+              <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+                {request.assigneeName}
+              </Text>
+            </View>
           )}
           {request.unreadCount > 0 && (
             <Text variant="caption" color="accent">

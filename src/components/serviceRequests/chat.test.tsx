@@ -14,6 +14,7 @@ import {
 import { advanceTime, renderScreen } from '@/testing/renderScreen';
 import { MESSAGE, REQUEST } from '@/testing/serviceRequests';
 
+import * as messageBubble from './MessageBubble';
 import * as messageList from './MessageList';
 import { RequestScreen } from './RequestScreen';
 
@@ -72,6 +73,38 @@ test('typing does not render the message list', async () => {
 
   expect(renderCount).toBeGreaterThan(0);
   expect(renderSpy).toHaveBeenCalledTimes(renderCount);
+});
+
+test('typing does not render a sent or a queued message', async () => {
+  const renderSpy = jest.spyOn(messageBubble, 'MessageBubble');
+  mockApi({ [CREATE_ROUTE]: () => new Promise(() => undefined) });
+  await renderChat();
+  await sendMessage('Thank you');
+  const renderCount = renderSpy.mock.calls.length;
+
+  await typeText('Message', 'We are home');
+  await advanceTime(100);
+
+  expect(renderCount).toBeGreaterThan(1);
+  expect(renderSpy).toHaveBeenCalledTimes(renderCount);
+});
+
+describe('a draft in a request that has just closed', () => {
+  beforeEach(async () => {
+    await renderChat();
+    await typeText('Message', 'It is out again');
+    mockApi({ 'GET /requests/request-1': { ...REQUEST, status: 'closed', allowedStatuses: [] } });
+    getSocket().receiveEvent('request:status');
+    await screen.findByText(/This request is closed/);
+  });
+
+  test('stays visible', () => {
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('It is out again');
+  });
+
+  test('cannot be sent', () => {
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
 });
 
 test('shows a message as sending until the server answers', async () => {
