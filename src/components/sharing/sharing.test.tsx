@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { isBorrowTooLong } from '@/hooks/sharing/periods';
 import type { BorrowResponse, SharedItemResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
-import { createPage, listCalls, mockApi } from '@/testing/mockApi';
+import { createPage, listCalls, mockApi, NETWORK_FAILURE } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { BorrowScreen } from './BorrowScreen';
@@ -145,6 +145,19 @@ describe('borrow', () => {
       status: 'rejected',
       reason: 'In repair',
     });
+  });
+
+  test('shows its approval when the refetch fails', async () => {
+    await renderScreen(BorrowScreen, { role: 'manager', params });
+    await screen.findByText(BORROW.itemName);
+    mockApi({
+      'PUT /borrows/borrow-1/status': { ...BORROW, status: 'approved' },
+      'GET /borrows/borrow-1': NETWORK_FAILURE,
+    });
+
+    await pressButton('Approve');
+
+    expect(await screen.findByRole('button', { name: 'Cancel borrow' })).toBeVisible();
   });
 
   test('cannot be approved while it has a conflict', async () => {

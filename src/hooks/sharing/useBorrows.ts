@@ -9,10 +9,14 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { createBorrow, getBorrow, listBorrows, setBorrowStatus } from '@/http/generated/api';
 import type { BorrowFilter, BorrowResponse, BorrowStatus } from '@/http/generated/api.schemas';
 import { createBorrowBody, setBorrowStatusBody } from '@/http/generated/validation';
-import { getInitialItemOptions } from '@/http/queryClient';
+import { getInitialItemOptions, queryClient } from '@/http/queryClient';
 import { showToast } from '@/stores/useToastStore';
 
 import { getDefaultBorrowPeriod, isBorrowTooLong, MAX_BORROW_HOURS } from './periods';
+
+function cacheBorrow(borrow: BorrowResponse): void {
+  queryClient.setQueryData(['sharing', 'detail', 'borrow', borrow.id], borrow);
+}
 
 export function useBorrows(filter: BorrowFilter) {
   return usePagedQuery({
@@ -41,7 +45,10 @@ export function useBorrowForm(itemId: string, day: string | undefined) {
     submit: (values) => createBorrow({ ...values, itemId }),
     invalidates: ['sharing'],
     successMessage: t('sharing.form.sent'),
-    onSuccess: (borrow) => router.replace(`/borrows/${borrow.id}`),
+    onSuccess: (borrow) => {
+      cacheBorrow(borrow);
+      router.replace(`/borrows/${borrow.id}`);
+    },
   });
 }
 
@@ -50,7 +57,10 @@ export function useSetBorrowStatus(borrowId: string) {
   return useApiMutation({
     mutationFn: (status: BorrowStatus) => setBorrowStatus(borrowId, { status }),
     invalidates: ['sharing', 'home'],
-    onSuccess: (_borrow, status) => showToast(t(`sharing.statuses.${status}`)),
+    onSuccess: (borrow) => {
+      cacheBorrow(borrow);
+      showToast(t(`sharing.statuses.${borrow.status}`));
+    },
   });
 }
 
@@ -63,6 +73,9 @@ export function useBorrowReasonForm(borrowId: string, status: BorrowStatus, onSu
     submit: ({ reason }) => setBorrowStatus(borrowId, { status, reason }),
     invalidates: ['sharing', 'home'],
     successMessage: t(`sharing.statuses.${status}`),
-    onSuccess,
+    onSuccess: (borrow) => {
+      cacheBorrow(borrow);
+      onSuccess();
+    },
   });
 }
