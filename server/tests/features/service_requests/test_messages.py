@@ -63,6 +63,13 @@ def test_message_length_limit(service_request, owner, length, expected_status):
     assert send_message(owner, service_request, "я" * length).status_code == expected_status
 
 
+@pytest.mark.parametrize(("file_count", "expected_status"), [(5, 201), (6, 422)])
+def test_message_attachment_count_limit(service_request, owner, file_count, expected_status):
+    file_ids = [upload_pdf(owner) for _index in range(file_count)]
+
+    assert send_message(owner, service_request, fileIds=file_ids).status_code == expected_status
+
+
 def test_message_to_a_closed_request_returns_409(service_request, owner, manager):
     set_status(manager, service_request, "closed")
 
