@@ -16,8 +16,8 @@ import { useIsManager } from '@/hooks/useSession';
 import type { EventCategory, EventPeriod } from '@/http/generated/api.schemas';
 
 import { EventCard } from './EventCard';
-import { EventsSkeleton } from './EventsSkeleton';
 import { EVENT_CATEGORIES } from './eventCategories';
+import { EventsSkeleton } from './EventsSkeleton';
 
 const PERIODS: EventPeriod[] = ['upcoming', 'past'];
 const CREATE_ACTION = {
