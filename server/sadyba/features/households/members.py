@@ -19,6 +19,7 @@ from sadyba.features.accounts.sessions import end_sessions
 from sadyba.features.bills.operations import transfer_unpaid_bills
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
 from sadyba.features.households.queries import build_member_scope
+from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
 
 
@@ -85,11 +86,19 @@ def check_removal(actor: Actor, member: User) -> None:
         raise ConflictError("owner_has_members", message)
 
 
+def replace_household(house: House) -> None:
+    """Hide the vacated house's records, except its unpaid bills, from whoever joins next."""
+    house.household_id = uuid4()
+    transfer_unpaid_bills(house)
+
+
 def end_membership(actor: Actor, member: User) -> None:
     lock_sessions(User.id == member.id)
     house = load_house(actor, member.house_id, lock=True) if member.house_id else None
     check_removal(actor, member)
     end_memberships([member.id])
+    if house and not list_member_ids(User.house_id == house.id):
+        replace_household(house)
     publish_member_change(actor.town_id, house.household_id if house else None)
 
 
@@ -137,6 +146,5 @@ def transfer_house(actor: Actor, house_id: UUID) -> None:
     house = load_house(actor, house.id, lock=True)
     revoke_invites(Invite.house_id == house.id)
     end_memberships(list_member_ids(User.house_id == house.id))
-    house.household_id = uuid4()
-    transfer_unpaid_bills(house)
+    replace_household(house)
     publish_member_change(actor.town_id, house.household_id)

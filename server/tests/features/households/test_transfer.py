@@ -100,3 +100,17 @@ def test_next_owner_replaces_the_house_vote(house, owner, manager):
     cast_vote(sell_house(manager, house), poll, 1)
 
     assert list_vote_counts(manager, poll) == [0, 1]
+
+
+def test_owner_who_joins_a_vacated_house_sees_no_earlier_request(house, owner, manager):
+    create_request(owner)
+    manager.delete(f"/members/{owner.id}")
+
+    assert join_house(manager, house).list_items("/requests") == []
+
+
+def test_remaining_resident_keeps_the_requests_of_a_removed_owner(owner, resident, manager):
+    create_request(owner)
+    manager.delete(f"/members/{owner.id}")
+
+    assert len(resident.list_items("/requests")) == 1
