@@ -1,9 +1,20 @@
+import gzip
+from pathlib import Path
+
+import psycopg
+import pytest
+from sqlalchemy import MetaData, NullPool, create_engine, make_url, select
+from sqlalchemy.orm import Session
+
+from sadyba.core.database import Base
 from tests.support.databases import create_temporary_database
 from tests.support.live_server import run_module
 
+DUMP_DIRECTORY = Path(__file__).parent / "dumps"
 
-def run_migration_command(settings, command):
-    with run_module(settings, "flask", "db", command) as process:
+
+def run_migration_command(settings, *arguments):
+    with run_module(settings, "flask", "db", *arguments) as process:
         return process.wait()
 
 
@@ -13,3 +24,39 @@ def test_migrations_from_an_empty_database_match_the_models(settings):
 
         assert run_migration_command(settings, "upgrade") == 0
         assert run_migration_command(settings, "check") == 0
+
+
+def list_stored_ids(engine):
+    """Read the ids from the tables as they are, without the current models."""
+    metadata = MetaData()
+    metadata.reflect(engine)
+    with engine.connect() as connection:
+        tables = [table for table in metadata.tables.values() if "id" in table.c]
+        return {value for table in tables for value in connection.scalars(select(table.c.id))}
+
+
+def load_record_ids(engine):
+    models = [mapper.class_ for mapper in Base.registry.mappers if "id" in mapper.columns]
+    with Session(engine) as session:
+        return {record.id for model in models for record in session.scalars(select(model))}
+
+
+@pytest.mark.parametrize(
+    "dump_path", sorted(DUMP_DIRECTORY.glob("*.sql.gz")), ids=lambda path: path.name
+)
+def test_data_of_a_released_revision_loads_after_the_upgrade(dump_path, settings):
+    revision = dump_path.name.removesuffix(".sql.gz")
+    with create_temporary_database() as database_url:
+        settings.database_url = database_url
+        assert run_migration_command(settings, "upgrade", revision) == 0
+        with psycopg.connect(database_url) as connection:
+            connection.execute(gzip.decompress(dump_path.read_bytes()))
+        engine = create_engine(
+            make_url(database_url).set(drivername="postgresql+psycopg"), poolclass=NullPool
+        )
+        stored_ids = list_stored_ids(engine)
+
+        assert run_migration_command(settings, "upgrade") == 0
+
+        assert stored_ids
+        assert load_record_ids(engine) == stored_ids
