@@ -36,7 +36,8 @@ def get_schema_name(model: type) -> str:
 spec = SpecTree(
     "flask",
     title="Sadyba API",
-    model_adapter=InputOmittingAdapter(),
+    # spectree's own adapter does not satisfy the annotation of this parameter either.
+    model_adapter=InputOmittingAdapter(),  # type: ignore[arg-type]
     before=raise_validation_error,
     validation_error_model=ErrorResponse,
     naming_strategy=get_schema_name,

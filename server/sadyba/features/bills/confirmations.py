@@ -12,7 +12,7 @@ from sadyba.core.database import db, get_one
 from sadyba.core.queries import load_record
 from sadyba.core.validation import convert_validation_error
 from sadyba.core.webhooks import accept_delivery
-from sadyba.features.bills.messages import announce_review, publish_bill_change
+from sadyba.features.bills.announcements import announce_review, publish_bill_change
 from sadyba.features.bills.models import (
     Bill,
     Payment,

@@ -21,9 +21,9 @@ from sadyba.core.spreadsheets import (
 )
 from sadyba.core.text import normalize_code, normalize_search_text
 from sadyba.features.bills import amounts
+from sadyba.features.bills.announcements import get_charge_name
 from sadyba.features.bills.headings import build_label, recognize_utility
 from sadyba.features.bills.import_layout import BillColumn, Layout, get_column_name
-from sadyba.features.bills.messages import get_charge_name
 from sadyba.features.bills.models import Utility
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House

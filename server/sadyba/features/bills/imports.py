@@ -25,6 +25,12 @@ from sadyba.core.import_previews import (
 )
 from sadyba.core.queries import fetch_rows
 from sadyba.core.transaction import commit_transaction
+from sadyba.features.bills.announcements import (
+    BILLS_PATH,
+    build_due_content,
+    get_charge_name,
+    publish_bill_change,
+)
 from sadyba.features.bills.headings import recognize_heading
 from sadyba.features.bills.import_layout import (
     BillTable,
@@ -38,12 +44,6 @@ from sadyba.features.bills.import_schemas import (
     BillCorrection,
     BillImportForm,
     BillImportResponse,
-)
-from sadyba.features.bills.messages import (
-    BILLS_PATH,
-    build_due_content,
-    get_charge_name,
-    publish_bill_change,
 )
 from sadyba.features.bills.models import Bill
 from sadyba.features.bills.operations import lock_bills

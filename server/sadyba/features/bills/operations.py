@@ -11,7 +11,7 @@ from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.idempotency import claim_record_id
 from sadyba.core.queries import load_record, require_row
 from sadyba.core.updates import apply_changes
-from sadyba.features.bills.messages import announce_bill, get_bill_path, publish_bill_change
+from sadyba.features.bills.announcements import announce_bill, get_bill_path, publish_bill_change
 from sadyba.features.bills.models import Bill, Utility
 from sadyba.features.bills.queries import build_bill_scope
 from sadyba.features.bills.schemas import BillCreate, BillUpdate

@@ -12,7 +12,7 @@ from sadyba.core.database import db
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from sadyba.core.idempotency import claim_record_id
 from sadyba.core.queries import build_household_scope, build_parameters, load_record
-from sadyba.features.bills.messages import notify_payer, publish_bill_change
+from sadyba.features.bills.announcements import notify_payer, publish_bill_change
 from sadyba.features.bills.models import Bill, Payment, PaymentItem, PaymentMethod, PaymentStatus
 from sadyba.features.bills.operations import lock_bills, require_open
 from sadyba.features.bills.payment_queries import get_payment

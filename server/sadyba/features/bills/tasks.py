@@ -10,7 +10,7 @@ from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.jobs import run_periodically
 from sadyba.core.transaction import commit_transaction
-from sadyba.features.bills.messages import build_due_content
+from sadyba.features.bills.announcements import build_due_content
 from sadyba.features.bills.models import Bill, Payment
 from sadyba.features.bills.operations import lock_bills
 from sadyba.features.bills.payments import load_bills, release_bills

@@ -12,8 +12,8 @@ from sadyba.core.idempotency import claim_record_id
 from sadyba.core.queries import load_record
 from sadyba.core.realtime import get_household_room, publish_event
 from sadyba.core.updates import apply_changes
+from sadyba.features.polls.announcements import notify_opening, notify_result, publish_poll_change
 from sadyba.features.polls.models import Poll, PollOption, Vote
-from sadyba.features.polls.notices import notify_opening, notify_result, publish_poll_change
 from sadyba.features.polls.queries import (
     IS_OPEN,
     build_poll_scope,

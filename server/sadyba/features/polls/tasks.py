@@ -6,8 +6,8 @@ from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.jobs import run_periodically
 from sadyba.core.queries import NOW
+from sadyba.features.polls.announcements import notify_pending_voters
 from sadyba.features.polls.models import Poll
-from sadyba.features.polls.notices import notify_pending_voters
 from sadyba.features.polls.operations import record_result
 from sadyba.features.polls.queries import IS_CLOSED, IS_OPEN
 

@@ -17,7 +17,7 @@ from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.files.models import AttachmentTarget
 from sadyba.features.files.operations import set_attachments
 from sadyba.features.notifications.operations import mark_path_read
-from sadyba.features.service_requests import notifications
+from sadyba.features.service_requests import announcements
 from sadyba.features.service_requests.models import (
     RequestMessage,
     RequestRead,
@@ -133,7 +133,7 @@ def create_request(actor: Actor, fields: RequestCreate) -> UUID:
         client_id=fields.client_id, text=fields.description, file_ids=fields.file_ids
     )
     append_message(request, actor, request.id, first_message)
-    notifications.announce_request(request, actor)
+    announcements.announce_request(request, actor)
     return request.id
 
 
@@ -148,9 +148,9 @@ def create_message(actor: Actor, request_id: UUID, fields: MessageCreate) -> UUI
     reject_closed_status(status)
     if status is RequestStatus.WAITING_RESIDENT and not actor.is_manager:
         set_status(request, RequestStatus.IN_PROGRESS)
-        notifications.publish_request_change(request)
+        announcements.publish_request_change(request)
     message = append_message(request, actor, claim.record_id, fields)
-    notifications.announce_message(request, message, actor)
+    announcements.announce_message(request, message, actor)
     return message.id
 
 
@@ -171,9 +171,9 @@ def update_status(actor: Actor, request_id: UUID, status: RequestStatus) -> None
     set_status(request, status)
     record_activity(request, actor)
     if current_status is RequestStatus.RESOLVED and status is RequestStatus.IN_PROGRESS:
-        notifications.announce_reopening(request, actor)
+        announcements.announce_reopening(request, actor)
     else:
-        notifications.announce_status(request, actor)
+        announcements.announce_status(request, actor)
 
 
 def check_assignee(town_id: UUID, assignee_id: UUID) -> None:
@@ -197,7 +197,7 @@ def assign_request(actor: Actor, request_id: UUID, assignee_id: UUID | None) -> 
         check_assignee(request.town_id, assignee_id)
     request.assignee_id = assignee_id
     request.updated_at = get_now()
-    notifications.announce_assignment(request, actor)
+    announcements.announce_assignment(request, actor)
 
 
 def mark_request_read(actor: Actor, request_id: UUID) -> None:
@@ -213,7 +213,7 @@ def mark_request_read(actor: Actor, request_id: UUID) -> None:
             set_={"reply_count": func.greatest(RequestRead.reply_count, reply_count)},
         )
     )
-    mark_path_read(actor, notifications.get_request_path(request.id))
+    mark_path_read(actor, announcements.get_request_path(request.id))
 
 
 def end_member_assignments(user_ids: list[UUID]) -> None:
@@ -228,4 +228,4 @@ def end_member_assignments(user_ids: list[UUID]) -> None:
         .values(assignee_id=None)
     )
     for request in db.session.scalars(statement.returning(ServiceRequest)):
-        notifications.publish_request_change(request)
+        announcements.publish_request_change(request)

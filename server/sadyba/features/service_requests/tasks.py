@@ -5,8 +5,8 @@ from sqlalchemy import select
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.jobs import run_periodically
+from sadyba.features.service_requests.announcements import announce_status
 from sadyba.features.service_requests.models import RequestStatus, ServiceRequest
-from sadyba.features.service_requests.notifications import announce_status
 from sadyba.features.service_requests.queries import IS_CLOSED
 
 CLOSING_BATCH_SIZE = 500
