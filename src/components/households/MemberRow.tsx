@@ -34,6 +34,7 @@ export function MemberRow({ member }: { member: MemberResponse }) {
           : 'households.members.makeOwnerMessage',
       ),
       confirmLabel: t('households.members.makeOwner'),
+      requiresNetwork: true,
       onConfirm: () => assignment.mutate(id),
     });
   }
@@ -44,6 +45,7 @@ export function MemberRow({ member }: { member: MemberResponse }) {
       message: t(`households.members.removeMessages.${role}`),
       confirmLabel: t('households.members.remove'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => removal.mutate(id),
     });
   }

@@ -17,6 +17,7 @@ export function TransferRow({ house }: { house: HouseResponse }) {
       message: t('households.transfer.message'),
       confirmLabel: t('households.transfer.confirm'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => transfer.mutate(),
     });
   }

@@ -151,7 +151,7 @@ describe('meter', () => {
   test('loses its night zone when the utility changes from power', async () => {
     await renderScreen(NewMeterScreen, { params: { houseId } });
 
-    await pressButton('Power');
+    await pressButton('Electricity');
     await pressButton('Day and night zones');
     await pressButton('Gas');
     await pressButton('Save');
@@ -165,7 +165,7 @@ describe('meter', () => {
   test('is saved although its hidden night field was invalid', async () => {
     await renderScreen(NewMeterScreen, { params: { houseId } });
 
-    await pressButton('Power');
+    await pressButton('Electricity');
     await pressButton('Day and night zones');
     await typeText('Starting night reading (optional)', '1,2,3');
     await pressButton('Day and night zones');

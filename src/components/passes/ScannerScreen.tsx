@@ -14,6 +14,12 @@ import { goBack } from '@/services/navigation';
 import { AdmissionCard } from './AdmissionCard';
 import { MissingPassNotice } from './MissingPassNotice';
 
+/** Also leaves the scanner, which reads the camera permission only when it opens. */
+function openSettings(): void {
+  goBack();
+  void Linking.openSettings();
+}
+
 /** The camera keeps running, so the next QR code replaces a refused one without a tap. */
 export function ScannerScreen() {
   const { t } = useTranslation();
@@ -30,7 +36,7 @@ export function ScannerScreen() {
             icon={CameraOff}
             title={t('passes.scanner.deniedTitle')}
             message={t('passes.scanner.deniedMessage')}
-            action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
+            action={{ label: t('common.openSettings'), onPress: openSettings }}
           />
         </ScrollContent>
       </StackScreen>

@@ -17,7 +17,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-1"
     >
       <View
         className={mergeClasses(

@@ -46,7 +46,12 @@ export function StackScreen({
     >
       <View className="flex-row items-center gap-2 px-4 pb-3 pt-2">
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
-        <Text role="heading" variant="header" numberOfLines={2} className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          className="min-w-0 flex-1 text-center"
+        >
           {title}
         </Text>
         <View className="min-w-11 flex-row gap-2">{action}</View>
