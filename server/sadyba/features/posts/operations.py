@@ -5,17 +5,18 @@ from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, and_, delete, or_, select, union, update
 from sqlalchemy.dialects.postgresql import insert
 
-from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, require_role
+from sadyba.core.access import MANAGERS, Actor, require_role
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.errors import ForbiddenError
 from sadyba.core.idempotency import claim_record_id
+from sadyba.core.jobs import enqueue_job
 from sadyba.core.queries import ACTOR_ID, build_parameters, load_record
 from sadyba.core.realtime import get_town_room, publish_event
 from sadyba.core.updates import apply_changes
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.files.operations import set_attachments
-from sadyba.features.notifications.audiences import match_roles, match_users
+from sadyba.features.notifications.audiences import match_users
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import (
     NotificationContent,
@@ -27,6 +28,7 @@ from sadyba.features.posts.models import AuthorBlock, Comment, Post, PostRead
 from sadyba.features.posts.queries import IS_UNREAD, build_content_scope
 from sadyba.features.posts.schemas import CommentCreate, PostCreate, PostUpdate
 
+ANNOUNCE_POST_JOB = "announce_post"
 CONTENT_FIELDS = {"title", "body", "file_ids"}
 MODERATION_FIELDS = {"pinned", "hidden"}
 
@@ -91,10 +93,8 @@ def create_post(actor: Actor, fields: PostCreate) -> UUID:
     set_attachments(actor, AttachmentTarget.POST, post.id, fields.file_ids, images_only=True)
     publish_event("post:new", [get_town_room(actor.town_id)], postId=post.id)
     if actor.is_manager:
-        content = NotificationContent(
-            NotificationCategory.NEWS, get_post_path(post.id), lambda: post.title, lambda: post.body
-        )
-        notify_users(actor.town_id, match_roles(HOUSEHOLD), content)
+        # An inbox entry for each resident would delay the commit, and so `post:new`.
+        enqueue_job(ANNOUNCE_POST_JOB, {"post_id": str(post.id)})
     return post.id
 
 

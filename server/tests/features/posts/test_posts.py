@@ -3,6 +3,7 @@ import pytest
 from tests.features.files.factories import upload_pdf, upload_photo
 from tests.features.posts.factories import PostFactory
 from tests.support.client import run_concurrently
+from tests.support.recorders import run_due_jobs
 
 FIELDS = {"title": "Знайшовся кіт", "body": "Рудий, біля озера."}
 
@@ -67,12 +68,23 @@ def test_new_post_is_announced_to_the_town_by_id(owner, town, socket_events):
 def test_only_a_management_post_notifies_residents(owner, neighbour, manager):
     neighbour.post("/posts", FIELDS)
     manager.post("/posts", {**FIELDS, "title": "Збори"})
+    run_due_jobs()
 
     assert [item["title"] for item in owner.list_items("/notifications")] == ["Збори"]
 
 
+def test_post_hidden_before_its_job_runs_notifies_nobody(owner, manager):
+    post_id = manager.post("/posts", FIELDS).json["id"]
+    manager.patch(f"/posts/{post_id}", {"hidden": True})
+
+    run_due_jobs()
+
+    assert owner.list_items("/notifications") == []
+
+
 def test_hiding_a_post_removes_its_notifications(owner, manager):
     post_id = manager.post("/posts", FIELDS).json["id"]
+    run_due_jobs()
 
     manager.patch(f"/posts/{post_id}", {"hidden": True})
 
