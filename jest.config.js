@@ -4,7 +4,6 @@ const TRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   '@sentry/react-native',
-  '@shopify/flash-list',
   'nativewind',
   'standard-navigation',
 ];

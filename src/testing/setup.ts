@@ -25,10 +25,6 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
-// Jest has no layout engine, so FlashList would measure every item as empty and render none.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
 
 configure({ asyncUtilTimeout: 5000 });
 beforeEach(resetApp);

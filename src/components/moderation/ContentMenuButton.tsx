@@ -37,8 +37,7 @@ export function ContentMenuButton({
 }: ContentMenuButtonProps) {
   const { t } = useTranslation();
   const user = useUser();
-  // A copy of `target`, since a list can recycle this component while the sheet is open.
-  const [reportTarget, setReportTarget] = useState<ReportTarget>();
+  const [isReporting, setIsReporting] = useState(false);
   const blockAuthor = useBlockAuthor(onBlocked);
 
   function confirmBlock(): void {
@@ -57,7 +56,7 @@ export function ContentMenuButton({
       canReportAuthor(user, author) && {
         label: t('moderation.report.label'),
         icon: Flag,
-        onPress: () => setReportTarget(target),
+        onPress: () => setIsReporting(true),
       },
       canBlockAuthor(user, author) && {
         label: t('moderation.block.label'),
@@ -77,9 +76,7 @@ export function ContentMenuButton({
         isLoading={isLoading || blockAuthor.isPending}
         onPress={openMenu}
       />
-      {reportTarget && (
-        <ReportSheet target={reportTarget} onClose={() => setReportTarget(undefined)} />
-      )}
+      {isReporting && <ReportSheet target={target} onClose={() => setIsReporting(false)} />}
     </>
   );
 }

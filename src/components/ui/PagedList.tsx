@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 
 import { GUTTER } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -75,13 +74,12 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderListItem}
       onEndReached={query.fetchMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}
