@@ -14,6 +14,7 @@ from sadyba.core.celery import init_celery
 from sadyba.core.database import init_database
 from sadyba.core.error_handlers import init_error_handlers
 from sadyba.core.i18n import init_i18n
+from sadyba.core.idempotency import REPLAY_HEADER
 from sadyba.core.rate_limits import init_rate_limits
 from sadyba.core.read_concurrency import init_read_concurrency
 from sadyba.core.realtime import init_realtime
@@ -47,7 +48,7 @@ def create_app(
     init_realtime(app, settings, socket_async_mode)
 
     if settings.cors_origin_list:
-        CORS(app, origins=settings.cors_origin_list, max_age=3600)
+        CORS(app, origins=settings.cors_origin_list, expose_headers=[REPLAY_HEADER], max_age=3600)
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
