@@ -1,6 +1,8 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
+import { registerCleanup } from '@/testing/resetApp';
+
 import { queryClient, refreshResources } from './queryClient';
 
 function observePosts() {
@@ -9,7 +11,7 @@ function observePosts() {
     queryKey: ['posts'],
     queryFn: () => new Promise<string>((resolve) => responders.push(resolve)),
   });
-  observer.subscribe(() => undefined);
+  registerCleanup(observer.subscribe(() => undefined));
   return { responders, getData: () => observer.getCurrentResult().data };
 }
 

@@ -13,25 +13,22 @@ const INVALIDATION_INTERVAL_MS = 100;
 let currentSocket: Socket | undefined;
 const joinedRooms: string[] = [];
 
-function createInvalidator(): (resources: Resource[]) => void {
-  const staleResources = new Set<Resource>();
-  return (resources) => {
-    if (staleResources.size === 0) {
-      setTimeout(() => {
-        void refreshResources([...staleResources]);
-        staleResources.clear();
-      }, INVALIDATION_INTERVAL_MS);
-    }
-    resources.forEach((resource) => staleResources.add(resource));
-  };
-}
-
 /** Keeps a socket open with `token`. Returns a function that closes it. */
 export function connectSocket(apiUrl: string, token: string): () => void {
   const socket = io(apiUrl, { auth: { token }, transports: ['websocket'], forceNew: true });
-  const markStale = createInvalidator();
+  const staleResources = new Set<Resource>();
+  let invalidationTimer: ReturnType<typeof setTimeout> | undefined;
   let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectionTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleInvalidation(resources: Resource[]): void {
+    resources.forEach((resource) => staleResources.add(resource));
+    invalidationTimer ??= setTimeout(() => {
+      invalidationTimer = undefined;
+      void refreshResources([...staleResources]);
+      staleResources.clear();
+    }, INVALIDATION_INTERVAL_MS);
+  }
 
   function scheduleInterruption(): void {
     interruptionTimer ??= setTimeout(
@@ -46,7 +43,9 @@ export function connectSocket(apiUrl: string, token: string): () => void {
     useConnectionStore.setState({ isSocketInterrupted: false });
   }
 
-  socket.onAny((eventName: string) => markStale(STALE_RESOURCES_BY_EVENT[eventName] ?? []));
+  socket.onAny((eventName: string) =>
+    scheduleInvalidation(STALE_RESOURCES_BY_EVENT[eventName] ?? []),
+  );
   socket.on('connect', () => {
     clearInterruption();
     setServerReachable(true);
@@ -75,6 +74,7 @@ export function connectSocket(apiUrl: string, token: string): () => void {
 
   return () => {
     socket.off().disconnect();
+    clearTimeout(invalidationTimer);
     clearTimeout(reconnectionTimer);
     clearInterruption();
     currentSocket = undefined;

@@ -6,6 +6,7 @@ import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useDialogStore } from '@/stores/useDialogStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 import { useSessionStore } from '@/stores/useSessionStore';
+import { useSignInStore } from '@/stores/useSignInStore';
 import { useToastStore } from '@/stores/useToastStore';
 import { useUploadStore } from '@/stores/useUploadStore';
 
@@ -13,13 +14,17 @@ import { resetApi } from './mockApi';
 
 const cleanupFunctions: (() => void)[] = [];
 
-export function runBeforeNextTest(cleanup: () => void): void {
+export function registerCleanup(cleanup: () => void): void {
   cleanupFunctions.push(cleanup);
+}
+
+/** Runs after each test, so that the last test of a file leaves no timer running either. */
+export function runCleanupFunctions(): void {
+  cleanupFunctions.splice(0).forEach((cleanup) => cleanup());
 }
 
 /** Returns the app's module-level state to that of a fresh install, in English. */
 export async function resetApp(): Promise<void> {
-  cleanupFunctions.splice(0).forEach((cleanup) => cleanup());
   jest.useRealTimers();
   queryClient.clear();
   onlineManager.setOnline(true);
@@ -27,6 +32,7 @@ export async function resetApp(): Promise<void> {
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useDialogStore.setState({ dialog: null });
   useSessionStore.setState(useSessionStore.getInitialState());
+  useSignInStore.setState(useSignInStore.getInitialState());
   useToastStore.setState({ toast: null });
   useUploadStore.setState({}, true);
   await AsyncStorage.clear();

@@ -4,7 +4,7 @@ import type { Services } from '@/services/types';
 
 import { getSocket } from './fakeSocket';
 import { mockApi } from './mockApi';
-import { runBeforeNextTest } from './resetApp';
+import { registerCleanup } from './resetApp';
 
 /** The id of each test user is the role's name. */
 export function createUser(role: Role, overrides: Partial<UserResponse> = {}): UserResponse {
@@ -28,7 +28,7 @@ export function createUser(role: Role, overrides: Partial<UserResponse> = {}): U
 /** Starts the app's services as a launch does, and signs in as `role` if one is given. */
 export async function launchApp(services: Services, role?: Role | null): Promise<SessionManager> {
   const manager = await SessionManager.restoreSession(services);
-  runBeforeNextTest(() => manager.stopSession());
+  registerCleanup(() => manager.stopSession());
   if (role) {
     const user = createUser(role);
     mockApi({ 'GET /me': user });

@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
-import { resetApp } from './resetApp';
+import { resetApp, runCleanupFunctions } from './resetApp';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -28,3 +28,4 @@ jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 
 configure({ asyncUtilTimeout: 5000 });
 beforeEach(resetApp);
+afterEach(runCleanupFunctions);

@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/testing/fakeServices';
 import { type ApiCall, createErrorReply, listCalls, mockApi } from '@/testing/mockApi';
-import { runBeforeNextTest } from '@/testing/resetApp';
+import { registerCleanup } from '@/testing/resetApp';
 
 import { migrateDatabase } from '../database';
 import { OfflineQueue } from './OfflineQueue';
@@ -13,7 +13,7 @@ async function openQueue(services = createFakeServices()) {
   const database = await services.openDatabase();
   await migrateDatabase(database);
   const queue = new OfflineQueue(services, database, 'owner');
-  runBeforeNextTest(() => queue.stopSending());
+  registerCleanup(() => queue.stopSending());
   await queue.loadItems();
   return queue;
 }
