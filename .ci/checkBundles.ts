@@ -2,8 +2,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-// Catches a barrel import. The size target, which the bundles miss, is in docs/performance.md.
-const MAX_BYTECODE_BYTES = 9_000_000;
+// docs/performance.md lists what keeps the bundles under this size.
+const MAX_BYTECODE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE = /^\/?(dev|e2e|src\/testing)\/|^\/?src\/.*\.test\.tsx?$/;
 
 function checkBundle(platform: string): void {

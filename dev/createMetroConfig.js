@@ -1,7 +1,8 @@
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+
+const withBaseConfig = require('../metro.base');
 
 const REPOSITORY_ROOT = path.dirname(__dirname);
 
@@ -11,10 +12,5 @@ module.exports = function createMetroConfig(projectRoot) {
   config.watchFolders = [REPOSITORY_ROOT];
   // expo-sqlite loads SQLite as WebAssembly in a browser.
   config.resolver.assetExts.push('wasm');
-  return withNativeWind(config, {
-    input: path.join(REPOSITORY_ROOT, 'src/global.css'),
-    configPath: path.join(projectRoot, 'tailwind.config.js'),
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  });
+  return withBaseConfig(config);
 };

@@ -1,27 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
   type Path,
-  type Resolver,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { ZodObject } from 'zod';
 
 import type { Resource } from '@/constants/resources';
 import { ApiError } from '@/http/errors';
 import { invalidateResources } from '@/http/queryClient';
 import { showErrorToast, i18n } from '@/services/i18n';
-import { describeIssue, normalizeValues } from '@/services/validation';
+import { createResolver, type FormSchema } from '@/services/validation';
 import { showToast } from '@/stores/useToastStore';
 
 import { useClientId } from './useClientId';
 
 interface ApiFormOptions<Values extends FieldValues, Result> {
   /** A request schema from `@/http/generated/validation`. Values outside it pass through. */
-  schema: ZodObject;
+  schema: FormSchema;
   defaultValues: Values;
   /** Receives trimmed values, with a blank nullable field as null, and this form's `clientId`. */
   submit: (values: Values & { clientId: string }) => Promise<Result>;
@@ -39,11 +36,6 @@ export interface FormStatus {
 }
 
 export type ApiForm<Values extends FieldValues> = UseFormReturn<Values> & FormStatus;
-
-function createResolver<Values extends FieldValues>(schema: ZodObject): Resolver<Values> {
-  const resolve = zodResolver(schema, { error: describeIssue }, { raw: true }) as Resolver<Values>;
-  return (values, context, options) => resolve(normalizeValues(schema, values), context, options);
-}
 
 /** A form that validates by the server's rules, shows its field errors and keeps what was typed. */
 export function useApiForm<Values extends FieldValues, Result>(

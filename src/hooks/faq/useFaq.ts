@@ -27,8 +27,8 @@ import { type FaqEntry, localizeFaqItem, searchFaqEntries } from './faqEntries';
 const NO_TRANSLATIONS: FaqTranslations = { uk: null, en: null };
 
 /** useApiForm normalizes top-level values only; this does the same for a nested `schema`. */
-function allowBlankValues(schema: z.ZodObject) {
-  return z.preprocess((values: FaqTranslations) => normalizeValues(schema, values), schema);
+function allowBlankValues(schema: z.AnyZodObject) {
+  return z.preprocess((values) => normalizeValues(schema, values as FaqTranslations), schema);
 }
 
 const FAQ_ITEM_SCHEMA = createFaqItemBody.extend({

@@ -39,7 +39,7 @@ export function useBorrowForm(itemId: string, day: string | undefined) {
   return useApiForm({
     schema: createBorrowBody.omit({ itemId: true }).refine((period) => !isBorrowTooLong(period), {
       path: ['end'],
-      error: t('sharing.form.tooLong', { hours: MAX_BORROW_HOURS }),
+      message: t('sharing.form.tooLong', { hours: MAX_BORROW_HOURS }),
     }),
     defaultValues: { ...getDefaultBorrowPeriod(calendar, day ?? calendar.getDay()), comment: '' },
     submit: (values) => createBorrow({ ...values, itemId }),
