@@ -27,7 +27,7 @@ export interface PushMessage {
 
 export interface PushService {
   platform: 'ios' | 'android';
-  /** Asks for permission if it is undecided. Returns the device token, or null if refused. */
+  /** Asks for permission at most once a launch. Returns the device token, or null if refused. */
   register(): Promise<string | null>;
   unregister(): Promise<void>;
   isPermissionRefused(): Promise<boolean>;

@@ -8,7 +8,7 @@ import { authenticateUser } from './authentication';
 import { files } from './files';
 import { Pager } from './Pager';
 import { PdfView } from './PdfView';
-import { push } from './push';
+import { createPushService } from './push';
 import { QrScanner } from './QrScanner';
 import { sharing } from './sharing';
 import { VideoPlayer } from './VideoPlayer';
@@ -29,7 +29,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openBrowser: async (url) => {
       await openBrowserAsync(url);
     },
-    push,
+    push: createPushService(),
     files,
     sharing,
     attention,

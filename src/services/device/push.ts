@@ -45,44 +45,56 @@ async function createAndroidChannels(): Promise<void> {
   });
 }
 
-export const push: PushService = {
-  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+async function isPermissionGranted(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
 
-  async register() {
-    // Android 13 shows the permission prompt only once a channel exists.
-    if (Platform.OS === 'android') {
-      await createAndroidChannels();
-    }
-    let permission = await Notifications.getPermissionsAsync();
-    if (!permission.granted && permission.canAskAgain) {
-      permission = await Notifications.requestPermissionsAsync();
-    }
-    return permission.granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
-  },
+export function createPushService(): PushService {
+  // One prompt a launch: Android queues a second request and shows it right after a refusal.
+  let permissionPrompt: Promise<unknown> | undefined;
 
-  async unregister() {
-    await Notifications.dismissAllNotificationsAsync();
-    await Notifications.unregisterForNotificationsAsync();
-  },
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
 
-  async isPermissionRefused() {
-    return !(await Notifications.getPermissionsAsync()).granted;
-  },
-
-  onReceive(handler) {
-    function handleTap(response: Notifications.NotificationResponse | null): void {
-      if (response) {
-        Notifications.clearLastNotificationResponse();
-        handler(parseMessage(response.notification, true));
+    async register() {
+      // Android 13 shows the permission prompt only once a channel exists.
+      if (Platform.OS === 'android') {
+        await createAndroidChannels();
       }
-    }
-    handleTap(Notifications.getLastNotificationResponse());
-    const subscriptions = [
-      Notifications.addNotificationResponseReceivedListener(handleTap),
-      Notifications.addNotificationReceivedListener((notification) =>
-        handler(parseMessage(notification, false)),
-      ),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  },
-};
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (!granted && canAskAgain) {
+        permissionPrompt ??= Notifications.requestPermissionsAsync();
+        await permissionPrompt;
+      }
+      return (await isPermissionGranted())
+        ? String((await Notifications.getDevicePushTokenAsync()).data)
+        : null;
+    },
+
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
+
+    async isPermissionRefused() {
+      return !(await isPermissionGranted());
+    },
+
+    onReceive(handler) {
+      function handleTap(response: Notifications.NotificationResponse | null): void {
+        if (response) {
+          Notifications.clearLastNotificationResponse();
+          handler(parseMessage(response.notification, true));
+        }
+      }
+      handleTap(Notifications.getLastNotificationResponse());
+      const subscriptions = [
+        Notifications.addNotificationResponseReceivedListener(handleTap),
+        Notifications.addNotificationReceivedListener((notification) =>
+          handler(parseMessage(notification, false)),
+        ),
+      ];
+      return () => subscriptions.forEach((subscription) => subscription.remove());
+    },
+  };
+}
