@@ -27,15 +27,21 @@ export const attention: AttentionService = {
   },
 
   startSiren() {
-    setAudioModeAsync({ playsInSilentMode: true }).catch(reportError);
+    let isStopped = false;
     const player = createAudioPlayer(require('@assets/siren.wav'));
     player.loop = true;
-    player.play();
+    // On iOS, `play` throws if it cannot activate the audio session, as during a phone call.
+    setAudioModeAsync({ playsInSilentMode: true })
+      .then(() => !isStopped && player.play())
+      .catch(reportError);
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     return () => {
+      isStopped = true;
       Vibration.cancel();
       player.pause();
+      // `remove` only unregisters the player; `release` frees it and its media session.
       player.remove();
+      player.release();
     };
   },
 };
