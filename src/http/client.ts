@@ -30,15 +30,23 @@ export function getApiUrl(path: string, params?: object): string {
   return httpClient.getUri({ url: path, params });
 }
 
-function convertError({ response, code }: AxiosError<Partial<ErrorResponse> | null>): Error {
+/** Android reports its call timeout as a plain network error, so `elapsedMs` decides there. */
+function isTimeout({ code, config }: AxiosError, elapsedMs: number): boolean {
+  return code === 'ETIMEDOUT' || elapsedMs >= (config?.timeout ?? REQUEST_TIMEOUT_MS);
+}
+
+function convertError(error: AxiosError<Partial<ErrorResponse> | null>, elapsedMs: number): Error {
+  const { response, code } = error;
   // An abort comes from this phone, so it says nothing about the server's reachability.
   if (code === 'ERR_CANCELED' || code === 'ECONNABORTED') {
     return new NetworkError('aborted');
   }
-  setServerReachable(!!response || code === 'ETIMEDOUT');
   if (!response) {
-    return new NetworkError(code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+    const reason = isTimeout(error, elapsedMs) ? 'timeout' : 'unreachable';
+    setServerReachable(reason === 'timeout');
+    return new NetworkError(reason);
   }
+  setServerReachable(true);
   if (response.status === 401 && getToken()) {
     useSessionStore.setState({ isRejected: true });
   }
@@ -52,6 +60,7 @@ export async function sendRequest<Result>(
   options?: AxiosRequestConfig,
 ): Promise<Result> {
   const token = getToken();
+  const startedAt = Date.now();
   const [outcome] = await Promise.allSettled([
     httpClient.request<Result>({
       ...config,
@@ -64,7 +73,9 @@ export async function sendRequest<Result>(
     throw new NetworkError('session_changed');
   }
   if (outcome.status === 'rejected') {
-    throw axios.isAxiosError(outcome.reason) ? convertError(outcome.reason) : outcome.reason;
+    throw axios.isAxiosError(outcome.reason)
+      ? convertError(outcome.reason, Date.now() - startedAt)
+      : outcome.reason;
   }
   setServerReachable(true);
   return outcome.value.data;
