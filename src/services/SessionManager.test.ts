@@ -53,6 +53,16 @@ test("a reinstall discards the keychain's old session", async () => {
   expect(useSessionStore.getState().session).toBeNull();
 });
 
+test('an unreadable keychain entry starts the app signed out', async () => {
+  const services = createFakeServices();
+  const manager = await launchApp(services, 'owner');
+  services.secureStorage.getItem = () => Promise.reject(new Error('Could not decrypt the value'));
+
+  await restartApp(manager, services);
+
+  expect(useSessionStore.getState().session).toBeNull();
+});
+
 test('a 401 ends the session and clears downloads', async () => {
   const services = createFakeServices();
   await launchApp(services, 'owner');

@@ -44,7 +44,10 @@ export class SessionManager {
       usePreferencesStore.setState({ hasLaunched: true });
     }
     const manager = new SessionManager(services, database);
-    const storedSession = await services.secureStorage.getItem(SESSION_STORAGE_KEY);
+    // An entry that Android's keystore cannot decrypt fails at every start; a sign-in replaces it.
+    const storedSession = await services.secureStorage
+      .getItem(SESSION_STORAGE_KEY)
+      .catch(reportError);
     if (storedSession) {
       await manager.startSession(JSON.parse(storedSession));
     }
