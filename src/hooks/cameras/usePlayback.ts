@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useIsAppActive } from '@/hooks/useIsAppActive';
+
 const BUFFERING_TIMEOUT_MS = 3000;
 const STALL_TIMEOUT_MS = 15_000;
 
@@ -12,9 +14,11 @@ export function usePlayback() {
   const [advanceCount, setAdvanceCount] = useState(0);
   const positionRef = useRef<number>(undefined);
   const hasFailed = status === 'failed';
+  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (hasFailed) {
+    // The player pauses in the background, and timers that expire there fire on resume.
+    if (hasFailed || !isAppActive) {
       return undefined;
     }
     const bufferingTimer = setTimeout(() => setStatus('connecting'), BUFFERING_TIMEOUT_MS);
@@ -23,7 +27,7 @@ export function usePlayback() {
       clearTimeout(bufferingTimer);
       clearTimeout(stallTimer);
     };
-  }, [advanceCount, hasFailed]);
+  }, [advanceCount, hasFailed, isAppActive]);
 
   function handleProgress(position: number): void {
     // A sliding live window can move the position backwards, so any change counts.

@@ -1,8 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useQueueItems } from '@/hooks/useOfflineQueue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listMessages, markRequestRead } from '@/http/generated/api';
@@ -28,7 +28,7 @@ function mergeEntries(
 /** Calls the API each time `latestMessageId` changes while the chat is visible. */
 function useMarkRequestRead(requestId: string, latestMessageId: string | undefined): void {
   const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
   const { mutate } = useApiMutation({
     mutationFn: markRequestRead,
