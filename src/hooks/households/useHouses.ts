@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useSearchTerm } from '@/hooks/useSearchTerm';
 import {
   createHouse,
   getHouse,
@@ -19,7 +19,7 @@ import { getInitialItemOptions } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 
 export function useHouses(searchText: string, hasOwner?: boolean) {
-  const search = useDebouncedValue(searchText.trim());
+  const search = useSearchTerm(searchText);
   return usePagedQuery({
     queryKey: ['houses', 'list', { search, hasOwner }],
     fetchPage: (page) => listHouses({ ...page, search, hasOwner }),
