@@ -23,19 +23,17 @@ interface PagedQueryOptions<Item> {
   isPersisted?: boolean;
   /** Keeps showing the previous results while a new search loads. */
   isSearch?: boolean;
-  enabled?: boolean;
-  refetchInterval?: number;
 }
 
 export function usePagedQuery<Item extends object>({
+  queryKey,
   fetchPage,
   isPersisted,
   isSearch,
-  ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const { data, error, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } =
     useInfiniteQuery({
-      ...options,
+      queryKey,
       queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.nextCursor ?? undefined,

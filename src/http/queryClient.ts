@@ -61,6 +61,11 @@ export async function refreshResources(resources?: Resource[]): Promise<void> {
   );
 }
 
+/** Stores `record` as the data of its detail query, so that its screen shows it at once. */
+export function cacheDetail(resource: Resource, record: { id: string }): void {
+  queryClient.setQueryData([resource, 'detail', record.id], record);
+}
+
 /** Query options that start a detail from its copy in the paged lists under `[resource, 'list']`. */
 export function getInitialItemOptions<Item extends { id: string }>(resource: Resource, id: string) {
   function findCopy(): { item: Item; updatedAt: number } | undefined {

@@ -63,14 +63,21 @@ test('an unreadable keychain entry starts the app signed out', async () => {
   expect(useSessionStore.getState().session).toBeNull();
 });
 
-test('a 401 ends the session and clears downloads', async () => {
-  const services = createFakeServices();
-  await launchApp(services, 'owner');
+test('a 401 ends the session', async () => {
+  await launchApp(createFakeServices(), 'owner');
   mockApi({ 'GET /town': createErrorReply(401, 'unauthorized', 'Sign in again.') });
 
   await expect(getTown()).rejects.toMatchObject({ status: 401 });
 
   expect(useSessionStore.getState().session).toBeNull();
+});
+
+test('ending the session clears downloads', async () => {
+  const services = createFakeServices();
+  const manager = await launchApp(services, 'owner');
+
+  await manager.endSession();
+
   expect(services.files.clearDownloads).toHaveBeenCalled();
 });
 

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { isActiveStatus } from '@/hooks/outages/outageStatus';
-import { cacheOutage } from '@/hooks/outages/useOutages';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import type { OutageResponse } from '@/http/generated/api.schemas';
+import { cacheDetail } from '@/http/queryClient';
 import { joinMeta } from '@/utils/text';
 
 import { describeOutage } from './describeOutage';
 
 function openOutage(outage: OutageResponse): void {
-  cacheOutage(outage);
+  cacheDetail('outages', outage);
   router.push(`/outages/${outage.id}`);
 }
 

@@ -14,17 +14,13 @@ import {
 } from '@/http/generated/api';
 import type { EntryRequestResponse, EntryRequestStatus } from '@/http/generated/api.schemas';
 import { createEntryRequestBody } from '@/http/generated/validation';
-import { queryClient } from '@/http/queryClient';
+import { cacheDetail } from '@/http/queryClient';
 import { useIsOffline } from '@/stores/useConnectionStore';
 import { showToast } from '@/stores/useToastStore';
 
 // While a visitor waits, polling covers a dropped socket.
 const POLL_INTERVAL_MS = 5000;
 const RECENT_AGE_MS = 15 * 60 * 1000;
-
-function cacheEntryRequest(request: EntryRequestResponse): void {
-  queryClient.setQueryData(['entryRequests', 'detail', request.id], request);
-}
 
 /** Newest first. */
 export function usePendingEntryRequests(): EntryRequestResponse[] {
@@ -79,7 +75,7 @@ export function useEntryRequestForm() {
     submit: (values) => createEntryRequest(values),
     invalidates: ['entryRequests'],
     onSuccess: (request) => {
-      cacheEntryRequest(request);
+      cacheDetail('entryRequests', request);
       router.replace(`/entry-requests/${request.id}`);
     },
   });
@@ -92,7 +88,7 @@ export function useDecideEntryRequest(requestId: string) {
       decideEntryRequest(requestId, { approved: status === 'approved' }),
     invalidates: ['entryRequests', 'passes', 'notifications'],
     onSuccess: (request, status) => {
-      cacheEntryRequest(request);
+      cacheDetail('entryRequests', request);
       showToast(t(`entryRequests.decisionSent.${status}`));
     },
   });
@@ -102,6 +98,6 @@ export function useCancelEntryRequest(requestId: string) {
   return useApiMutation({
     mutationFn: () => cancelEntryRequest(requestId),
     invalidates: ['entryRequests'],
-    onSuccess: cacheEntryRequest,
+    onSuccess: (request) => cacheDetail('entryRequests', request),
   });
 }

@@ -20,7 +20,7 @@ import type {
   EventResponse,
 } from '@/http/generated/api.schemas';
 import { createEventBody } from '@/http/generated/validation';
-import { queryClient } from '@/http/queryClient';
+import { cacheDetail } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 
 const REMINDER_LEAD_TIME_MS = 2 * 3_600_000;
@@ -33,10 +33,6 @@ export function isEventActive(event: EventResponse): boolean {
 /** True if the server has yet to send the reminder of `event` at the timestamp `now`. */
 export function isReminderPending(event: EventResponse, now: number): boolean {
   return event.status === 'scheduled' && now < Date.parse(event.startsAt) - REMINDER_LEAD_TIME_MS;
-}
-
-function cacheEvent(event: EventDetailResponse): void {
-  queryClient.setQueryData(['events', 'detail', event.id], event);
 }
 
 export function useEvents(period: EventPeriod, category: EventCategory | undefined) {
@@ -82,7 +78,7 @@ export function useUpdateAttendance(eventId: string) {
   return useApiMutation({
     mutationFn: (going: boolean) => updateAttendance(eventId, { going }),
     invalidates: ['events', 'home'],
-    onSuccess: cacheEvent,
+    onSuccess: (event) => cacheDetail('events', event),
   });
 }
 
@@ -92,6 +88,6 @@ export function useCancelEvent(eventId: string) {
     mutationFn: () => cancelEvent(eventId),
     invalidates: ['events', 'home'],
     successMessage: t('events.cancel.done'),
-    onSuccess: cacheEvent,
+    onSuccess: (event) => cacheDetail('events', event),
   });
 }

@@ -14,15 +14,10 @@ import {
 } from '@/http/generated/api';
 import type { OutagePeriod, OutageResponse } from '@/http/generated/api.schemas';
 import { createOutageBody } from '@/http/generated/validation';
-import { getInitialItemOptions, queryClient } from '@/http/queryClient';
+import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 
 const DEFAULT_DURATION_HOURS = 2;
-
-/** Stores `outage` as the data of useOutage, so that its screen opens without a request. */
-export function cacheOutage(outage: OutageResponse): void {
-  queryClient.setQueryData(['outages', 'detail', outage.id], outage);
-}
 
 export function useOutages(period: OutagePeriod) {
   return usePagedQuery({
@@ -71,6 +66,6 @@ export function useEndOutage(outageId: string) {
     mutationFn: () => endOutage(outageId),
     invalidates: ['outages', 'home'],
     successMessage: t('outages.announced'),
-    onSuccess: cacheOutage,
+    onSuccess: (outage) => cacheDetail('outages', outage),
   });
 }

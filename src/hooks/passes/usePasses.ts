@@ -7,7 +7,7 @@ import { useIsManager } from '@/hooks/useSession';
 import { getPass, listPasses, revokePass } from '@/http/generated/api';
 import type { PassResponse } from '@/http/generated/api.schemas';
 import { fetchAllItems } from '@/http/pagination';
-import { getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
+import { cacheDetail, getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
 
 const ACTIVE_PASSES_QUERY = queryOptions({
   queryKey: ['passes', 'active'],
@@ -66,6 +66,6 @@ export function useRevokePass(passId: string) {
     mutationFn: () => revokePass(passId),
     invalidates: ['passes', 'home'],
     successMessage: t('passes.revoke.done'),
-    onSuccess: (pass) => queryClient.setQueryData(['passes', 'detail', passId], pass),
+    onSuccess: (pass) => cacheDetail('passes', pass),
   });
 }

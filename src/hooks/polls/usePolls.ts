@@ -20,7 +20,7 @@ import type {
   PollStatusUpdateStatus,
 } from '@/http/generated/api.schemas';
 import { createPollBody } from '@/http/generated/validation';
-import { getInitialItemOptions, queryClient } from '@/http/queryClient';
+import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 import { showToast } from '@/stores/useToastStore';
 
@@ -28,10 +28,6 @@ const DEFAULT_DURATION_DAYS = 7;
 const CLOSING_TIME_SCHEMA = createPollBody.pick({ closesAt: true });
 
 export type PollForm = ReturnType<typeof usePollForm>;
-
-export function cachePoll(poll: PollResponse): void {
-  queryClient.setQueryData(['polls', 'detail', poll.id], poll);
-}
 
 export function usePolls(status: PollStatus) {
   return usePagedQuery({
@@ -67,7 +63,7 @@ export function usePollForm(draft?: PollResponse) {
     invalidates: ['polls'],
     successMessage: t('common.saved'),
     onSuccess: (poll) => {
-      cachePoll(poll);
+      cacheDetail('polls', poll);
       if (draft) {
         goBack();
       } else {
@@ -95,7 +91,7 @@ export function useUpdatePollStatus(pollId: string) {
     mutationFn: (status: PollStatusUpdateStatus) => updatePollStatus(pollId, { status }),
     invalidates: ['polls', 'home'],
     onSuccess: (poll, status) => {
-      cachePoll(poll);
+      cacheDetail('polls', poll);
       showToast(t(status === 'open' ? 'polls.open.done' : 'polls.close.done'));
     },
   });

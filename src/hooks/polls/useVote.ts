@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { castVote } from '@/http/generated/api';
 import type { PollResponse } from '@/http/generated/api.schemas';
-
-import { cachePoll } from './usePolls';
+import { cacheDetail } from '@/http/queryClient';
 
 export type Vote = ReturnType<typeof useVote>;
 
@@ -19,7 +18,7 @@ export function useVote(poll: PollResponse) {
     invalidates: ['polls', 'home'],
     successMessage: t('polls.voted'),
     onSuccess: (updatedPoll) => {
-      cachePoll(updatedPoll);
+      cacheDetail('polls', updatedPoll);
       setUnsavedSelection(undefined);
     },
   });

@@ -18,7 +18,7 @@ import type {
   ServiceOrderStatus,
 } from '@/http/generated/api.schemas';
 import { createServiceOrderBody, setServiceOrderStatusBody } from '@/http/generated/validation';
-import { getInitialItemOptions, queryClient } from '@/http/queryClient';
+import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 
 import { getDefaultSlot } from './slots';
 
@@ -29,10 +29,6 @@ const FILTER_PARAMS = {
 } satisfies Record<string, ListServiceOrdersParams>;
 
 export type OrderFilter = keyof typeof FILTER_PARAMS;
-
-function cacheOrder(order: ServiceOrderResponse): void {
-  queryClient.setQueryData(['orders', 'detail', order.id], order);
-}
 
 export function isOrderOpen({ status }: ServiceOrderResponse): boolean {
   return status === 'new' || status === 'confirmed';
@@ -63,7 +59,7 @@ export function useOrderForm(serviceId: string) {
     invalidates: ['orders', 'serviceItems', 'home'],
     successMessage: t('serviceOrders.form.placed'),
     onSuccess: (order) => {
-      cacheOrder(order);
+      cacheDetail('orders', order);
       router.replace(`/orders/${order.id}`);
     },
   });
@@ -73,7 +69,7 @@ export function useSetOrderStatus(orderId: string) {
   return useApiMutation({
     mutationFn: (status: ServiceOrderStatus) => setServiceOrderStatus(orderId, { status }),
     invalidates: ['orders', 'home'],
-    onSuccess: cacheOrder,
+    onSuccess: (order) => cacheDetail('orders', order),
   });
 }
 
@@ -85,7 +81,7 @@ export function useCancelOrderForm(orderId: string, onSuccess: () => void) {
     submit: ({ reason }) => setServiceOrderStatus(orderId, { status: 'cancelled', reason }),
     invalidates: ['orders', 'home'],
     onSuccess: (order) => {
-      cacheOrder(order);
+      cacheDetail('orders', order);
       onSuccess();
     },
   });

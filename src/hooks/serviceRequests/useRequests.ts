@@ -23,12 +23,8 @@ import type {
 } from '@/http/generated/api.schemas';
 import { createRequestBody } from '@/http/generated/validation';
 import { fetchAllItems } from '@/http/pagination';
-import { getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
+import { cacheDetail, getInitialItemOptions, PERSISTED } from '@/http/queryClient';
 import { type Attachment, uploadAttachments } from '@/services/attachments';
-
-function cacheRequest(request: RequestDetailResponse): void {
-  queryClient.setQueryData(['requests', 'detail', request.id], request);
-}
 
 export function useRequests(params: ListRequestsParams) {
   return usePagedQuery({
@@ -68,7 +64,7 @@ export function useRequestForm() {
     invalidates: ['requests', 'home'],
     successMessage: t('serviceRequests.form.sent'),
     onSuccess: (request) => {
-      cacheRequest(request);
+      cacheDetail('requests', request);
       router.replace(`/requests/${request.id}`);
     },
   });
@@ -78,7 +74,7 @@ export function useUpdateRequestStatus(requestId: string) {
   return useApiMutation({
     mutationFn: (status: RequestStatus) => updateRequestStatus(requestId, { status }),
     invalidates: ['requests', 'home'],
-    onSuccess: cacheRequest,
+    onSuccess: (request) => cacheDetail('requests', request),
   });
 }
 
@@ -86,7 +82,7 @@ export function useAssignRequest(requestId: string) {
   return useApiMutation({
     mutationFn: (assigneeId: string | null) => assignRequest(requestId, { assigneeId }),
     invalidates: ['requests'],
-    onSuccess: cacheRequest,
+    onSuccess: (request) => cacheDetail('requests', request),
   });
 }
 

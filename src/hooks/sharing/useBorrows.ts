@@ -9,14 +9,10 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { createBorrow, getBorrow, listBorrows, setBorrowStatus } from '@/http/generated/api';
 import type { BorrowFilter, BorrowResponse, BorrowStatus } from '@/http/generated/api.schemas';
 import { createBorrowBody, setBorrowStatusBody } from '@/http/generated/validation';
-import { getInitialItemOptions, queryClient } from '@/http/queryClient';
+import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 import { showToast } from '@/stores/useToastStore';
 
 import { getDefaultBorrowPeriod, isBorrowTooLong, MAX_BORROW_HOURS } from './periods';
-
-function cacheBorrow(borrow: BorrowResponse): void {
-  queryClient.setQueryData(['sharing', 'detail', 'borrow', borrow.id], borrow);
-}
 
 export function useBorrows(filter: BorrowFilter) {
   return usePagedQuery({
@@ -27,7 +23,7 @@ export function useBorrows(filter: BorrowFilter) {
 
 export function useBorrow(borrowId: string) {
   return useQuery({
-    queryKey: ['sharing', 'detail', 'borrow', borrowId],
+    queryKey: ['sharing', 'detail', borrowId],
     queryFn: () => getBorrow(borrowId),
     ...getInitialItemOptions<BorrowResponse>('sharing', borrowId),
   });
@@ -46,7 +42,7 @@ export function useBorrowForm(itemId: string, day: string | undefined) {
     invalidates: ['sharing'],
     successMessage: t('sharing.form.sent'),
     onSuccess: (borrow) => {
-      cacheBorrow(borrow);
+      cacheDetail('sharing', borrow);
       router.replace(`/borrows/${borrow.id}`);
     },
   });
@@ -58,7 +54,7 @@ export function useSetBorrowStatus(borrowId: string) {
     mutationFn: (status: BorrowStatus) => setBorrowStatus(borrowId, { status }),
     invalidates: ['sharing', 'home'],
     onSuccess: (borrow) => {
-      cacheBorrow(borrow);
+      cacheDetail('sharing', borrow);
       showToast(t(`sharing.statuses.${borrow.status}`));
     },
   });
@@ -74,7 +70,7 @@ export function useBorrowReasonForm(borrowId: string, status: BorrowStatus, onSu
     invalidates: ['sharing', 'home'],
     successMessage: t(`sharing.statuses.${status}`),
     onSuccess: (borrow) => {
-      cacheBorrow(borrow);
+      cacheDetail('sharing', borrow);
       onSuccess();
     },
   });

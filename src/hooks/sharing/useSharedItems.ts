@@ -25,7 +25,7 @@ export function useSharedItems() {
 
 export function useSharedItem(itemId: string) {
   return useQuery({
-    queryKey: ['sharing', 'detail', 'item', itemId],
+    queryKey: ['sharing', 'detail', itemId],
     queryFn: () => getSharedItem(itemId),
     ...getInitialItemOptions<SharedItemResponse>('sharing', itemId),
   });
