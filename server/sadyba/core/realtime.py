@@ -2,10 +2,11 @@
 
 from collections.abc import Callable, Iterable
 from functools import partial
+from time import monotonic
 from typing import Any, Literal
 from uuid import UUID
 
-from flask import Flask, current_app
+from flask import Flask, current_app, g
 from flask_socketio import SocketIO
 from socketio import RedisManager, Server
 
@@ -15,6 +16,8 @@ from sadyba.core.redis import REDIS_CLIENT_OPTIONS
 from sadyba.core.transaction import run_after_commit
 
 MAX_PACKET_BYTES = 4096
+# Per request or task. While Redis is stalled, each message takes 2 s to fail.
+MAX_PUBLISHING_SECONDS = 4
 # Without long polling, a client needs no sticky session across workers.
 ENGINE_OPTIONS: dict[str, Any] = {"transports": ["websocket"]}
 
@@ -46,17 +49,33 @@ def get_publisher() -> Server:
     return publisher
 
 
+def publish_after_commit(send_message: Callable[[], object]) -> None:
+    """Drop the message once publishing has taken MAX_PUBLISHING_SECONDS in this request or task.
+
+    Otherwise a committed write with many messages would exceed the request's deadline.
+    """
+
+    def send_within_time_limit() -> None:
+        elapsed_seconds = g.get("publishing_seconds", 0)
+        if elapsed_seconds < MAX_PUBLISHING_SECONDS:
+            started_at = monotonic()
+            send_message()
+            g.publishing_seconds = elapsed_seconds + monotonic() - started_at
+
+    run_after_commit(send_within_time_limit)
+
+
 def publish_event(event_name: str, rooms: Iterable[str], **ids: UUID) -> None:
     """Send `event_name` once to each socket in `rooms`. Keyword names are the payload's keys."""
     room_names = list(rooms)
     # An empty `to` would address every socket.
     if room_names:
         payload = {name: str(value) for name, value in ids.items()}
-        run_after_commit(partial(get_publisher().emit, event_name, payload, to=room_names))
+        publish_after_commit(partial(get_publisher().emit, event_name, payload, to=room_names))
 
 
 def disconnect_socket(socket_id: str) -> None:
-    run_after_commit(partial(get_publisher().disconnect, socket_id))
+    publish_after_commit(partial(get_publisher().disconnect, socket_id))
 
 
 def init_realtime(
