@@ -1,27 +1,23 @@
 """The write that the fault tests make, and its push to the guard."""
 
-import httpx
+from tests.support.live_server import post_json, wait_until
 
-from tests.support.stub_servers import list_pushes
-
-CLIENT_TIMEOUT_SECONDS = 30
+RECOVERY_TIMEOUT_SECONDS = 120
 
 
 def send_panic(api_url, client, client_id):
-    return httpx.post(
-        f"{api_url}/security/panic",
-        json={"clientId": client_id},
-        headers={"Authorization": f"Bearer {client.token}"},
-        timeout=CLIENT_TIMEOUT_SECONDS,
-    )
+    return post_json(f"{api_url}/security/panic", client, {"clientId": client_id})
 
 
 def register_device(guard):
     guard.patch("/me", {"pushToken": "guard-phone", "pushPlatform": "android"})
 
 
-def count_pushes(push_gateway):
-    return len(list_pushes(push_gateway))
+def wait_for_push(push_gateway, panic_id):
+    return wait_until(
+        lambda: any(panic_id.encode() in request.data for request in push_gateway.requests),
+        RECOVERY_TIMEOUT_SECONDS,
+    )
 
 
 def count_incidents(guard):

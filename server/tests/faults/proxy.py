@@ -9,6 +9,7 @@ from threading import Event, Thread
 class ForwardingHandler(BaseRequestHandler):
     def handle(self):
         if self.server.is_stopped:
+            self.server.has_blocked_traffic = True
             return
         with self.server.connect_upstream() as upstream:
             self.server.connections += [self.request, upstream]
@@ -18,6 +19,8 @@ class ForwardingHandler(BaseRequestHandler):
     def forward_bytes(self, source, destination):
         with suppress(OSError):
             while data := source.recv(65536):
+                if not self.server.is_forwarding.is_set():
+                    self.server.has_blocked_traffic = True
                 self.server.is_forwarding.wait()
                 destination.sendall(data)
             destination.shutdown(socket.SHUT_RDWR)
@@ -32,7 +35,9 @@ class FaultProxy(ThreadingTCPServer):
         super().__init__(("127.0.0.1", 0), ForwardingHandler)
         self.upstream_address = (host, port)
         self.port = self.server_address[1]
+        self.url = f"http://127.0.0.1:{self.port}"
         self.connections = []
+        self.has_blocked_traffic = False
         self.is_forwarding = Event()
         self.resume_service()
         Thread(target=self.serve_forever, args=[0.01], daemon=True).start()
@@ -66,4 +71,4 @@ class FaultProxy(ThreadingTCPServer):
         self.is_forwarding.set()
 
 
-FAULTS = [FaultProxy.stop_service, FaultProxy.stall_service]
+PROXY_FAULTS = [FaultProxy.stop_service, FaultProxy.stall_service]

@@ -4,7 +4,7 @@ from contextlib import suppress
 import httpx
 
 from tests.features.faq.factories import FAQ_FIELDS
-from tests.support.live_server import run_api, wait_until
+from tests.support.live_server import post_json, run_api, wait_until
 
 WRITE_COUNT = 40
 
@@ -14,12 +14,7 @@ def test_retries_after_a_kill_keep_each_write_once(settings, manager):
 
     def send_write(api_url, index):
         with suppress(httpx.TransportError):
-            response = httpx.post(
-                f"{api_url}/faq",
-                json={**FAQ_FIELDS, "clientId": str(index)},
-                headers={"Authorization": f"Bearer {manager.token}"},
-                timeout=20,
-            )
+            response = post_json(f"{api_url}/faq", manager, {**FAQ_FIELDS, "clientId": str(index)})
             acknowledged_ids.setdefault(index, response.raise_for_status().json()["id"])
 
     # Leaving `run_api` sends SIGKILL while the executor still has writes in flight.

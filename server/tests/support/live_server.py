@@ -15,6 +15,8 @@ import socketio
 from tests.support.stub_servers import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+# Above the server's request deadline, so a request that hangs fails in the client.
+CLIENT_TIMEOUT_SECONDS = 30
 
 
 def wait_until(condition, timeout_seconds=30):
@@ -30,6 +32,12 @@ def is_healthy(url):
         return httpx.get(f"{url}/health").is_success
     except httpx.TransportError:
         return False
+
+
+def post_json(url, client, body):
+    """Send a POST request over HTTP, signed in as the ApiClient `client`."""
+    headers = {"Authorization": f"Bearer {client.token}"}
+    return httpx.post(url, json=body, headers=headers, timeout=CLIENT_TIMEOUT_SECONDS)
 
 
 @contextmanager
@@ -54,8 +62,8 @@ def run_module(settings, *arguments):
 
 
 @contextmanager
-def run_api(settings, port=None):
-    address = f"127.0.0.1:{port or find_free_port()}"
+def run_api(settings):
+    address = f"127.0.0.1:{find_free_port()}"
     with run_module(settings, "gunicorn", "--bind", address, "--workers", "1", "sadyba.wsgi:app"):
         wait_until(lambda: is_healthy(f"http://{address}"), timeout_seconds=90)
         yield f"http://{address}"
@@ -73,6 +81,11 @@ class RecordingSocket(socketio.Client):
         self.events = []
         self.on("*", lambda name, payload: self.events.append((name, payload)))
 
+    def connect_as(self, api_url, client):
+        self.connect(
+            api_url, auth={"token": client.token}, transports=["websocket"], wait_timeout=10
+        )
+
     @property
     def event_names(self):
         return [name for name, _payload in self.events]
@@ -85,9 +98,7 @@ def connect_socket(live_server_url):
     def connect_client(client):
         socket = RecordingSocket()
         sockets.append(socket)
-        socket.connect(
-            live_server_url, auth={"token": client.token}, transports=["websocket"], wait_timeout=10
-        )
+        socket.connect_as(live_server_url, client)
         return socket
 
     yield connect_client
