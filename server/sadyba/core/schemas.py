@@ -13,7 +13,10 @@ from pydantic import (
     Field,
     GetPydanticSchema,
     StringConstraints,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
     WithJsonSchema,
+    WrapValidator,
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError, core_schema
@@ -51,6 +54,13 @@ def convert_blank_to_none(value: Any) -> Any:
     return None if isinstance(value, str) and not value.strip() else value
 
 
+def convert_invalid_to_none(value: Any, validate: ValidatorFunctionWrapHandler) -> Any:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
 BlankAsNone = BeforeValidator(convert_blank_to_none)
 
 Name = Annotated[str, limit_text(MAX_NAME_LENGTH)]
@@ -69,6 +79,8 @@ Instant = Annotated[
     Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC)),
     AfterValidator(lambda instant: instant.astimezone(UTC)),
 ]
+# For a message that must not be refused because of its sender's clock.
+LenientInstant = Annotated[Instant | None, WrapValidator(convert_invalid_to_none)]
 Upload = Annotated[
     FileStorage,
     GetPydanticSchema(lambda _type, _handler: core_schema.is_instance_schema(FileStorage)),

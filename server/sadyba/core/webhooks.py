@@ -12,7 +12,10 @@ from standardwebhooks.webhooks import Webhook, WebhookVerificationError
 
 from sadyba.core.clock import get_now
 from sadyba.core.database import Base, db
-from sadyba.core.errors import ApiError
+from sadyba.core.errors import ApiError, InvalidFieldError
+
+# The id is part of an index key, which PostgreSQL limits to about 2,700 bytes.
+MAX_WEBHOOK_ID_LENGTH = 500
 
 
 class WebhookDelivery(Base):
@@ -34,12 +37,16 @@ class InvalidSignatureError(ApiError):
 def accept_delivery(town_id: UUID, source: str, secret: str) -> bool:
     """Verify the current request against `secret`. Return False if it was already processed."""
     try:
-        Webhook(secret).verify(request.get_data(), dict(request.headers))
+        Webhook(secret).verify(request.get_data(), dict(request.headers), json_parse=False)
     except (WebhookVerificationError, ValueError):
         raise InvalidSignatureError from None
+    webhook_id = request.headers["webhook-id"]
+    if len(webhook_id) > MAX_WEBHOOK_ID_LENGTH:
+        message = _("The limit is %(limit)s characters.", limit=MAX_WEBHOOK_ID_LENGTH)
+        raise InvalidFieldError("webhook-id", message)
     statement = (
         insert(WebhookDelivery)
-        .values(town_id=town_id, source=source, webhook_id=request.headers["webhook-id"])
+        .values(town_id=town_id, source=source, webhook_id=webhook_id)
         .on_conflict_do_nothing()
         .returning(WebhookDelivery.webhook_id)
     )

@@ -5,16 +5,11 @@ import email.policy
 import json
 import socket
 from threading import Thread
-from uuid import uuid4
 
 import pytest
 from aiosmtpd.controller import Controller
-from standardwebhooks.webhooks import Webhook
 from werkzeug import Request, Response
 from werkzeug.serving import make_server
-
-from sadyba.core.clock import get_now
-from tests.support.client import ApiClient
 
 
 def find_free_port():
@@ -74,18 +69,3 @@ def mail_inbox(settings):
     controller.start()
     yield inbox
     controller.stop()
-
-
-def post_webhook(path, secret, event_type, data, *, webhook_id=None, timestamp=None):
-    """Deliver a signed Standard Webhook to the API. `timestamp` is the time of the event."""
-    now = get_now()
-    webhook_id = webhook_id or str(uuid4())
-    body = json.dumps(
-        {"type": event_type, "timestamp": (timestamp or now).isoformat(), "data": data}
-    )
-    headers = {
-        "webhook-id": webhook_id,
-        "webhook-timestamp": str(int(now.timestamp())),
-        "webhook-signature": Webhook(secret).sign(webhook_id, now, body),
-    }
-    return ApiClient().post(path, data=body, headers=headers, content_type="application/json")

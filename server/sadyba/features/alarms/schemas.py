@@ -1,26 +1,16 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import (
     Field,
     JsonValue,
-    ValidationError,
-    ValidatorFunctionWrapHandler,
-    WrapValidator,
 )
 
 from sadyba.core.pagination import Page, PageQuery
-from sadyba.core.schemas import CreateSchema, Instant, Name, Schema, limit_text
+from sadyba.core.schemas import CreateSchema, Instant, LenientInstant, Name, Schema, limit_text
 from sadyba.features.alarms.models import AlarmMode, SecurityEventSource, SecurityEventType
-
-
-def convert_invalid_to_none(value: Any, validate: ValidatorFunctionWrapHandler) -> Any:
-    try:
-        return validate(value)
-    except ValidationError:
-        return None
 
 
 class CommandMode(StrEnum):
@@ -58,7 +48,7 @@ class AlarmCommandCreate(Schema):
 
 
 class PanicCreate(CreateSchema):
-    pressed_at: Annotated[Instant | None, WrapValidator(convert_invalid_to_none)] = Field(
+    pressed_at: LenientInstant = Field(
         default=None, description="A missing, invalid or future value becomes the time of receipt."
     )
 

@@ -2,10 +2,10 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, ConfigDict, Field
+from pydantic import ConfigDict, Field
 
 from sadyba.core.pagination import PageQuery
-from sadyba.core.schemas import CreateSchema, OptionalName, Schema, limit_text
+from sadyba.core.schemas import CreateSchema, LenientInstant, OptionalName, Schema, limit_text
 from sadyba.features.bills.models import (
     PaymentEventType,
     PaymentMethod,
@@ -105,5 +105,5 @@ class PaymentEventData(Schema):
 
 class PaymentEvent(Schema):
     type: PaymentEventType
-    timestamp: AwareDatetime | None = None
+    timestamp: LenientInstant = None
     data: PaymentEventData

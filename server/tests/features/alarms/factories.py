@@ -5,7 +5,8 @@ from sadyba.core.database import db
 from sadyba.features.alarms.models import SecurityEvent, SecurityEventSource, SecurityEventType
 from sadyba.features.towns.models import Town
 from tests.support.factories import HouseholdRecordFactory
-from tests.support.stub_servers import build_json_response, post_webhook
+from tests.support.stub_servers import build_json_response
+from tests.support.webhooks import post_webhook
 
 
 class IncidentFactory(HouseholdRecordFactory):

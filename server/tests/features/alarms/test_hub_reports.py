@@ -10,7 +10,7 @@ from sadyba.core.database import db
 from tests.features.alarms.factories import send_hub_report
 from tests.support.client import run_concurrently
 from tests.support.factories import TownFactory
-from tests.support.stub_servers import post_webhook
+from tests.support.webhooks import post_webhook
 
 
 def get_mode(client):

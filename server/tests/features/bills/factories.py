@@ -12,7 +12,7 @@ from sadyba.features.bills.models import (
     Utility,
 )
 from tests.support.factories import HouseholdRecordFactory, RecordFactory
-from tests.support.stub_servers import post_webhook
+from tests.support.webhooks import post_webhook
 
 PAYMENT_URL_TEMPLATE = "https://pay.sadyba.test/{paymentId}?amount={amount}"
 

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -19,7 +19,7 @@ from tests.features.bills.factories import (
 )
 from tests.support.client import run_concurrently
 from tests.support.factories import TownFactory
-from tests.support.stub_servers import post_webhook
+from tests.support.webhooks import post_webhook
 
 
 def list_review_reasons(manager):
@@ -231,3 +231,11 @@ def test_unknown_event_type_is_acknowledged_and_ignored(town, owner, bill, payme
 
 def test_malformed_event_returns_422(town, payment):
     assert report_payment(town, payment, amount="a lot").status_code == 422
+
+
+@pytest.mark.parametrize("timestamp", ["0001-01-01T00:00:00+02:00", "9999-12-31T23:59:59-02:00"])
+def test_review_with_an_out_of_range_timestamp_can_be_resolved(town, manager, payment, timestamp):
+    report_payment(town, payment, amount=1, timestamp=datetime.fromisoformat(timestamp))
+    [review] = manager.list_items("/payment-reviews")
+
+    assert manager.post(f"/payment-reviews/{review['id']}/resolve", {}).status_code == 200
