@@ -1,6 +1,8 @@
 from sadyba.core.access import Role
 from sadyba.core.database import db
 from sadyba.features.accounts.invites import build_invite
+from sadyba.features.accounts.models import SignInCode
+from sadyba.features.accounts.sign_in import hash_code
 
 
 def create_invite(house, role=Role.RESIDENT):
@@ -8,3 +10,10 @@ def create_invite(house, role=Role.RESIDENT):
     db.session.add(invite)
     db.session.commit()
     return invite
+
+
+def build_verification(email, invite_code):
+    """Store a sign-in code for `email` and return the body of `POST /auth/verify`."""
+    db.session.add(SignInCode(email=email, code_hash=hash_code(email, "123456")))
+    db.session.commit()
+    return {"email": email, "code": "123456", "inviteCode": invite_code}

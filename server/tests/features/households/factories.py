@@ -1,14 +1,5 @@
-from sadyba.core.database import db
-from sadyba.features.accounts.models import SignInCode
-from sadyba.features.accounts.sign_in import hash_code
+from tests.features.accounts.factories import build_verification
 from tests.support.client import ApiClient
-
-
-def build_verification(email, invite_code):
-    """Store a sign-in code for `email` and return the body of `POST /auth/verify`."""
-    db.session.add(SignInCode(email=email, code_hash=hash_code(email, "123456")))
-    db.session.commit()
-    return {"email": email, "code": "123456", "inviteCode": invite_code}
 
 
 def join_house(manager, house, email="buyer@sadyba.test", role="owner"):

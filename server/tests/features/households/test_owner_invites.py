@@ -5,8 +5,7 @@ import time_machine
 
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
-from tests.features.accounts.factories import create_invite
-from tests.features.households.factories import build_verification
+from tests.features.accounts.factories import build_verification, create_invite
 from tests.support.client import run_concurrently
 from tests.support.factories import HouseFactory
 from tests.support.recorders import record_statements

@@ -2,10 +2,10 @@ from functools import partial
 
 import pytest
 
-from tests.features.accounts.factories import create_invite
+from tests.features.accounts.factories import build_verification, create_invite
 from tests.features.alarms.factories import IncidentFactory
 from tests.features.bills.factories import BillFactory, record_payment
-from tests.features.households.factories import build_verification, join_house
+from tests.features.households.factories import join_house
 from tests.features.passes.factories import PassFactory
 from tests.features.polls.factories import cast_vote, create_poll, get_poll, list_vote_counts
 from tests.features.service_orders.factories import ServiceItemFactory, ServiceOrderFactory
