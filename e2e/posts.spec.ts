@@ -25,6 +25,28 @@ test('acceptance check 2: resident post', async ({ openApp }) => {
   await expect(author.getButton(/Hidden.*Apples to give away/)).toBeVisible();
 });
 
+test('an edit after a lost reply is offered as a second post', async ({ openApp, town }) => {
+  const phone = await openApp('owner', '/posts/new');
+  await phone.getInput('Title').fill('Apples');
+  await phone.getInput('Text').fill('Two crates by our gate.');
+  await phone.pressButton('Attach');
+  await phone.pickFiles('Choose from gallery', [createPhoto('crates.png')]);
+  await phone.dropNextReply('/posts');
+  await phone.pressButton('Publish');
+  await expect(phone.getText('No connection. Try again when you’re online.')).toBeVisible();
+
+  await phone.getInput('Title').fill('Apples and pears');
+  await phone.pressButton('Publish');
+  await phone.pressButton('Send the changed version too, as a new entry');
+
+  await expect
+    .poll(() => town.listItems('owner', '/posts'))
+    .toMatchObject([
+      { title: 'Apples and pears', images: [{ name: expect.stringContaining('crates') }] },
+      { title: 'Apples', images: [{ name: expect.stringContaining('crates') }] },
+    ]);
+});
+
 test('the feed and a post open offline after a cold start', async ({ openApp, town }) => {
   await town.callApi('manager', 'POST', '/posts', { title: 'Water is off', body: 'Until noon.' });
   const phone = await openApp('owner');

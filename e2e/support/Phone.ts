@@ -92,6 +92,19 @@ export class Phone {
     }, !isOffline);
   }
 
+  /** The server handles the next POST to `path`, but its reply never reaches the phone. */
+  async dropNextReply(path: string): Promise<void> {
+    let isDropped = false;
+    await this.page.route(API_URL + path, async (route) => {
+      if (isDropped || route.request().method() !== 'POST') {
+        return route.fallback();
+      }
+      isDropped = true;
+      await route.fetch();
+      return route.abort('connectionreset');
+    });
+  }
+
   /** A cold start: only what the app stored survives. */
   async restartApp(path = '/'): Promise<void> {
     await this.page.goto('about:blank');

@@ -14,13 +14,18 @@ import { showErrorToast, i18n } from '@/services/i18n';
 import { createResolver, type FormSchema } from '@/services/validation';
 import { showToast } from '@/stores/useToastStore';
 
-import { useClientId } from './useClientId';
+import { useIdempotentCreate } from './useIdempotentCreate';
 
 interface ApiFormOptions<Values extends FieldValues, Result> {
   /** A request schema from `@/http/generated/validation`. Values outside it pass through. */
   schema: FormSchema;
   defaultValues: Values;
-  /** Receives trimmed values, with a blank nullable field as null, and this form's `clientId`. */
+  /** What the record is for, if the user chooses it outside the form. See useIdempotentCreate. */
+  target?: unknown;
+  /**
+   * Receives trimmed values, with a blank nullable field as null, and this form's `clientId`.
+   * For a create, it must resolve with the generated client's own result.
+   */
   submit: (values: Values & { clientId: string }) => Promise<Result>;
   invalidates?: Resource[];
   successMessage?: string;
@@ -35,13 +40,17 @@ export interface FormStatus {
   hasUnsavedChanges: boolean;
 }
 
-export type ApiForm<Values extends FieldValues> = UseFormReturn<Values> & FormStatus;
+export type ApiForm<Values extends FieldValues> = UseFormReturn<Values> &
+  FormStatus & {
+    /** Submits with `flags` that overrule a refusal. They apply to this request only. */
+    submitConfirmed: (flags: Partial<Values>) => void;
+  };
 
 /** A form that validates by the server's rules, shows its field errors and keeps what was typed. */
 export function useApiForm<Values extends FieldValues, Result>(
   options: ApiFormOptions<Values, Result>,
 ): ApiForm<Values> {
-  const [clientId, renewClientId] = useClientId();
+  const sendCreate = useIdempotentCreate();
   const [success, setSuccess] = useState<{ result: Result }>();
   const isSendingRef = useRef(false);
   const form = useForm<Values>({
@@ -65,11 +74,14 @@ export function useApiForm<Values extends FieldValues, Result>(
     showErrorToast(error);
   }
 
-  async function sendValues(values: Values): Promise<void> {
+  async function sendValues(values: Values, flags?: Partial<Values>): Promise<void> {
     try {
-      const result = await options.submit({ ...values, clientId });
+      const result = await sendCreate({
+        target: options.target,
+        values,
+        send: (clientId) => options.submit({ ...values, ...flags, clientId }),
+      });
       form.reset(form.getValues());
-      renewClientId();
       setSuccess({ result });
       if (options.successMessage) {
         showToast(options.successMessage);
@@ -82,11 +94,12 @@ export function useApiForm<Values extends FieldValues, Result>(
     void invalidateResources(options.invalidates ?? []);
   }
 
-  async function submitOnce(): Promise<void> {
+  async function submitOnce(flags?: Partial<Values>): Promise<void> {
     if (!isSendingRef.current) {
       isSendingRef.current = true;
-      await form.handleSubmit(sendValues, () =>
-        showToast(i18n.t('common.validation.checkForm'), 'error'),
+      await form.handleSubmit(
+        (values) => sendValues(values, flags),
+        () => showToast(i18n.t('common.validation.checkForm'), 'error'),
       )();
       isSendingRef.current = false;
     }
@@ -95,6 +108,7 @@ export function useApiForm<Values extends FieldValues, Result>(
   return {
     ...form,
     submitForm: () => void submitOnce(),
+    submitConfirmed: (flags) => void submitOnce(flags),
     isSubmitting: form.formState.isSubmitting,
     hasUnsavedChanges: form.formState.isDirty,
   };

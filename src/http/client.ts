@@ -14,6 +14,13 @@ export const httpClient = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
+const replayedResponses = new WeakSet<object>();
+
+/** True if `result` is the record of an earlier request with the same `clientId`. */
+export function isReplayedResponse(result: unknown): boolean {
+  return typeof result === 'object' && result !== null && replayedResponses.has(result);
+}
+
 function getToken(): string | undefined {
   return useSessionStore.getState().session?.token;
 }
@@ -78,5 +85,9 @@ export async function sendRequest<Result>(
       : outcome.reason;
   }
   setServerReachable(true);
-  return outcome.value.data;
+  const { data, headers } = outcome.value;
+  if (data && headers['idempotent-replayed'] === 'true') {
+    replayedResponses.add(data);
+  }
+  return data;
 }

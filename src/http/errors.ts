@@ -17,6 +17,13 @@ export class NetworkError extends Error {
   }
 }
 
+/** The server holds an earlier version of a create, and the user has not chosen between them. */
+export class UnsavedChangesError extends Error {
+  constructor() {
+    super('The server replayed a create that was sent with other values');
+  }
+}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }

@@ -6,7 +6,7 @@ import { useUploadStore } from '@/stores/useUploadStore';
 
 import type { FileService, LocalFile } from './types';
 
-/** A picked file that has not been attached yet. `id` is the `clientId` of its upload. */
+/** A picked file that has not been attached yet. */
 export interface LocalAttachment extends LocalFile {
   id: string;
 }
@@ -25,22 +25,28 @@ export function getFileSource(fileId: string, params?: { thumbnail: boolean }) {
   return { uri: getApiUrl(`/files/${fileId}`, params), headers: getRequestHeaders() };
 }
 
-async function uploadAttachment(files: FileService, attachment: LocalAttachment): Promise<string> {
+async function uploadAttachment(
+  files: FileService,
+  attachment: LocalAttachment,
+  recordClientId: string,
+): Promise<string> {
   const { id, name } = attachment;
-  const uploadedFileId = useUploadStore.getState()[id]?.fileId;
-  if (uploadedFileId) {
-    return uploadedFileId;
+  // A file belongs to one record, so another record needs its own upload of `attachment`.
+  const clientId = `${recordClientId}:${id}`;
+  const upload = useUploadStore.getState()[id];
+  if (upload?.fileId && upload.clientId === clientId) {
+    return upload.fileId;
   }
   useUploadStore.setState({ [id]: { progress: 0 } });
   try {
     const file = await uploadFile(
-      { clientId: id, name: name.slice(-200), file: await files.createUploadPart(attachment) },
+      { clientId, name: name.slice(-200), file: await files.createUploadPart(attachment) },
       {
         timeout: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => useUploadStore.setState({ [id]: { progress } }),
       },
     );
-    useUploadStore.setState({ [id]: { progress: 1, fileId: file.id } });
+    useUploadStore.setState({ [id]: { progress: 1, clientId, fileId: file.id } });
     return file.id;
   } catch (error) {
     useUploadStore.setState({ [id]: undefined });
@@ -52,11 +58,14 @@ async function uploadAttachment(files: FileService, attachment: LocalAttachment)
 export async function uploadAttachments(
   files: FileService,
   attachments: Attachment[],
+  recordClientId: string,
 ): Promise<string[]> {
   const fileIds: string[] = [];
   for (const attachment of attachments) {
     fileIds.push(
-      isLocalAttachment(attachment) ? await uploadAttachment(files, attachment) : attachment.id,
+      isLocalAttachment(attachment)
+        ? await uploadAttachment(files, attachment, recordClientId)
+        : attachment.id,
     );
   }
   return fileIds;

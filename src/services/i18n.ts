@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { ApiError, NetworkError } from '@/http/errors';
+import { ApiError, NetworkError, UnsavedChangesError } from '@/http/errors';
 import { en } from '@/locales/en';
 import { uk } from '@/locales/uk';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
@@ -32,6 +32,9 @@ usePreferencesStore.subscribe(({ language }) => {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) {
     return i18n.t(error.reason === 'timeout' ? 'common.errors.timeout' : 'common.errors.network');
+  }
+  if (error instanceof UnsavedChangesError) {
+    return i18n.t('common.alreadySaved.notSent');
   }
   return (error instanceof ApiError && error.userMessage) || i18n.t('common.errors.unexpected');
 }

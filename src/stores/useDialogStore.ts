@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { create } from 'zustand';
 
+import { useToastStore } from './useToastStore';
+
 export interface MenuItem {
   label: string;
   icon?: LucideIcon;
@@ -27,15 +29,43 @@ export type Dialog =
 
 export const useDialogStore = create<{ dialog: Dialog | null }>(() => ({ dialog: null }));
 
+function openDialog(dialog: Dialog): void {
+  // An earlier toast would cover the dialog's buttons.
+  useToastStore.setState({ toast: null });
+  useDialogStore.setState({ dialog });
+}
+
 /** Opens a sheet of choices. A `false` entry is skipped, so an item can be conditional. */
 export function showMenu(title: string, items: (MenuItem | false)[]): void {
-  useDialogStore.setState({
-    dialog: { kind: 'menu', title, items: items.filter((item) => !!item) },
+  openDialog({ kind: 'menu', title, items: items.filter((item) => !!item) });
+}
+
+function waitForDialogChange(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useDialogStore.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
   });
 }
 
+/** Opens a menu and returns the pressed item's `value`, or undefined if the menu is dismissed. */
+export async function requestChoice<Value>(
+  title: string,
+  items: (Omit<MenuItem, 'onPress'> & { value: Value })[],
+): Promise<Value | undefined> {
+  let chosenValue: Value | undefined;
+  showMenu(
+    title,
+    items.map(({ value, ...item }) => ({ ...item, onPress: () => (chosenValue = value) })),
+  );
+  // A press closes the menu and calls `onPress` in one task, so both precede the return.
+  await waitForDialogChange();
+  return chosenValue;
+}
+
 export function showConfirmation(confirmation: Confirmation): void {
-  useDialogStore.setState({ dialog: { kind: 'confirmation', ...confirmation } });
+  openDialog({ kind: 'confirmation', ...confirmation });
 }
 
 export function closeDialog(): void {

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 interface Upload {
   /** From 0 to 1. */
   progress: number;
+  clientId?: string;
   fileId?: string;
 }
 

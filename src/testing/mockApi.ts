@@ -15,6 +15,10 @@ class ErrorReply {
   ) {}
 }
 
+class ReplayReply {
+  constructor(readonly record: object) {}
+}
+
 /** A reply that never arrives, because the network is down. */
 export const NETWORK_FAILURE = Symbol('network failure');
 
@@ -26,6 +30,11 @@ let calls: Record<string, ApiCall[]> = {};
 
 export function createErrorReply(status: number, code: string, message: string, fields?: object) {
   return new ErrorReply(status, { code, message, fields });
+}
+
+/** The reply to a repeated `clientId`: the `record` that an earlier attempt saved. */
+export function createReplayReply(record: object) {
+  return new ReplayReply(record);
 }
 
 export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
@@ -65,6 +74,9 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
       status: reply.status,
       data: reply.body,
     });
+  }
+  if (reply instanceof ReplayReply) {
+    return { ...response, headers: { 'idempotent-replayed': 'true' }, data: reply.record };
   }
   return response;
 }

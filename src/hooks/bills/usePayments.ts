@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
 import { useServices } from '@/hooks/useServices';
 import { createManualPayment, createPayment, getPayment, undoPayment } from '@/http/generated/api';
 import type { BillResponse, ManualPaymentCreateMethod } from '@/http/generated/api.schemas';
@@ -13,7 +14,6 @@ import { showConfirmation } from '@/stores/useDialogStore';
 import { showToast } from '@/stores/useToastStore';
 
 import { BILL_RESOURCES } from './useBills';
-import { usePaymentClientIds } from './usePaymentClientIds';
 
 export function usePayment(paymentId: string) {
   return useQuery({
@@ -27,13 +27,13 @@ export function usePayment(paymentId: string) {
 export function useCheckout(onStarted?: () => void) {
   const { t } = useTranslation();
   const { openBrowser } = useServices();
-  const { getClientId, clearClientIds } = usePaymentClientIds();
+  const sendCreate = useIdempotentCreate();
 
   const { mutate: startPayment, isPending } = useApiMutation({
-    mutationFn: (billIds: string[]) => createPayment({ billIds, clientId: getClientId(billIds) }),
+    mutationFn: (billIds: string[]) =>
+      sendCreate({ target: billIds, send: (clientId) => createPayment({ billIds, clientId }) }),
     invalidates: BILL_RESOURCES,
     onSuccess: ({ paymentUrl }) => {
-      clearClientIds();
       openBrowser(paymentUrl).catch(showErrorToast);
       onStarted?.();
     },
@@ -61,11 +61,11 @@ export function useCheckout(onStarted?: () => void) {
 export function useManualPaymentForm(bills: BillResponse[], onSuccess: () => void) {
   const { t } = useTranslation();
   const billIds = bills.map((bill) => bill.id);
-  const { getClientId } = usePaymentClientIds();
   const form = useApiForm({
     schema: createManualPaymentBody.omit({ billIds: true }),
     defaultValues: { method: 'cash' as ManualPaymentCreateMethod, note: '' },
-    submit: (fields) => createManualPayment({ ...fields, billIds, clientId: getClientId(billIds) }),
+    target: billIds,
+    submit: (fields) => createManualPayment({ ...fields, billIds }),
     invalidates: BILL_RESOURCES,
     successMessage: t('bills.manualPayment.done'),
     onSuccess,

@@ -37,8 +37,6 @@ export function useMaintenanceBlockForm(facility: FacilityResponse, day: string)
     successMessage: t('bookings.block.created'),
     onSuccess: goBack,
     handleError: (error) => {
-      // A confirmation holds for one request, since the period may be edited after a failure.
-      form.setValue('cancelBookings', false);
       if (!hasErrorCode(error, 'has_bookings')) {
         return false;
       }
@@ -48,10 +46,7 @@ export function useMaintenanceBlockForm(facility: FacilityResponse, day: string)
         confirmLabel: t('bookings.block.conflictConfirm'),
         cancelLabel: t('common.back'),
         isDestructive: true,
-        onConfirm: () => {
-          form.setValue('cancelBookings', true);
-          form.submitForm();
-        },
+        onConfirm: () => form.submitConfirmed({ cancelBookings: true }),
       });
       return true;
     },

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useClientId } from '@/hooks/useClientId';
+import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
 import { useNow } from '@/hooks/useNow';
 import { createBooking, listSlots } from '@/http/generated/api';
 import type { BookingCreate, SlotResponse } from '@/http/generated/api.schemas';
 
 import { filterFutureSlots, isSlotFree } from './slots';
 import { useFacilities } from './useFacilities';
+
+type ChosenSlot = Omit<BookingCreate, 'clientId'>;
 
 function useSlots(facilityId: string | undefined, date: string, now: number) {
   return useQuery({
@@ -25,10 +27,10 @@ export function useSlotSelection() {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const now = useNow();
-  const [clientId, renewClientId] = useClientId();
+  const sendCreate = useIdempotentCreate();
   const [chosenFacilityId, setChosenFacilityId] = useState<string>();
   const [chosenDay, setChosenDay] = useState<string>();
-  const [chosenSlot, setChosenSlot] = useState<Omit<BookingCreate, 'clientId'>>();
+  const [chosenSlot, setChosenSlot] = useState<ChosenSlot>();
 
   const facilities = useFacilities();
   const facilityId = (
@@ -48,7 +50,12 @@ export function useSlotSelection() {
   );
 
   const booking = useApiMutation({
-    mutationFn: createBooking,
+    mutationFn: (slot: ChosenSlot) =>
+      sendCreate({
+        target: slot,
+        send: (clientId) => createBooking({ ...slot, clientId }),
+        isActive: ({ status }) => status === 'booked',
+      }),
     invalidates: ['bookings'],
     successMessage: t('bookings.booked'),
     onSuccess: () => setChosenSlot(undefined),
@@ -57,8 +64,6 @@ export function useSlotSelection() {
   function selectSlot({ start }: SlotResponse): void {
     setChosenDay(day);
     setChosenSlot(facilityId ? { facilityId, start } : undefined);
-    // With the previous id, the server would answer with a booking whose reply was lost.
-    renewClientId();
   }
 
   return {
@@ -71,7 +76,7 @@ export function useSlotSelection() {
     slots,
     selectedSlot,
     selectSlot,
-    bookSelectedSlot: () => chosenSlot && booking.mutate({ ...chosenSlot, clientId }),
+    bookSelectedSlot: () => chosenSlot && booking.mutate(chosenSlot),
     isBooking: booking.isPending,
   };
 }

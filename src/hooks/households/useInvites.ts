@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useClientId } from '@/hooks/useClientId';
+import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useSession';
 import { createInvite, inviteOwners, listInvites, revokeInvite } from '@/http/generated/api';
@@ -36,12 +36,15 @@ export function useInvites(filter: MemberFilter) {
 
 /** `houseId` is undefined for a staff invite. */
 export function useCreateInvite(houseId: string | undefined) {
-  const [clientId, renewClientId] = useClientId();
+  const sendCreate = useIdempotentCreate();
   return useApiMutation({
-    // Includes `role`, so that choosing another role after a timeout is not treated as a retry.
-    mutationFn: (role: Role) => createInvite({ role, houseId, clientId: `${clientId}-${role}` }),
+    mutationFn: (role: Role) =>
+      sendCreate({
+        target: { role, houseId },
+        send: (clientId) => createInvite({ role, houseId, clientId }),
+        isActive: ({ status }) => status === 'active',
+      }),
     invalidates: ['invites', 'houses', 'home'],
-    onSuccess: renewClientId,
   });
 }
 

@@ -12,7 +12,7 @@ import {
   createMeterReadingBodyValueRegExp,
 } from '@/http/generated/validation';
 import { type Attachment, uploadAttachments } from '@/services/attachments';
-import { getErrorMessage } from '@/services/i18n';
+import { getErrorMessage, i18n } from '@/services/i18n';
 import { goBack } from '@/services/navigation';
 import { showConfirmation } from '@/stores/useDialogStore';
 
@@ -27,11 +27,16 @@ export interface ReadingValues {
   photos: Attachment[];
 }
 
-/** The refusals that the user can overrule, each by resending with `flag` set. */
-const CONFIRMABLE_ERRORS = [
-  { code: 'reading_below_previous', flag: 'isMeterReplaced', textKey: 'below' },
-  { code: 'unusual_consumption', flag: 'isConfirmed', textKey: 'unusual' },
-] as const;
+/** Shows a refusal that the user can overrule, which calls `onConfirm`. */
+function showRefusal(textKey: 'below' | 'unusual', error: unknown, onConfirm: () => void): void {
+  showConfirmation({
+    title: i18n.t(`meters.reading.${textKey}Title`),
+    message: getErrorMessage(error),
+    confirmLabel: i18n.t(`meters.reading.${textKey}Confirm`),
+    cancelLabel: i18n.t('meters.reading.edit'),
+    onConfirm,
+  });
+}
 
 /** Submits a reading of `meter`, or corrects `reading`. */
 export function useReadingForm(meter: MeterResponse, reading?: MeterReadingResponse) {
@@ -57,7 +62,7 @@ export function useReadingForm(meter: MeterResponse, reading?: MeterReadingRespo
       photos: reading?.photos ?? [],
     },
     submit: async ({ photos, period, clientId, ...values }) => {
-      const content = { ...values, fileIds: await uploadAttachments(files, photos) };
+      const content = { ...values, fileIds: await uploadAttachments(files, photos, clientId) };
       return reading
         ? updateMeterReading(reading.id, content)
         : createMeterReading(meter.id, { ...content, period, clientId });
@@ -66,22 +71,18 @@ export function useReadingForm(meter: MeterResponse, reading?: MeterReadingRespo
     successMessage: reading ? t('common.saved') : t('meters.reading.submitted'),
     onSuccess: goBack,
     handleError: (error) => {
-      // A confirmation holds for one request, since the value may be edited after a failure.
-      form.setValue('isConfirmed', false);
-      const refusal = CONFIRMABLE_ERRORS.find(({ code }) => hasErrorCode(error, code));
-      if (refusal) {
-        showConfirmation({
-          title: t(`meters.reading.${refusal.textKey}Title`),
-          message: getErrorMessage(error),
-          confirmLabel: t(`meters.reading.${refusal.textKey}Confirm`),
-          cancelLabel: t('meters.reading.edit'),
-          onConfirm: () => {
-            form.setValue(refusal.flag, true);
-            form.submitForm();
-          },
+      if (hasErrorCode(error, 'reading_below_previous')) {
+        showRefusal('below', error, () => {
+          form.setValue('isMeterReplaced', true);
+          form.submitForm();
         });
+        return true;
       }
-      return !!refusal;
+      if (hasErrorCode(error, 'unusual_consumption')) {
+        showRefusal('unusual', error, () => form.submitConfirmed({ isConfirmed: true }));
+        return true;
+      }
+      return false;
     },
   });
   return form;

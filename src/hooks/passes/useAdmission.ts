@@ -1,7 +1,8 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useClientId } from '@/hooks/useClientId';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { isTemporaryError } from '@/http/errors';
@@ -43,7 +44,7 @@ export function useAdmission(listedPass: PassResponse) {
   const { t } = useTranslation();
   const queue = useOfflineQueue();
   const isOffline = useIsOffline();
-  const [clientId] = useClientId();
+  const [clientId] = useState(() => randomUUID());
   const now = useNow(1000);
   const pass = useEndedPasses()?.find(({ id }) => id === listedPass.id) ?? listedPass;
 

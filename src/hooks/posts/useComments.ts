@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useClientId } from '@/hooks/useClientId';
+import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { createComment, deleteComment, listComments, updateComment } from '@/http/generated/api';
 import type { CommentResponse } from '@/http/generated/api.schemas';
@@ -15,13 +15,17 @@ export function useComments(postId: string) {
 
 export function useCreateComment(postId: string) {
   const { t } = useTranslation();
-  const [clientId, renewClientId] = useClientId();
+  const sendCreate = useIdempotentCreate();
   return useApiMutation({
-    mutationFn: (text: string) => createComment(postId, { text, clientId }),
+    mutationFn: (text: string) =>
+      sendCreate({
+        target: postId,
+        values: text.trim(),
+        send: (clientId) => createComment(postId, { text, clientId }),
+      }),
     invalidates: ['comments', 'posts'],
     // The comment is appended to the list, often below the visible area.
     successMessage: t('posts.commentAdded'),
-    onSuccess: renewClientId,
   });
 }
 

@@ -49,7 +49,7 @@ export function usePostForm(post?: PostResponse) {
       photos: (post?.images ?? []) as Attachment[],
     },
     submit: async ({ photos, clientId, ...text }) => {
-      const content = { ...text, fileIds: await uploadAttachments(files, photos) };
+      const content = { ...text, fileIds: await uploadAttachments(files, photos, clientId) };
       return post ? updatePost(post.id, content) : createPost({ ...content, clientId });
     },
     invalidates: ['posts'],

@@ -60,7 +60,10 @@ export function useRequestForm() {
       attachments: [] as Attachment[],
     },
     submit: async ({ attachments, ...fields }) =>
-      createRequest({ ...fields, fileIds: await uploadAttachments(files, attachments) }),
+      createRequest({
+        ...fields,
+        fileIds: await uploadAttachments(files, attachments, fields.clientId),
+      }),
     invalidates: ['requests', 'home'],
     successMessage: t('serviceRequests.form.sent'),
     onSuccess: (request) => {

@@ -51,7 +51,7 @@ export function useSharedItemForm(item?: SharedItemResponse) {
       photos: (item?.photo ? [item.photo] : []) as Attachment[],
     },
     submit: async ({ photos, clientId, ...values }) => {
-      const content = { ...values, fileIds: await uploadAttachments(files, photos) };
+      const content = { ...values, fileIds: await uploadAttachments(files, photos, clientId) };
       return item ? updateSharedItem(item.id, content) : createSharedItem({ ...content, clientId });
     },
     invalidates: ['sharing', 'home'],

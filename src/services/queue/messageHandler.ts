@@ -31,7 +31,7 @@ export const messageHandler: QueueHandler<'message'> = {
   getChannel: ({ requestId }) => `request:${requestId}`,
 
   async sendItem({ clientId, payload }, { files }) {
-    const fileIds = await uploadAttachments(files, payload.attachments);
+    const fileIds = await uploadAttachments(files, payload.attachments, clientId);
     addMessageToCache(
       await createMessage(payload.requestId, { clientId, text: payload.text, fileIds }),
     );
