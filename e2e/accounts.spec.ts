@@ -15,7 +15,7 @@ test("the next user of a phone gets none of the previous user's data or pushes",
   await phone.setOffline(true);
   await phone.selectTab('More');
   await phone.pressButton('Sign out');
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await phone.pressDialogButton('Sign out');
   await expect(phone.getButton('Continue with e-mail')).toBeVisible();
   await phone.setOffline(false);
 

@@ -1,5 +1,4 @@
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/Phone';
 import { createCsvFile } from './support/spreadsheets';
 import type { Town } from './support/town';
 
@@ -15,20 +14,12 @@ function createBill(town: Town, utility = 'gas', amount = 35810) {
   });
 }
 
-async function openPaymentPage(phone: Phone, buttonName: string | RegExp) {
-  const [paymentPage] = await Promise.all([
-    phone.page.context().waitForEvent('page'),
-    phone.pressButton(buttonName),
-  ]);
-  return paymentPage;
-}
-
 test('acceptance check 4: bill payment', async ({ openApp, town }) => {
   const bill = await createBill(town);
   const phone = await openApp('resident', '/bills');
   await phone.pressButton(/Gas.*Unpaid/);
 
-  const paymentPage = await openPaymentPage(phone, /^Pay 358,10/);
+  const paymentPage = await phone.openBrowserPage(/^Pay 358,10/);
   await expect(phone.page.getByRole('button', { name: 'Pay again' })).toBeVisible();
   expect(await town.callApi('resident', 'GET', `/bills/${bill.id}`)).toMatchObject({
     status: 'pending',
@@ -49,7 +40,7 @@ test('everything due is paid in two taps from Home', async ({ openApp, town }) =
   const phone = await openApp('owner');
 
   await phone.pressButton(/To pay/);
-  const paymentPage = await openPaymentPage(phone, 'Pay 2 bills');
+  const paymentPage = await phone.openBrowserPage('Pay 2 bills');
 
   await expect(paymentPage.getByRole('heading', { name: /770,10/ })).toBeVisible();
 });
@@ -57,7 +48,7 @@ test('everything due is paid in two taps from Home', async ({ openApp, town }) =
 test('a declined payment makes the bill payable again', async ({ openApp, town }) => {
   await createBill(town);
   const phone = await openApp('owner', '/bills');
-  const paymentPage = await openPaymentPage(phone, 'Pay 1 bill');
+  const paymentPage = await phone.openBrowserPage('Pay 1 bill');
   await expect(phone.getButton(/Gas.*Pending/)).toBeVisible();
 
   await paymentPage.getByRole('button', { name: 'Decline the card' }).click();
@@ -109,7 +100,7 @@ test('a manager records a cash payment and undoes it', async ({ openApp, town })
   await manager.pressButton(/Record 358,10/);
   await manager.pressButton('View confirmation');
   await manager.pressButton('Undo payment');
-  await manager.page.getByRole('dialog').getByRole('button', { name: 'Undo payment' }).click();
+  await manager.pressDialogButton('Undo payment');
   await expect(manager.getText('Payment undone')).toBeVisible();
   await manager.pressButton('Back');
 

@@ -86,10 +86,7 @@ test('a manager exports the month as a workbook', async ({ openApp, town }) => {
   await createWaterMeter(town);
   const manager = await openApp('manager', '/meters');
 
-  const [download] = await Promise.all([
-    manager.page.waitForEvent('download'),
-    manager.pressButton('Export to Excel'),
-  ]);
+  const download = await manager.shareFile('Export to Excel');
 
   expect(readFileSync(await download.path(), 'latin1')).toContain('xl/workbook.xml');
 });

@@ -75,10 +75,7 @@ test('a guest pass is shared in three taps from Home', async ({ openApp }) => {
   await phone.pressButton('Guest pass');
   await phone.getInput('Guest’s name').fill('Taras Melnyk');
   await phone.pressButton('Create pass');
-  const [download] = await Promise.all([
-    phone.page.waitForEvent('download'),
-    phone.pressButton('Share with guest'),
-  ]);
+  const download = await phone.shareFile('Share with guest');
 
   expect(download.suggestedFilename()).toBe('picture.png');
 });

@@ -52,7 +52,7 @@ test('a borrow is requested, approved and returned', async ({ openApp, town }) =
   await expect(owner.getText('Approved')).toBeVisible();
 
   await manager.pressButton('Mark returned');
-  await manager.page.getByRole('dialog').getByRole('button', { name: 'Mark returned' }).click();
+  await manager.pressDialogButton('Mark returned');
   await expect(owner.getButton(/Electric van.*Returned/)).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import type { Locator, Page, WebSocketRoute } from '@playwright/test';
+import type { Download, Locator, Page, WebSocketRoute } from '@playwright/test';
 
 import { API_URL } from './stack';
 
@@ -60,6 +60,11 @@ export class Phone {
     await this.getButton(name).click();
   }
 
+  /** For a confirmation whose button has the same name as one on the screen behind it. */
+  async pressDialogButton(name: string): Promise<void> {
+    await this.page.getByRole('dialog').getByRole('button', { name }).click();
+  }
+
   async selectTab(name: string | RegExp): Promise<void> {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }
@@ -75,6 +80,24 @@ export class Phone {
       this.pressButton(buttonName),
     ]);
     await chooser.setFiles(files);
+  }
+
+  /** Presses a button that shares a file, which the preview saves as a download. */
+  async shareFile(buttonName: string): Promise<Download> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.pressButton(buttonName),
+    ]);
+    return download;
+  }
+
+  /** Presses a button that opens the browser, and returns its page. */
+  async openBrowserPage(buttonName: string | RegExp): Promise<Page> {
+    const [browserPage] = await Promise.all([
+      this.page.context().waitForEvent('page'),
+      this.pressButton(buttonName),
+    ]);
+    return browserPage;
   }
 
   /** Airplane mode. It lasts across restartApp. */

@@ -41,10 +41,7 @@ async function openInviteLink(browser: Browser, code: string): Promise<Phone> {
 
 /** Shares the invite sheet, which the preview saves as HTML, and returns the code of one slip. */
 async function readSlipCode(manager: Phone, houseNumber: string): Promise<string> {
-  const [download] = await Promise.all([
-    manager.page.waitForEvent('download'),
-    manager.pressButton('Create and share PDF'),
-  ]);
+  const download = await manager.shareFile('Create and share PDF');
   const html = await readFile(await download.path(), 'utf8');
   return new RegExp(`>House ${houseNumber}<.*?class="code">(.*?)<`, 's').exec(html)?.[1] ?? '';
 }
@@ -85,10 +82,7 @@ test('a town created by the CLI reaches its first paid bill', async ({ browser, 
 
   await test.step('the owner pays', async () => {
     await owner.pressButton(/To pay.*770,10/);
-    const [paymentPage] = await Promise.all([
-      owner.page.context().waitForEvent('page'),
-      owner.pressButton('Pay 2 bills'),
-    ]);
+    const paymentPage = await owner.openBrowserPage('Pay 2 bills');
     await paymentPage.getByRole('button', { name: 'Pay', exact: true }).click();
     await expect(owner.getButton(/Gas.*Paid/)).toBeVisible();
     await expect(manager.getText('Bills paid: 2 of 4')).toBeVisible();
