@@ -50,3 +50,9 @@ def init_celery(app: Flask, settings: Settings) -> None:
             "options": {"expires": interval.total_seconds()},
         }
     app.extensions["celery"] = celery
+
+
+def preload_producer(app: Flask) -> None:
+    """Import, without connecting, what Celery otherwise loads during the first `send_task`."""
+    celery = app.extensions["celery"]
+    _ = celery.backend, celery.producer_pool, celery.connection_for_write().transport
