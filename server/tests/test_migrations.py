@@ -3,10 +3,12 @@ from pathlib import Path
 
 import psycopg
 import pytest
+from flask import Flask
 from sqlalchemy import MetaData, NullPool, create_engine, make_url, select
 from sqlalchemy.orm import Session
 
-from sadyba.core.database import Base
+from sadyba.core.database import Base, db, init_database
+from sadyba.core.summaries import rebuild_summaries, summaries
 from tests.support.databases import create_temporary_database
 from tests.support.live_server import run_module
 
@@ -41,22 +43,47 @@ def load_record_ids(engine):
         return {record.id for model in models for record in session.scalars(select(model))}
 
 
-@pytest.mark.parametrize(
-    "dump_path", sorted(DUMP_DIRECTORY.glob("*.sql.gz")), ids=lambda path: path.name
-)
-def test_data_of_a_released_revision_loads_after_the_upgrade(dump_path, settings):
+@pytest.fixture(params=sorted(DUMP_DIRECTORY.glob("*.sql.gz")), ids=lambda path: path.name)
+def released_database(request, settings):
+    """The engine of a database as a released revision stored it. `settings` names that database."""
+    dump_path = request.param
     revision = dump_path.name.removesuffix(".sql.gz")
     with create_temporary_database() as database_url:
         settings.database_url = database_url
         assert run_migration_command(settings, "upgrade", revision) == 0
         with psycopg.connect(database_url) as connection:
             connection.execute(gzip.decompress(dump_path.read_bytes()))
-        engine = create_engine(
+        yield create_engine(
             make_url(database_url).set(drivername="postgresql+psycopg"), poolclass=NullPool
         )
-        stored_ids = list_stored_ids(engine)
 
-        assert run_migration_command(settings, "upgrade") == 0
 
-        assert stored_ids
-        assert load_record_ids(engine) == stored_ids
+def test_data_of_a_released_revision_loads_after_the_upgrade(released_database, settings):
+    stored_ids = list_stored_ids(released_database)
+
+    assert run_migration_command(settings, "upgrade") == 0
+
+    assert stored_ids
+    assert load_record_ids(released_database) == stored_ids
+
+
+def list_summary_rows(engine):
+    with engine.connect() as connection:
+        tables = [Base.metadata.tables[name] for name in summaries]
+        return [
+            connection.execute(select(table).order_by(*table.primary_key)).all() for table in tables
+        ]
+
+
+def test_upgrade_fills_the_summary_tables_as_a_rebuild_does(released_database, settings):
+    assert run_migration_command(settings, "upgrade") == 0
+    migrated_rows = list_summary_rows(released_database)
+
+    app = Flask(__name__)
+    init_database(app, settings)
+    with app.app_context():
+        rebuild_summaries()
+        db.engine.dispose()
+
+    assert all(migrated_rows)
+    assert list_summary_rows(released_database) == migrated_rows

@@ -46,6 +46,7 @@ from sadyba.features.bills.import_schemas import (
     BillImportResponse,
 )
 from sadyba.features.bills.models import Bill
+from sadyba.features.bills.month_totals import BILL_TOTALS
 from sadyba.features.bills.operations import lock_bills
 from sadyba.features.bills.status import BILL_STATUS, BillStatus
 from sadyba.features.notifications.models import NotificationCategory
@@ -184,6 +185,7 @@ def publish_plan(town_id: UUID, plan: ImportPlan, form: BillImportForm) -> None:
     if plan.corrections:
         changes = [{"id": bill.id, "amount": charge.amount} for charge, bill in plan.corrections]
         db.session.execute(update(Bill), changes)
+    BILL_TOTALS.mark_stale(town_id, form.period)
     announce_import(town_id, plan, form.due_date)
 
 

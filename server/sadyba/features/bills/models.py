@@ -92,6 +92,20 @@ class Bill(HouseholdRecord):
         self.pending_until = None
 
 
+class BillTotal(Base):
+    """Sums the bills that are not void. A summary table; see month_totals.py."""
+
+    __tablename__ = "bill_totals"
+
+    town_id: Mapped[UUID] = mapped_column(primary_key=True)
+    period: Mapped[str] = mapped_column(primary_key=True)
+    due_date: Mapped[date] = mapped_column(primary_key=True)
+    bill_count: Mapped[int]
+    paid_count: Mapped[int]
+    billed_amount: Mapped[int] = mapped_column(BigInteger)
+    collected_amount: Mapped[int] = mapped_column(BigInteger)
+
+
 class PaymentMethod(StrEnum):
     ONLINE = "online"
     CASH = "cash"

@@ -8,6 +8,7 @@ from sadyba.core.pagination import Page, PageQuery
 from sadyba.features.bills import (
     confirmations,
     imports,
+    month_totals,
     operations,
     payment_queries,
     payments,
@@ -63,7 +64,7 @@ def get_bill_overview(actor: Actor) -> BillOverviewResponse:
 
 @routes.get("/bills/totals", access=MANAGERS)
 def get_bill_totals(actor: Actor, query: BillTotalsQuery) -> BillTotalsResponse:
-    return totals.get_month_totals(actor, query)
+    return month_totals.get_month_totals(actor, query)
 
 
 @routes.get("/bills/debtors", access=MANAGERS)

@@ -1,6 +1,6 @@
-"""Sums over bills: a household's overview, and the manager's month totals and debtors."""
+"""Sums over bills: a household's overview, and the manager's debtors."""
 
-from sqlalchemy import ColumnElement, Text, any_, bindparam, func, select, true
+from sqlalchemy import any_, func, select
 
 from sadyba.core.access import Actor
 from sadyba.core.months import get_current_period, shift_period
@@ -17,8 +17,6 @@ from sadyba.features.bills.models import Bill
 from sadyba.features.bills.payment_schemas import MAX_BILLS_PER_PAYMENT
 from sadyba.features.bills.schemas import (
     BillOverviewResponse,
-    BillTotalsQuery,
-    BillTotalsResponse,
     DebtorResponse,
     MonthAmount,
 )
@@ -26,15 +24,12 @@ from sadyba.features.bills.status import (
     IS_DUE,
     IS_OPEN,
     IS_OVERDUE,
-    IS_PAID,
-    IS_PENDING,
     IS_VOID,
     sum_amounts,
 )
 from sadyba.features.bills.summary import (
     BILL_SUMMARY,
     IS_ACTOR_OPEN_BILL,
-    select_payment_review_count,
 )
 from sadyba.features.towns.models import House, Town
 
@@ -72,30 +67,6 @@ def get_overview(actor: Actor) -> BillOverviewResponse:
         months=[MonthAmount(period=period, amount=amounts.get(period, 0)) for period in periods],
         **row,
     )
-
-
-IS_TOWN_BILL = (Bill.town_id == ACTOR_TOWN_ID) & ~IS_VOID
-LATEST_PERIOD = select(func.max(Bill.period)).where(IS_TOWN_BILL).correlate(None).scalar_subquery()
-SELECTED_PERIOD: ColumnElement[str] = func.coalesce(
-    bindparam("period", type_=Text()), LATEST_PERIOD, bindparam("current_period", type_=Text())
-)
-MONTH_TOTALS = select(
-    SELECTED_PERIOD.label("period"),
-    func.count().label("bill_count"),
-    func.count().filter(IS_PAID).label("paid_count"),
-    sum_amounts(true()).label("billed_amount"),
-    sum_amounts(IS_PAID).label("collected_amount"),
-    sum_amounts(IS_PENDING).label("pending_amount"),
-    sum_amounts(IS_OVERDUE).label("overdue_amount"),
-    select_payment_review_count().label("review_count"),
-).where(IS_TOWN_BILL, Bill.period == SELECTED_PERIOD)
-
-
-def get_month_totals(actor: Actor, query: BillTotalsQuery) -> BillTotalsResponse:
-    row = require_row(
-        MONTH_TOTALS, actor, period=query.period, current_period=get_current_period(actor.timezone)
-    )
-    return BillTotalsResponse.model_validate(row)
 
 
 HOUSE_DEBT = (

@@ -65,11 +65,11 @@ def revoke_invites(*conditions: ColumnElement[bool]) -> None:
 def end_memberships(user_ids: list[UUID]) -> None:
     revoke_invites(Invite.created_by.in_(user_ids))
     end_member_records(user_ids)
-    db.session.execute(
-        update(User)
-        .where(User.id.in_(user_ids))
-        .values(removed_at=get_now(), email=None, phone=None)
-    )
+    for user in db.session.scalars(select(User).where(User.id.in_(user_ids))):
+        user.removed_at = get_now()
+        user.email = None
+        user.phone = None
+    db.session.flush()
     end_sessions(UserSession.user_id.in_(user_ids))
 
 

@@ -1,7 +1,16 @@
 from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, Uuid, and_, bindparam, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from sadyba.core.access import HOUSEHOLD, Actor, Role
@@ -17,7 +26,6 @@ from sadyba.core.queries import (
     fetch_one,
     fetch_rows,
 )
-from sadyba.core.text import normalize_search_text
 from sadyba.features.accounts.models import Invite, User
 from sadyba.features.accounts.queries import IS_ACTIVE_INVITE, IS_MEMBER
 from sadyba.features.bills.summary import select_house_debt
@@ -29,12 +37,14 @@ from sadyba.features.households.schemas import (
     MemberListQuery,
     MemberResponse,
 )
+from sadyba.features.households.search import (
+    SearchMethod,
+    build_search_parameters,
+    choose_search_method,
+    select_matching_entries,
+)
 from sadyba.features.service_requests.models import ServiceRequest
-from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
-
-SEARCH_TEXT = bindparam("search_text", type_=String())
-SEARCH_NUMBER = bindparam("search_number", type_=String())
 
 IS_HOUSE_MEMBER = and_(User.house_id == House.id, IS_MEMBER)
 IS_HOUSE_OWNER = and_(IS_HOUSE_MEMBER, User.role == Role.OWNER)
@@ -65,33 +75,17 @@ def select_houses(role: Role) -> AnySelect:
     )
 
 
-def build_house_search(role: Role) -> ColumnElement[bool]:
-    """Match the start of the number, and for a manager an account number or a member's name."""
-    matches_number = and_(
-        SEARCH_NUMBER != "", func.starts_with(House.normalized_number, SEARCH_NUMBER)
-    )
-    if role is not Role.MANAGER:
-        return matches_number
-    member_house_ids = (
-        select(User.house_id)
-        .where(User.town_id == ACTOR_TOWN_ID, IS_MEMBER)
-        .where(func.strpos(User.search_name, SEARCH_TEXT) > 0)
-        .correlate(None)
-    )
-    matches_account = func.lower(House.account_number) == SEARCH_TEXT
-    return or_(matches_number, matches_account, House.id.in_(member_house_ids))
-
-
 @cache
 def build_house_paginator(
-    role: Role, has_search: bool, has_owner: bool | None
+    role: Role, search_method: SearchMethod | None, has_owner: bool | None
 ) -> Paginator[HouseResponse]:
     statement = select_houses(role)
-    if has_search:
-        statement = statement.where(build_house_search(role))
-    if has_owner is not None and role is Role.MANAGER:
-        statement = statement.where(HAS_OWNER if has_owner else ~HAS_OWNER)
-    return Paginator(Page[HouseResponse], statement, [House.sort_key, House.id], descending=False)
+    sort_keys: list[SQLColumnExpression[Any]] = [House.sort_key, House.id]
+    if search_method or has_owner is not None:
+        entries = select_matching_entries(role, search_method, has_owner)
+        statement = statement.join(entries, entries.c.house_id == House.id)
+        sort_keys = [entries.c.sort_key, entries.c.house_id]
+    return Paginator(Page[HouseResponse], statement, sort_keys, descending=False)
 
 
 @cache
@@ -112,12 +106,11 @@ def build_house_detail(role: Role) -> AnySelect:
 
 
 def list_houses(actor: Actor, query: HouseListQuery) -> Page[HouseResponse]:
-    return build_house_paginator(actor.role, bool(query.search), query.has_owner).fetch_page(
-        actor,
-        query,
-        search_text=normalize_search_text(query.search),
-        search_number=normalize_house_number(query.search),
-    )
+    has_owner = query.has_owner if actor.is_manager else None
+    parameters = build_search_parameters(query.search)
+    search_method = choose_search_method(actor, parameters) if query.search else None
+    paginator = build_house_paginator(actor.role, search_method, has_owner)
+    return paginator.fetch_page(actor, query, **parameters)
 
 
 def get_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:

@@ -76,3 +76,14 @@ class MeterReminder(Base):
     # The town's date on which `reminder_day` was set. An earlier reminder date is skipped.
     configured_on: Mapped[date]
     last_sent_period: Mapped[str | None]
+
+
+class MeterTotal(Base):
+    """A summary table; see totals.py. A period without a row has the counts of the previous row."""
+
+    __tablename__ = "meter_totals"
+
+    town_id: Mapped[UUID] = mapped_column(primary_key=True)
+    period: Mapped[str] = mapped_column(primary_key=True)
+    house_count: Mapped[int]
+    missing_house_count: Mapped[int]

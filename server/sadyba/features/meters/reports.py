@@ -7,11 +7,10 @@ from sqlalchemy import String, and_, bindparam, func, or_, select, true
 from sadyba.core.access import Actor
 from sadyba.core.months import get_current_period
 from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import ACTOR_TOWN_ID, require_row
+from sadyba.core.queries import ACTOR_TOWN_ID
 from sadyba.features.meters.models import Meter, MeterReading
 from sadyba.features.meters.schemas import (
     MeterPeriodQuery,
-    MeterReportResponse,
     MeterSubmissionListQuery,
     MeterSubmissionResponse,
 )
@@ -46,19 +45,6 @@ SUBMISSION_ROWS = (
     .join_from(House, HOUSE_METERS, true())
     .where(House.town_id == ACTOR_TOWN_ID, HOUSE_METERS.c.meter_count > 0)
 )
-REPORTED_HOUSES = (
-    select(func.bool_or(IS_MISSING).label("is_missing"))
-    .outerjoin_from(
-        Meter, MeterReading, and_(IS_PERIOD_READING, MeterReading.town_id == ACTOR_TOWN_ID)
-    )
-    .where(Meter.town_id == ACTOR_TOWN_ID, IS_REPORTED)
-    .group_by(Meter.house_id)
-    .subquery()
-)
-REPORT_TOTALS = select(
-    func.count().label("house_count"),
-    func.count().filter(REPORTED_HOUSES.c.is_missing).label("missing_house_count"),
-)
 
 
 def resolve_period(actor: Actor, query: MeterPeriodQuery) -> str:
@@ -80,8 +66,3 @@ def list_submissions(
 ) -> Page[MeterSubmissionResponse]:
     paginator = build_submission_paginator(query.is_missing)
     return paginator.fetch_page(actor, query, period=resolve_period(actor, query))
-
-
-def get_report(actor: Actor, query: MeterPeriodQuery) -> MeterReportResponse:
-    period = resolve_period(actor, query)
-    return MeterReportResponse(period=period, **require_row(REPORT_TOTALS, actor, period=period))

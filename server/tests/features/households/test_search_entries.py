@@ -1,0 +1,59 @@
+"""The house list's filters follow each change to houses and members."""
+
+from tests.features.households.factories import join_house
+from tests.support.factories import UserFactory
+
+
+def list_numbers(client, **query):
+    return [house["number"] for house in client.list_items("/houses", **query)]
+
+
+def test_renumbered_house_is_found_by_its_new_number(house, manager):
+    manager.patch(f"/houses/{house.id}", {"number": "77"})
+
+    assert list_numbers(manager, search="77") == ["77"]
+
+
+def test_house_is_found_by_its_new_account_number(house, manager):
+    manager.patch(f"/houses/{house.id}", {"accountNumber": "AB-5"})
+
+    assert list_numbers(manager, search="ab-5") == ["12"]
+
+
+def test_imported_house_is_found(manager):
+    manager.upload_file("Будинок\n305\n".encode(), "houses.csv", "/houses/import")
+
+    assert list_numbers(manager, search="305") == ["305"]
+
+
+def test_removed_member_is_not_found(owner, resident, manager):
+    resident.patch("/me", {"displayName": "Зоряна"})
+
+    manager.delete(f"/members/{resident.user.id}")
+
+    assert list_numbers(manager, search="зоряна") == []
+
+
+def test_search_does_not_match_across_two_names(town, house, manager):
+    for _ in range(2):
+        UserFactory(town=town, house=house, display_name="Іван Коваль")
+
+    assert list_numbers(manager, search="коваль іван") == []
+
+
+def test_joined_owner_leaves_the_no_owner_filter(house, manager):
+    join_house(manager, house)
+
+    assert list_numbers(manager, hasOwner="false") == []
+
+
+def test_transferred_house_enters_the_no_owner_filter(owner, house, manager):
+    manager.post(f"/houses/{house.id}/transfer", {})
+
+    assert list_numbers(manager, hasOwner="false") == ["12"]
+
+
+def test_assigned_owner_leaves_the_no_owner_filter(resident, manager):
+    manager.post(f"/members/{resident.user.id}/ownership")
+
+    assert list_numbers(manager, hasOwner="false") == []
