@@ -71,6 +71,12 @@ def build_limit(row_count: int) -> ColumnElement[int]:
     return literal_column(f"{row_count:d}", Integer())
 
 
+def build_capped_count(statement: AnySelect, max_count: int) -> ColumnElement[int]:
+    """Count the rows of `statement` up to `max_count`, which bounds the cost."""
+    rows = statement.limit(build_limit(max_count)).subquery()
+    return select(func.count()).select_from(rows).scalar_subquery()
+
+
 def build_enum_literal(member: StrEnum) -> ColumnElement[Any]:
     """Write `member` as a literal, which a reused plan can match to statistics and indexes."""
     return literal_column(f"'{member.value}'")

@@ -1,6 +1,6 @@
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 
-from sadyba.core.queries import ACTOR_TOWN_ID, build_limit
+from sadyba.core.queries import ACTOR_TOWN_ID, build_capped_count
 from sadyba.features.moderation.models import Report, ReportStatus
 
 MAX_OPEN_REPORT_COUNT = 100
@@ -12,7 +12,5 @@ def select_open_report_count() -> ColumnElement[int]:
         select(Report.id)
         .where(Report.town_id == ACTOR_TOWN_ID, Report.status == ReportStatus.OPEN)
         .order_by(Report.created_at)
-        .limit(build_limit(MAX_OPEN_REPORT_COUNT))
-        .subquery()
     )
-    return select(func.count()).select_from(open_reports).scalar_subquery()
+    return build_capped_count(open_reports, MAX_OPEN_REPORT_COUNT)

@@ -6,10 +6,10 @@ from sqlalchemy import ColumnElement, func, select
 from sadyba.core.access import Role
 from sadyba.core.queries import (
     NOW,
+    build_capped_count,
     build_enum_literal,
     build_household_scope,
     build_json_object,
-    build_limit,
 )
 from sadyba.core.schemas import Schema
 from sadyba.features.service_orders.models import ServiceOrder, ServiceOrderStatus
@@ -26,8 +26,7 @@ class ServiceOrderSummary(Schema):
 
 
 def select_order_count(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
-    orders = select(ServiceOrder.id).where(*conditions).limit(build_limit(MAX_ORDER_COUNT))
-    return select(func.count()).select_from(orders.subquery()).scalar_subquery()
+    return build_capped_count(select(ServiceOrder.id).where(*conditions), MAX_ORDER_COUNT)
 
 
 def select_service_order_summary(role: Role) -> ColumnElement[Any]:

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
 from sadyba.core.queries import (
+    build_capped_count,
     build_enum_literal,
     build_household_scope,
     build_json_object,
@@ -33,17 +34,13 @@ def match_stored_status(*statuses: RequestStatus) -> ColumnElement[bool]:
     return ServiceRequest.status.in_([build_enum_literal(status) for status in statuses])
 
 
-def count_requests(role: Role, condition: ColumnElement[bool]) -> ColumnElement[int]:
-    requests = (
-        select(ServiceRequest.town_id)
-        .where(build_household_scope(ServiceRequest, role), condition)
-        .limit(build_limit(MAX_COUNTED_REQUESTS))
-        .subquery()
-    )
-    return select(func.count()).select_from(requests).scalar_subquery()
+def select_request_count(role: Role, condition: ColumnElement[bool]) -> ColumnElement[int]:
+    scope = build_household_scope(ServiceRequest, role)
+    requests = select(ServiceRequest.town_id).where(scope, condition)
+    return build_capped_count(requests, MAX_COUNTED_REQUESTS)
 
 
-def count_unread_replies(role: Role) -> ColumnElement[int]:
+def select_unread_reply_count(role: Role) -> ColumnElement[int]:
     requests = (
         select(select_unread_count(role).label("unread_count"))
         .where(
@@ -60,13 +57,13 @@ def select_request_summary(role: Role) -> ColumnElement[Any]:
     """Return a column with a RequestSummary, for a manager or a household member."""
     if role is Role.MANAGER:
         counts = [
-            count_requests(role, ServiceRequest.is_open.expression).label("open_count"),
-            count_requests(role, match_stored_status(RequestStatus.NEW)).label("new_count"),
-            count_requests(role, IS_LONG_UNANSWERED).label("long_unanswered_count"),
+            select_request_count(role, ServiceRequest.is_open.expression).label("open_count"),
+            select_request_count(role, match_stored_status(RequestStatus.NEW)).label("new_count"),
+            select_request_count(role, IS_LONG_UNANSWERED).label("long_unanswered_count"),
         ]
     else:
         counts = [
-            count_requests(role, match_stored_status(*OPEN_STATUSES)).label("open_count"),
-            count_unread_replies(role).label("unread_reply_count"),
+            select_request_count(role, match_stored_status(*OPEN_STATUSES)).label("open_count"),
+            select_unread_reply_count(role).label("unread_reply_count"),
         ]
     return build_json_object(select(*counts))

@@ -1,7 +1,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, literal_column, or_, select
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, or_, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
@@ -13,6 +13,7 @@ from sadyba.core.queries import (
     NOW,
     RECORD_ID,
     AnySelect,
+    build_enum_literal,
     build_json_object,
     build_limit,
     fetch_one,
@@ -31,9 +32,8 @@ from sadyba.features.sharing.schemas import (
 )
 from sadyba.features.towns.models import House
 
-# Literals, because a prepared statement cannot match a parameter to a partial index.
-REQUESTED = literal_column("'requested'", Borrow.status.type)
-APPROVED = literal_column("'approved'", Borrow.status.type)
+REQUESTED = build_enum_literal(BorrowStatus.REQUESTED)
+APPROVED = build_enum_literal(BorrowStatus.APPROVED)
 
 IS_APPROVED = Borrow.status == APPROVED
 IS_PENDING = and_(Borrow.status == REQUESTED, Borrow.end > NOW)

@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import ACTOR_TOWN_ID, build_json_object, build_limit
+from sadyba.core.queries import ACTOR_TOWN_ID, build_capped_count, build_json_object
 from sadyba.core.schemas import Schema
 from sadyba.features.sharing.models import Borrow, SharedItem
 from sadyba.features.sharing.queries import IS_IN_USE, IS_LATE, IS_PENDING
@@ -23,11 +23,7 @@ class SharingSummary(Schema):
 
 def select_borrow_count(condition: ColumnElement[bool]) -> ColumnElement[int]:
     borrows = select(Borrow.id).where(Borrow.town_id == ACTOR_TOWN_ID, condition)
-    return (
-        select(func.count())
-        .select_from(borrows.limit(build_limit(MAX_BORROW_COUNT)).subquery())
-        .scalar_subquery()
-    )
+    return build_capped_count(borrows, MAX_BORROW_COUNT)
 
 
 def select_sharing_summary(role: Role) -> ColumnElement[Any]:
