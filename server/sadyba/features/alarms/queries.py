@@ -2,7 +2,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, literal_column, select
+from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sadyba.core.access import HOUSEHOLD, Actor, Role
@@ -13,14 +13,13 @@ from sadyba.core.queries import (
     ACTOR_TOWN_ID,
     RECORD_ID,
     AnySelect,
-    build_json_array,
     build_json_object,
     build_limit,
     fetch_one,
     require_row,
 )
+from sadyba.features.accounts.contacts import select_household_contacts
 from sadyba.features.accounts.models import User
-from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.alarms.models import AlarmMode, AlarmState, SecurityEvent
 from sadyba.features.alarms.schemas import (
     AlarmStateResponse,
@@ -74,15 +73,8 @@ ALARM_STATE = (
     .where(House.id == ACTOR_HOUSE_ID)
 )
 
-HOUSEHOLD_CONTACTS = build_json_array(
-    select(User.display_name.label("name"), User.phone)
-    .where(User.house_id == SecurityEvent.house_id, IS_MEMBER, User.phone.is_not(None))
-    .order_by(User.id.is_distinct_from(SecurityEvent.actor_id), User.role != Role.OWNER, User.id)
-    .correlate(SecurityEvent)
-)
-OPEN_INCIDENT_CONTACTS = case(
-    (and_(IS_OPEN, House.household_id == SecurityEvent.household_id), HOUSEHOLD_CONTACTS),
-    else_=literal_column("'[]'"),
+OPEN_INCIDENT_CONTACTS = select_household_contacts(
+    SecurityEvent, IS_OPEN, User.id.is_distinct_from(SecurityEvent.actor_id), name_key="name"
 )
 
 

@@ -1,9 +1,8 @@
 from datetime import timedelta
 from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, and_, case, literal_column, select
+from sqlalchemy import and_, case, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
@@ -14,11 +13,10 @@ from sadyba.core.queries import (
     RECORD_ID,
     AnySelect,
     build_enum_literal,
-    build_json_array,
     fetch_one,
 )
+from sadyba.features.accounts.contacts import NO_CONTACTS, select_household_contacts
 from sadyba.features.accounts.models import User
-from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.entry_requests.models import EntryRequest, EntryRequestStatus
 from sadyba.features.entry_requests.schemas import EntryRequestListQuery, EntryRequestResponse
 from sadyba.features.passes.queries import build_gate_scope
@@ -32,20 +30,7 @@ IS_STORED_PENDING = EntryRequest.status == build_enum_literal(EntryRequestStatus
 HAS_TIMED_OUT = and_(IS_STORED_PENDING, EXPIRES_AT <= NOW)
 IS_PENDING = and_(IS_STORED_PENDING, EXPIRES_AT > NOW)
 REQUEST_STATUS = case((HAS_TIMED_OUT, EntryRequestStatus.EXPIRED.value), else_=EntryRequest.status)
-
-
-def select_contacts(role: Role) -> ColumnElement[Any]:
-    no_contacts = literal_column("'[]'::json", JSON)
-    if role is not Role.GUARD:
-        return no_contacts
-    contacts = (
-        select(User.display_name, User.phone)
-        .where(User.house_id == EntryRequest.house_id, IS_MEMBER, User.phone.is_not(None))
-        .order_by(User.role != Role.OWNER, User.created_at)
-        .correlate_except(User)
-    )
-    is_open = and_(IS_PENDING, House.household_id == EntryRequest.household_id)
-    return case((is_open, build_json_array(contacts)), else_=no_contacts)
+PENDING_CONTACTS = select_household_contacts(EntryRequest, IS_PENDING, name_key="display_name")
 
 
 def select_requests(role: Role) -> AnySelect:
@@ -60,7 +45,7 @@ def select_requests(role: Role) -> AnySelect:
             REQUEST_STATUS.label("status"),
             decider.display_name.label("decided_by_name"),
             EntryRequest.decided_at,
-            select_contacts(role).label("contacts"),
+            (PENDING_CONTACTS if role is Role.GUARD else NO_CONTACTS).label("contacts"),
             (EntryRequest.created_at + CALL_OFFER_DELAY).label("call_offered_at"),
             EXPIRES_AT.label("expires_at"),
             EntryRequest.created_at,
