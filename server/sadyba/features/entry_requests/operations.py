@@ -28,6 +28,7 @@ from sadyba.features.passes.models import PassEntry
 from sadyba.features.passes.operations import get_gate_rooms
 from sadyba.features.passes.queries import build_gate_scope
 from sadyba.features.towns.models import House
+from sadyba.features.towns.operations import load_house
 
 
 def get_request_path(request_id: UUID) -> str:
@@ -53,7 +54,7 @@ def create_entry_request(actor: Actor, fields: EntryRequestCreate) -> UUID:
     claim = claim_record_id(EntryRequest, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
-    house = load_record(House, actor, House.id == fields.house_id, House.town_id == actor.town_id)
+    house = load_house(actor, fields.house_id)
     require_members(house)
     request = EntryRequest(
         id=claim.record_id,

@@ -1,11 +1,12 @@
 import re
 import unicodedata
 from datetime import timedelta
+from functools import partial
 from threading import BoundedSemaphore
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 
 from sadyba.core.access import Actor
 from sadyba.core.clock import get_now
@@ -14,6 +15,7 @@ from sadyba.core.database import acquire_lock, db
 from sadyba.core.errors import InvalidFieldError, RateLimitError
 from sadyba.core.idempotency import claim_record_id
 from sadyba.core.schemas import MAX_NAME_LENGTH
+from sadyba.core.transaction import run_after_commit
 from sadyba.core.uploads import read_upload
 from sadyba.features.files.content import (
     MAX_IMAGE_PIXELS,
@@ -120,8 +122,16 @@ def set_attachments(
         if images_only and not file.is_image:
             raise InvalidFieldError("fileIds", _("Only photos can be attached here."))
         file.target, file.target_id, file.position = target, target_id, position
-    db.session.execute(
-        update(File)
-        .where(File.target_id == target_id, File.id.not_in(file_ids))
-        .values(target=None, target_id=None)
-    )
+    detach_files(File.target_id == target_id, File.id.not_in(file_ids))
+
+
+def detach_files(*conditions: ColumnElement[bool]) -> None:
+    db.session.execute(update(File).where(*conditions).values(target=None, target_id=None))
+
+
+def delete_unattached_files(condition: ColumnElement[bool]) -> None:
+    """Delete the matching rows now, and their stored content after the commit."""
+    statement = delete(File).where(File.target_id.is_(None), condition)
+    for file in db.session.scalars(statement.returning(File)):
+        for file_name in (file.stored_name, file.thumbnail_name):
+            run_after_commit(partial(get_file_path(file_name).unlink, missing_ok=True))

@@ -1,18 +1,17 @@
 """Ends and erases what a departing member has in the other features."""
 
-from functools import partial
 from uuid import UUID
 
 from flask_babel import gettext as _
 from sqlalchemy import delete
 
 from sadyba.core.database import db
-from sadyba.core.transaction import run_after_commit
 from sadyba.features.accounts.models import SignInCode, SignInFailure, User
 from sadyba.features.bookings.operations import end_member_bookings
 from sadyba.features.entry_requests.operations import erase_member_entry_requests
 from sadyba.features.events.operations import end_member_attendances
 from sadyba.features.files.models import File
+from sadyba.features.files.operations import delete_unattached_files
 from sadyba.features.meters.operations import erase_member_meter_photos
 from sadyba.features.moderation.operations import erase_member_reports
 from sadyba.features.notifications.models import InboxEntry, MutedCategory
@@ -22,7 +21,6 @@ from sadyba.features.posts.operations import erase_member_posts
 from sadyba.features.service_orders.operations import end_member_orders, erase_member_orders
 from sadyba.features.service_requests.operations import end_member_assignments
 from sadyba.features.sharing.operations import end_member_borrows, erase_member_borrows
-from sadyba.integrations.file_storage import get_file_path
 
 
 def end_member_records(user_ids: list[UUID]) -> None:
@@ -35,13 +33,6 @@ def end_member_records(user_ids: list[UUID]) -> None:
     end_member_votes(user_ids)
     db.session.execute(delete(InboxEntry).where(InboxEntry.user_id.in_(user_ids)))
     db.session.execute(delete(MutedCategory).where(MutedCategory.user_id.in_(user_ids)))
-
-
-def erase_unattached_uploads(user_id: UUID) -> None:
-    statement = delete(File).where(File.uploader_id == user_id, File.target_id.is_(None))
-    for file in db.session.scalars(statement.returning(File)):
-        run_after_commit(partial(get_file_path(file.stored_name).unlink, missing_ok=True))
-        run_after_commit(partial(get_file_path(file.thumbnail_name).unlink, missing_ok=True))
 
 
 def erase_member_data(user: User, email: str) -> None:
@@ -57,4 +48,4 @@ def erase_member_data(user: User, email: str) -> None:
     erase_member_entry_requests(user.id)
     erase_member_meter_photos(user.id)
     # Last, because the calls above detach the photos of the records that they erase.
-    erase_unattached_uploads(user.id)
+    delete_unattached_files(File.uploader_id == user.id)

@@ -3,19 +3,19 @@
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
-from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.idempotency import claim_record_id
 from sadyba.core.months import get_current_period, shift_period
 from sadyba.core.queries import build_household_scope, load_record
 from sadyba.core.realtime import get_household_room, get_role_room, publish_event
 from sadyba.core.updates import apply_changes
 from sadyba.features.files.models import AttachmentTarget, File
-from sadyba.features.files.operations import set_attachments
+from sadyba.features.files.operations import detach_files, set_attachments
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
 from sadyba.features.meters.plausibility import check_reading_values, check_upper_bounds
 from sadyba.features.meters.queries import build_meter_scope
@@ -29,6 +29,7 @@ from sadyba.features.notifications.audiences import match_household
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
 from sadyba.features.towns.models import House
+from sadyba.features.towns.operations import load_house
 
 MAX_METERS_PER_HOUSE = 50
 METERS_PATH = "/meters"
@@ -53,10 +54,7 @@ def lock_target_house(actor: Actor, requested_house_id: UUID | None) -> House:
     house_id = requested_house_id or actor.house_id
     if house_id is None:
         raise InvalidFieldError("houseId", _("Fill in this field."))
-    if not actor.is_manager and house_id != actor.house_id:
-        raise NotFoundError
-    in_town = House.town_id == actor.town_id
-    return load_record(House, actor, House.id == house_id, in_town, lock=True)
+    return load_house(actor, house_id, lock=True)
 
 
 def check_meter_limit(house: House) -> None:
@@ -217,8 +215,4 @@ def update_reading(actor: Actor, reading_id: UUID, fields: MeterReadingUpdate) -
 
 def erase_member_meter_photos(user_id: UUID) -> None:
     """Detach the photos that `user_id` uploaded; the files feature deletes unattached files."""
-    db.session.execute(
-        update(File)
-        .where(File.uploader_id == user_id, File.target == AttachmentTarget.METER_READING)
-        .values(target=None, target_id=None)
-    )
+    detach_files(File.uploader_id == user_id, File.target == AttachmentTarget.METER_READING)

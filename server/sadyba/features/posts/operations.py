@@ -2,7 +2,7 @@ from collections.abc import Callable
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, and_, delete, or_, select, union, update
+from sqlalchemy import ColumnElement, and_, delete, or_, select, union
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import MANAGERS, Actor, require_role
@@ -15,7 +15,7 @@ from sadyba.core.queries import ACTOR_ID, build_parameters, load_record
 from sadyba.core.realtime import get_town_room, publish_event
 from sadyba.core.updates import apply_changes
 from sadyba.features.files.models import AttachmentTarget, File
-from sadyba.features.files.operations import set_attachments
+from sadyba.features.files.operations import detach_files, set_attachments
 from sadyba.features.notifications.audiences import match_users
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import (
@@ -116,9 +116,7 @@ def update_post(actor: Actor, post_id: UUID, changes: PostUpdate) -> None:
 
 
 def remove_post(post: Post) -> None:
-    db.session.execute(
-        update(File).where(File.target_id == post.id).values(target=None, target_id=None)
-    )
+    detach_files(File.target_id == post.id)
     delete_notifications(get_post_path(post.id))
     db.session.delete(post)
     publish_post_change(post)

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from sadyba.core.clock import get_now
-from sadyba.features.files.tasks import delete_unattached_files
+from sadyba.features.files.tasks import delete_expired_uploads
 from tests.features.files.factories import upload_photo
 from tests.support.client import run_concurrently
 from tests.support.recorders import run_periodic_task
@@ -36,7 +36,7 @@ def test_unattached_file_is_deleted_after_30_days(
     file_id = upload_photo(owner)
     time_machine.move_to(get_now() + timedelta(days=days))
 
-    run_periodic_task(delete_unattached_files)
+    run_periodic_task(delete_expired_uploads)
 
     assert len(list(settings.upload_directory.rglob(f"{file_id}.*"))) == expected_path_count
 
@@ -46,6 +46,6 @@ def test_attached_file_is_kept(owner, time_machine):
     attach_file(owner, file_id)
     time_machine.move_to(get_now() + timedelta(days=31))
 
-    run_periodic_task(delete_unattached_files)
+    run_periodic_task(delete_expired_uploads)
 
     assert owner.get(f"/files/{file_id}").status_code == 200
