@@ -67,3 +67,7 @@ def test_validation_error_names_each_field_and_its_limit(owner):
         "message": "The limit is 120 characters.",
         "fields": {"title": "The limit is 120 characters.", "body": "Fill in this field."},
     }
+
+
+def test_json_size_error_names_the_limit(owner):
+    assert "1 MB" in post_body(owner, " " * 2 * MEBIBYTE).json["message"]

@@ -7,6 +7,7 @@ from sadyba.core.access import Role
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from tests.features.accounts.factories import create_invite
+from tests.support.factories import UserFactory
 
 
 def test_code_is_eight_unambiguous_characters(owner):
@@ -68,3 +69,12 @@ def test_revoking_a_used_invite_returns_409(manager, resident, house):
     db.session.commit()
 
     assert manager.post(f"/invites/{invite.id}/revoke").status_code == 409
+
+
+@pytest.mark.parametrize(("member_count", "expected_status"), [(29, 201), (30, 409)])
+def test_full_house_gets_no_invite(manager, house, member_count, expected_status):
+    UserFactory.create_batch(member_count, house=house)
+
+    response = manager.post("/invites", {"role": "resident", "houseId": house.id})
+
+    assert response.status_code == expected_status

@@ -8,7 +8,7 @@ from sadyba.core.access import Role
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.realtime import get_household_room, get_role_room
-from tests.features.accounts.factories import create_invite
+from tests.features.accounts.factories import build_verification, create_invite
 from tests.support.client import run_concurrently
 from tests.support.factories import UserFactory
 
@@ -147,3 +147,11 @@ def test_invite_failure_limit_ends_after_an_hour(invite, start_sign_in, time_mac
     time_machine.move_to(get_now() + timedelta(hours=1))
 
     assert start_sign_in()(invite.code).status_code == 200
+
+
+@pytest.mark.parametrize("field", ["displayName", "deviceName"])
+@pytest.mark.parametrize(("length", "expected_status"), [(200, 200), (201, 422)])
+def test_name_length_limit(anonymous, invite, field, length, expected_status):
+    body = {**build_verification(EMAIL, invite.code), field: "я" * length}
+
+    assert anonymous.post("/auth/verify", body).status_code == expected_status

@@ -198,3 +198,8 @@ def test_void_bill_can_be_issued_again(manager, house):
     manager.post(f"/bills/{create_bill(manager, house).json['id']}/void")
 
     assert create_bill(manager, house).status_code == 201
+
+
+@pytest.mark.parametrize(("amount", "expected"), [(10_000_000_00, 200), (10_000_000_01, 422)])
+def test_corrected_amount_limit(manager, bill, amount, expected):
+    assert manager.patch(f"/bills/{bill.id}", {"amount": amount}).status_code == expected

@@ -161,3 +161,15 @@ def test_online_payment_cannot_be_undone(manager, town, payment):
 @pytest.mark.parametrize(("length", "expected"), [(200, 201), (201, 422)])
 def test_manual_payment_note_length_limit(manager, bill, length, expected):
     assert record_payment(manager, bill, note="я" * length).status_code == expected
+
+
+@pytest.mark.parametrize(("bill_count", "expected"), [(500, 201), (501, 422)])
+def test_bill_count_limit(owner, house, bill_count, expected):
+    bills = [
+        BillFactory.build(house=house, utility="other", label=str(index))
+        for index in range(bill_count)
+    ]
+    db.session.add_all(bills)
+    db.session.commit()
+
+    assert start_payment(owner, *bills).status_code == expected

@@ -10,6 +10,7 @@ from sadyba.features.bills.models import PaymentConfirmation
 from sadyba.features.towns.models import generate_webhook_secret
 from tests.features.bills.factories import (
     BillFactory,
+    PaymentReviewFactory,
     get_bill,
     get_status,
     list_notification_titles,
@@ -239,3 +240,10 @@ def test_review_with_an_out_of_range_timestamp_can_be_resolved(town, manager, pa
     [review] = manager.list_items("/payment-reviews")
 
     assert manager.post(f"/payment-reviews/{review['id']}/resolve", {}).status_code == 200
+
+
+@pytest.mark.parametrize(("length", "expected"), [(200, 200), (201, 422)])
+def test_review_note_length_limit(town, manager, length, expected):
+    path = f"/payment-reviews/{PaymentReviewFactory(town=town).id}/resolve"
+
+    assert manager.post(path, {"note": "я" * length}).status_code == expected

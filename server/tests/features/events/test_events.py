@@ -144,3 +144,10 @@ def test_text_length_limit(manager, field, limit, excess, expected):
     fields = build_event_fields() | {field: "я" * (limit + excess)}
 
     assert manager.post("/events", fields).status_code == expected
+
+
+@pytest.mark.parametrize(("excess_seconds", "expected"), [(0, 201), (1, 422)])
+def test_duration_limit(manager, excess_seconds, expected):
+    fields = build_event_fields(duration=timedelta(days=31, seconds=excess_seconds))
+
+    assert manager.post("/events", fields).status_code == expected

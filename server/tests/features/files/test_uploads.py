@@ -125,3 +125,10 @@ def test_file_under_another_field_name_returns_422(manager, path):
     response = manager.post(path, data={"attachment": (BytesIO(PDF_CONTENT), "scan.pdf")})
 
     assert (response.status_code, "file" in response.json["fields"]) == (422, True)
+
+
+@pytest.mark.parametrize(("length", "expected_status"), [(200, 201), (201, 422)])
+def test_name_field_length_limit(owner, length, expected_status):
+    form = {"file": (BytesIO(PDF_CONTENT), "a.pdf"), "name": "я" * length}
+
+    assert owner.post("/files", data=form).status_code == expected_status

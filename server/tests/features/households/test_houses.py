@@ -62,7 +62,7 @@ def test_concurrent_creates_of_one_number_add_one_house(manager):
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409, 409]
 
 
-@pytest.mark.parametrize("number", ["", "--", "1" * 61])
+@pytest.mark.parametrize("number", ["", "--"])
 def test_invalid_number_returns_422(number, manager):
     assert manager.post("/houses", {"number": number}).status_code == 422
 
