@@ -23,7 +23,7 @@ def test_translations_keep_their_placeholders():
 
 
 @pytest.mark.parametrize(
-    "path", sorted(PACKAGE_DIRECTORY.rglob("uk.po")), ids=lambda p: p.parent.name
+    "path", sorted(PACKAGE_DIRECTORY.rglob("uk.po")), ids=lambda path: path.parent.name
 )
 def test_catalogs_agree_on_shared_messages(path):
     with path.open("rb") as file:

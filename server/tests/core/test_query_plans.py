@@ -10,7 +10,7 @@ def test_repeated_read_stays_prepared_after_its_request(owner):
     db.session.close()
     db.engine.dispose()
 
-    for _ in range(PREPARE_THRESHOLD + 1):
+    for _index in range(PREPARE_THRESHOLD + 1):
         owner.get("/posts")
 
     statements = db.session.scalars(text("SELECT statement FROM pg_prepared_statements"))

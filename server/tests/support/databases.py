@@ -1,4 +1,4 @@
-"""Creates throwaway databases on the PostgreSQL server that DATABASE_URL names."""
+"""Creates temporary databases on the PostgreSQL server that DATABASE_URL names."""
 
 import os
 from contextlib import contextmanager

@@ -42,7 +42,7 @@ def record_statements():
 
 
 def run_due_jobs():
-    """Do the worker's part: run stored jobs until none is due."""
+    """Run stored jobs, as the worker would, until none is due."""
     while job_ids := list_due_job_ids():
         for job_id in job_ids:
             run_job(job_id)

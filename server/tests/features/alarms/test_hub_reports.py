@@ -46,7 +46,9 @@ def test_report_older_than_the_state_is_ignored(house, owner):
 
 
 def test_report_dated_in_the_future_does_not_block_later_reports(house, owner):
-    send_hub_report(house, "mode_changed", mode="armed", occurred_at=get_past_instant(-600))
+    send_hub_report(
+        house, "mode_changed", mode="armed", occurred_at=get_now() + timedelta(hours=10)
+    )
 
     send_hub_report(house, "mode_changed", mode="disarmed")
 

@@ -58,10 +58,6 @@ def get_status(client, bill):
     return get_bill(client, bill)["status"]
 
 
-def list_notification_titles(client):
-    return [notification["title"] for notification in client.list_items("/notifications")]
-
-
 def start_payment(client, *bills, **fields):
     return client.post("/payments", {"billIds": [str(bill.id) for bill in bills], **fields})
 

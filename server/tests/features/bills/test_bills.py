@@ -7,9 +7,9 @@ from tests.features.bills.factories import (
     BillFactory,
     get_bill,
     get_status,
-    list_notification_titles,
     record_payment,
 )
+from tests.features.notifications.factories import list_notification_titles
 from tests.support.client import run_concurrently
 from tests.support.factories import HouseFactory
 

@@ -6,11 +6,11 @@ from sadyba.core.database import db
 from sadyba.features.bills.models import Bill
 from tests.features.bills.factories import (
     import_file,
-    list_notification_titles,
     preview_file,
     record_payment,
     start_payment,
 )
+from tests.features.notifications.factories import list_notification_titles
 from tests.support.client import run_concurrently
 from tests.support.factories import HouseFactory
 from tests.support.recorders import record_statements
@@ -64,7 +64,7 @@ def test_published_bills_take_the_forms_period_and_due_date(manager, neighbour):
     assert (bill["amount"], bill["period"], bill["dueDate"]) == (300_00, "2027-04", "2099-05-20")
 
 
-def test_one_wrong_row_publishes_nothing(manager):
+def test_one_invalid_row_publishes_nothing(manager):
     response = import_file(manager, TABLE + "99,5,\n")
 
     assert (response.status_code, response.json["fields"]) == (422, {"rows.4": "No house “99”"})
@@ -106,7 +106,7 @@ def test_correction_changes_the_unpaid_bill(manager, gas_bill):
     assert gas_bill.amount == 99_00
 
 
-def test_correction_leaves_a_pending_bill_alone(manager, owner, gas_bill):
+def test_correction_does_not_change_a_pending_bill(manager, owner, gas_bill):
     start_payment(owner, gas_bill)
 
     result = import_file(manager, CORRECTED_TABLE).json
@@ -114,7 +114,7 @@ def test_correction_leaves_a_pending_bill_alone(manager, owner, gas_bill):
     assert (gas_bill.amount, list_problem_codes(result)) == (100_50, ["bill_locked"])
 
 
-def test_correction_leaves_a_paid_bill_alone(manager, gas_bill):
+def test_correction_does_not_change_a_paid_bill(manager, gas_bill):
     record_payment(manager, gas_bill)
 
     result = import_file(manager, CORRECTED_TABLE).json

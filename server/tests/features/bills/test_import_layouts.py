@@ -63,7 +63,7 @@ def test_equivalent_tables_give_the_same_bills(manager, table):
     assert import_charges(manager, table) == {("12", "gas", 1358_10), ("14А", "water", 20_00)}
 
 
-WRONG_TABLES = {
+INVALID_TABLES = {
     "unknown_house": ("house,gas\n112Б,5", 2),
     "unknown_account": ("account,gas\n999,5", 2),
     "house_missing": ("house,gas\n12,5\n,5", 3),
@@ -82,9 +82,9 @@ WRONG_TABLES = {
 }
 
 
-@pytest.mark.parametrize("code", WRONG_TABLES)
-def test_wrong_table_reports_the_row(manager, code):
-    table, row = WRONG_TABLES[code]
+@pytest.mark.parametrize("code", INVALID_TABLES)
+def test_invalid_table_reports_the_row(manager, code):
+    table, row = INVALID_TABLES[code]
 
     assert list_problems(manager, table) == [(row, "error", code)]
 

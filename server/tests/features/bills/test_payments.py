@@ -143,7 +143,7 @@ def test_undone_payment_stays_in_the_history_with_who_and_when(manager, bill):
     assert payment["undoneAt"]
 
 
-def test_repeated_undo_leaves_a_later_payment_alone(manager, bill):
+def test_repeated_undo_keeps_a_later_payment(manager, bill):
     undo_path = f"/payments/{record_payment(manager, bill).json['id']}/undo"
     manager.post(undo_path)
     record_payment(manager, bill)

@@ -6,10 +6,10 @@ from sadyba.core.clock import get_now
 from sadyba.features.bills.tasks import release_unconfirmed_bills, send_due_reminders
 from tests.features.bills.factories import (
     BillFactory,
-    list_notification_titles,
     record_payment,
     start_payment,
 )
+from tests.features.notifications.factories import list_notification_titles
 from tests.support.recorders import run_periodic_task
 
 DUE_DATE = date(2027, 3, 31)

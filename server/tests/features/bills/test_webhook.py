@@ -13,11 +13,11 @@ from tests.features.bills.factories import (
     PaymentReviewFactory,
     get_bill,
     get_status,
-    list_notification_titles,
     record_payment,
     report_payment,
     start_payment,
 )
+from tests.features.notifications.factories import list_notification_titles
 from tests.support.client import run_concurrently
 from tests.support.factories import TownFactory
 from tests.support.webhooks import post_webhook

@@ -50,7 +50,7 @@ def test_refetch_within_the_hour_keeps_the_url(camera, owner, time_machine):
     assert get_stream_path(owner, camera) == first_path
 
 
-def test_token_dies_with_the_session(stream_path, owner, anonymous):
+def test_token_is_refused_after_sign_out(stream_path, owner, anonymous):
     owner.post("/auth/sign-out")
 
     assert anonymous.get(f"{stream_path}/latest.mp4").status_code == 401

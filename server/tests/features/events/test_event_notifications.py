@@ -5,11 +5,8 @@ import pytest
 from sadyba.core.clock import get_now
 from sadyba.features.events.tasks import send_event_reminders
 from tests.features.events.factories import build_event_fields, update_attendance
+from tests.features.notifications.factories import list_notification_titles
 from tests.support.recorders import run_periodic_task
-
-
-def list_titles(client):
-    return [item["title"] for item in client.list_items("/notifications")]
 
 
 @pytest.fixture
@@ -34,15 +31,15 @@ def test_reminder_goes_once_to_those_going(owner, neighbour, send_reminders_afte
     send_reminders_after(22.5)
     send_reminders_after(0.5)
 
-    assert list_titles(owner) == ["Starting soon: Fair"]
-    assert list_titles(neighbour) == []
+    assert list_notification_titles(owner) == ["Starting soon: Fair"]
+    assert list_notification_titles(neighbour) == []
 
 
 @pytest.mark.usefixtures("event_path")
 def test_late_reminder_is_dropped(owner, send_reminders_after):
     send_reminders_after(25)
 
-    assert list_titles(owner) == []
+    assert list_notification_titles(owner) == []
 
 
 def test_new_start_notifies_and_postpones_the_reminder(
@@ -52,7 +49,7 @@ def test_new_start_notifies_and_postpones_the_reminder(
 
     send_reminders_after(23)
 
-    assert list_titles(owner) == ["Event moved: Fair"]
+    assert list_notification_titles(owner) == ["Event moved: Fair"]
 
 
 def test_new_place_notifies(event_path, manager, owner):
@@ -64,7 +61,7 @@ def test_new_place_notifies(event_path, manager, owner):
 def test_new_description_notifies_nobody(event_path, manager, owner):
     manager.patch(event_path, {"description": "Bring a blanket."})
 
-    assert list_titles(owner) == []
+    assert list_notification_titles(owner) == []
 
 
 def test_cancellation_notifies_once_and_stops_the_reminder(
@@ -75,7 +72,7 @@ def test_cancellation_notifies_once_and_stops_the_reminder(
 
     send_reminders_after(23)
 
-    assert list_titles(owner) == ["Event cancelled: Fair"]
+    assert list_notification_titles(owner) == ["Event cancelled: Fair"]
 
 
 @pytest.mark.parametrize(

@@ -107,10 +107,15 @@ def test_attending_an_ended_event_returns_409(owner, town):
     assert update_attendance(owner, event.id).json["code"] == "event_ended"
 
 
-def test_cancelled_event_accepts_no_changes(owner, manager, town):
+def test_attending_a_cancelled_event_returns_409(owner, town):
     event = EventFactory(town=town, cancelled_at=get_now())
 
     assert update_attendance(owner, event.id).status_code == 409
+
+
+def test_editing_a_cancelled_event_returns_409(manager, town):
+    event = EventFactory(town=town, cancelled_at=get_now())
+
     assert manager.patch(f"/events/{event.id}", {"title": "A"}).status_code == 409
 
 

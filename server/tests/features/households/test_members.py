@@ -52,7 +52,7 @@ def test_removal_closes_the_socket(owner, resident, connect_socket):
 
     owner.delete(f"/members/{resident.id}")
 
-    wait_until(lambda: not socket.connected)
+    assert wait_until(lambda: not socket.connected)
 
 
 def test_removal_clears_email_and_phone(owner, resident):

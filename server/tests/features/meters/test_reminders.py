@@ -14,7 +14,7 @@ def move_clock(time_machine):
 
 @pytest.fixture
 def configure_reminder(community, move_clock):
-    """Returns a function that sets the reminder day at `instant`, for house 12 with one meter."""
+    """Return a function that sets the reminder day at `instant`, for house 12 with one meter."""
 
     def set_reminder_day(instant, reminder_day):
         move_clock(instant)
@@ -27,14 +27,14 @@ def configure_reminder(community, move_clock):
 
 @pytest.fixture
 def count_reminders(community, move_clock):
-    """Returns a function that runs the task at `instant` and counts the owner's reminders."""
+    """Return a function that runs the task at `instant` and counts the owner's reminders."""
 
-    def run_and_count(instant):
+    def count_reminders_at(instant):
         move_clock(instant)
         run_periodic_task(send_meter_reminders)
         return len(community.owner.list_items("/notifications"))
 
-    return run_and_count
+    return count_reminders_at
 
 
 @pytest.mark.parametrize(

@@ -66,7 +66,7 @@ def test_hiding_hides_the_post(post, owner, manager):
     assert owner.list_items("/posts") == []
 
 
-def test_hiding_a_comment_keeps_the_post(post, comment, owner, manager):
+def test_hiding_hides_the_comment(post, comment, owner, manager):
     resolve_report(manager, create_report(owner, post.id, comment.id).json["id"], "hidden")
 
     assert owner.list_items(f"/posts/{post.id}/comments") == []

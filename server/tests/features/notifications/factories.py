@@ -17,3 +17,7 @@ def send_notification(*users, category=NotificationCategory.NEWS):
     )
     commit_transaction()
     return SimpleNamespace(id=notification_id)
+
+
+def list_notification_titles(client):
+    return [notification["title"] for notification in client.list_items("/notifications")]

@@ -5,6 +5,7 @@ import pytest
 from sadyba.core.clock import get_now
 from sadyba.features.outages.summary import select_outage_summary
 from sadyba.features.outages.tasks import end_expired_outages
+from tests.features.notifications.factories import list_notification_titles
 from tests.features.outages.factories import OutageFactory, build_outage_fields
 from tests.support.recorders import run_periodic_task
 from tests.support.summaries import fetch_summary
@@ -12,10 +13,6 @@ from tests.support.summaries import fetch_summary
 
 def get_instant(hours):
     return get_now() + timedelta(hours=hours)
-
-
-def list_notification_titles(client):
-    return [item["title"] for item in client.list_items("/notifications")]
 
 
 def test_outage_without_a_start_is_current(manager):

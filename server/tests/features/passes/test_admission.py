@@ -157,7 +157,7 @@ def test_offline_entry_keeps_its_time(guard, guest_pass):
     assert (entry["enteredAt"], entry["flagReason"]) == (OFFLINE_ENTRY["enteredAt"], None)
 
 
-def test_offline_entry_from_a_fast_clock_gets_the_current_time(guard, guest_pass):
+def test_offline_entry_dated_in_the_future_gets_the_current_time(guard, guest_pass):
     entry = mark_used(guard, guest_pass, isOffline=True, enteredAt="2027-06-10T12:00:00Z").json
 
     assert entry["enteredAt"] == "2027-06-10T09:00:00Z"

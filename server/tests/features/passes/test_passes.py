@@ -3,14 +3,11 @@ from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
-from sadyba.core.queries import fetch_rows
 from sadyba.core.transaction import commit_transaction
-from sadyba.features.accounts.sessions import create_session, load_actor
 from sadyba.features.passes import operations
 from sadyba.features.passes.models import PassStatus, PassType
 from sadyba.features.passes.summary import PassSummary, select_pass_summary
@@ -18,6 +15,7 @@ from sadyba.features.passes.tasks import record_expired_passes
 from tests.features.passes.factories import PassEntryFactory, PassFactory
 from tests.support.client import run_concurrently
 from tests.support.recorders import run_periodic_task
+from tests.support.summaries import fetch_summary
 
 ONE_TIME = {"type": "one_time", "guestName": "Тарас Мельник"}
 PERMANENT = {**ONE_TIME, "type": "permanent"}
@@ -216,8 +214,7 @@ def test_summary_has_the_active_count_and_last_entry(owner, neighbour, guard, ho
     PassFactory(issuer=neighbour.user)
     PassEntryFactory(house=house, guard_id=guard.id, entered_at=get_now() - timedelta(hours=1))
     PassEntryFactory(house=house, guard_id=guard.id)
-    actor = load_actor(create_session(owner.user).id)
 
-    [row] = fetch_rows(select(select_pass_summary(actor.role).label("summary")), actor)
+    summary = fetch_summary(owner, select_pass_summary(owner.user.role))
 
-    assert PassSummary(**row["summary"]) == PassSummary(active_count=1, last_entry_at=get_now())
+    assert PassSummary(**summary) == PassSummary(active_count=1, last_entry_at=get_now())

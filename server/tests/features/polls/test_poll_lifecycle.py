@@ -111,9 +111,15 @@ def test_closed_poll_cannot_be_reopened(manager):
     update_status(manager, poll, "closed")
 
     assert update_status(manager, poll, "open").status_code == 409
-    assert (
-        manager.patch(f"/polls/{poll['id']}", {"closesAt": get_future_time(9)}).status_code == 409
-    )
+
+
+def test_closed_poll_cannot_be_extended(manager):
+    poll = create_poll(manager)
+    update_status(manager, poll, "closed")
+
+    response = manager.patch(f"/polls/{poll['id']}", {"closesAt": get_future_time(9)})
+
+    assert response.status_code == 409
 
 
 def test_draft_past_its_closing_time_cannot_be_opened(manager, time_machine):

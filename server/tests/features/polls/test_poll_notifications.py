@@ -4,14 +4,11 @@ import pytest
 
 from sadyba.core.clock import get_now
 from sadyba.features.polls.tasks import announce_poll_results, send_poll_reminders
+from tests.features.notifications.factories import list_notification_titles
 from tests.features.polls.factories import cast_vote, create_poll, update_status
 from tests.support.recorders import run_periodic_task
 
 REMINDER_TITLE = "Last day to vote"
-
-
-def list_titles(client):
-    return [item["title"] for item in client.list_items("/notifications")]
 
 
 @pytest.fixture
@@ -30,7 +27,7 @@ def test_draft_notifies_nobody(manager, owner, run_tasks_after):
     run_tasks_after(hours=49)
     run_tasks_after(days=2)
 
-    assert list_titles(owner) == []
+    assert list_notification_titles(owner) == []
 
 
 def test_repeated_opening_notifies_once(manager, owner):
@@ -39,7 +36,7 @@ def test_repeated_opening_notifies_once(manager, owner):
     for _attempt in range(2):
         assert update_status(manager, poll, "open").json["status"] == "open"
 
-    assert list_titles(owner) == ["New poll"]
+    assert list_notification_titles(owner) == ["New poll"]
 
 
 def test_reminder_goes_once_to_those_yet_to_vote(manager, owner, resident, run_tasks_after):
@@ -48,8 +45,8 @@ def test_reminder_goes_once_to_those_yet_to_vote(manager, owner, resident, run_t
     run_tasks_after(hours=49)
     run_tasks_after(hours=1)
 
-    assert list_titles(resident).count(REMINDER_TITLE) == 1
-    assert REMINDER_TITLE not in list_titles(owner)
+    assert list_notification_titles(resident).count(REMINDER_TITLE) == 1
+    assert REMINDER_TITLE not in list_notification_titles(owner)
 
 
 def test_per_house_reminder_goes_to_owners_yet_to_vote(
@@ -59,8 +56,10 @@ def test_per_house_reminder_goes_to_owners_yet_to_vote(
 
     run_tasks_after(hours=49)
 
-    assert REMINDER_TITLE in list_titles(owner)
-    assert REMINDER_TITLE not in list_titles(resident) + list_titles(neighbour)
+    assert REMINDER_TITLE in list_notification_titles(owner)
+    assert REMINDER_TITLE not in list_notification_titles(resident) + list_notification_titles(
+        neighbour
+    )
 
 
 def test_extension_postpones_the_reminder(manager, owner, run_tasks_after):
@@ -69,7 +68,7 @@ def test_extension_postpones_the_reminder(manager, owner, run_tasks_after):
 
     run_tasks_after(hours=49)
 
-    assert REMINDER_TITLE not in list_titles(owner)
+    assert REMINDER_TITLE not in list_notification_titles(owner)
 
 
 def test_poll_shorter_than_a_day_sends_no_reminder(manager, owner, run_tasks_after):
@@ -77,7 +76,7 @@ def test_poll_shorter_than_a_day_sends_no_reminder(manager, owner, run_tasks_aft
 
     run_tasks_after(minutes=1)
 
-    assert list_titles(owner) == ["New poll"]
+    assert list_notification_titles(owner) == ["New poll"]
 
 
 def test_result_is_announced_once(manager, owner, run_tasks_after):
@@ -86,7 +85,7 @@ def test_result_is_announced_once(manager, owner, run_tasks_after):
     run_tasks_after(days=4)
     run_tasks_after(minutes=1)
 
-    assert list_titles(owner) == ["Poll result: Gym", "New poll"]
+    assert list_notification_titles(owner) == ["Poll result: Gym", "New poll"]
 
 
 def test_early_closing_is_announced_once(manager, owner, run_tasks_after):
@@ -96,7 +95,7 @@ def test_early_closing_is_announced_once(manager, owner, run_tasks_after):
     update_status(manager, poll, "closed")
     run_tasks_after(days=4)
 
-    assert list_titles(owner) == ["Poll closed with no votes", "New poll"]
+    assert list_notification_titles(owner) == ["Poll closed with no votes", "New poll"]
 
 
 def test_tie_names_no_winner(manager, owner, resident):
@@ -106,4 +105,4 @@ def test_tie_names_no_winner(manager, owner, resident):
 
     update_status(manager, poll, "closed")
 
-    assert list_titles(owner)[0] == "Poll ended in a tie"
+    assert list_notification_titles(owner)[0] == "Poll ended in a tie"

@@ -1,3 +1,4 @@
+from tests.features.notifications.factories import list_notification_titles
 from tests.features.service_requests.factories import (
     assign_request,
     create_request,
@@ -5,10 +6,6 @@ from tests.features.service_requests.factories import (
     set_status,
 )
 from tests.support.live_server import wait_until
-
-
-def list_titles(client):
-    return [item["title"] for item in client.list_items("/notifications")]
 
 
 def test_new_request_notifies_managers(manager, owner):
@@ -22,8 +19,8 @@ def test_new_request_notifies_managers(manager, owner):
 def test_managers_reply_notifies_the_household_only(service_request, resident, neighbour, manager):
     send_message(manager, service_request)
 
-    assert list_titles(resident) == ["New message in request № 1"]
-    assert list_titles(neighbour) == []
+    assert list_notification_titles(resident) == ["New message in request № 1"]
+    assert list_notification_titles(neighbour) == []
 
 
 def test_residents_message_notifies_the_assignee_only(
@@ -33,14 +30,14 @@ def test_residents_message_notifies_the_assignee_only(
 
     send_message(owner, service_request)
 
-    assert list_titles(manager) == ["New message in request № 1"]
-    assert list_titles(second_manager) == []
+    assert list_notification_titles(manager) == ["New message in request № 1"]
+    assert list_notification_titles(second_manager) == []
 
 
 def test_assignment_notifies_the_assignee(service_request, manager, second_manager):
     assign_request(manager, service_request, second_manager.id)
 
-    assert list_titles(second_manager) == ["Request № 1 is assigned to you"]
+    assert list_notification_titles(second_manager) == ["Request № 1 is assigned to you"]
 
 
 def test_reopening_notifies_managers(service_request, owner, manager):
@@ -48,7 +45,7 @@ def test_reopening_notifies_managers(service_request, owner, manager):
 
     set_status(owner, service_request, "in_progress")
 
-    assert list_titles(manager) == ["Request № 1 was reopened"]
+    assert list_notification_titles(manager) == ["Request № 1 was reopened"]
 
 
 def test_reading_a_request_reads_its_notifications(service_request, owner, manager):
@@ -77,7 +74,7 @@ def test_joined_socket_receives_new_messages(service_request, owner, manager, co
     message_id = send_message(manager, service_request).json["id"]
 
     expected_event = ("message:new", {"requestId": service_request.id, "messageId": message_id})
-    wait_until(lambda: expected_event in socket.events)
+    assert wait_until(lambda: expected_event in socket.events)
 
 
 def test_outsiders_cannot_join_a_request_room(service_request, neighbour, guard, connect_socket):

@@ -1,18 +1,14 @@
 from datetime import timedelta
 
-from sqlalchemy import select
-
 from sadyba.core.clock import get_now
-from sadyba.core.queries import require_row
-from sadyba.features.accounts.sockets import authenticate_socket
 from sadyba.features.service_requests.summary import RequestSummary, select_request_summary
 from tests.features.service_requests.factories import create_request, send_message, set_status
+from tests.support.summaries import fetch_summary
 
 
 def get_summary(client):
-    actor = authenticate_socket({"token": client.token})
-    row = require_row(select(select_request_summary(actor.role).label("summary")), actor)
-    return RequestSummary.model_validate(row["summary"])
+    column = select_request_summary(client.user.role)
+    return RequestSummary.model_validate(fetch_summary(client, column))
 
 
 def test_resident_counts_the_open_requests_of_their_house(owner, neighbour, manager):
