@@ -79,23 +79,29 @@ def add_mode_changes(sample: SampleTown) -> None:
 
 
 def add_past_incidents(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     alarm = add_event(sample, "12", SecurityEventType.ALARM, 51)
     alarm.false_alarm_at = alarm.at + timedelta(minutes=3)
     resolve_incident(
         sample,
         alarm,
-        text("Датчик спрацював на кота. Усе зачинено.", "The cat set off a sensor. All is locked."),
+        choose_text(
+            "Датчик спрацював на кота. Усе зачинено.", "The cat set off a sensor. All is locked."
+        ),
     )
     resolve_incident(
         sample,
         add_event(sample, "47", SecurityEventType.PANIC, 21, "viktor"),
-        text("Мешканцю стало зле, зустріли швидку.", "Resident felt ill; we met the ambulance."),
+        choose_text(
+            "Мешканцю стало зле, зустріли швидку.", "Resident felt ill; we met the ambulance."
+        ),
     )
     resolve_incident(
         sample,
         add_event(sample, "8", SecurityEventType.TAMPER, 77),
-        text("Господиня міняла батарейку в датчику.", "The owner was changing a sensor battery."),
+        choose_text(
+            "Господиня міняла батарейку в датчику.", "The owner was changing a sensor battery."
+        ),
     )
 
 

@@ -35,10 +35,12 @@ def add_booking(
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
-    court = add_facility(sample, text("Тенісний корт", "Tennis court"), 60, "08:00", "20:00")
-    field = add_facility(sample, text("Футбольне поле", "Football field"), 90, "09:00", "21:00")
-    gazebo = add_facility(sample, text("Альтанка", "Gazebo"), 180, "09:00", "00:00")
+    choose_text = sample.choose_text
+    court = add_facility(sample, choose_text("Тенісний корт", "Tennis court"), 60, "08:00", "20:00")
+    field = add_facility(
+        sample, choose_text("Футбольне поле", "Football field"), 90, "09:00", "21:00"
+    )
+    gazebo = add_facility(sample, choose_text("Альтанка", "Gazebo"), 180, "09:00", "00:00")
 
     add_booking(sample, court, "owner", -4, 10)
     add_booking(sample, court, "oksana", 0, 11)
@@ -52,4 +54,4 @@ def seed_feature(sample: SampleTown) -> None:
     block = add_booking(sample, field, "manager", 2, 9)
     block.kind = BookingKind.MAINTENANCE
     block.end = get_local_instant(2, 12)
-    block.block_reason = text("Оновлюємо розмітку", "Repainting the lines")
+    block.block_reason = choose_text("Оновлюємо розмітку", "Repainting the lines")

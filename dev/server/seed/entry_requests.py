@@ -26,11 +26,16 @@ def add_request(
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     requests = [
-        ("owner", text("Доставка квітів", "Flower delivery"), 21, EntryRequestStatus.APPROVED),
-        ("bohdan", text("Торговий агент", "Sales agent"), 4, EntryRequestStatus.DECLINED),
-        ("viktor", text("Роман Кушнір", "Roman Kushnir"), 27, EntryRequestStatus.EXPIRED),
+        (
+            "owner",
+            choose_text("Доставка квітів", "Flower delivery"),
+            21,
+            EntryRequestStatus.APPROVED,
+        ),
+        ("bohdan", choose_text("Торговий агент", "Sales agent"), 4, EntryRequestStatus.DECLINED),
+        ("viktor", choose_text("Роман Кушнір", "Roman Kushnir"), 27, EntryRequestStatus.EXPIRED),
     ]
     for request in requests:
         add_request(sample, *request)

@@ -18,19 +18,19 @@ def add_event(sample: SampleTown, starts_at: datetime, logins: list[str], event:
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     add_event(
         sample,
         get_local_instant(2, 12),
         ["owner", "neighbour", "dmytro", "sofiia", "bohdan", "oksana", "manager"],
         Event(
-            title=text("Ярмарок біля озера", "Fair by the lake"),
-            description=text(
+            title=choose_text("Ярмарок біля озера", "Fair by the lake"),
+            description=choose_text(
                 "Домашня випічка, мед і саджанці від сусідів. Столи даємо безкоштовно.",
                 "Home baking, honey and seedlings from your neighbours. Tables are free.",
             ),
             category=EventCategory.HOLIDAY,
-            place=text("Галявина біля причалу", "The lawn by the pier"),
+            place=choose_text("Галявина біля причалу", "The lawn by the pier"),
         ),
     )
     add_event(
@@ -38,10 +38,10 @@ def seed_feature(sample: SampleTown) -> None:
         get_local_instant(4, 17),
         ["resident", "dmytro", "bohdan", "viktor"],
         Event(
-            title=text("Футбол: батьки проти дітей", "Football: parents against children"),
-            description=text("Команди зберемо на місці.", "We pick teams on the day."),
+            title=choose_text("Футбол: батьки проти дітей", "Football: parents against children"),
+            description=choose_text("Команди зберемо на місці.", "We pick teams on the day."),
             category=EventCategory.SPORT,
-            place=text("Футбольне поле", "Football field"),
+            place=choose_text("Футбольне поле", "Football field"),
         ),
     )
     add_event(
@@ -49,12 +49,12 @@ def seed_feature(sample: SampleTown) -> None:
         get_local_instant(6, 11),
         ["sofiia", "oksana"],
         Event(
-            title=text("Майструємо годівнички", "Bird feeder workshop"),
-            description=text(
+            title=choose_text("Майструємо годівнички", "Bird feeder workshop"),
+            description=choose_text(
                 "Для дітей від 5 років. Матеріали наші.", "For ages 5 and up. Materials provided."
             ),
             category=EventCategory.KIDS,
-            place=text("Клуб", "Clubhouse"),
+            place=choose_text("Клуб", "Clubhouse"),
         ),
     )
     add_event(
@@ -62,9 +62,9 @@ def seed_feature(sample: SampleTown) -> None:
         get_local_instant(-9, 18),
         ["owner", "neighbour", "viktor", "manager"],
         Event(
-            title=text("Збори мешканців", "Residents’ meeting"),
-            description=text("Бюджет і плани на рік.", "The budget and plans for the year."),
+            title=choose_text("Збори мешканців", "Residents’ meeting"),
+            description=choose_text("Бюджет і плани на рік.", "The budget and plans for the year."),
             category=EventCategory.MEETUP,
-            place=text("Клуб", "Clubhouse"),
+            place=choose_text("Клуб", "Clubhouse"),
         ),
     )

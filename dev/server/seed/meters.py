@@ -4,6 +4,7 @@ from decimal import Decimal
 from dev.server.sample_town import TIMEZONE, SampleTown, add_record, get_day
 from sadyba.core.clock import get_day_start
 from sadyba.core.database import db
+from sadyba.core.months import get_period
 from sadyba.features.meters.models import Meter, MeterReading, MeterReminder, MeterUtility
 from sadyba.features.meters.operations import copy_to_meter
 
@@ -36,7 +37,7 @@ def add_meter(sample: SampleTown, login: str, utility: MeterUtility, months: lis
             utility=utility,
             serial_number=f"0{INITIAL_VALUES[utility] * 37 + sum(login.encode()) * 1009}",
             has_night_zone=night_value is not None,
-            first_period=f"{months[0]:%Y-%m}",
+            first_period=get_period(months[0]),
             last_value=value,
             last_night_value=night_value,
         )
@@ -49,7 +50,7 @@ def add_meter(sample: SampleTown, login: str, utility: MeterUtility, months: lis
         reading = MeterReading(
             **household_columns,
             meter_id=meter.id,
-            period=f"{month:%Y-%m}",
+            period=get_period(month),
             value=value,
             night_value=night_value,
             previous_value=meter.last_value,

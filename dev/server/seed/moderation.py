@@ -4,13 +4,15 @@ from sadyba.features.moderation.models import Report, ReportReason
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     post = add_post(
         sample,
         "viktor",
         24 * 15,
-        text("Паркани під ключ, знижка 20%", "Fences supplied and fitted, 20% off"),
-        text("Лише цього місяця! Пишіть у коментарях.", "This month only! Ask in the comments."),
+        choose_text("Паркани під ключ, знижка 20%", "Fences supplied and fitted, 20% off"),
+        choose_text(
+            "Лише цього місяця! Пишіть у коментарях.", "This month only! Ask in the comments."
+        ),
     )
     add_record(
         Report(
@@ -18,7 +20,7 @@ def seed_feature(sample: SampleTown) -> None:
             post_id=post.id,
             reporter_id=sample.users["oksana"].id,
             reason=ReportReason.SPAM,
-            details=text("Це реклама, а не оголошення.", "This is an advert, not a notice."),
+            details=choose_text("Це реклама, а не оголошення.", "This is an advert, not a notice."),
             created_at=get_past_instant(hours=3),
         )
     )

@@ -3,12 +3,12 @@ from sadyba.features.outages.models import Outage, OutageKind
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     add_record(
         Outage(
             town_id=sample.town.id,
             kind=OutageKind.WATER,
-            description=text(
+            description=choose_text(
                 "Міняємо насос на свердловині. Наберіть води заздалегідь.",
                 "We are replacing the well pump. Store some water beforehand.",
             ),
@@ -20,7 +20,7 @@ def seed_feature(sample: SampleTown) -> None:
         Outage(
             town_id=sample.town.id,
             kind=OutageKind.POWER,
-            description=text("Ремонт на підстанції.", "Repairs at the substation."),
+            description=choose_text("Ремонт на підстанції.", "Repairs at the substation."),
             starts_at=get_local_instant(-5, 9),
             expected_end_at=get_local_instant(-5, 13),
             ended_at=get_local_instant(-5, 12, 20),

@@ -52,46 +52,63 @@ def add_entry(sample: SampleTown, guest_pass: Pass, entered_at: datetime) -> Pas
 
 
 def seed_owner_passes(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     add_pass(
-        sample, "owner", text("Тарас Мельник", "Taras Melnyk"), "482915", 1, plate="KA 4821 BI"
+        sample,
+        "owner",
+        choose_text("Тарас Мельник", "Taras Melnyk"),
+        "482915",
+        1,
+        plate="KA 4821 BI",
     )
 
-    nanny_name = text("Надія Романюк, няня", "Nadiia Romaniuk, nanny")
+    nanny_name = choose_text("Надія Романюк, няня", "Nadiia Romaniuk, nanny")
     nanny = add_pass(sample, "owner", nanny_name, "730264", 700, pass_type=PassType.PERMANENT)
     for hours_ago in (2, 26, 50):
         add_entry(sample, nanny, get_past_instant(hours=hours_ago))
 
     future_pass = add_pass(
-        sample, "resident", text("Іван Дорош", "Ivan Dorosh"), "159037", 5, plate="ВС 1234 НІ"
+        sample,
+        "resident",
+        choose_text("Іван Дорош", "Ivan Dorosh"),
+        "159037",
+        5,
+        plate="ВС 1234 НІ",
     )
     future_pass.valid_from, future_pass.valid_to = get_local_instant(2, 10), get_local_instant(3, 0)
 
-    delivery_name = text("Доставка меблів", "Furniture delivery")
+    delivery_name = choose_text("Доставка меблів", "Furniture delivery")
     delivery = add_pass(sample, "owner", delivery_name, "604118", 76, plate="AI 7702 EK")
     add_entry(sample, delivery, get_past_instant(hours=73))
-    add_pass(sample, "owner", text("Леся Гончар", "Lesia Honchar"), "918452", 150)
+    add_pass(sample, "owner", choose_text("Леся Гончар", "Lesia Honchar"), "918452", 150)
 
-    taxi = add_pass(sample, "resident", text("Таксі", "Taxi"), "275806", 100)
+    taxi = add_pass(sample, "resident", choose_text("Таксі", "Taxi"), "275806", 100)
     taxi.status, taxi.revoked_at = PassStatus.REVOKED, get_past_instant(hours=99)
 
 
 def seed_neighbour_passes(sample: SampleTown) -> None:
-    text = sample.choose_text
-    courier = add_pass(sample, "oksana", text("Кур’єр", "Courier"), "341790", 3, plate="AA 0935 TX")
+    choose_text = sample.choose_text
+    courier = add_pass(
+        sample, "oksana", choose_text("Кур’єр", "Courier"), "341790", 3, plate="AA 0935 TX"
+    )
     add_entry(sample, courier, get_past_instant(minutes=9))
 
-    relative_name = text("Галина Бондар", "Halyna Bondar")
+    relative_name = choose_text("Галина Бондар", "Halyna Bondar")
     relative = add_pass(
         sample, "sofiia", relative_name, "867023", 900, pass_type=PassType.PERMANENT
     )
     add_entry(sample, relative, get_past_instant(minutes=44))
 
     add_pass(
-        sample, "neighbour", text("Остап Білик", "Ostap Bilyk"), "526341", 2, plate="BX 6150 CE"
+        sample,
+        "neighbour",
+        choose_text("Остап Білик", "Ostap Bilyk"),
+        "526341",
+        2,
+        plate="BX 6150 CE",
     )
 
-    builder = add_pass(sample, "dmytro", text("Покрівельники", "Roofers"), "093578", 32)
+    builder = add_pass(sample, "dmytro", choose_text("Покрівельники", "Roofers"), "093578", 32)
     add_entry(sample, builder, get_past_instant(hours=30))
     offline_entry = add_entry(sample, builder, get_past_instant(hours=28))
     offline_entry.is_offline, offline_entry.flag_reason = True, PassRefusalReason.USED

@@ -20,11 +20,11 @@ def add_poll(sample: SampleTown, poll: Poll, logins_by_label: dict[str, list[str
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     add_poll(
         sample,
         Poll(
-            question=text(
+            question=choose_text(
                 "Що збудуємо біля озера цього літа?",
                 "What should we build by the lake this summer?",
             ),
@@ -35,15 +35,15 @@ def seed_feature(sample: SampleTown) -> None:
             remind_at=get_local_instant(2, 21),
         ),
         {
-            text("Дитячий майданчик", "A playground"): ["owner", "sofiia", "oksana"],
-            text("Вуличні тренажери", "An outdoor gym"): ["dmytro", "bohdan"],
-            text("Причал для човнів", "A boat pier"): ["viktor"],
+            choose_text("Дитячий майданчик", "A playground"): ["owner", "sofiia", "oksana"],
+            choose_text("Вуличні тренажери", "An outdoor gym"): ["dmytro", "bohdan"],
+            choose_text("Причал для човнів", "A boat pier"): ["viktor"],
         },
     )
     add_poll(
         sample,
         Poll(
-            question=text(
+            question=choose_text(
                 "Коли має починатися тиша у вихідні?", "When should quiet hours start at weekends?"
             ),
             per_house=False,
@@ -53,14 +53,14 @@ def seed_feature(sample: SampleTown) -> None:
             remind_at=get_local_instant(8, 21),
         ),
         {
-            text("О 22:00", "At 22:00"): ["oksana", "viktor"],
-            text("О 23:00", "At 23:00"): ["dmytro"],
+            choose_text("О 22:00", "At 22:00"): ["oksana", "viktor"],
+            choose_text("О 23:00", "At 23:00"): ["dmytro"],
         },
     )
     add_poll(
         sample,
         Poll(
-            question=text(
+            question=choose_text(
                 "Чи купувати генератор для насосної станції?",
                 "Should we buy a generator for the pump station?",
             ),
@@ -72,15 +72,15 @@ def seed_feature(sample: SampleTown) -> None:
             final_eligible_count=len(sample.houses),
         ),
         {
-            text("Так", "Yes"): ["owner", "neighbour", "dmytro", "sofiia", "oksana"],
-            text("Ні", "No"): ["bohdan"],
-            text("Утримуюся", "Abstain"): ["viktor"],
+            choose_text("Так", "Yes"): ["owner", "neighbour", "dmytro", "sofiia", "oksana"],
+            choose_text("Ні", "No"): ["bohdan"],
+            choose_text("Утримуюся", "Abstain"): ["viktor"],
         },
     )
     add_poll(
         sample,
         Poll(
-            question=text(
+            question=choose_text(
                 "Які дерева посадимо на головній алеї?",
                 "Which trees should we plant along the main avenue?",
             ),
@@ -88,5 +88,5 @@ def seed_feature(sample: SampleTown) -> None:
             live_results=True,
             closes_at=get_local_instant(21, 21),
         ),
-        {text("Липи", "Lindens"): [], text("Клени", "Maples"): []},
+        {choose_text("Липи", "Lindens"): [], choose_text("Клени", "Maples"): []},
     )

@@ -42,13 +42,13 @@ def add_comment(sample: SampleTown, post: Post, login: str, hours_ago: float, te
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     path_post = add_post(
         sample,
         "manager",
         2,
-        text("Доріжка біля озера відкривається в п’ятницю", "Lakeside path opens on Friday"),
-        text(
+        choose_text("Доріжка біля озера відкривається в п’ятницю", "Lakeside path opens on Friday"),
+        choose_text(
             "Освітлення й лавки вже стоять уздовж усього берега.\n\n"
             "Відкриваємо о 17:00 біля причалу. Приходьте з дітьми: буде чай і пиріжки.",
             "Lighting and benches are in place along the whole shore.\n\n"
@@ -62,22 +62,22 @@ def seed_feature(sample: SampleTown) -> None:
         path_post,
         "neighbour",
         1.5,
-        text("Нарешті! З велосипедом можна?", "At last! Are bicycles allowed?"),
+        choose_text("Нарешті! З велосипедом можна?", "At last! Are bicycles allowed?"),
     )
     add_comment(
         sample,
         path_post,
         "manager",
         1.2,
-        text("Так, для них є окрема смуга.", "Yes, they have their own lane."),
+        choose_text("Так, для них є окрема смуга.", "Yes, they have their own lane."),
     )
 
     waste_post = add_post(
         sample,
         "manager",
         30,
-        text("Новий графік вивезення сміття", "New waste collection days"),
-        text(
+        choose_text("Новий графік вивезення сміття", "New waste collection days"),
+        choose_text(
             "З наступного тижня машина приїжджає у вівторок і суботу, до 9:00.",
             "From next week the truck comes on Tuesdays and Saturdays, before 9:00.",
         ),
@@ -88,8 +88,8 @@ def seed_feature(sample: SampleTown) -> None:
         sample,
         "neighbour",
         5,
-        text("Знайшовся рудий кіт", "Found a ginger cat"),
-        text(
+        choose_text("Знайшовся рудий кіт", "Found a ginger cat"),
+        choose_text(
             "Із зеленим нашийником, дуже лагідний. Гріється в нас на веранді.",
             "Green collar, very friendly. He is keeping warm on our porch.",
         ),
@@ -99,14 +99,14 @@ def seed_feature(sample: SampleTown) -> None:
         cat_post,
         "sofiia",
         4,
-        text("Це наш Персик! Уже біжу.", "That's our Peach! On my way."),
+        choose_text("Це наш Персик! Уже біжу.", "That's our Peach! On my way."),
     )
     add_post(
         sample,
         "dmytro",
         52,
-        text("Хто на ранкову пробіжку?", "Anyone for a morning run?"),
-        text(
+        choose_text("Хто на ранкову пробіжку?", "Anyone for a morning run?"),
+        choose_text(
             "Щосуботи о 8:00 від головних воріт, 5 км у спокійному темпі.",
             "Saturdays at 8:00 from the main gate, 5 km at an easy pace.",
         ),

@@ -64,15 +64,15 @@ def add_order(
 
 
 def seed_feature(sample: SampleTown) -> None:
-    text = sample.choose_text
+    choose_text = sample.choose_text
     services = {
         icon: add_record(
             ServiceItem(
                 town_id=sample.town.id,
                 icon=icon,
-                category=text(*category),
-                name=text(*name),
-                unit=text(*unit),
+                category=choose_text(*category),
+                name=choose_text(*name),
+                unit=choose_text(*unit),
                 price=price,
             )
         )
@@ -84,7 +84,9 @@ def seed_feature(sample: SampleTown) -> None:
         "owner",
         ServiceOrderStatus.CONFIRMED,
         get_local_instant(1, 10),
-        text("Два бутлі, залиште біля хвіртки.", "Two bottles, please leave them by the gate."),
+        choose_text(
+            "Два бутлі, залиште біля хвіртки.", "Two bottles, please leave them by the gate."
+        ),
     )
     add_order(
         sample,
@@ -92,7 +94,7 @@ def seed_feature(sample: SampleTown) -> None:
         "resident",
         ServiceOrderStatus.DONE,
         get_local_instant(-12, 14),
-        text("Протікає змішувач на кухні.", "The kitchen tap is leaking."),
+        choose_text("Протікає змішувач на кухні.", "The kitchen tap is leaking."),
     )
     add_order(
         sample,
@@ -100,7 +102,7 @@ def seed_feature(sample: SampleTown) -> None:
         "neighbour",
         ServiceOrderStatus.NEW,
         get_local_instant(3, 9),
-        text("Три яблуні за будинком.", "Three apple trees behind the house."),
+        choose_text("Три яблуні за будинком.", "Three apple trees behind the house."),
     )
     add_order(
         sample,

@@ -98,7 +98,7 @@ def set_behaviour(town_id: UUID) -> ResponseReturnValue:
 
 
 @blueprint.post("/reports")
-def raise_report(town_id: UUID) -> ResponseReturnValue:
+def trigger_report(town_id: UUID) -> ResponseReturnValue:
     """Takes `houseNumber` (or `all`), `type` and optionally `mode`.
 
     `type` is `alarm`, `tamper`, `offline` or `mode_changed`, which also ends `offline`.

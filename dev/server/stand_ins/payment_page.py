@@ -8,6 +8,7 @@ from sqlalchemy import select
 from werkzeug import Response
 
 from dev.server.settings import get_dev_settings
+from dev.server.stand_in_requests import read_fields
 from dev.server.stand_ins import StandIn
 from sadyba.core.database import db, get_one
 from sadyba.core.formatting import format_money
@@ -51,7 +52,7 @@ def load_payment(town_id: UUID, payment_id: UUID) -> Payment:
 
 def report_outcome(payment: Payment) -> Outcome:
     """Send the webhooks of the request's `outcome`, a form field or a JSON property."""
-    fields = request.get_json(silent=True) or request.form
+    fields = read_fields()
     if fields.get("outcome") not in list(Outcome):
         abort(400)
     outcome = Outcome(fields["outcome"])

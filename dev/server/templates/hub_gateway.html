@@ -4,7 +4,7 @@
 <form method="post" action="{{ url_for('hub_gateway.set_behaviour', town_id=town.id) }}">
   {{ render_behaviour_buttons(behaviours, gateway.behaviour) }}
 </form>
-<form method="post" action="{{ url_for('hub_gateway.raise_report', town_id=town.id) }}">
+<form method="post" action="{{ url_for('hub_gateway.trigger_report', town_id=town.id) }}">
   <select name="houseNumber" aria-label="House">
     {% for number in house_numbers %}
     <option value="{{ number }}" {{ "selected" if number == "12" }}>House {{ number }}</option>

@@ -142,7 +142,7 @@ def read_workbook(content: bytes) -> list[Sheet]:
 
 
 def decode_text(content: bytes) -> str:
-    # Tables of digits and separators look like noise to the default threshold.
+    # The default `threshold` rejects text that is mostly digits and separators.
     matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
     match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None:
@@ -160,7 +160,7 @@ def split_first_rows(text: str, delimiter: str, row_count: int) -> list[Row]:
 
 
 def split_rows(text: str, delimiter: str) -> list[Row]:
-    # Without `strict`, an unclosed quotation mark would swallow the rows after it.
+    # Without `strict`, an unclosed quotation mark would make the following rows one cell.
     reader = csv.reader(
         StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )

@@ -112,7 +112,7 @@ def init_sessions(app: Flask) -> None:
 
     @jwt.user_lookup_loader
     def load_request_actor(_header: dict[str, Any], claims: dict[str, Any]) -> Actor | None:
-        # The lock keeps a write from slipping past the clean-up of a concurrent member removal.
+        # The lock makes a concurrent member removal wait for this write and then clean it up.
         return load_actor(UUID(claims["sub"]), lock=request.method != "GET")
 
     @jwt.unauthorized_loader

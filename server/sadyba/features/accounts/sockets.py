@@ -72,7 +72,7 @@ def can_join_room(room: str) -> bool:
         room_scopes[prefix](actor, record_id)
     except (ApiError, ValueError):
         return False
-    # Events go to the canonical spelling of the id, so any other would be a silent room.
+    # Events go to the canonical spelling of the id, so any other room would receive none.
     return suffix == str(record_id)
 
 

@@ -1,4 +1,4 @@
-"""The life of an incident: opened, acknowledged by a guard, resolved."""
+"""The lifecycle of an incident: opened, acknowledged by a guard, resolved."""
 
 from datetime import timedelta
 from functools import partial
@@ -44,7 +44,7 @@ def open_incident(incident: SecurityEvent) -> None:
         if db.session.get_one(Town, incident.town_id).security_company_url:
             enqueue_job(FORWARD_EMERGENCY_JOB, {"incident_id": str(incident.id)})
     render_body = partial(render_description, incident.type)
-    # A power cut takes every hub offline at once, and those pushes would bury a panic.
+    # A power cut takes every hub offline at once, and a guard could miss a panic among the pushes.
     if incident.type is not SecurityEventType.OFFLINE:
         incident.notification_id = notify_guards(incident, render_body)
     notify_household(incident, render_body, except_user_id=incident.actor_id)

@@ -19,7 +19,7 @@ from sadyba.features.notifications.operations import notify_houses
 from sadyba.features.towns.models import Town
 
 REMINDER_LEAD_TIME = timedelta(days=3)
-# In town time. No reminder wakes anyone at midnight.
+# In the town's timezone, so that no reminder is sent at night.
 FIRST_REMINDER_HOUR = 9
 
 

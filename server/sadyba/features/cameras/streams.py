@@ -35,7 +35,7 @@ def probe_stream(stream_url: str) -> bool:
     return True
 
 
-# Both hold failures too, so a dead camera costs one upstream request per CACHE_MAX_AGE.
+# Both hold failures too, so an unavailable camera costs one upstream request per CACHE_MAX_AGE.
 snapshot_cache = ExpiringCache(capture_snapshot, CACHE_MAX_AGE)
 probe_cache = ExpiringCache(probe_stream, CACHE_MAX_AGE)
 

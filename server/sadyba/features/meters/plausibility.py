@@ -15,7 +15,7 @@ from sadyba.features.meters.schemas import MeterReadingValues
 
 HISTORY_READING_COUNT = 6
 UNUSUAL_CONSUMPTION_FACTOR = 3
-# In m³ or kWh. Stands in for a missing history, and a month up to this is never unusual.
+# In m³ or kWh. The assumed average without a history, and the minimum monthly threshold.
 TYPICAL_MONTHLY_CONSUMPTION = {
     MeterUtility.WATER: Decimal(15),
     MeterUtility.GAS: Decimal(200),

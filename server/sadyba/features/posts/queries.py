@@ -22,7 +22,7 @@ from sadyba.features.posts.models import AuthorBlock, Comment, Post, PostRead
 from sadyba.features.posts.schemas import CommentResponse, PostListQuery, PostResponse, PostSource
 from sadyba.features.towns.models import House
 
-# An older post is no longer news, so a new member does not start with years of unread posts.
+# An older post counts as read, so a new member does not start with years of unread posts.
 UNREAD_PERIOD = timedelta(days=14)
 
 IS_RECENT = Post.created_at > NOW - UNREAD_PERIOD
