@@ -132,7 +132,9 @@ def mark_posts_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:
     unread_posts = select(Post.id, ACTOR_ID).where(
         build_content_scope(Post, actor.role), IS_UNREAD, *conditions
     )
-    statement = insert(PostRead).from_select(["post_id", "user_id"], unread_posts)
+    # The lock skips a concurrently deleted post, which would violate the foreign key.
+    locked_posts = unread_posts.with_for_update(read=True, key_share=True, of=Post)
+    statement = insert(PostRead).from_select(["post_id", "user_id"], locked_posts)
     db.session.connection().execute(statement.on_conflict_do_nothing(), build_parameters(actor))
 
 
