@@ -6,7 +6,7 @@ from sadyba.core.clock import get_day_start
 from sadyba.core.database import db
 from sadyba.core.months import get_period
 from sadyba.features.meters.models import Meter, MeterReading, MeterReminder, MeterUtility
-from sadyba.features.meters.operations import copy_to_meter
+from sadyba.features.meters.readings import copy_to_meter
 
 INITIAL_VALUES = {MeterUtility.WATER: 412, MeterUtility.GAS: 5230, MeterUtility.POWER: 14_806}
 INITIAL_NIGHT_VALUE = 6112

@@ -7,7 +7,7 @@ from sadyba.core.access import Actor
 from sadyba.core.errors import NotFoundError
 from sadyba.core.queries import load_record
 from sadyba.features.files.models import AttachmentTarget, File
-from sadyba.features.meters.operations import load_meter_reading
+from sadyba.features.meters.readings import load_meter_reading
 from sadyba.features.posts.operations import load_post
 from sadyba.features.service_requests.operations import load_request_message
 from sadyba.features.sharing.operations import load_shared_item

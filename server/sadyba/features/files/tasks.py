@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from sadyba.core.clock import get_now
 from sadyba.core.jobs import run_periodically
+from sadyba.features.files.attachments import delete_unattached_files
 from sadyba.features.files.models import File
-from sadyba.features.files.operations import delete_unattached_files
 
 # Long enough for a message in a phone's offline queue to still find its uploads.
 UNATTACHED_FILE_LIFETIME = timedelta(days=30)

@@ -10,9 +10,9 @@ from sadyba.features.accounts.models import SignInCode, SignInFailure, User
 from sadyba.features.bookings.operations import end_member_bookings
 from sadyba.features.entry_requests.operations import erase_member_entry_requests
 from sadyba.features.events.operations import end_member_attendances
+from sadyba.features.files.attachments import delete_unattached_files
 from sadyba.features.files.models import File
-from sadyba.features.files.operations import delete_unattached_files
-from sadyba.features.meters.operations import erase_member_meter_photos
+from sadyba.features.meters.readings import erase_member_meter_photos
 from sadyba.features.moderation.operations import erase_member_reports
 from sadyba.features.notifications.models import InboxEntry, MutedCategory
 from sadyba.features.passes.operations import end_member_passes, erase_member_passes

@@ -6,7 +6,7 @@ from flask import Response, send_file
 from sadyba.core.access import HOUSEHOLD, MANAGERS, OWNERS, Actor
 from sadyba.core.api import Router
 from sadyba.core.pagination import Page, PageQuery
-from sadyba.features.meters import export, operations, queries, reminders, reports, totals
+from sadyba.features.meters import export, operations, queries, readings, reminders, reports, totals
 from sadyba.features.meters.operations import load_meter
 from sadyba.features.meters.schemas import (
     MeterCreate,
@@ -70,7 +70,7 @@ def create_meter_reading(
     actor: Actor, meter_id: UUID, json: MeterReadingCreate
 ) -> MeterReadingResponse:
     """An unusual jump is a 409 `unusual_consumption`; repeat the request with `isConfirmed`."""
-    return queries.get_reading(actor, operations.create_reading(actor, meter_id, json))
+    return queries.get_reading(actor, readings.create_reading(actor, meter_id, json))
 
 
 @routes.put("/meter-readings/<uuid:reading_id>", access=READERS)
@@ -78,7 +78,7 @@ def update_meter_reading(
     actor: Actor, reading_id: UUID, json: MeterReadingUpdate
 ) -> MeterReadingResponse:
     """A manager corrects any reading; a household only its latest, while the period is open."""
-    operations.update_reading(actor, reading_id, json)
+    readings.update_reading(actor, reading_id, json)
     return queries.get_reading(actor, reading_id)
 
 

@@ -14,8 +14,8 @@ from sadyba.core.jobs import enqueue_job
 from sadyba.core.queries import ACTOR_ID, build_parameters, load_record
 from sadyba.core.realtime import get_town_room, publish_event
 from sadyba.core.updates import apply_changes
+from sadyba.features.files.attachments import detach_files, set_attachments
 from sadyba.features.files.models import AttachmentTarget, File
-from sadyba.features.files.operations import detach_files, set_attachments
 from sadyba.features.notifications.audiences import match_users
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import (

@@ -14,8 +14,8 @@ from sadyba.core.queries import build_household_scope, load_record
 from sadyba.core.text import truncate_text
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
+from sadyba.features.files.attachments import set_attachments
 from sadyba.features.files.models import AttachmentTarget
-from sadyba.features.files.operations import set_attachments
 from sadyba.features.notifications.operations import mark_path_read
 from sadyba.features.service_requests import announcements
 from sadyba.features.service_requests.models import (

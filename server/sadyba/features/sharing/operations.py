@@ -12,8 +12,8 @@ from sadyba.core.idempotency import claim_record_id
 from sadyba.core.periods import check_overlap
 from sadyba.core.queries import load_record
 from sadyba.core.updates import apply_changes
+from sadyba.features.files.attachments import set_attachments
 from sadyba.features.files.models import AttachmentTarget
-from sadyba.features.files.operations import set_attachments
 from sadyba.features.sharing.announcements import (
     announce_to_borrower,
     announce_to_managers,

@@ -6,7 +6,7 @@ import pytest
 from sadyba.core.database import db
 from sadyba.core.transaction import commit_transaction
 from sadyba.features.meters.models import MeterUtility
-from sadyba.features.meters.operations import erase_member_meter_photos
+from sadyba.features.meters.readings import erase_member_meter_photos
 from tests.features.files.factories import upload_photo
 from tests.features.meters.factories import MeterFactory, submit_reading
 from tests.support.client import run_concurrently
