@@ -1,8 +1,8 @@
 """Sign-in by e-mail code, with an invite on the first sign-in."""
 
 import hmac
-import secrets
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 from flask_babel import get_locale
 from flask_babel import gettext as _
@@ -34,9 +34,18 @@ MAX_CODE_FAILURES_PER_DAY = 20
 MAX_INVITE_FAILURES_PER_HOUR = 10
 
 
+def compute_hmac(message: str) -> str:
+    return hmac.new(get_settings().secret_key.encode(), message.encode(), "sha256").hexdigest()
+
+
+def derive_code(code_id: UUID) -> str:
+    """Compute the six digits from a SignInCode's random id, so that no table holds them."""
+    number = int(compute_hmac(f"sign_in_code:{code_id}"), 16)
+    return f"{number % 1_000_000:06}"
+
+
 def hash_code(email: str, code: str) -> str:
-    key = get_settings().secret_key.encode()
-    return hmac.new(key, f"{email}:{code}".encode(), "sha256").hexdigest()
+    return compute_hmac(f"{email}:{code}")
 
 
 def request_code(email: str) -> None:
@@ -51,10 +60,11 @@ def request_code(email: str) -> None:
         message = _("You can ask for %(count)s codes an hour. Try later.", count=MAX_CODES_PER_HOUR)
         raise RateLimitError("too_many_codes", message)
 
-    code = f"{secrets.randbelow(1_000_000):06}"
     db.session.execute(update(SignInCode).where(SignInCode.email == email).values(is_valid=False))
-    db.session.add(SignInCode(email=email, code_hash=hash_code(email, code)))
-    arguments = {"email": email, "code": code, "language": get_locale().language}
+    code_id = uuid4()
+    code_hash = hash_code(email, derive_code(code_id))
+    db.session.add(SignInCode(id=code_id, email=email, code_hash=code_hash))
+    arguments = {"code_id": str(code_id), "language": get_locale().language}
     enqueue_job(SEND_SIGN_IN_MAIL_JOB, arguments, max_age=CODE_LIFETIME)
 
 

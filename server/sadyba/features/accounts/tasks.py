@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 from flask_babel import force_locale
 from flask_babel import gettext as _
@@ -7,21 +8,28 @@ from sqlalchemy import delete
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
 from sadyba.core.jobs import handle_job, run_periodically
+from sadyba.core.transaction import commit_transaction
 from sadyba.features.accounts.models import SignInCode, SignInFailure, UserSession
 from sadyba.features.accounts.sessions import SESSION_IDLE_TIMEOUT, end_sessions
-from sadyba.features.accounts.sign_in import SEND_SIGN_IN_MAIL_JOB
+from sadyba.features.accounts.sign_in import SEND_SIGN_IN_MAIL_JOB, derive_code
 from sadyba.integrations.mail import send_mail
 
 
 @handle_job(SEND_SIGN_IN_MAIL_JOB)
-def send_sign_in_mail(email: str, code: str, language: str) -> None:
+def send_sign_in_mail(code_id: str, language: str) -> None:
+    """Skip a code that has been replaced or erased, whose retry could arrive after a newer one."""
+    sign_in_code = db.session.get(SignInCode, UUID(code_id))
+    if sign_in_code is None or not sign_in_code.is_valid:
+        return
+    # Releases the database connection for the wait.
+    commit_transaction()
     with force_locale(language):
         body = _(
             "Your Sadyba sign-in code is %(code)s\n\n"
             "It works for ten minutes. If you didn't ask for it, ignore this e-mail.",
-            code=code,
+            code=derive_code(sign_in_code.id),
         )
-        send_mail(email, _("Your Sadyba sign-in code"), body)
+        send_mail(sign_in_code.email, _("Your Sadyba sign-in code"), body)
 
 
 @run_periodically(timedelta(hours=1))

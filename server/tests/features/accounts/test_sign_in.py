@@ -1,13 +1,15 @@
 from datetime import timedelta
 from functools import partial
+from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select
 
 from sadyba.core.clock import get_now
 from sadyba.core.database import db
-from sadyba.core.jobs import Job
+from sadyba.core.jobs import Job, enqueue_job
 from sadyba.features.accounts.models import SignInCode
+from sadyba.features.accounts.sign_in import CODE_LIFETIME, SEND_SIGN_IN_MAIL_JOB, derive_code
 from tests.support.client import ApiClient, run_concurrently
 from tests.support.recorders import run_due_jobs
 
@@ -81,10 +83,44 @@ def test_code_is_not_mailed_without_the_required_tls(anonymous, email, mail_inbo
     assert mail_inbox == []
 
 
-def test_sent_code_is_stored_only_as_a_hash(email, receive_code):
+def test_mail_job_holds_neither_the_code_nor_the_address(anonymous, email):
+    request_code(anonymous, email)
+
+    code_id = db.session.scalar(select(SignInCode.id))
+    assert db.session.scalar(select(Job.arguments)) == {"code_id": str(code_id), "language": "en"}
+
+
+def test_code_is_stored_only_as_a_hash(email, receive_code):
     code = receive_code(email)
 
-    assert db.session.scalar(select(SignInCode.code_hash)) != code
+    assert code not in db.session.execute(select(SignInCode.__table__)).one()
+
+
+def test_code_depends_on_the_secret_key(settings):
+    codes = set()
+    for secret_key in ("a" * 32, "b" * 32):
+        settings.secret_key = secret_key
+        codes.add(derive_code(UUID(int=1)))
+
+    assert len(codes) == 2
+
+
+def test_replaced_code_is_not_mailed(anonymous, email, mail_inbox):
+    for _index in range(2):
+        request_code(anonymous, email)
+    run_due_jobs()
+
+    assert len(mail_inbox) == 1
+
+
+def test_mail_job_of_version_0_1_is_deleted_when_it_expires(email, time_machine):
+    arguments = {"email": email, "code": "123456", "language": "en"}
+    enqueue_job(SEND_SIGN_IN_MAIL_JOB, arguments, max_age=CODE_LIFETIME)
+    run_due_jobs()
+
+    time_machine.move_to(get_now() + CODE_LIFETIME)
+    run_due_jobs()
+
     assert db.session.scalar(select(func.count(Job.id))) == 0
 
 
