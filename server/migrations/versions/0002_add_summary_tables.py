@@ -30,11 +30,16 @@ FILL_METER_TOTALS = """
         FROM used_periods
         GROUP BY town_id
     )
-    INSERT INTO meter_totals (town_id, period, house_count, missing_house_count)
+    INSERT INTO meter_totals
+        (town_id, period, house_count, missing_house_count, house_ids, missing_house_ids)
     SELECT p.town_id, p.period,
         count(DISTINCT m.house_id)
             FILTER (WHERE r.id IS NOT NULL OR m.active AND m.first_period <= p.period),
         count(DISTINCT m.house_id)
+            FILTER (WHERE r.id IS NULL AND m.active AND m.first_period <= p.period),
+        array_agg(DISTINCT m.house_id ORDER BY m.house_id)
+            FILTER (WHERE r.id IS NOT NULL OR m.active AND m.first_period <= p.period),
+        array_agg(DISTINCT m.house_id ORDER BY m.house_id)
             FILTER (WHERE r.id IS NULL AND m.active AND m.first_period <= p.period)
     FROM town_periods p
     JOIN meters m ON m.town_id = p.town_id
@@ -85,6 +90,8 @@ def upgrade() -> None:
         sa.Column("period", sa.Text(), nullable=False),
         sa.Column("house_count", sa.Integer(), nullable=False),
         sa.Column("missing_house_count", sa.Integer(), nullable=False),
+        sa.Column("house_ids", sa.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("missing_house_ids", sa.ARRAY(sa.Uuid()), nullable=True),
         sa.PrimaryKeyConstraint("town_id", "period", name=op.f("pk_meter_totals")),
     )
     op.create_table(

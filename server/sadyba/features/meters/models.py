@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Numeric, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.database import Base, HouseholdRecord, TownRecord
@@ -87,3 +87,6 @@ class MeterTotal(Base):
     period: Mapped[str] = mapped_column(primary_key=True)
     house_count: Mapped[int]
     missing_house_count: Mapped[int]
+    # Null in place of an empty list.
+    house_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
+    missing_house_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))

@@ -1,20 +1,25 @@
 """The manager's view of one period: which houses have submitted their readings."""
 
 from functools import cache
+from uuid import UUID
 
-from sqlalchemy import String, and_, bindparam, func, or_, select, true
+from sqlalchemy import ColumnElement, String, and_, bindparam, func, or_, select, true
+from sqlalchemy.orm import Mapped
 
 from sadyba.core.access import Actor
 from sadyba.core.months import get_current_period
 from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import ACTOR_TOWN_ID
-from sadyba.features.meters.models import Meter, MeterReading
+from sadyba.core.queries import ACTOR_TOWN_ID, build_limit
+from sadyba.features.meters.models import Meter, MeterReading, MeterTotal
 from sadyba.features.meters.schemas import (
     MeterPeriodQuery,
     MeterSubmissionListQuery,
     MeterSubmissionResponse,
 )
 from sadyba.features.towns.models import House
+
+# With more houses, a page fills sooner than their ids can be hashed.
+MAX_ID_FILTER_SIZE = 600
 
 PERIOD = bindparam("period", type_=String())
 
@@ -43,7 +48,13 @@ SUBMISSION_ROWS = (
         ).label("missing_utilities"),
     )
     .join_from(House, HOUSE_METERS, true())
-    .where(House.town_id == ACTOR_TOWN_ID, HOUSE_METERS.c.meter_count > 0)
+    .where(House.town_id == ACTOR_TOWN_ID)
+)
+PERIOD_TOTAL = (
+    select(MeterTotal)
+    .where(MeterTotal.town_id == ACTOR_TOWN_ID, MeterTotal.period <= PERIOD)
+    .order_by(MeterTotal.period.desc())
+    .limit(build_limit(1))
 )
 
 
@@ -51,11 +62,28 @@ def resolve_period(actor: Actor, query: MeterPeriodQuery) -> str:
     return query.period or get_current_period(actor.timezone)
 
 
+def match_candidates(
+    count_column: Mapped[int], ids_column: Mapped[list[UUID] | None]
+) -> ColumnElement[bool]:
+    """If the period lists few houses, skip the others without reading their meters."""
+    house_count = PERIOD_TOTAL.with_only_columns(count_column).scalar_subquery()
+    house_ids = PERIOD_TOTAL.with_only_columns(ids_column).scalar_subquery()
+    is_listed = House.id.in_(select(func.unnest(house_ids)))
+    return and_(house_count > 0, or_(house_count > MAX_ID_FILTER_SIZE, is_listed))
+
+
 @cache
 def build_submission_paginator(is_missing: bool) -> Paginator[MeterSubmissionResponse]:
-    statement = SUBMISSION_ROWS
     if is_missing:
-        statement = statement.where(HOUSE_METERS.c.missing_utilities.is_not(None))
+        statement = SUBMISSION_ROWS.where(
+            match_candidates(MeterTotal.missing_house_count, MeterTotal.missing_house_ids),
+            HOUSE_METERS.c.missing_utilities.is_not(None),
+        )
+    else:
+        statement = SUBMISSION_ROWS.where(
+            match_candidates(MeterTotal.house_count, MeterTotal.house_ids),
+            HOUSE_METERS.c.meter_count > 0,
+        )
     return Paginator(
         Page[MeterSubmissionResponse], statement, [House.sort_key, House.id], descending=False
     )

@@ -3,11 +3,12 @@
 from uuid import UUID
 
 from sqlalchemy import Uuid, and_, bindparam, delete, func, insert, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from sadyba.core.access import Actor
 from sadyba.core.database import db
 from sadyba.core.months import count_months_between, shift_period
-from sadyba.core.queries import ACTOR_TOWN_ID, build_limit, fetch_rows
+from sadyba.core.queries import fetch_rows
 from sadyba.core.summaries import Summary
 from sadyba.features.meters.models import Meter, MeterReading, MeterTotal
 from sadyba.features.meters.reports import (
@@ -15,6 +16,7 @@ from sadyba.features.meters.reports import (
     IS_PERIOD_READING,
     IS_REPORTED,
     PERIOD,
+    PERIOD_TOTAL,
     resolve_period,
 )
 from sadyba.features.meters.schemas import MeterPeriodQuery, MeterReportResponse
@@ -22,17 +24,22 @@ from sadyba.features.meters.schemas import MeterPeriodQuery, MeterReportResponse
 TOWN_ID = bindparam("town_id", type_=Uuid())
 
 REPORTED_HOUSES = (
-    select(func.bool_or(IS_MISSING).label("is_missing"))
+    select(Meter.house_id, func.bool_or(IS_MISSING).label("is_missing"))
     .outerjoin_from(Meter, MeterReading, and_(IS_PERIOD_READING, MeterReading.town_id == TOWN_ID))
     .where(Meter.town_id == TOWN_ID, IS_REPORTED)
     .group_by(Meter.house_id)
     .subquery()
+)
+HOUSE_IDS = func.array_agg(
+    aggregate_order_by(REPORTED_HOUSES.c.house_id, REPORTED_HOUSES.c.house_id)
 )
 HOUSE_COUNTS = select(
     TOWN_ID.label("town_id"),
     PERIOD.label("period"),
     func.count().label("house_count"),
     func.count().filter(REPORTED_HOUSES.c.is_missing).label("missing_house_count"),
+    HOUSE_IDS.label("house_ids"),
+    HOUSE_IDS.filter(REPORTED_HOUSES.c.is_missing).label("missing_house_ids"),
 )
 INSERT_TOTAL = insert(MeterTotal).from_select(HOUSE_COUNTS.selected_columns.keys(), HOUSE_COUNTS)
 LAST_USED_PERIOD = select(
@@ -68,11 +75,8 @@ METER_TOTALS = Summary("meter_totals", refresh_meter_totals)
 METER_TOTALS.track_columns(Meter.first_period, Meter.active)
 METER_TOTALS.track_columns(MeterReading.period)
 
-STORED_COUNTS = (
-    select(MeterTotal.house_count, MeterTotal.missing_house_count)
-    .where(MeterTotal.town_id == ACTOR_TOWN_ID, MeterTotal.period <= PERIOD)
-    .order_by(MeterTotal.period.desc())
-    .limit(build_limit(1))
+STORED_COUNTS = PERIOD_TOTAL.with_only_columns(
+    MeterTotal.house_count, MeterTotal.missing_house_count
 )
 
 
