@@ -14,6 +14,7 @@ import { reportError, setCrashReportUser } from './crashReports';
 import { migrateDatabase } from './database';
 import { clearQueries, persistQueries, restoreQueries } from './queryCache';
 import { OfflineQueue } from './queue/OfflineQueue';
+import { keepAwakeWhilePanicIsQueued } from './queue/panicWakeLock';
 import { connectSocket } from './socket';
 import type { Services, SqlDatabase } from './types';
 
@@ -98,6 +99,7 @@ export class SessionManager {
     useSessionStore.setState({ session: { token, userId: user.id }, isRejected: false });
     this.stopFunctions = [
       () => queue.stopSending(),
+      keepAwakeWhilePanicIsQueued(queue, this.services.attention),
       persistQueries(this.database, user.id),
       connectSocket(this.services.apiUrl, token),
       useConnectionStore.subscribe((state) => state.isServerReachable && void queue.flushQueue()),
