@@ -7,10 +7,10 @@ import { launchApp } from '@/testing/session';
 async function queuePanicOffline() {
   const services = createFakeServices();
   let wakeLockCount = 0;
-  services.attention.keepScreenAwake = () => {
+  services.attention.keepScreenAwake.mockImplementation(() => {
     wakeLockCount += 1;
-    return () => (wakeLockCount -= 1);
-  };
+    return jest.fn(() => (wakeLockCount -= 1));
+  });
   const manager = await launchApp(services, 'owner');
   mockApi({ 'POST /security/panic': NETWORK_FAILURE });
   await manager.queue?.enqueueItem('panic', { pressedAt: '2027-05-10T09:00:00Z' });
