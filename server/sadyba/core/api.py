@@ -15,7 +15,7 @@ from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from sadyba.core.access import Actor, Anonymous, Roles
 from sadyba.core.database import db
-from sadyba.core.deadline import enforce_deadline
+from sadyba.core.deadline import REQUEST_TIMEOUT_SECONDS, UPLOAD_TIMEOUT_SECONDS, enforce_deadline
 from sadyba.core.error_handlers import build_size_error
 from sadyba.core.errors import ApiError, ForbiddenError, InvalidInputError, NotFoundError
 from sadyba.core.openapi import BEARER_SCHEME, spec
@@ -38,6 +38,7 @@ class RouteOptions(TypedDict):
     scope: NotRequired[Callable[..., object]]
     status: NotRequired[int]
     is_rate_limited: NotRequired[bool]
+    timeout_seconds: NotRequired[int]
 
 
 class Router:
@@ -74,6 +75,10 @@ class Router:
 def build_endpoint(view: View, tag: str, options: RouteOptions) -> View:
     access = options["access"]
     parameter_names = inspect.signature(view).parameters.keys()
+    default_timeout = (
+        UPLOAD_TIMEOUT_SECONDS if "form" in parameter_names else REQUEST_TIMEOUT_SECONDS
+    )
+    timeout_seconds = options.get("timeout_seconds", default_timeout)
     handler = add_validation(view, tag, options)
     if not isinstance(access, Anonymous) and options.get("is_rate_limited", True):
         handler = limit_user_requests(handler)
@@ -84,11 +89,11 @@ def build_endpoint(view: View, tag: str, options: RouteOptions) -> View:
         if "json" in parameter_names:
             read_json_body()
         if "form" in parameter_names:
-            with enforce_deadline():
+            with enforce_deadline(REQUEST_TIMEOUT_SECONDS):
                 authorize_request(options, arguments)
                 db.session.close()
             read_multipart_body()
-        with enforce_deadline():
+        with enforce_deadline(timeout_seconds):
             actor = authorize_request(options, arguments)
             if "json" in parameter_names:
                 check_json_body()

@@ -16,8 +16,12 @@ from sadyba.features.alarms.schemas import (
     SecurityEventListQuery,
     SecurityEventResponse,
 )
+from sadyba.integrations.hub_gateway import HUB_TIMEOUT_SECONDS
 
 STAFF = GUARDS | MANAGERS
+
+# Leaves time to answer 504 after the wait for the hub.
+COMMAND_TIMEOUT_SECONDS = HUB_TIMEOUT_SECONDS + 3
 
 routes = Router("alarms")
 
@@ -27,7 +31,7 @@ def get_alarm_state(actor: Actor) -> AlarmStateResponse:
     return queries.get_alarm_state(actor)
 
 
-@routes.post("/alarm/command", access=HOUSEHOLD)
+@routes.post("/alarm/command", access=HOUSEHOLD, timeout_seconds=COMMAND_TIMEOUT_SECONDS)
 def send_alarm_command(actor: Actor, json: AlarmCommandCreate) -> AlarmStateResponse:
     """Waits up to 15 s for the hub: 409 if it refuses, 504 if it is silent."""
     operations.send_command(actor, json.mode)
