@@ -58,7 +58,7 @@ def notify_managers(report: Report) -> None:
 
 
 def create_report(actor: Actor, fields: ReportCreate) -> UUID:
-    """Return the actor's open report of the same content instead of adding a second."""
+    """Update the actor's open report of the same content instead of adding a second."""
     claim = claim_record_id(Report, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
@@ -71,6 +71,9 @@ def create_report(actor: Actor, fields: ReportCreate) -> UUID:
     ).all()
     for open_report in open_reports:
         if open_report.reporter_id == actor.id:
+            open_report.reason = fields.reason
+            open_report.details = fields.details or open_report.details
+            publish_report_change(open_report)
             return open_report.id
 
     report = Report(

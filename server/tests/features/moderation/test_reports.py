@@ -43,6 +43,16 @@ def test_concurrent_reports_by_one_user_create_one(post, owner, manager):
     assert len(list_open_reports(manager)) == 1
 
 
+@pytest.mark.parametrize(("details", "expected_details"), [("Second", "Second"), ("", "First")])
+def test_second_report_updates_the_open_one(post, owner, manager, details, expected_details):
+    owner.post("/reports", {"postId": post.id, "reason": "spam", "details": "First"})
+
+    owner.post("/reports", {"postId": post.id, "reason": "other", "details": details})
+
+    [report] = list_open_reports(manager)
+    assert (report["reason"], report["details"]) == ("other", expected_details)
+
+
 def test_only_the_first_report_notifies_managers(post, owner, resident, manager):
     create_report(owner, post.id)
     create_report(resident, post.id)
