@@ -1,4 +1,4 @@
-"""Add the summary tables and fill them"""
+"""Add and fill the summary tables, and narrow the index of resolved requests"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -127,3 +127,11 @@ def upgrade() -> None:
     op.execute(FILL_BILL_TOTALS)
     op.execute(FILL_METER_TOTALS)
     op.execute(FILL_HOUSE_SEARCH_ENTRIES)
+
+    op.drop_index("ix_service_requests_status_closes_at")
+    op.create_index(
+        op.f("ix_service_requests_closes_at"),
+        "service_requests",
+        ["closes_at"],
+        postgresql_where=sa.text("status = 'resolved'"),
+    )

@@ -15,6 +15,7 @@ from sqlalchemy import (
     DateTime,
     Integer,
     Select,
+    SQLColumnExpression,
     String,
     Uuid,
     bindparam,
@@ -22,6 +23,7 @@ from sqlalchemy import (
     literal_column,
     select,
 )
+from sqlalchemy.orm import InstrumentedAttribute
 
 from sadyba.config import get_settings
 from sadyba.core.access import Actor, Role
@@ -41,6 +43,7 @@ RECORD_ID = bindparam("record_id", type_=Uuid())
 PUBLIC_URL = bindparam("public_url", type_=String())
 
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
+ValueT = TypeVar("ValueT")
 AnySelect = Select[*tuple[Any, ...]]
 
 
@@ -69,6 +72,17 @@ def build_household_scope(model: type[HouseholdRecord], role: Role) -> ColumnEle
 def build_limit(row_count: int) -> ColumnElement[int]:
     """Write a LIMIT as a literal. PostgreSQL plans a bound one anew on every execution."""
     return literal_column(f"{row_count:d}", Integer())
+
+
+def select_by_id(
+    column: InstrumentedAttribute[ValueT], record_id: SQLColumnExpression[Any]
+) -> ColumnElement[ValueT]:
+    """Look up `column` of the record with `record_id`.
+
+    Unlike a join, it runs only for the rows of the page, even if the planner sorts all matches.
+    """
+    table = column.table
+    return select(column).where(table.c.id == record_id).correlate_except(table).scalar_subquery()
 
 
 def build_capped_count(statement: AnySelect, max_count: int) -> ColumnElement[int]:

@@ -29,6 +29,7 @@ from sadyba.features.bills.status import (
 from sadyba.features.towns.models import House
 
 MAX_LISTED_PAYMENTS = 20
+OPEN_STATUSES = (BillStatus.UNPAID, BillStatus.PENDING, BillStatus.OVERDUE)
 
 
 def build_bill_scope(role: Role) -> ColumnElement[bool]:
@@ -63,7 +64,8 @@ def build_bill_paginator(
     role: Role, status: BillStatus | None, is_open: bool, has_house: bool, has_period: bool
 ) -> Paginator[BillResponse]:
     statement = select_bills(role).where(BILL_STATUS_CONDITIONS[status] if status else ~IS_VOID)
-    if is_open:
+    # Repeating what `status` implies would make the planner expect too few rows.
+    if is_open and status not in OPEN_STATUSES:
         statement = statement.where(IS_OPEN)
     if has_house:
         statement = statement.where(Bill.house_id == bindparam("house_id", type_=Uuid()))

@@ -21,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, array
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.queries import ACTOR_TOWN_ID, build_limit, require_row
+from sadyba.core.queries import ACTOR_TOWN_ID, build_capped_count, build_limit, require_row
 from sadyba.core.text import normalize_search_text
 from sadyba.features.households.models import HouseSearchEntry
 from sadyba.features.households.search_entries import list_bigrams
@@ -50,14 +50,9 @@ IS_TOWN_ENTRY = HouseSearchEntry.town_id == ACTOR_TOWN_ID
 IS_CANDIDATE = or_(
     has_terms(array([SEARCH_NUMBER])), has_terms(array([SEARCH_TEXT])), has_terms(SEARCH_NGRAMS)
 )
-CANDIDATES = (
-    select(HouseSearchEntry.house_id)
-    .where(IS_TOWN_ENTRY, IS_CANDIDATE)
-    .limit(build_limit(MIN_SCAN_CANDIDATE_COUNT))
-    .subquery()
-)
+CANDIDATES = select(HouseSearchEntry.house_id).where(IS_TOWN_ENTRY, IS_CANDIDATE)
 HAS_FEW_CANDIDATES = (
-    select(func.count()).select_from(CANDIDATES).scalar_subquery() < MIN_SCAN_CANDIDATE_COUNT
+    build_capped_count(CANDIDATES, MIN_SCAN_CANDIDATE_COUNT) < MIN_SCAN_CANDIDATE_COUNT
 )
 IS_LARGE_TOWN = (
     select(HouseSearchEntry.house_id)

@@ -3,7 +3,7 @@ from sqlalchemy import func, select
 from sadyba.core.access import Actor
 from sadyba.core.database import db
 from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import ACTOR_ID, ACTOR_LANGUAGE, build_limit
+from sadyba.core.queries import ACTOR_ID, ACTOR_LANGUAGE, build_capped_count
 from sadyba.features.notifications.models import InboxEntry, MutedCategory, Notification
 from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
 
@@ -25,15 +25,9 @@ INBOX = Paginator(
     [InboxEntry.created_at, InboxEntry.notification_id],
 )
 
-UNREAD_NOTIFICATION_COUNT = (
-    select(func.count())
-    .select_from(
-        select(InboxEntry.user_id)
-        .where(InboxEntry.user_id == ACTOR_ID, InboxEntry.read_at.is_(None))
-        .limit(build_limit(MAX_UNREAD_COUNT))
-        .subquery()
-    )
-    .scalar_subquery()
+UNREAD_NOTIFICATION_COUNT = build_capped_count(
+    select(InboxEntry.user_id).where(InboxEntry.user_id == ACTOR_ID, InboxEntry.read_at.is_(None)),
+    MAX_UNREAD_COUNT,
 )
 
 

@@ -9,8 +9,10 @@ from sadyba.core.queries import (
     ACTOR_TOWN_ID,
     RECORD_ID,
     AnySelect,
+    build_enum_literal,
     build_household_scope,
     fetch_one,
+    select_by_id,
 )
 from sadyba.features.accounts.models import User
 from sadyba.features.service_orders.models import ServiceItem, ServiceOrder, ServiceOrderStatus
@@ -52,30 +54,24 @@ def get_service_item(actor: Actor, item_id: UUID) -> ServiceItemResponse:
 
 
 def select_orders(role: Role) -> AnySelect:
-    return (
-        select(
-            ServiceOrder.id,
-            ServiceOrder.service_id,
-            ServiceOrder.service_name,
-            ServiceItem.icon.label("service_icon"),
-            ServiceOrder.price,
-            ServiceOrder.unit,
-            ServiceOrder.house_id,
-            House.number.label("house_number"),
-            ServiceOrder.user_id,
-            User.display_name.label("user_name"),
-            User.phone.label("user_phone"),
-            ServiceOrder.slot_start,
-            ServiceOrder.comment,
-            ServiceOrder.status,
-            ServiceOrder.reason,
-            ServiceOrder.created_at,
-        )
-        .join_from(ServiceOrder, ServiceItem, ServiceItem.id == ServiceOrder.service_id)
-        .join(House, House.id == ServiceOrder.house_id)
-        .join(User, User.id == ServiceOrder.user_id)
-        .where(build_household_scope(ServiceOrder, role))
-    )
+    return select(
+        ServiceOrder.id,
+        ServiceOrder.service_id,
+        ServiceOrder.service_name,
+        select_by_id(ServiceItem.icon, ServiceOrder.service_id).label("service_icon"),
+        ServiceOrder.price,
+        ServiceOrder.unit,
+        ServiceOrder.house_id,
+        select_by_id(House.number, ServiceOrder.house_id).label("house_number"),
+        ServiceOrder.user_id,
+        select_by_id(User.display_name, ServiceOrder.user_id).label("user_name"),
+        select_by_id(User.phone, ServiceOrder.user_id).label("user_phone"),
+        ServiceOrder.slot_start,
+        ServiceOrder.comment,
+        ServiceOrder.status,
+        ServiceOrder.reason,
+        ServiceOrder.created_at,
+    ).where(build_household_scope(ServiceOrder, role))
 
 
 @cache
@@ -84,7 +80,7 @@ def build_order_paginator(
 ) -> Paginator[ServiceOrderResponse]:
     statement = select_orders(role)
     if status:
-        statement = statement.where(ServiceOrder.status == status)
+        statement = statement.where(ServiceOrder.status == build_enum_literal(status))
     is_queue = is_open or status in (ServiceOrderStatus.NEW, ServiceOrderStatus.CONFIRMED)
     if is_queue:
         # Redundant beside an open `status`, but it selects the partial indexes.

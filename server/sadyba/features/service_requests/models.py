@@ -43,7 +43,7 @@ class ServiceRequest(HouseholdRecord):
             *("town_id", "updated_at", "id", "unanswered_since"),
             postgresql_where=text("unanswered_since IS NOT NULL"),
         ),
-        Index(None, "status", "closes_at"),
+        Index(None, "closes_at", postgresql_where=text("status = 'resolved'")),
     )
 
     number: Mapped[int]

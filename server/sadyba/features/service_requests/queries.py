@@ -4,7 +4,6 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, func, select
-from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.pagination import Page, PageQuery, Paginator
@@ -13,10 +12,12 @@ from sadyba.core.queries import (
     NOW,
     RECORD_ID,
     AnySelect,
+    build_enum_literal,
     build_household_scope,
     build_json_array,
     fetch_one,
     require_row,
+    select_by_id,
 )
 from sadyba.features.accounts.models import User
 from sadyba.features.files.queries import select_attachments
@@ -67,39 +68,32 @@ def select_unread_count(role: Role) -> ColumnElement[int]:
 
 
 def select_requests(role: Role) -> AnySelect:
-    assignee = aliased(User)
-    return (
-        select(
-            ServiceRequest.id,
-            ServiceRequest.number,
-            ServiceRequest.house_id,
-            House.number.label("house_number"),
-            ServiceRequest.user_id,
-            User.display_name.label("user_name"),
-            ServiceRequest.category,
-            ServiceRequest.title,
-            ServiceRequest.description,
-            REQUEST_STATUS.label("status"),
-            ServiceRequest.assignee_id,
-            assignee.display_name.label("assignee_name"),
-            select_unread_count(role).label("unread_count"),
-            IS_LONG_UNANSWERED.is_(True).label("is_long_unanswered"),
-            ServiceRequest.closes_at,
-            ServiceRequest.created_at,
-            ServiceRequest.updated_at,
-        )
-        .join_from(ServiceRequest, House, House.id == ServiceRequest.house_id)
-        .join(User, User.id == ServiceRequest.user_id)
-        .outerjoin(assignee, assignee.id == ServiceRequest.assignee_id)
-        .where(build_household_scope(ServiceRequest, role))
-    )
+    return select(
+        ServiceRequest.id,
+        ServiceRequest.number,
+        ServiceRequest.house_id,
+        select_by_id(House.number, ServiceRequest.house_id).label("house_number"),
+        ServiceRequest.user_id,
+        select_by_id(User.display_name, ServiceRequest.user_id).label("user_name"),
+        ServiceRequest.category,
+        ServiceRequest.title,
+        ServiceRequest.description,
+        REQUEST_STATUS.label("status"),
+        ServiceRequest.assignee_id,
+        select_by_id(User.display_name, ServiceRequest.assignee_id).label("assignee_name"),
+        select_unread_count(role).label("unread_count"),
+        IS_LONG_UNANSWERED.is_(True).label("is_long_unanswered"),
+        ServiceRequest.closes_at,
+        ServiceRequest.created_at,
+        ServiceRequest.updated_at,
+    ).where(build_household_scope(ServiceRequest, role))
 
 
 def match_status(status: RequestStatus) -> ColumnElement[bool]:
     """Match the derived `status`, with a condition on stored columns that an index can serve."""
     if status is RequestStatus.CLOSED:
         return and_(~ServiceRequest.is_open, IS_CLOSED)
-    return and_(ServiceRequest.status == status, IS_CLOSED.is_not(True))
+    return and_(ServiceRequest.status == build_enum_literal(status), IS_CLOSED.is_not(True))
 
 
 class RequestFilters(NamedTuple):

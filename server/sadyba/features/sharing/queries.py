@@ -1,8 +1,9 @@
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, or_, select
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import Mapped, aliased
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.pagination import Page, PageQuery, Paginator
@@ -18,6 +19,7 @@ from sadyba.core.queries import (
     build_limit,
     fetch_one,
     require_row,
+    select_by_id,
 )
 from sadyba.features.accounts.models import User
 from sadyba.features.files.models import File
@@ -52,7 +54,6 @@ BORROW_FILTERS = {
     BorrowFilter.CLOSED: ~IS_OPEN,
 }
 
-PHOTO = build_json_object(FILE_ROWS.where(File.target_id == SharedItem.id).correlate_except(File))
 BUSY_UNTIL = (
     select(Borrow.end)
     .where(Borrow.item_id == SharedItem.id, IS_IN_USE)
@@ -62,6 +63,11 @@ BUSY_UNTIL = (
 )
 IS_AVAILABLE = and_(SharedItem.active, BUSY_UNTIL.is_(None))
 
+
+def select_photo(item_id: Mapped[UUID]) -> ColumnElement[Any]:
+    return build_json_object(FILE_ROWS.where(File.target_id == item_id).correlate_except(File))
+
+
 ITEM_ROWS = select(
     SharedItem.id,
     SharedItem.town_id,
@@ -69,7 +75,7 @@ ITEM_ROWS = select(
     SharedItem.name,
     SharedItem.rules,
     SharedItem.active,
-    PHOTO.label("photo"),
+    select_photo(SharedItem.id).label("photo"),
     IS_AVAILABLE.label("is_available"),
     BUSY_UNTIL.label("busy_until"),
 ).where(SharedItem.town_id == ACTOR_TOWN_ID)
@@ -127,33 +133,29 @@ def build_conflict_check() -> ColumnElement[bool]:
 
 
 def select_borrows(role: Role) -> AnySelect:
-    return (
-        select(
-            Borrow.id,
-            Borrow.item_id,
-            SharedItem.name.label("item_name"),
-            SharedItem.kind.label("item_kind"),
-            PHOTO.label("item_photo"),
-            Borrow.user_id,
-            User.display_name.label("user_name"),
-            User.phone.label("user_phone"),
-            House.number.label("house_number"),
-            Borrow.start,
-            Borrow.end,
-            BORROW_STATUS.label("status"),
-            IS_LATE.label("is_late"),
-            build_conflict_check().label("has_conflict"),
-            (IS_OPEN if role is Role.MANAGER else IS_NOT_STARTED).label("can_cancel"),
-            Borrow.comment,
-            Borrow.reason,
-            Borrow.returned_at,
-            Borrow.created_at,
-        )
-        .join_from(Borrow, SharedItem, SharedItem.id == Borrow.item_id)
-        .join(User, User.id == Borrow.user_id)
-        .outerjoin(House, House.id == User.house_id)
-        .where(build_borrow_scope(role))
-    )
+    return select(
+        Borrow.id,
+        Borrow.item_id,
+        select_by_id(SharedItem.name, Borrow.item_id).label("item_name"),
+        select_by_id(SharedItem.kind, Borrow.item_id).label("item_kind"),
+        select_photo(Borrow.item_id).label("item_photo"),
+        Borrow.user_id,
+        select_by_id(User.display_name, Borrow.user_id).label("user_name"),
+        select_by_id(User.phone, Borrow.user_id).label("user_phone"),
+        select_by_id(House.number, select_by_id(User.house_id, Borrow.user_id)).label(
+            "house_number"
+        ),
+        Borrow.start,
+        Borrow.end,
+        BORROW_STATUS.label("status"),
+        IS_LATE.label("is_late"),
+        build_conflict_check().label("has_conflict"),
+        (IS_OPEN if role is Role.MANAGER else IS_NOT_STARTED).label("can_cancel"),
+        Borrow.comment,
+        Borrow.reason,
+        Borrow.returned_at,
+        Borrow.created_at,
+    ).where(build_borrow_scope(role))
 
 
 @cache
