@@ -13,6 +13,7 @@ export function FalseAlarmButton({ incidentId }: { incidentId: string }) {
       title: t('alarms.falseAlarm.title'),
       message: t('alarms.falseAlarm.message'),
       confirmLabel: t('alarms.falseAlarm.confirm'),
+      requiresNetwork: true,
       onConfirm: report.mutate,
     });
   }

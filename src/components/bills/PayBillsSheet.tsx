@@ -19,7 +19,7 @@ export function PayBillsSheet({ onClose }: { onClose: () => void }) {
   const checkout = useCheckout(onClose);
   const { selectedBills } = selection;
   return (
-    <Sheet title={t('bills.overview.chooseBills')} onClose={onClose}>
+    <Sheet title={t('bills.overview.chooseBills')} requiresNetwork onClose={onClose}>
       <QueryView query={billsQuery} skeleton={<RowsSkeleton rowCount={3} />}>
         {(bills) => <BillChecklist bills={bills} selection={selection} />}
       </QueryView>

@@ -18,6 +18,7 @@ export function UndoPaymentButton({ payment }: { payment: PaymentResponse }) {
       confirmLabel: t('bills.undo.action'),
       cancelLabel: t('bills.undo.cancel'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => undoMutation.mutate(),
     });
   }

@@ -37,6 +37,7 @@ export function BookingCard({ booking }: { booking: BookingResponse }) {
       confirmLabel: t('bookings.cancel.action'),
       cancelLabel: t('bookings.cancel.keep'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => cancellation.mutate(booking.id),
     });
   }

@@ -17,6 +17,7 @@ export function FacilityAvailability({ facility }: { facility: FacilityResponse 
       message: t('bookings.facilities.deactivateMessage'),
       confirmLabel: t('bookings.facilities.deactivate'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => setActive.mutate(false),
     });
   }

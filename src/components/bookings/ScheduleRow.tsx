@@ -34,6 +34,7 @@ export function ScheduleRow({ booking, day, onCancel }: ScheduleRowProps) {
       title: t('bookings.block.removeTitle'),
       message: joinMeta(booking.facilityName, calendar.formatRange(booking.start, booking.end)),
       confirmLabel: t('bookings.block.removeConfirm'),
+      requiresNetwork: true,
       onConfirm: () => blockRemoval.mutate(booking.id),
     });
   }

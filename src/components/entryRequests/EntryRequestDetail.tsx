@@ -37,6 +37,7 @@ export function EntryRequestDetail({ request, onRefresh }: EntryRequestDetailPro
       confirmLabel: t('entryRequests.cancel.confirm'),
       cancelLabel: t('entryRequests.cancel.keep'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => cancellation.mutate(),
     });
   }

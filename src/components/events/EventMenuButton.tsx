@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useCancelEvent } from '@/hooks/events/useEvents';
-import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { showConfirmation } from '@/stores/useDialogStore';
 
 export function EventMenuButton({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
@@ -19,33 +18,28 @@ export function EventMenuButton({ eventId }: { eventId: string }) {
       confirmLabel: t('events.cancel.label'),
       cancelLabel: t('events.cancel.keep'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: cancelEvent.mutate,
     });
   }
 
-  function openMenu(): void {
-    showMenu(t('events.title'), [
-      {
-        label: t('common.edit'),
-        icon: Pencil,
-        onPress: () => router.push(`/events/${eventId}/edit`),
-      },
-      {
-        label: t('events.cancel.label'),
-        icon: CalendarX,
-        isDestructive: true,
-        onPress: confirmCancellation,
-      },
-    ]);
-  }
-
   return (
-    <IconButton
-      icon={Ellipsis}
-      label={t('common.actions')}
-      requiresNetwork
+    <MenuButton
+      title={t('events.title')}
       isLoading={cancelEvent.isPending}
-      onPress={openMenu}
+      items={[
+        {
+          label: t('common.edit'),
+          icon: Pencil,
+          onPress: () => router.push(`/events/${eventId}/edit`),
+        },
+        {
+          label: t('events.cancel.label'),
+          icon: CalendarX,
+          isDestructive: true,
+          onPress: confirmCancellation,
+        },
+      ]}
     />
   );
 }

@@ -19,6 +19,7 @@ export function FaqItemActions({ itemId }: { itemId: string }) {
       message: t('faq.delete.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => deleteItem.mutate(itemId),
     });
   }

@@ -51,6 +51,7 @@ export function DeleteAccountScreen() {
       message: t('households.deleteAccount.confirmMessage'),
       confirmLabel: t('households.deleteAccount.confirm'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => mutate(),
     });
   }

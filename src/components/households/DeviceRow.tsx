@@ -22,6 +22,7 @@ export function DeviceRow({ device }: { device: SessionResponse }) {
       message: t('households.devices.signOutMessage'),
       confirmLabel: t('households.devices.signOut'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => signOut.mutate(),
     });
   }

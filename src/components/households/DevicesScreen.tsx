@@ -23,6 +23,7 @@ export function DevicesScreen() {
       message: t('households.devices.signOutMessage'),
       confirmLabel: t('households.devices.signOut'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => signOut.mutate(),
     });
   }

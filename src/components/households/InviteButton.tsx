@@ -27,7 +27,11 @@ export function InviteButton({ label, roles, houseId }: InviteButtonProps) {
     } else {
       showMenu(
         t('households.invites.chooseRole'),
-        roles.map((role) => ({ label: t(`common.roles.${role}`), onPress: () => mutate(role) })),
+        roles.map((role) => ({
+          label: t(`common.roles.${role}`),
+          requiresNetwork: true,
+          onPress: () => mutate(role),
+        })),
       );
     }
   }

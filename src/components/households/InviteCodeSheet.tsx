@@ -46,6 +46,7 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps) {
       message: t('households.invites.revokeMessage'),
       confirmLabel: t('households.invites.revokeConfirm'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => revocation.mutate(),
     });
   }

@@ -1,15 +1,14 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useDeleteMeter, useSetMeterActive } from '@/hooks/meters/useMeters';
 import type { MeterResponse } from '@/http/generated/api.schemas';
-import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { showConfirmation } from '@/stores/useDialogStore';
 
 import { EditMeterSheet } from './EditMeterSheet';
 
@@ -24,6 +23,7 @@ export function MeterMenuButton({ meter }: { meter: MeterResponse }) {
       title: t('meters.meter.deactivateTitle'),
       message: t('meters.meter.deactivateMessage'),
       confirmLabel: t('meters.meter.deactivate'),
+      requiresNetwork: true,
       onConfirm: () => setActive.mutate(false),
     });
   }
@@ -33,37 +33,32 @@ export function MeterMenuButton({ meter }: { meter: MeterResponse }) {
       title: t('meters.meter.deleteTitle'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: deleteMeter.mutate,
     });
   }
 
-  function openMenu(): void {
-    showMenu(t('meters.meter.title'), [
-      { label: t('common.edit'), icon: Pencil, onPress: () => setIsEditing(true) },
-      meter.active
-        ? { label: t('meters.meter.deactivate'), icon: Archive, onPress: confirmDeactivation }
-        : {
-            label: t('meters.meter.activate'),
-            icon: ArchiveRestore,
-            onPress: () => setActive.mutate(true),
-          },
-      !meter.lastPeriod && {
-        label: t('common.delete'),
-        icon: Trash,
-        isDestructive: true,
-        onPress: confirmDeletion,
-      },
-    ]);
-  }
-
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.actions')}
-        requiresNetwork
+      <MenuButton
+        title={t('meters.meter.title')}
         isLoading={setActive.isPending || deleteMeter.isPending}
-        onPress={openMenu}
+        items={[
+          { label: t('common.edit'), icon: Pencil, onPress: () => setIsEditing(true) },
+          meter.active
+            ? { label: t('meters.meter.deactivate'), icon: Archive, onPress: confirmDeactivation }
+            : {
+                label: t('meters.meter.activate'),
+                icon: ArchiveRestore,
+                onPress: () => setActive.mutate(true),
+              },
+          !meter.lastPeriod && {
+            label: t('common.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: confirmDeletion,
+          },
+        ]}
       />
       {isEditing && <EditMeterSheet meter={meter} onClose={() => setIsEditing(false)} />}
     </>

@@ -17,6 +17,7 @@ export function ReportActions({ report }: { report: ReportResponse }) {
       message: t('moderation.queue.confirmHide.message'),
       confirmLabel: t('posts.hide'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => resolveReport('hidden'),
     });
   }

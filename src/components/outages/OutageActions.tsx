@@ -23,6 +23,7 @@ export function OutageActions({ outageId, status }: OutageActionsProps) {
       confirmLabel: t(`outages.end.${status}.confirm`),
       cancelLabel: t('outages.end.keep'),
       isDestructive: status === 'planned',
+      requiresNetwork: true,
       onConfirm: endOutage.mutate,
     });
   }

@@ -37,6 +37,7 @@ export function HouseholdPass({ pass, onRefresh }: HouseholdPassProps) {
       message: t('passes.revoke.message'),
       confirmLabel: t('passes.revoke.confirm'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => revocation.mutate(),
     });
   }

@@ -13,6 +13,7 @@ export function OpenPollButton({ pollId }: { pollId: string }) {
       title: t('polls.open.title'),
       message: t('polls.open.message'),
       confirmLabel: t('polls.open.confirm'),
+      requiresNetwork: true,
       onConfirm: () => updateStatus.mutate('open'),
     });
   }

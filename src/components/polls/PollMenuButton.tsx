@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useDeletePoll, useUpdatePollStatus } from '@/hooks/polls/usePolls';
 import type { PollResponse } from '@/http/generated/api.schemas';
-import { type MenuItem, showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { type MenuItem, showConfirmation } from '@/stores/useDialogStore';
 
 import { ClosingTimeSheet } from './ClosingTimeSheet';
 
@@ -25,6 +24,7 @@ export function PollMenuButton({ poll }: { poll: PollResponse }) {
       title: t('polls.delete.title'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: deletePoll.mutate,
     });
   }
@@ -35,6 +35,7 @@ export function PollMenuButton({ poll }: { poll: PollResponse }) {
       message: t('polls.close.message'),
       confirmLabel: t('polls.close.confirm'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => updateStatus.mutate('closed'),
     });
   }
@@ -50,12 +51,10 @@ export function PollMenuButton({ poll }: { poll: PollResponse }) {
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.actions')}
-        requiresNetwork
+      <MenuButton
+        title={t('polls.title')}
         isLoading={updateStatus.isPending || deletePoll.isPending}
-        onPress={() => showMenu(t('polls.title'), poll.status === 'draft' ? draftItems : openItems)}
+        items={poll.status === 'draft' ? draftItems : openItems}
       />
       {isRescheduling && <ClosingTimeSheet poll={poll} onClose={() => setIsRescheduling(false)} />}
     </>

@@ -20,6 +20,7 @@ export function CommentMenuButton({ comment }: { comment: CommentResponse }) {
       title: t('posts.deleteComment.title'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => deleteComment.mutate(comment),
     });
   }

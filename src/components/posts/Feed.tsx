@@ -40,6 +40,7 @@ export function Feed({ summary, unreadCount }: FeedProps) {
     showConfirmation({
       title: t('posts.markAllRead.title'),
       confirmLabel: t('posts.markAllRead.confirm'),
+      requiresNetwork: true,
       onConfirm: markAllRead.mutate,
     });
   }

@@ -28,13 +28,13 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
       message: t('posts.delete.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: deletePost.mutate,
     });
   }
 
   return (
     <ContentMenuButton
-      label={t('common.actions')}
       title={t('posts.title')}
       target={{ postId: post.id }}
       author={post}

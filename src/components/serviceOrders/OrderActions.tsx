@@ -25,6 +25,7 @@ export function OrderActions({ order }: { order: ServiceOrderResponse }) {
       confirmLabel: t('serviceOrders.cancel.confirm'),
       cancelLabel: t('serviceOrders.cancel.keep'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => setStatus.mutate('cancelled'),
     });
   }
@@ -34,6 +35,7 @@ export function OrderActions({ order }: { order: ServiceOrderResponse }) {
       title: t('serviceOrders.complete.title'),
       message: t('serviceOrders.complete.message'),
       confirmLabel: t('serviceOrders.complete.confirm'),
+      requiresNetwork: true,
       onConfirm: () => setStatus.mutate('done'),
     });
   }

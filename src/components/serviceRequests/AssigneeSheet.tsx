@@ -27,12 +27,13 @@ export function AssigneeSheet({ request, onClose }: AssigneeSheetProps) {
     return {
       isSelected: assigneeId === request.assigneeId,
       trailing: assign.isPending && assign.variables === assigneeId ? <Spinner /> : undefined,
+      requiresNetwork: true,
       onPress: () => assign.mutate(assigneeId, { onSuccess: onClose }),
     };
   }
 
   return (
-    <Sheet title={t('serviceRequests.assignee')} onClose={onClose}>
+    <Sheet title={t('serviceRequests.assignee')} requiresNetwork onClose={onClose}>
       <QueryView query={managersQuery} skeleton={<RowsSkeleton rowCount={2} />}>
         {(managers) => (
           <RowGroup>

@@ -1,14 +1,13 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useUpdateRequestStatus } from '@/hooks/serviceRequests/useRequests';
 import { useIsManager } from '@/hooks/useSession';
 import type { RequestDetailResponse, RequestStatus } from '@/http/generated/api.schemas';
-import { type MenuItem, showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { type MenuItem, showConfirmation } from '@/stores/useDialogStore';
 
 import { STATUS_APPEARANCE } from './appearance';
 import { AssigneeSheet } from './AssigneeSheet';
@@ -30,6 +29,7 @@ export function RequestMenuButton({ request, onOpenHistory }: RequestMenuButtonP
       message: t('serviceRequests.close.message'),
       confirmLabel: t('serviceRequests.actions.closed'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => updateStatus.mutate('closed'),
     });
   }
@@ -44,27 +44,21 @@ export function RequestMenuButton({ request, onOpenHistory }: RequestMenuButtonP
     };
   }
 
-  function openMenu(): void {
-    showMenu(t('serviceRequests.numberedTitle', { number: request.number }), [
-      { label: t('serviceRequests.details'), icon: Info, onPress: onOpenHistory },
-      isManager &&
-        request.status !== 'closed' && {
-          label: t('serviceRequests.actions.assign'),
-          icon: UserRound,
-          onPress: () => setIsAssigning(true),
-        },
-      ...request.allowedStatuses.map(createStatusItem),
-    ]);
-  }
-
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.actions')}
-        requiresNetwork
+      <MenuButton
+        title={t('serviceRequests.numberedTitle', { number: request.number })}
         isLoading={updateStatus.isPending}
-        onPress={openMenu}
+        items={[
+          { label: t('serviceRequests.details'), icon: Info, onPress: onOpenHistory },
+          isManager &&
+            request.status !== 'closed' && {
+              label: t('serviceRequests.actions.assign'),
+              icon: UserRound,
+              onPress: () => setIsAssigning(true),
+            },
+          ...request.allowedStatuses.map(createStatusItem),
+        ]}
       />
       {isAssigning && <AssigneeSheet request={request} onClose={() => setIsAssigning(false)} />}
     </>

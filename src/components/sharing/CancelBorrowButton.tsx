@@ -21,6 +21,7 @@ export function CancelBorrowButton({ borrow }: { borrow: BorrowResponse }) {
           confirmLabel: t('sharing.actions.cancel'),
           cancelLabel: t('sharing.actions.keep'),
           isDestructive: true,
+          requiresNetwork: true,
           onConfirm: () => setStatus.mutate('cancelled'),
         })
       }

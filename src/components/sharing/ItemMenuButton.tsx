@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useSetItemActive } from '@/hooks/sharing/useSharedItems';
 import type { SharedItemResponse } from '@/http/generated/api.schemas';
-import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { showConfirmation } from '@/stores/useDialogStore';
 
 export function ItemMenuButton({ item }: { item: SharedItemResponse }) {
   const { t } = useTranslation();
@@ -20,38 +19,33 @@ export function ItemMenuButton({ item }: { item: SharedItemResponse }) {
       message: t('sharing.item.retireMessage'),
       confirmLabel: t('sharing.item.retire'),
       isDestructive: true,
+      requiresNetwork: true,
       onConfirm: () => setActive.mutate(false),
     });
   }
 
-  function openMenu(): void {
-    showMenu(item.name, [
-      {
-        label: t('common.edit'),
-        icon: Pencil,
-        onPress: () => router.push(`/sharing/${item.id}/edit`),
-      },
-      item.active && {
-        label: t('sharing.item.retire'),
-        icon: Archive,
-        isDestructive: true,
-        onPress: confirmDeactivation,
-      },
-      !item.active && {
-        label: t('sharing.item.restore'),
-        icon: ArchiveRestore,
-        onPress: () => setActive.mutate(true),
-      },
-    ]);
-  }
-
   return (
-    <IconButton
-      icon={Ellipsis}
-      label={t('common.actions')}
-      requiresNetwork
+    <MenuButton
+      title={item.name}
       isLoading={setActive.isPending}
-      onPress={openMenu}
+      items={[
+        {
+          label: t('common.edit'),
+          icon: Pencil,
+          onPress: () => router.push(`/sharing/${item.id}/edit`),
+        },
+        item.active && {
+          label: t('sharing.item.retire'),
+          icon: Archive,
+          isDestructive: true,
+          onPress: confirmDeactivation,
+        },
+        !item.active && {
+          label: t('sharing.item.restore'),
+          icon: ArchiveRestore,
+          onPress: () => setActive.mutate(true),
+        },
+      ]}
     />
   );
 }

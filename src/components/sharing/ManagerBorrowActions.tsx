@@ -21,6 +21,7 @@ export function ManagerBorrowActions({ borrow }: { borrow: BorrowResponse }) {
       title: t('sharing.actions.returnTitle'),
       message: t('sharing.actions.returnMessage'),
       confirmLabel: t('sharing.actions.return'),
+      requiresNetwork: true,
       onConfirm: () => setStatus.mutate('returned'),
     });
   }

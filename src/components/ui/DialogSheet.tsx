@@ -20,8 +20,12 @@ export function DialogSheet() {
   if (!dialog) {
     return null;
   }
+  const requiresNetwork =
+    dialog.kind === 'menu'
+      ? dialog.items.some((item) => item.requiresNetwork)
+      : dialog.requiresNetwork;
   return (
-    <Sheet title={dialog.title} onClose={closeDialog}>
+    <Sheet title={dialog.title} requiresNetwork={requiresNetwork} onClose={closeDialog}>
       {dialog.kind === 'menu' ? (
         <RowGroup>
           {dialog.items.map((item, index) => (

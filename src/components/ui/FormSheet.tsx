@@ -27,6 +27,7 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
+      requiresNetwork
       onClose={() => (form.hasUnsavedChanges ? confirmDiscard(onClose) : onClose())}
     >
       {children}

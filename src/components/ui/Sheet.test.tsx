@@ -2,8 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen, setOffline } from '@/testing/renderScreen';
 
+import { MenuButton } from './MenuButton';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -64,5 +66,33 @@ test('only the menu items that require the network are disabled offline', async 
   await setOffline(true);
 
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Pin' })).toBeDisabled();
+});
+
+test('a confirmation that requires the network says why it is disabled', async () => {
+  await renderScreen(() => null);
+  await act(async () => showConfirmation({ ...CONFIRMATION, requiresNetwork: true }));
+
+  await setOffline(true);
+
+  expect(screen.getByText('You’re offline. Changes need a connection.')).toBeOnTheScreen();
+});
+
+test('a confirmation of a local action stays enabled offline', async () => {
+  await renderScreen(() => null);
+  await act(async () => showConfirmation(CONFIRMATION));
+
+  await setOffline(true);
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
+});
+
+test('the open menu of a record is disabled when the phone goes offline', async () => {
+  const items = [{ label: 'Pin', onPress: jest.fn() }];
+  await renderScreen(() => <MenuButton title="Post" items={items} isLoading={false} />);
+  await pressButton('Actions');
+
+  await setOffline(true);
+
   expect(screen.getByRole('button', { name: 'Pin' })).toBeDisabled();
 });

@@ -1,3 +1,4 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -7,19 +8,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useIsOffline } from '@/stores/useConnectionStore';
 
+import { Notice } from './Notice';
 import { Text } from './Text';
 
 export interface SheetProps {
   title: string;
+  /** While offline, says why the sheet's action is disabled: the scrim covers the screen's banner. */
+  requiresNetwork?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The scrim and the panel of a Sheet. */
-export function SheetPanel({ title, onClose, children }: SheetProps) {
+export function SheetPanel({ title, requiresNetwork, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
   useBackHandler(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -64,6 +70,9 @@ export function SheetPanel({ title, onClose, children }: SheetProps) {
               <Text role="heading" variant="heading">
                 {title}
               </Text>
+              {requiresNetwork && isOffline && (
+                <Notice icon={WifiOff} tone="warning" message={t('common.offline.banner')} />
+              )}
               {children}
             </ScrollView>
           </View>
