@@ -1,6 +1,7 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { DayPicker, type DayRange } from './DayPicker';
+import type { DayRange } from './DayGrid';
+import { DayPicker } from './DayPicker';
 import { Field } from './Field';
 import type { FormFieldProps } from './types';
 

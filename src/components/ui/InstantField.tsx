@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
 import { listTimes } from '@/utils/dates';
 
-import { DayPicker, type DayRange } from './DayPicker';
+import type { DayRange } from './DayGrid';
+import { DayPicker } from './DayPicker';
 import { Field } from './Field';
 import { NativePicker } from './NativePicker';
 import type { FormFieldProps } from './types';

@@ -26,7 +26,7 @@ export function MonthStepper({ month, minMonth, maxMonth, onChange }: MonthStepp
         icon={ChevronLeft}
         label={calendar.formatMonth(previousMonth)}
         variant="plain"
-        isDisabled={month === minMonth}
+        isDisabled={!!minMonth && month <= minMonth}
         onPress={() => onChange(previousMonth)}
       />
       <Text variant="header" aria-live="polite" className="flex-1 text-center">
@@ -36,7 +36,7 @@ export function MonthStepper({ month, minMonth, maxMonth, onChange }: MonthStepp
         icon={ChevronRight}
         label={calendar.formatMonth(nextMonth)}
         variant="plain"
-        isDisabled={month === maxMonth}
+        isDisabled={!!maxMonth && month >= maxMonth}
         onPress={() => onChange(nextMonth)}
       />
     </View>

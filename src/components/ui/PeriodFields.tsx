@@ -7,7 +7,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 
-import type { DayRange } from './DayPicker';
+import type { DayRange } from './DayGrid';
 import { InstantField } from './InstantField';
 
 interface PeriodFieldsProps<Values extends FieldValues> extends DayRange {
