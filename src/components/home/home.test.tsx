@@ -99,3 +99,12 @@ test('optional steps do not keep the checklist open', async () => {
   expect(await screen.findByText('Nothing is waiting')).toBeVisible();
   expect(screen.queryByText('Set up your town')).toBeNull();
 });
+
+test('one tap opens the request form', async () => {
+  mockHome();
+  const { getPathname } = await renderScreen(HomeScreen);
+
+  await pressButton('Request');
+
+  expect(getPathname()).toBe('/requests/new');
+});

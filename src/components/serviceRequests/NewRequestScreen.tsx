@@ -22,6 +22,7 @@ export function NewRequestScreen() {
       submitLabel={t('serviceRequests.form.submit')}
     >
       <PickerField
+        isInline
         control={form.control}
         name="category"
         label={t('serviceRequests.category')}

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { RequestDetailResponse, Role } from '@/http/generated/api.schemas';
+import { PHOTO } from '@/testing/fakeServices';
 import { pressButton, typeText } from '@/testing/interactions';
 import { createPage, listCalls, mockApi } from '@/testing/mockApi';
 import { advanceTime, renderScreen } from '@/testing/renderScreen';
@@ -44,6 +46,16 @@ describe('request list', () => {
 });
 
 describe('request form', () => {
+  function firePickerEvent(name: string, nativeEvent = {}) {
+    return act(async () => fireEvent(screen.getByLabelText('Category'), name, { nativeEvent }));
+  }
+
+  // The native events of choosing Roads: a row of the wheel, or the dialog and then its row.
+  const CATEGORY_TAPS = {
+    ios: [() => firePickerEvent('change', { newValue: 'roads', newIndex: 2 })],
+    android: [() => firePickerEvent('focus'), () => firePickerEvent('select', { position: 2 })],
+  };
+
   test('requires a description', async () => {
     await renderScreen(NewRequestScreen);
 
@@ -61,6 +73,28 @@ describe('request form', () => {
     await advanceTime(100);
 
     expect(getPathname()).toBe('/requests/request-1');
+  });
+
+  test('sends a category and a photo within five taps, which is six from Home', async () => {
+    mockApi({ 'POST /files': { ...PHOTO, id: 'file-1' }, 'POST /requests': REQUEST });
+    await renderScreen(NewRequestScreen);
+    await typeText('What happened?', REQUEST.description);
+    const taps = [
+      ...CATEGORY_TAPS[Platform.OS as 'ios' | 'android'],
+      () => pressButton('Attach'),
+      () => pressButton('Take a photo'),
+      () => pressButton('Send request'),
+    ];
+
+    for (const tap of taps) {
+      await tap();
+    }
+
+    expect(listCalls('POST /requests')[0]?.body).toMatchObject({
+      category: 'roads',
+      fileIds: ['file-1'],
+    });
+    expect(taps.length).toBeLessThanOrEqual(5);
   });
 });
 

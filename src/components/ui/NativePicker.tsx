@@ -4,19 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/useTheme';
+import { mergeClasses } from '@/utils/classNames';
 
 import { Button } from './Button';
 import { SelectBox } from './SelectBox';
 import { Sheet } from './Sheet';
 import type { ChoiceProps } from './types';
 
+// Three rows of the wheel.
+const INLINE_WHEEL_HEIGHT = 120;
+
 interface NativePickerProps extends ChoiceProps<string> {
   label: string;
   hasError?: boolean;
+  /** Puts the iOS wheel in the form itself, which saves the taps that open and close its sheet. */
+  isInline?: boolean;
 }
 
 /** The platform's picker: a wheel in a sheet on iOS, and the system dialog on Android. */
-export function NativePicker({ label, options, value, onChange, hasError }: NativePickerProps) {
+export function NativePicker({
+  label,
+  options,
+  value,
+  onChange,
+  hasError,
+  isInline,
+}: NativePickerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
@@ -36,6 +49,21 @@ export function NativePicker({ label, options, value, onChange, hasError }: Nati
       <View>
         <SelectBox label={label} text={selectedOption?.label} hasError={hasError} />
         <Picker {...pickerProps} prompt={label} style={[StyleSheet.absoluteFill, { opacity: 0 }]} />
+      </View>
+    );
+  }
+  if (isInline) {
+    return (
+      <View
+        className={mergeClasses(
+          'overflow-hidden rounded-xl border bg-surface',
+          hasError ? 'border-danger' : 'border-border',
+        )}
+      >
+        <Picker
+          {...pickerProps}
+          itemStyle={{ color: palette.foreground, fontSize: 17, height: INLINE_WHEEL_HEIGHT }}
+        />
       </View>
     );
   }

@@ -6,6 +6,7 @@ import type { FormFieldProps, Option } from './types';
 
 interface PickerFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
   options: Option<string>[];
+  isInline?: boolean;
 }
 
 export function PickerField<Values extends FieldValues>({
@@ -14,6 +15,7 @@ export function PickerField<Values extends FieldValues>({
   label,
   hint,
   options,
+  isInline,
 }: PickerFieldProps<Values>) {
   const {
     field: { value, onChange },
@@ -24,6 +26,7 @@ export function PickerField<Values extends FieldValues>({
       <NativePicker
         label={label}
         options={options}
+        isInline={isInline}
         value={value}
         onChange={onChange}
         hasError={!!error}
