@@ -1,3 +1,4 @@
+import { expect } from '../support/fixtures';
 import { defineScreenshots } from '../support/screenshots';
 import { controlStandIn } from '../support/standIns';
 import type { Town } from '../support/town';
@@ -48,9 +49,13 @@ defineScreenshots('alarms', [
     path: '/security',
     async prepare({ phone, texts }) {
       await phone.setOffline(true);
+      // The card is inserted above the button, so a scrolled list must return to its top.
+      await phone
+        .getButton(texts.alarms.panic.title)
+        .evaluate((button) => button.scrollIntoView({ block: 'start' }));
       await phone.pressButton(texts.alarms.panic.title);
       await phone.pressButton(texts.alarms.panic.confirm);
-      await phone.page.getByText(texts.alarms.progress.queued).waitFor();
+      await expect(phone.getText(texts.alarms.progress.queued)).toBeInViewport();
       await phone.page.getByText(texts.alarms.panic.sending).waitFor({ state: 'hidden' });
     },
   },

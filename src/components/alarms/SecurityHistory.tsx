@@ -8,6 +8,7 @@ import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useRefreshSecurity } from '@/hooks/alarms/useAlarm';
 import { useSecurityEvents } from '@/hooks/alarms/useIncidents';
+import { useQueuedPanic } from '@/hooks/alarms/usePanic';
 import { useUser } from '@/hooks/useSession';
 
 import { SecurityEventRow } from './SecurityEventRow';
@@ -18,9 +19,11 @@ export function SecurityHistory({ children }: { children: ReactNode }) {
   const scope = useUser().houseId ? 'household' : 'town';
   const query = useSecurityEvents(scope === 'town' ? { resolved: true } : {});
   const refreshSecurity = useRefreshSecurity();
+  const queuedPanic = useQueuedPanic();
   return (
     <PagedList
       query={query}
+      scrollToTopKey={queuedPanic?.clientId}
       onRefresh={refreshSecurity}
       header={
         <>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, RefreshControl, View } from 'react-native';
 
 import { GUTTER } from '@/constants/theme';
@@ -30,6 +30,8 @@ interface PagedListProps<Item> {
   skeleton?: ReactNode;
   /** Replaces `query.refetch` for pull to refresh, when the header has queries of its own. */
   onRefresh?: () => Promise<unknown>;
+  /** Scrolls to the top whenever it takes a new value, to show an addition to the header. */
+  scrollToTopKey?: string;
 }
 
 /** A virtualized list with paging, pull to refresh, and every loading state. */
@@ -43,11 +45,19 @@ export function PagedList<Item extends { id: string }>({
   footer,
   skeleton = <RowsSkeleton />,
   onRefresh = query.refetch,
+  scrollToTopKey,
 }: PagedListProps<Item>) {
   const refreshProps = useRefresh(onRefresh);
   const bottomInset = useBottomInset();
   const palette = usePalette();
+  const listRef = useRef<FlatList<Item>>(null);
   const items = isAccessError(query.error) ? [] : (query.data ?? []);
+
+  useEffect(() => {
+    if (scrollToTopKey) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollToTopKey]);
 
   function isSameSection(item: Item, otherItem: Item | undefined): boolean {
     return !!otherItem && getSectionLabel?.(item) === getSectionLabel?.(otherItem);
@@ -75,6 +85,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderListItem}
