@@ -18,6 +18,8 @@ export const TONE_COLORS: Record<Tone, { text: ColorToken; tint: ColorToken }> =
 
 /** Layouts hold up to 200% text. iOS offers over 350%, at which single words exceed the screen. */
 export const MAX_FONT_SCALE = 2;
+/** Below this window width, the longer Ukrainian labels need a narrow layout. */
+export const MIN_REGULAR_WIDTH = 360;
 export const GUTTER = 16;
 export const TAB_BAR_HEIGHT = 64;
 export const MOTION_DURATION_MS = 240;

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import type { CommandMode } from '@/http/generated/api.schemas';
 import { mergeClasses } from '@/utils/classNames';
 
@@ -22,6 +23,7 @@ interface ModeButtonProps {
 
 export function ModeButton({ mode, isCurrent, isSending, isDisabled, onPress }: ModeButtonProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const label = t(`alarms.commands.${mode}`);
   const idleColor = isDisabled ? 'muted' : 'foreground';
   const color = isCurrent ? 'background' : idleColor;
@@ -32,7 +34,8 @@ export function ModeButton({ mode, isCurrent, isSending, isDisabled, onPress }: 
       disabled={isDisabled}
       onPress={onPress}
       className={mergeClasses(
-        'min-h-16 min-w-[28%] grow items-center justify-center gap-1 rounded-xl px-2 py-2',
+        'min-h-16 items-center justify-center gap-1 rounded-xl py-2',
+        isNarrow ? 'min-w-[28%] grow px-2' : 'flex-1',
         isCurrent ? 'bg-foreground' : 'bg-inset',
       )}
     >

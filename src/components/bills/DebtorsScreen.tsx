@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,6 +24,7 @@ export function DebtorsScreen() {
         query={query}
         renderItem={(debtor) => (
           <Row
+            icon={House}
             title={t('common.house', { number: debtor.houseNumber })}
             meta={t('bills.debtors.overdueSince', {
               date: calendar.formatDate(debtor.oldestDueDate),

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { getCancellationDeadline } from '@/hooks/bookings/slots';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -25,6 +26,16 @@ export function BookingFooter({ slot, isBooking, onBook }: BookingFooterProps) {
   const now = useNow();
   const isOffline = useIsOffline();
   const bottomInset = useBottomInset();
+  const isNarrow = useIsNarrow();
+
+  function getLabel(): string {
+    if (!slot) {
+      return t('bookings.book');
+    }
+    const period = formatSlot(calendar, slot);
+    // An automatic line break would fall inside the time range.
+    return isNarrow ? `${t('bookings.book')}\n${period}` : t('bookings.bookSlot', { period });
+  }
 
   function getHint(): string {
     if (isOffline) {
@@ -42,9 +53,7 @@ export function BookingFooter({ slot, isBooking, onBook }: BookingFooterProps) {
   return (
     <View className="gap-2 px-4 pt-2" style={{ paddingBottom: bottomInset + 10 }}>
       <Button
-        label={
-          slot ? t('bookings.bookSlot', { period: formatSlot(calendar, slot) }) : t('bookings.book')
-        }
+        label={getLabel()}
         isDisabled={!slot}
         isLoading={isBooking}
         requiresNetwork

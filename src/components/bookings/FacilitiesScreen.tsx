@@ -24,7 +24,6 @@ export function FacilitiesScreen() {
         <IconButton
           icon={Plus}
           label={t('bookings.facilities.create')}
-          variant="primary"
           requiresNetwork
           onPress={() => router.push('/facilities/new')}
         />

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { MIN_REGULAR_WIDTH } from '@/constants/theme';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
 import { joinMeta } from '@/utils/text';
-
-const MIN_REGULAR_WIDTH = 360;
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 5 || hour >= 18) {

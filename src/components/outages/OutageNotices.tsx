@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { isActiveStatus } from '@/hooks/outages/outageStatus';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
@@ -21,6 +22,7 @@ export function OutageNotices({ outages }: { outages: OutageResponse[] }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const now = useNow();
+  const isNarrow = useIsNarrow();
 
   return outages.map((outage) => {
     const { status, statusLabel, icon, tone, name, schedule } = describeOutage(
@@ -36,7 +38,7 @@ export function OutageNotices({ outages }: { outages: OutageResponse[] }) {
           icon={icon}
           tone={tone}
           title={name}
-          message={joinMeta(statusLabel, schedule)}
+          message={isNarrow ? `${statusLabel}\n${schedule}` : joinMeta(statusLabel, schedule)}
           onPress={() => openOutage(outage)}
         />
       )

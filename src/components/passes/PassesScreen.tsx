@@ -32,7 +32,6 @@ export function PassesScreen() {
           <IconButton
             icon={Plus}
             label={t('passes.form.title')}
-            variant="primary"
             requiresNetwork
             onPress={() => router.push('/passes/new')}
           />

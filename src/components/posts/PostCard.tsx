@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PostResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
@@ -24,12 +25,14 @@ export function PostCard({ post }: { post: PostResponse }) {
   return (
     <Card onPress={() => router.push(`/posts/${post.id}`)} className="p-0">
       {coverImage && (
-        <View className="aspect-[5/2] flex-row items-start gap-2 bg-inset p-3">
+        <View className="aspect-[5/2] bg-inset">
           <FileImage file={coverImage} />
-          <View className="flex-1">
-            <PostBadges post={post} />
-          </View>
-          {post.images.length > 1 && <Badge icon={Images} label={String(post.images.length)} />}
+          <ThemeScope scheme="dark" className="flex-row items-start gap-2 p-3">
+            <View className="flex-1">
+              <PostBadges post={post} />
+            </View>
+            {post.images.length > 1 && <Badge icon={Images} label={String(post.images.length)} />}
+          </ThemeScope>
         </View>
       )}
       <View className="gap-1 p-4">

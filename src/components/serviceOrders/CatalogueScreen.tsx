@@ -18,7 +18,6 @@ export function CatalogueScreen() {
         isManager && (
           <IconButton
             icon={Plus}
-            variant="primary"
             label={t('serviceOrders.catalogue.new')}
             requiresNetwork
             onPress={() => router.push('/catalogue/new')}

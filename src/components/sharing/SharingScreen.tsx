@@ -28,10 +28,7 @@ export function SharingScreen() {
   };
 
   return (
-    <StackScreen
-      title={t('sharing.title')}
-      action={isManager && <IconButton {...createAction} variant="primary" />}
-    >
+    <StackScreen title={t('sharing.title')} action={isManager && <IconButton {...createAction} />}>
       <PagedList
         query={items}
         layout="cards"

@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const color = tone === 'neutral' ? 'muted' : TONE_COLORS[tone].text;
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-xl px-2.5 py-1"
       style={{ backgroundColor: palette[TONE_COLORS[tone].tint] }}
     >
       {icon && <Icon icon={icon} size={12} color={color} strokeWidth={2.4} />}

@@ -16,6 +16,7 @@ export function ChipBar<Value>({ options, value, onChange }: ChoiceProps<Value>)
       {options.map((option) => (
         <Chip
           key={String(option.value)}
+          isSingleLine
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

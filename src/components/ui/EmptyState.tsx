@@ -17,15 +17,19 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
   return (
-    <View className="items-center px-6 py-14">
-      <IconTile icon={icon} tone={tone} isLarge />
-      <Text role="heading" variant="heading" className="mt-4 text-center">
-        {title}
-      </Text>
-      <Text color="muted" className="mt-1.5 text-center">
-        {message}
-      </Text>
-      {action && <Button {...action} className="mt-5 px-5" />}
-    </View>
+    <>
+      {/* Lowers the message on an otherwise empty screen, but not under the keyboard. */}
+      <View className="max-h-28 min-h-4 grow" />
+      <View className="items-center px-6 pb-8">
+        <IconTile icon={icon} tone={tone} isLarge />
+        <Text role="heading" variant="heading" className="mt-4 text-center">
+          {title}
+        </Text>
+        <Text color="muted" className="mt-1.5 text-center">
+          {message}
+        </Text>
+        {action && <Button {...action} className="mt-5 px-5" />}
+      </View>
+    </>
   );
 }

@@ -95,7 +95,11 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       tabIndex={0}
       refreshControl={<RefreshControl {...refreshProps} tintColor={palette.muted} />}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset + GUTTER }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: GUTTER,
+        paddingBottom: bottomInset + GUTTER,
+      }}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>

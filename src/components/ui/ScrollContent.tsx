@@ -28,6 +28,7 @@ export function ScrollContent({ children, onRefresh }: ScrollContentProps) {
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} tintColor={palette.muted} />}
       contentContainerStyle={{
+        flexGrow: 1,
         gap: 12,
         paddingHorizontal: GUTTER,
         paddingBottom: bottomInset + GUTTER,

@@ -22,7 +22,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
             <View
               className={mergeClasses(
                 'flex-1 justify-center rounded-[20px] border px-2 py-1',
-                isSelected ? 'border-border bg-surface' : 'border-transparent',
+                isSelected ? 'border-border bg-raised' : 'border-transparent',
               )}
             >
               <Text

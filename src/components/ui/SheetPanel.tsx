@@ -56,7 +56,7 @@ export function SheetPanel({ title, requiresNetwork, onClose, children }: SheetP
           entering={SlideInDown.duration(MOTION_DURATION_MS)}
           style={{ flexShrink: 1 }}
         >
-          <View className="shrink rounded-t-3xl bg-background">
+          <View className="shrink rounded-t-3xl border-x border-t border-border bg-background">
             <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border" />
             <ScrollView
               keyboardShouldPersistTaps="handled"
