@@ -11,6 +11,7 @@ import type { BillSelection } from '@/hooks/bills/useBillSelection';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BillResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
+import { joinMeta } from '@/utils/text';
 
 import { getBillName } from './billAppearance';
 
@@ -42,7 +43,7 @@ export function BillChecklist({ bills, selection }: BillChecklistProps) {
                 />
               }
               title={getBillName(bill)}
-              meta={`${calendar.formatMonth(bill.period)} · ${t(`bills.statuses.${bill.status}`)}`}
+              meta={joinMeta(calendar.formatMonth(bill.period), t(`bills.statuses.${bill.status}`))}
               trailing={<Text variant="label">{formatMoney(bill.amount)}</Text>}
             />
           </Touchable>

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Bill } from '@/hooks/bills/useBills';
 import { useCalendar } from '@/hooks/useCalendar';
+import { joinMeta } from '@/utils/text';
 
 import { AmountHeading } from './AmountHeading';
 import {
@@ -50,7 +51,7 @@ export function BillDetail({ bill }: { bill: Bill }) {
         <Notice
           icon={Ban}
           title={t('bills.void.done')}
-          message={`${bill.voidedByName} · ${calendar.formatDateTime(bill.voidedAt)}`}
+          message={joinMeta(bill.voidedByName, calendar.formatDateTime(bill.voidedAt))}
         />
       )}
       <RowGroup>
@@ -72,7 +73,7 @@ export function BillDetail({ bill }: { bill: Bill }) {
           <Row
             key={payment.id}
             title={t(`bills.methods.${payment.method}`)}
-            meta={`${calendar.formatDateTime(payment.createdAt)} · ${payment.createdByName}`}
+            meta={joinMeta(calendar.formatDateTime(payment.createdAt), payment.createdByName)}
             metaLines={2}
             trailing={
               <Badge

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { StatCard } from '@/components/ui/StatCard';
 import type { BillImportResponse } from '@/http/generated/api.schemas';
 import { formatMoney, groupDigits } from '@/utils/money';
+import { joinMeta } from '@/utils/text';
 
 import { getBillName } from './billAppearance';
 
@@ -48,7 +49,10 @@ export function BillImportSummary({ preview }: { preview: BillImportResponse }) 
             key={index}
             icon={Pencil}
             tone="info"
-            title={`${t('common.house', { number: correction.houseNumber })} · ${getBillName(correction)}`}
+            title={joinMeta(
+              t('common.house', { number: correction.houseNumber }),
+              getBillName(correction),
+            )}
             meta={t('bills.import.correction', {
               previousAmount: formatMoney(correction.previousAmount),
               amount: formatMoney(correction.amount),

@@ -13,6 +13,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';
 import type { PaymentResponse, PaymentStatus } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
+import { joinMeta } from '@/utils/text';
 
 import { AmountHeading } from './AmountHeading';
 import { getBillName, PAYMENT_STATUS_TONES } from './billAppearance';
@@ -40,7 +41,7 @@ export function PaymentReceipt({ payment }: { payment: PaymentResponse }) {
     <RowGroup>
       <AmountHeading
         tile={{ icon: STATUS_ICONS[payment.status], tone }}
-        title={`${townName} · ${t('common.house', { number: payment.houseNumber })}`}
+        title={joinMeta(townName, t('common.house', { number: payment.houseNumber }))}
         amount={payment.amount}
         status={{ label: t(`bills.paymentStatuses.${payment.status}`), tone }}
       />

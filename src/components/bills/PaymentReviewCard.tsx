@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PaymentReviewResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
+import { joinMeta } from '@/utils/text';
 
 import { getBillName } from './billAppearance';
 import { openHouseBills } from './openHouseBills';
@@ -62,7 +63,7 @@ export function PaymentReviewCard({ review, onResolve }: PaymentReviewCardProps)
       {resolvedAt ? (
         <Row
           title={review.resolutionNote ?? t('bills.reviews.done')}
-          meta={`${review.resolvedByName} · ${calendar.formatDateTime(resolvedAt)}`}
+          meta={joinMeta(review.resolvedByName, calendar.formatDateTime(resolvedAt))}
         />
       ) : (
         <View className="gap-3 p-4">

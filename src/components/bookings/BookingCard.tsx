@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DateTile } from '@/components/ui/DateTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useCancelBooking } from '@/hooks/bookings/useBookings';
@@ -45,12 +46,7 @@ export function BookingCard({ booking }: { booking: BookingResponse }) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-start gap-3">
-        <View className="min-w-14 items-center rounded-xl bg-inset px-2 py-2">
-          <Text variant="overline" color="muted">
-            {date.format('MMM')}
-          </Text>
-          <Text variant="heading">{date.date()}</Text>
-        </View>
+        <DateTile instant={booking.start} isAccented={status === 'booked'} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text variant="header" className="max-w-full">

@@ -24,7 +24,7 @@ export function MyBookings({ section, onChangeSection }: MyBookingsProps) {
     <PagedList
       query={bookings}
       layout="cards"
-      renderItem={(booking) => <BookingCard key={booking.id} booking={booking} />}
+      renderItem={(booking) => <BookingCard booking={booking} />}
       header={
         <ChipBar
           value={section}

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { DateTile } from '@/components/ui/DateTile';
 import { Text } from '@/components/ui/Text';
+import { isEventActive } from '@/hooks/events/useEvents';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { EventResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
 import { EventBadge } from './EventBadge';
-import { EventDateTile } from './EventDateTile';
 import { formatAttendance, formatWeekday } from './formatEvent';
 
 export function EventCard({ event }: { event: EventResponse }) {
@@ -20,7 +21,7 @@ export function EventCard({ event }: { event: EventResponse }) {
       onPress={() => router.push(`/events/${event.id}`)}
       className="flex-row items-center gap-3 p-3.5"
     >
-      <EventDateTile event={event} />
+      <DateTile instant={event.startsAt} isAccented={isEventActive(event)} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         <View className="shrink grow basis-44">
           <Text variant="label" numberOfLines={2}>

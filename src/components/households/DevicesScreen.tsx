@@ -46,7 +46,7 @@ export function DevicesScreen() {
     >
       <PagedList
         query={query}
-        renderItem={(device) => <DeviceRow key={device.id} device={device} />}
+        renderItem={(device) => <DeviceRow device={device} />}
         skeleton={<RowsSkeleton rowCount={2} />}
         // The list always includes the current device.
         empty={null}

@@ -39,7 +39,6 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps) {
   }
 
   function confirmRevocation(): void {
-    // Two open modal sheets would hide each other from screen readers.
     onClose();
     showConfirmation({
       title: t('households.invites.revokeTitle'),

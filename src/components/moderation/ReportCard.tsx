@@ -56,7 +56,7 @@ export function ReportCard({ report }: { report: ReportResponse }) {
         </Text>
         {!!report.details && <Text>{report.details}</Text>}
       </View>
-      {isOpen && <ReportActions key={report.id} report={report} />}
+      {isOpen && <ReportActions report={report} />}
     </Card>
   );
 }

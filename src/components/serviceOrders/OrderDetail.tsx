@@ -1,20 +1,16 @@
 import Info from 'lucide-react-native/icons/info';
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { ContactRow } from '@/components/households/ContactRow';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';
 import type { ServiceOrderResponse } from '@/http/generated/api.schemas';
-import { callPhone } from '@/services/phone';
 import { formatMoney } from '@/utils/money';
 import { joinMeta } from '@/utils/text';
 
@@ -57,20 +53,10 @@ export function OrderDetail({ order }: { order: ServiceOrderResponse }) {
           label={t('serviceOrders.placedAt')}
           value={calendar.formatDateTime(order.createdAt)}
         />
-        <Row
-          leading={<Avatar name={order.userName} />}
-          title={order.userName}
-          meta={t('common.house', { number: order.houseNumber })}
-          trailing={
-            isManager &&
-            !!userPhone && (
-              <IconButton
-                icon={Phone}
-                label={t('common.call')}
-                onPress={() => callPhone(userPhone)}
-              />
-            )
-          }
+        <ContactRow
+          name={order.userName}
+          houseNumber={order.houseNumber}
+          phone={isManager ? userPhone : null}
         />
       </RowGroup>
       {!!order.comment && (

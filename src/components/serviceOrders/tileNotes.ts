@@ -4,12 +4,12 @@ import type { ColorToken } from '@/constants/theme';
 import type { ServicesOverviewResponse } from '@/http/generated/api.schemas';
 import type { TownCalendar } from '@/utils/dates';
 
-export interface TileNote {
+interface TileNote {
   text: string;
   color?: ColorToken;
 }
 
-export type TileNotes = Record<'bills' | 'requests' | 'sharing' | 'orders', TileNote>;
+type TileNotes = Record<'bills' | 'requests' | 'sharing' | 'orders', TileNote>;
 
 type CountKey =
   | 'overdue'

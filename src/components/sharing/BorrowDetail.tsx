@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { ContactRow } from '@/components/households/ContactRow';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -17,7 +14,6 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';
 import type { BorrowResponse } from '@/http/generated/api.schemas';
 import { invalidateResources } from '@/http/queryClient';
-import { callPhone } from '@/services/phone';
 
 import { BorrowBadge } from './BorrowBadge';
 import { BorrowNotices } from './BorrowNotices';
@@ -65,22 +61,7 @@ export function BorrowDetail({ borrow }: { borrow: BorrowResponse }) {
               value={calendar.formatDateTime(returnedAt)}
             />
           )}
-          {isManager && (
-            <Row
-              leading={<Avatar name={userName} />}
-              title={userName}
-              meta={houseNumber && t('common.house', { number: houseNumber })}
-              trailing={
-                !!userPhone && (
-                  <IconButton
-                    icon={Phone}
-                    label={t('common.call')}
-                    onPress={() => callPhone(userPhone)}
-                  />
-                )
-              }
-            />
-          )}
+          {isManager && <ContactRow name={userName} houseNumber={houseNumber} phone={userPhone} />}
         </RowGroup>
         {!!borrow.comment && (
           <>

@@ -7,7 +7,7 @@ import { Text } from './Text';
 const CHART_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
 
-export interface Bar {
+interface Bar {
   /** A few letters under the bar, such as `Apr`. */
   label: string;
   value: number;

@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;

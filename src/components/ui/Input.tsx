@@ -5,7 +5,7 @@ import { MAX_FONT_SCALE } from '@/constants/theme';
 import { usePalette, useScheme } from '@/hooks/useTheme';
 import { mergeClasses } from '@/utils/classNames';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   'aria-label': string;
   hasError?: boolean;
   ref?: Ref<TextInput>;

@@ -13,7 +13,7 @@ import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 
-export interface StackScreenProps {
+interface StackScreenProps {
   title: string;
   /** An IconButton at the right of the header. */
   action?: ReactNode;

@@ -16,7 +16,7 @@ const VARIANT_CLASSES = {
   overline: 'font-bold text-[12px] uppercase leading-[16px] tracking-[0.8px]',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorToken;
 }
