@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useIsManager } from '@/hooks/useSession';
 
 const COMMUNITY_SHORTCUTS = [
@@ -30,6 +31,7 @@ const MANAGER_SHORTCUTS = [
 
 export function Shortcuts({ pendingPollCount }: { pendingPollCount: number }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const shortcuts = useIsManager() ? MANAGER_SHORTCUTS : HOUSEHOLD_SHORTCUTS;
   const pollHint = pendingPollCount > 0 ? t('home.shortcuts.pendingPoll') : undefined;
   return (
@@ -48,7 +50,10 @@ export function Shortcuts({ pendingPollCount }: { pendingPollCount: number }) {
               <View className="absolute right-0 top-0 size-3.5 rounded-full border-2 border-background bg-accent" />
             )}
           </View>
-          <Text variant="caption" className="font-medium">
+          <Text
+            variant="caption"
+            className={isNarrow ? 'font-medium text-[11px] leading-[16px]' : 'font-medium'}
+          >
             {t(`home.shortcuts.${name}`)}
           </Text>
         </Touchable>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FileImage } from '@/components/files/FileImage';
 import { Badge } from '@/components/ui/Badge';
+import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/hooks/useServices';
 import type { FileResponse } from '@/http/generated/api.schemas';
@@ -29,9 +30,9 @@ export function PostGallery({ images }: { images: FileResponse[] }) {
         ))}
       </Pager>
       {images.length > 1 && (
-        <View pointerEvents="none" className="absolute right-3 top-3">
+        <ThemeScope scheme="dark" pointerEvents="none" className="absolute right-3 top-3">
           <Badge label={`${currentIndex + 1} / ${images.length}`} />
-        </View>
+        </ThemeScope>
       )}
     </View>
   );
