@@ -41,4 +41,13 @@ defineScreenshots('accounts', [
   { name: 'profile', login: 'owner', path: '/profile' },
   { name: 'inbox', login: 'owner', path: '/notifications', states: ['empty', 'loading', 'error'] },
   { name: 'notification-settings', login: 'owner', path: '/notification-settings' },
+  { name: 'more-manager', login: 'manager', path: '/more' },
+  { name: 'more-member', login: 'resident', path: '/more' },
+  { name: 'profile-manager', login: 'manager', path: '/profile' },
+  { name: 'profile-guard', login: 'guard', path: '/profile' },
+  { name: 'inbox-manager', login: 'manager', path: '/notifications' },
+  { name: 'inbox-guard', login: 'guard', path: '/notifications' },
+  { name: 'notification-settings-manager', login: 'manager', path: '/notification-settings' },
+  { name: 'notification-settings-guard', login: 'guard', path: '/notification-settings' },
+  { name: 'not-found', login: 'owner', path: '/no-such-screen' },
 ]);

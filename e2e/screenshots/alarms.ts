@@ -76,4 +76,6 @@ defineScreenshots('alarms', [
     prepare: ({ phone, texts }) => phone.pressButton(texts.alarms.desk.resolve),
   },
   { name: 'offline-hubs', login: 'guard', path: '/incidents/offline-hubs', states: ['empty'] },
+  { name: 'incident-manager', login: 'manager', path: openAcknowledgedPanic },
+  { name: 'offline-hubs-manager', login: 'manager', path: '/incidents/offline-hubs' },
 ]);

@@ -126,4 +126,11 @@ defineScreenshots('bills', [
       await context.phone.pressButton(/Нарахування/);
     },
   },
+  {
+    name: 'due-date',
+    login: 'manager',
+    path: '/bills/new',
+    prepare: ({ phone, texts }) =>
+      phone.pressButton(new RegExp(`^${texts.bills.fields.dueDate}: `)),
+  },
 ]);

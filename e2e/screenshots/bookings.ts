@@ -40,4 +40,5 @@ defineScreenshots('bookings', [
     login: 'manager',
     path: openFirstItem('manager', '/facilities', (id) => `/facilities/${id}`),
   },
+  { name: 'new-facility', login: 'manager', path: '/facilities/new' },
 ]);

@@ -31,4 +31,12 @@ defineScreenshots('cameras', [
     login: 'manager',
     path: openFirstItem('manager', '/cameras', (id) => `/cameras/${id}/edit`),
   },
+  { name: 'new', login: 'manager', path: '/cameras/new' },
+  { name: 'grid-household', login: 'owner', path: '/cameras' },
+  {
+    name: 'player-guard',
+    login: 'guard',
+    path: openFirstCamera,
+    prepare: ({ phone, texts }) => phone.getText(texts.cameras.live).waitFor(),
+  },
 ]);

@@ -20,4 +20,22 @@ defineScreenshots('events', [
     login: 'manager',
     path: async (town) => `${await nextEventPath(town)}/edit`,
   },
+  { name: 'events-household', login: 'owner', path: '/events' },
+  {
+    name: 'event-cancellation-offline',
+    login: 'manager',
+    path: nextEventPath,
+    async prepare({ phone, texts }) {
+      await phone.pressButton(texts.common.actions);
+      await phone.pressButton(texts.events.cancel.label);
+      await phone.setOffline(true);
+    },
+  },
+  {
+    name: 'start-day',
+    login: 'manager',
+    path: '/events/new',
+    prepare: ({ phone, texts }) =>
+      phone.pressButton(`${texts.events.form.start}: ${texts.common.tomorrow}`),
+  },
 ]);

@@ -24,4 +24,6 @@ defineScreenshots('faq', [
     path: openFirstItem('manager', '/faq', (id) => `/faq/${id}/edit`),
   },
   { name: 'order', login: 'manager', path: '/faq/order' },
+  { name: 'new-question', login: 'manager', path: '/faq/new' },
+  { name: 'faq-guard', login: 'guard', path: '/faq' },
 ]);

@@ -101,4 +101,8 @@ defineScreenshots('households', [
   },
   { name: 'rules', login: null, path: '/rules' },
   { name: 'privacy', login: null, path: '/privacy' },
+  { name: 'household-member', login: 'resident', path: '/household' },
+  { name: 'devices-manager', login: 'manager', path: '/devices' },
+  { name: 'devices-guard', login: 'guard', path: '/devices' },
+  { name: 'delete-account-guard', login: 'guard', path: '/delete-account' },
 ]);

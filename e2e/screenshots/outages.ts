@@ -37,4 +37,6 @@ defineScreenshots('outages', [
     path: async (town) => `${await createCurrentOutage(town)}/edit`,
   },
   { name: 'new-outage', login: 'manager', path: '/outages/new' },
+  { name: 'outages-household', login: 'owner', path: '/outages' },
+  { name: 'current-outage-guard', login: 'guard', path: createCurrentOutage },
 ]);

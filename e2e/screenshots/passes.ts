@@ -70,4 +70,6 @@ defineScreenshots('passes', [
   },
   { name: 'guard-pass', login: 'guard', path: activePassPath },
   { name: 'entry-log', login: 'guard', path: '/passes?tab=entries' },
+  { name: 'list-guard', login: 'guard', path: '/passes' },
+  { name: 'entry-log-household', login: 'owner', path: '/passes?tab=entries' },
 ]);

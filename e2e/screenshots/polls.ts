@@ -30,4 +30,6 @@ defineScreenshots('polls', [
     path: '/polls/new',
     prepare: ({ phone, texts }) => phone.pressButton(texts.polls.form.addOption),
   },
+  { name: 'polls-manager', login: 'manager', path: '/polls' },
+  { name: 'poll-manager', login: 'manager', path: openFirstPoll('open') },
 ]);

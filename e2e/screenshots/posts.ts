@@ -1,7 +1,13 @@
 import { createPhoto } from '../support/fixtures';
 import { defineScreenshots, openFirstItem } from '../support/screenshots';
+import type { Town } from '../support/town';
 
 const firstPostPath = openFirstItem('owner', '/posts', (id) => `/posts/${id}`);
+
+async function createPostToEdit(town: Town): Promise<string> {
+  const fields = { title: 'Віддам саджанці малини', body: 'Забрати можна в суботу зранку.' };
+  return `/posts/${(await town.callApi('neighbour', 'POST', '/posts', fields)).id}/edit`;
+}
 
 defineScreenshots('posts', [
   { name: 'post', login: 'owner', path: firstPostPath, states: ['loading', 'error', 'offline'] },
@@ -27,5 +33,18 @@ defineScreenshots('posts', [
       await phone.getInput(texts.posts.form.title).fill(texts.posts.news);
       await phone.pressButton(texts.posts.publish);
     },
+  },
+  { name: 'new-post-manager', login: 'manager', path: '/posts/new' },
+  { name: 'edit-post', login: 'neighbour', path: createPostToEdit },
+  {
+    name: 'edit-post-manager',
+    login: 'manager',
+    path: async (town) => `${await firstPostPath(town)}/edit`,
+  },
+  {
+    name: 'photo-viewer-manager',
+    login: 'manager',
+    path: firstPostPath,
+    prepare: ({ phone }) => phone.pressButton(/ 1 .+ 2$/),
   },
 ]);

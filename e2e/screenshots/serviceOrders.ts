@@ -40,4 +40,6 @@ defineScreenshots('serviceOrders', [
     login: 'manager',
     path: openFirstItem('manager', '/service-items', (id) => `/catalogue/${id}`),
   },
+  { name: 'new-service', login: 'manager', path: '/catalogue/new' },
+  { name: 'catalogue-household', login: 'owner', path: '/catalogue' },
 ]);

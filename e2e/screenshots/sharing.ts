@@ -25,4 +25,7 @@ defineScreenshots('sharing', [
     path: requestPath,
     prepare: ({ phone, texts }) => phone.pressButton(texts.sharing.actions.reject),
   },
+  { name: 'items-manager', login: 'manager', path: '/sharing' },
+  { name: 'item-manager', login: 'manager', path: openItem('') },
+  { name: 'new-item', login: 'manager', path: '/sharing/new' },
 ]);
