@@ -17,7 +17,7 @@ export function ProfileScreen() {
         control={form.control}
         name="displayName"
         label={t('accounts.profile.name')}
-        hint={t('accounts.profile.nameHint')}
+        hint={user.houseId ? t('accounts.profile.nameHint') : undefined}
         autoComplete="name"
         autoCapitalize="words"
       />
@@ -25,7 +25,7 @@ export function ProfileScreen() {
         control={form.control}
         name="phone"
         label={t('accounts.profile.phone')}
-        hint={t('accounts.profile.phoneHint')}
+        hint={user.houseId ? t('accounts.profile.phoneHint') : undefined}
         placeholder="+380"
         inputMode="tel"
         autoComplete="tel"

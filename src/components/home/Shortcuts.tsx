@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useIsManager } from '@/hooks/useSession';
+import { mergeClasses } from '@/utils/classNames';
 
 const COMMUNITY_SHORTCUTS = [
   { name: 'polls', icon: Vote, path: '/polls' },
@@ -42,7 +43,10 @@ export function Shortcuts({ pendingPollCount }: { pendingPollCount: number }) {
           aria-label={t(`home.shortcuts.${name}`)}
           accessibilityHint={name === 'polls' ? pollHint : undefined}
           onPress={() => router.push(path)}
-          className="min-w-[60px] grow items-center gap-1.5"
+          className={mergeClasses(
+            'items-center gap-1.5',
+            isNarrow ? 'min-w-[60px] grow' : 'flex-1',
+          )}
         >
           <View className="size-[52px] items-center justify-center rounded-full bg-inset">
             <Icon icon={icon} size={22} />

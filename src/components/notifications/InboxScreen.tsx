@@ -11,12 +11,14 @@ import {
   useNotifications,
 } from '@/hooks/notifications/useNotifications';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useUser } from '@/hooks/useSession';
 
 import { NotificationRow } from './NotificationRow';
 
 export function InboxScreen() {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const isGuard = useUser().role === 'guard';
   const notifications = useNotifications();
   const markAllRead = useMarkAllNotificationsRead();
 
@@ -43,7 +45,9 @@ export function InboxScreen() {
           <EmptyState
             icon={Bell}
             title={t('notifications.empty.title')}
-            message={t('notifications.empty.message')}
+            message={t(
+              isGuard ? 'notifications.empty.guardMessage' : 'notifications.empty.message',
+            )}
           />
         }
       />

@@ -8,7 +8,7 @@ import { useUser } from '@/hooks/useSession';
 import type { PassEntryResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
-import { getGuestIcon } from './passAppearance';
+import { formatPlate, getGuestIcon } from './passAppearance';
 
 interface EntryRowProps {
   entry: PassEntryResponse;
@@ -27,7 +27,7 @@ export function EntryRow({ entry, isDayHidden }: EntryRowProps) {
     !isDayHidden && !isToday && calendar.formatDay(enteredAt),
     isGuard && t('common.house', { number: entry.houseNumber }),
     entry.passType ? t(`passes.types.${entry.passType}`) : t('passes.entries.withoutPass'),
-    entry.plate,
+    formatPlate(entry.plate),
   );
   return (
     <Row

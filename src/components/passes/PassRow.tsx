@@ -9,7 +9,7 @@ import { useUser } from '@/hooks/useSession';
 import type { PassResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
-import { STATE_APPEARANCE } from './passAppearance';
+import { formatPlate, STATE_APPEARANCE } from './passAppearance';
 
 export function PassRow({ pass }: { pass: PassResponse }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function PassRow({ pass }: { pass: PassResponse }) {
   const summary = joinMeta(
     isGuard && t('common.house', { number: pass.houseNumber }),
     t(`passes.types.${pass.type}`),
-    pass.plate,
+    formatPlate(pass.plate),
   );
   return (
     <Row

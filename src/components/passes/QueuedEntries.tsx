@@ -14,6 +14,8 @@ import type { QueueItem } from '@/services/queue/types';
 import { showConfirmation, showMenu } from '@/stores/useDialogStore';
 import { joinMeta } from '@/utils/text';
 
+import { formatPlate } from './passAppearance';
+
 /** The entries recorded on this phone that the server has not acknowledged, newest first. */
 export function QueuedEntries() {
   const { t } = useTranslation();
@@ -60,7 +62,7 @@ export function QueuedEntries() {
             tone={failureMessage ? 'danger' : 'warning'}
             title={getGuestName(payload)}
             titleLines={2}
-            meta={joinMeta(house, payload.plate, failureMessage)}
+            meta={joinMeta(house, formatPlate(payload.plate), failureMessage)}
             metaColor={failureMessage ? 'danger' : 'muted'}
             value={calendar.formatTime(payload.enteredAt)}
             onPress={failureMessage ? () => showFailureMenu(item) : undefined}

@@ -21,3 +21,8 @@ export const STATE_APPEARANCE: Record<PassState, { icon: LucideIcon; tone: Tone 
 export function getGuestIcon({ plate }: { plate: string | null }): LucideIcon {
   return plate ? Car : User;
 }
+
+/** Joins the groups of `plate` with no-break spaces, so that a line never ends inside it. */
+export function formatPlate(plate: string | null): string | undefined {
+  return plate?.replace(/ /g, '\u00A0');
+}

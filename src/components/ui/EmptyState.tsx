@@ -18,8 +18,8 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
   return (
     <>
-      {/* Lowers the message on an otherwise empty screen, but not under the keyboard. */}
-      <View className="max-h-28 min-h-4 grow" />
+      {/* Takes only free space, so the message stays in view below a tall header. */}
+      <View className="max-h-20 min-h-4 grow" />
       <View className="items-center px-6 pb-8">
         <IconTile icon={icon} tone={tone} isLarge />
         <Text role="heading" variant="heading" className="mt-4 text-center">

@@ -21,11 +21,13 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
           >
             <View
               className={mergeClasses(
-                'flex-1 justify-center rounded-[20px] border px-2 py-1',
+                'flex-1 justify-center rounded-[20px] border px-1 py-1',
                 isSelected ? 'border-border bg-raised' : 'border-transparent',
               )}
             >
               <Text
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 color={isSelected ? 'foreground' : 'muted'}
                 className={mergeClasses(
                   'text-center text-[14px] leading-[18px]',
