@@ -22,7 +22,7 @@ OWNER_NOTIFICATIONS = [
         27,
         Category.POLLS,
         "/polls",
-        ("Нове опитування", "Що збудувати біля озера цього літа?"),
+        ("Нове голосування", "Що збудувати біля озера цього літа?"),
         ("New poll", "What should we build by the lake this summer?"),
     ),
     (

@@ -48,6 +48,7 @@ export function useCheckout(onStarted?: () => void) {
         message: t('bills.payAgain.message'),
         confirmLabel: t('bills.payAgain.confirm'),
         cancelLabel: t('bills.payAgain.cancel'),
+        requiresNetwork: true,
         onConfirm: () => startPayment(billIds),
       });
     } else {

@@ -46,6 +46,7 @@ export function useMaintenanceBlockForm(facility: FacilityResponse, day: string)
         confirmLabel: t('bookings.block.conflictConfirm'),
         cancelLabel: t('common.back'),
         isDestructive: true,
+        requiresNetwork: true,
         onConfirm: () => form.submitConfirmed({ cancelBookings: true }),
       });
       return true;

@@ -34,6 +34,7 @@ function showRefusal(textKey: 'below' | 'unusual', error: unknown, onConfirm: ()
     message: getErrorMessage(error),
     confirmLabel: i18n.t(`meters.reading.${textKey}Confirm`),
     cancelLabel: i18n.t('meters.reading.edit'),
+    requiresNetwork: true,
     onConfirm,
   });
 }
