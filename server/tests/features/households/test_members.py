@@ -1,12 +1,17 @@
 from functools import partial
 
+from sqlalchemy import select
+
 from sadyba.core.access import Role
+from sadyba.core.database import db
 from sadyba.core.realtime import get_household_room, get_role_room
+from sadyba.features.accounts.models import User, UserSession
 from tests.features.accounts.factories import create_invite
 from tests.features.households.factories import join_house
 from tests.support.client import run_concurrently, sign_in
 from tests.support.factories import UserFactory
 from tests.support.live_server import wait_until
+from tests.support.locks import commit_once_blocked
 
 
 def list_member_ids(client, **query):
@@ -175,3 +180,14 @@ def test_concurrent_handovers_by_one_owner_apply_once(house, owner):
     responses = run_concurrently([partial(owner.post, path) for path in paths])
 
     assert sorted(response.status_code for response in responses) == [204, 404]
+
+
+def test_removal_erases_a_phone_that_was_added_while_it_waited(resident, manager):
+    path = f"/members/{resident.id}"
+    db.session.execute(select(UserSession).filter_by(user_id=resident.id).with_for_update())
+    resident.user.phone = "+380501234567"
+    db.session.flush()
+
+    commit_once_blocked(lambda: manager.delete(path))
+
+    assert db.session.scalar(select(User.phone).filter_by(id=resident.id)) is None

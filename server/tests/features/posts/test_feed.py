@@ -1,7 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-
-from sqlalchemy import text
 
 from sadyba.core.access import Role
 from sadyba.core.clock import get_now
@@ -9,7 +6,7 @@ from sadyba.core.database import db
 from sadyba.features.posts.summary import select_unread_post_count
 from tests.features.files.factories import upload_photo
 from tests.features.posts.factories import PostFactory
-from tests.support.live_server import wait_until
+from tests.support.locks import commit_once_blocked
 from tests.support.recorders import record_statements
 from tests.support.summaries import fetch_summary
 
@@ -97,20 +94,10 @@ def test_summary_counts_unread_posts(owner, manager):
     assert fetch_summary(owner, select_unread_post_count(Role.OWNER)) == 2
 
 
-def count_blocked_backends():
-    statement = text(
-        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    return db.session.scalar(statement)
-
-
 def test_marking_all_read_skips_a_post_that_is_being_deleted(owner, neighbour):
     db.session.delete(PostFactory(author=neighbour.user))
     db.session.flush()
 
-    with ThreadPoolExecutor(1) as executor:
-        response = executor.submit(owner.post, "/posts/read")
-        wait_until(count_blocked_backends)
-        db.session.commit()
+    response = commit_once_blocked(lambda: owner.post("/posts/read"))
 
-    assert response.result().status_code == 204
+    assert response.status_code == 204
