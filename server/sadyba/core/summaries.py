@@ -25,13 +25,15 @@ summaries: dict[str, "Summary[Any]"] = {}
 
 
 class Summary(Generic[KeyT]):
-    """The table `name`. `refresh` rewrites its rows for a town's id and a set of stale keys."""
+    """The table of `key_column`. `refresh` rewrites its rows for a town's id and stale keys."""
 
-    def __init__(self, name: str, refresh: Callable[[UUID, set[KeyT]], None]) -> None:
-        self.name = name
+    def __init__(
+        self, key_column: InstrumentedAttribute[KeyT], refresh: Callable[[UUID, set[KeyT]], None]
+    ) -> None:
+        self.name: str = key_column.table.name
         self.refresh = refresh
-        self.key_columns: list[InstrumentedAttribute[Any]] = []
-        summaries[name] = self
+        self.key_columns: list[InstrumentedAttribute[Any]] = [key_column]
+        summaries[self.name] = self
 
     def mark_stale(self, town_id: UUID, *keys: KeyT | None) -> None:
         """Refresh `keys` at the commit. Call it after a bulk statement, which is not tracked."""

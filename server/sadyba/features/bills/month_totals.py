@@ -35,7 +35,7 @@ def refresh_bill_totals(town_id: UUID, periods: set[str]) -> None:
     db.session.execute(insert(BillTotal).from_select(totals.selected_columns.keys(), totals))
 
 
-BILL_TOTALS = Summary("bill_totals", refresh_bill_totals)
+BILL_TOTALS = Summary(BillTotal.period, refresh_bill_totals)
 BILL_TOTALS.track_columns(Bill.period, Bill.due_date, Bill.amount, Bill.paid_at, Bill.voided_at)
 
 IS_TOWN_TOTAL = BillTotal.town_id == ACTOR_TOWN_ID

@@ -63,6 +63,6 @@ def refresh_search_entries(_town_id: UUID, house_ids: set[UUID]) -> None:
         db.session.connection().execute(insert(HouseSearchEntry), entries)
 
 
-HOUSE_SEARCH = Summary("house_search_entries", refresh_search_entries)
+HOUSE_SEARCH = Summary(HouseSearchEntry.house_id, refresh_search_entries)
 HOUSE_SEARCH.track_columns(House.id, House.sort_key, House.normalized_number, House.account_number)
 HOUSE_SEARCH.track_columns(User.house_id, User.search_name, User.role, User.removed_at)

@@ -71,7 +71,7 @@ def refresh_meter_totals(town_id: UUID, periods: set[str]) -> None:
     db.session.connection().execute(INSERT_TOTAL, row_keys)
 
 
-METER_TOTALS = Summary("meter_totals", refresh_meter_totals)
+METER_TOTALS = Summary(MeterTotal.period, refresh_meter_totals)
 METER_TOTALS.track_columns(Meter.first_period, Meter.active)
 METER_TOTALS.track_columns(MeterReading.period)
 

@@ -119,3 +119,12 @@ def test_rebuild_takes_in_a_change_made_by_sql(manager, bill):
     rebuild_summaries()
 
     assert get_total(manager, "billedAmount") == 900
+
+
+def test_rebuild_clears_a_period_that_sql_has_emptied(manager, bill):
+    db.session.execute(update(Bill).values(period="2027-03"))
+    db.session.commit()
+
+    rebuild_summaries()
+
+    assert get_total(manager, "billCount") == 0
