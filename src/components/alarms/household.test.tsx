@@ -196,10 +196,11 @@ describe('panic', () => {
 
   describe('that the phone cannot store', () => {
     async function renderWithFullDisk() {
-      const { sessionManager } = await renderSecurity();
+      const { sessionManager, services } = await renderSecurity();
       Object.assign(sessionManager.queue ?? {}, {
         enqueueItem: () => Promise.reject(new Error('Disk is full')),
       });
+      return services;
     }
 
     test('is sent directly', async () => {
@@ -209,6 +210,18 @@ describe('panic', () => {
       await holdPanicButton(2000);
 
       expect(listCalls('POST /security/panic')).toHaveLength(1);
+    });
+
+    test('keeps the screen on while it is retried', async () => {
+      const { attention } = await renderWithFullDisk();
+      const releaseWakeLock = jest.fn();
+      attention.keepScreenAwake.mockReturnValue(releaseWakeLock);
+      mockApi({ 'POST /security/panic': NETWORK_FAILURE });
+
+      await holdPanicButton(2000);
+
+      expect(attention.keepScreenAwake).toHaveBeenCalledTimes(1);
+      expect(releaseWakeLock).not.toHaveBeenCalled();
     });
 
     test('is retried until the server receives it', async () => {

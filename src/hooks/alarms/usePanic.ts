@@ -3,11 +3,12 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useOfflineQueue, useQueueItems } from '@/hooks/useOfflineQueue';
-import { useSessionManager } from '@/hooks/useSession';
+import { useServices } from '@/hooks/useServices';
 import { isTemporaryError } from '@/http/errors';
 import { reportError } from '@/services/crashReports';
 import { i18n, showErrorToast } from '@/services/i18n';
 import { sendPanic } from '@/services/queue/panicHandler';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { showToast } from '@/stores/useToastStore';
 
 export const PANIC_HOLD_MS = 2000;
@@ -18,32 +19,36 @@ export function useQueuedPanic() {
   return useQueueItems('panic')[0];
 }
 
-/** Retries from memory after a temporary error, showing each failure, while `isSignedIn` holds. */
-function sendUnstoredPanic(clientId: string, pressedAt: string, isSignedIn: () => boolean): void {
-  sendPanic(clientId, pressedAt).catch((error: unknown) => {
-    showErrorToast(error);
-    if (isTemporaryError(error)) {
-      setTimeout(() => {
-        if (isSignedIn()) {
-          sendUnstoredPanic(clientId, pressedAt, isSignedIn);
-        }
-      }, RETRY_INTERVAL_MS);
+/** Retries from memory after a temporary error, showing each failure, until the user signs out. */
+async function sendUnstoredPanic(clientId: string, pressedAt: string): Promise<void> {
+  const { session } = useSessionStore.getState();
+  do {
+    try {
+      return await sendPanic(clientId, pressedAt);
+    } catch (error) {
+      showErrorToast(error);
+      if (!isTemporaryError(error)) {
+        return;
+      }
     }
-  });
+    await new Promise((resolve) => setTimeout(resolve, RETRY_INTERVAL_MS));
+  } while (useSessionStore.getState().session === session);
 }
 
 /** Returns a function that queues a panic, or sends it directly if the phone cannot store it. */
 export function useRaisePanic(): () => void {
   const queue = useOfflineQueue();
-  const sessionManager = useSessionManager();
+  const { attention } = useServices();
   return () => {
     const clientId = randomUUID();
     const pressedAt = new Date().toISOString();
     // The progress card appears only after the write, and may be scrolled out of view.
     showToast(i18n.t('alarms.panic.sending'), 'info');
-    queue.enqueueItem('panic', { pressedAt }, clientId).catch((error: unknown) => {
+    queue.enqueueItem('panic', { pressedAt }, clientId).catch(async (error: unknown) => {
       reportError(error);
-      sendUnstoredPanic(clientId, pressedAt, () => sessionManager.queue === queue);
+      const releaseWakeLock = attention.keepScreenAwake();
+      await sendUnstoredPanic(clientId, pressedAt);
+      releaseWakeLock();
     });
   };
 }
