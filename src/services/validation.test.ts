@@ -43,6 +43,15 @@ test('names the length limit of a nullable field', async () => {
   expect(errors).toMatchObject({ note: { message } });
 });
 
+test.each([
+  ['🙂🙂🙂', []],
+  ['🙂🙂🙂🙂', ['note']],
+])('counts each emoji of %s as one character', async (note, expectedNames) => {
+  const { errors } = await resolveValues({ title: 'Gate', note });
+
+  expect(Object.keys(errors)).toEqual(expectedNames);
+});
+
 test("keeps a rule's own message", async () => {
   const { errors } = await resolveValues({ title: '!' });
 

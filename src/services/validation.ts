@@ -1,6 +1,8 @@
 import { type FieldErrors, type FieldValues, get, type Resolver, set } from 'react-hook-form';
 import { type AnyZodObject, ZodEffects, type ZodIssueOptionalMessage } from 'zod';
 
+import { countCharacters } from '@/utils/text';
+
 import { i18n } from './i18n';
 
 /** An object schema, with or without a `refine` across its fields. */
@@ -32,6 +34,15 @@ function describeIssue(issue: ZodIssueOptionalMessage, value: unknown): string {
   return i18n.t('common.validation.invalid');
 }
 
+/** True if zod found a string too long only because it counts UTF-16 units. */
+function fitsCharacterLimit(issue: ZodIssueOptionalMessage, values: object): boolean {
+  return (
+    issue.code === 'too_big' &&
+    issue.type === 'string' &&
+    countCharacters(String(get(values, issue.path.join('.'))).trim()) <= issue.maximum
+  );
+}
+
 /** Yields the normalized values, including those outside `schema`, or each field's first error. */
 export function createResolver<Values extends FieldValues>(schema: FormSchema): Resolver<Values> {
   return (formValues) => {
@@ -39,11 +50,12 @@ export function createResolver<Values extends FieldValues>(schema: FormSchema): 
     const { error } = schema.safeParse(values, {
       errorMap: (issue, { data }) => ({ message: describeIssue(issue, data) }),
     });
-    if (!error) {
+    const issues = error?.issues.filter((issue) => !fitsCharacterLimit(issue, values)) ?? [];
+    if (issues.length === 0) {
       return { values, errors: {} };
     }
     const errors: FieldErrors<Values> = {};
-    for (const { path, code, message } of error.issues) {
+    for (const { path, code, message } of issues) {
       const name = path.join('.');
       if (!get(errors, name)) {
         set(errors, name, { type: code, message });

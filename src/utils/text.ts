@@ -2,3 +2,8 @@
 export function joinMeta(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Counts code points, as the server's limits do. `length` counts an emoji twice. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { countCharacters } from '@/utils/text';
+
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Text } from './Text';
@@ -31,7 +33,7 @@ export function Composer({
   leading,
 }: ComposerProps) {
   const { t } = useTranslation();
-  const isTooLong = text.trim().length > lengthLimit;
+  const isTooLong = countCharacters(text.trim()) > lengthLimit;
   return (
     <>
       {isTooLong && (

@@ -1,6 +1,8 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
+import { countCharacters } from '@/utils/text';
+
 import { Field } from './Field';
 import { Input } from './Input';
 import type { FormFieldProps } from './types';
@@ -26,13 +28,14 @@ export function TextField<Values extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name });
   const text: string = value ?? '';
-  const isNearLimit = !!lengthLimit && text.length >= lengthLimit * COUNTER_THRESHOLD;
+  const characterCount = countCharacters(text);
+  const isNearLimit = !!lengthLimit && characterCount >= lengthLimit * COUNTER_THRESHOLD;
   return (
     <Field
       label={label}
       hint={hint}
       error={error?.message}
-      counter={isNearLimit ? `${text.length} / ${lengthLimit}` : undefined}
+      counter={isNearLimit ? `${characterCount} / ${lengthLimit}` : undefined}
     >
       <Input
         {...inputProps}
