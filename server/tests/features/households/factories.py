@@ -8,3 +8,7 @@ def join_house(manager, house, email="buyer@sadyba.test", role="owner"):
     response = ApiClient().post("/auth/verify", build_verification(email, invite["code"]))
     assert response.status_code == 200, response.json
     return ApiClient(response.json["token"])
+
+
+def list_numbers(client, **query):
+    return [house["number"] for house in client.list_items("/houses", **query)]

@@ -3,13 +3,10 @@ from functools import partial
 import pytest
 
 from tests.features.accounts.factories import create_invite
+from tests.features.households.factories import list_numbers
 from tests.support.client import run_concurrently
 from tests.support.community import Community
 from tests.support.factories import HouseFactory, UserFactory
-
-
-def list_numbers(client, **query):
-    return [house["number"] for house in client.list_items("/houses", **query)]
 
 
 @pytest.fixture

@@ -1,11 +1,7 @@
 """The house list's filters follow each change to houses and members."""
 
-from tests.features.households.factories import join_house
+from tests.features.households.factories import join_house, list_numbers
 from tests.support.factories import UserFactory
-
-
-def list_numbers(client, **query):
-    return [house["number"] for house in client.list_items("/houses", **query)]
 
 
 def test_renumbered_house_is_found_by_its_new_number(house, manager):

@@ -3,13 +3,10 @@
 import pytest
 
 from sadyba.features.households.search import MAX_SCAN_HOUSE_COUNT
+from tests.features.households.factories import list_numbers
 from tests.support.factories import HouseFactory, UserFactory
 
 FILLER_NUMBERS = [str(7000 + index) for index in range(MAX_SCAN_HOUSE_COUNT)]
-
-
-def list_numbers(client, **query):
-    return [house["number"] for house in client.list_items("/houses", **query)]
 
 
 @pytest.fixture
