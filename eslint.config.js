@@ -7,6 +7,7 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['services'],
+  ['domain'],
   ['http'],
   ['stores'],
   ['utils', 'constants'],

@@ -11,8 +11,8 @@ from dev.server.sample_town import TEST_LOGINS
 from dev.server.seed import seed_town
 from dev.server.settings import get_dev_settings
 from dev.server.stand_ins import load_stand_ins
-from sadyba.core.database import db, get_one
-from sadyba.core.i18n import Language
+from sadyba.core.db.database import db, get_one
+from sadyba.core.text.i18n import Language
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.sessions import create_session, create_token
 from sadyba.features.towns.models import Town

@@ -11,7 +11,7 @@ from sqlalchemy import make_url, select
 from dev.server.seed import seed_town
 from sadyba.app import create_app
 from sadyba.config import Settings, load_settings
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.towns.models import Town
 
 

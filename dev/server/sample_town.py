@@ -9,9 +9,9 @@ from zoneinfo import ZoneInfo
 
 from dev.server.settings import get_dev_settings
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now, get_today
-from sadyba.core.database import Base, db
-from sadyba.core.i18n import Language
+from sadyba.core.db.database import Base, db
+from sadyba.core.text.i18n import Language
+from sadyba.core.time.clock import get_now, get_today
 from sadyba.features.accounts.models import User
 from sadyba.features.files.content import process_content
 from sadyba.features.files.models import AttachmentTarget, File

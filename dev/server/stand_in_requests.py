@@ -6,7 +6,7 @@ from flask import abort, redirect, request
 from flask.typing import ResponseReturnValue
 from standardwebhooks.webhooks import Webhook, WebhookVerificationError
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.towns.models import Town
 
 

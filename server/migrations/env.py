@@ -3,7 +3,7 @@
 from alembic import context
 from flask import current_app
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 
 with db.engine.begin() as connection:
     # A migration may rewrite a large table, which the API's statement timeout would abort.

@@ -8,16 +8,16 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from sadyba.cli import export_openapi, towns_commands
 from sadyba.config import Settings, load_settings
-from sadyba.core import health
-from sadyba.core.api import MAX_JSON_BYTES, check_access_rules
-from sadyba.core.celery import init_celery
-from sadyba.core.database import init_database
-from sadyba.core.error_handlers import init_error_handlers
-from sadyba.core.i18n import init_i18n
-from sadyba.core.idempotency import REPLAY_HEADER
-from sadyba.core.rate_limits import init_rate_limits
-from sadyba.core.read_concurrency import init_read_concurrency
-from sadyba.core.realtime import init_realtime
+from sadyba.core.db.database import init_database
+from sadyba.core.db.idempotency import REPLAY_HEADER
+from sadyba.core.http import health
+from sadyba.core.http.error_handlers import init_error_handlers
+from sadyba.core.http.rate_limits import init_rate_limits
+from sadyba.core.http.read_concurrency import init_read_concurrency
+from sadyba.core.http.router import MAX_JSON_BYTES, check_access_rules
+from sadyba.core.messaging.celery import init_celery
+from sadyba.core.messaging.realtime import init_realtime
+from sadyba.core.text.i18n import init_i18n
 from sadyba.features import register_features
 from sadyba.features.accounts.sessions import init_sessions
 from sadyba.integrations.mail import init_mail

@@ -10,9 +10,9 @@ import click
 from flask.cli import AppGroup, with_appcontext
 from pydantic import ValidationError
 
-from sadyba.core.database import db
-from sadyba.core.openapi import build_openapi_document
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.http.openapi import build_openapi_document
 from sadyba.features.accounts.invites import create_manager_invite
 from sadyba.features.towns import operations
 from sadyba.features.towns.models import Town

@@ -3,7 +3,7 @@
 import gc
 
 from sadyba.app import create_app
-from sadyba.core.celery import preload_producer
+from sadyba.core.messaging.celery import preload_producer
 
 app = create_app(socket_async_mode="gevent")
 

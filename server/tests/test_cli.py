@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from sadyba.core.access import Role
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.accounts.invites import find_invite
 from sadyba.features.towns.models import Town
 

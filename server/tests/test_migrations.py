@@ -7,7 +7,7 @@ from flask import Flask
 from sqlalchemy import MetaData, NullPool, create_engine, make_url, select
 from sqlalchemy.orm import Session
 
-from sadyba.core.database import Base, db, init_database
+from sadyba.core.db.database import Base, db, init_database
 from sadyba.core.summaries import rebuild_summaries, summaries
 from tests.support.databases import create_temporary_database
 from tests.support.live_server import run_module

@@ -2,7 +2,7 @@ import pytest
 from babel.messages.extract import extract_from_dir
 from babel.messages.pofile import read_po
 
-from sadyba.core.i18n import PACKAGE_DIRECTORY, read_catalog
+from sadyba.core.text.i18n import PACKAGE_DIRECTORY, read_catalog
 
 CATALOG = read_catalog("uk")
 SOURCE_TEXTS = {text for _path, _line, text, *_details in extract_from_dir(PACKAGE_DIRECTORY)}

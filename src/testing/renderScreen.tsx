@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 
 import { AppProviders } from '@/components/layout/AppProviders';
 import { UserProvider } from '@/components/layout/UserProvider';
-import { OverlayHost } from '@/components/ui/OverlayHost';
+import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Role } from '@/http/generated/api.schemas';
 import { setServerReachable } from '@/stores/useConnectionStore';

@@ -5,8 +5,8 @@ from importlib import import_module
 from pkgutil import iter_modules
 
 from dev.server.sample_town import SampleTown, create_sample_town
-from sadyba.core.database import db
-from sadyba.core.i18n import Language
+from sadyba.core.db.database import db
+from sadyba.core.text.i18n import Language
 
 
 def list_features() -> list[str]:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from dev.server.sample_town import SampleTown, add_record, get_past_instant
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.alarms.hub_reports import build_hub_event
 from sadyba.features.alarms.incidents import EMERGENCY_TYPES
 from sadyba.features.alarms.models import (

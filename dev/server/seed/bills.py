@@ -2,8 +2,8 @@ from datetime import UTC, date, datetime, time, timedelta
 from uuid import uuid4
 
 from dev.server.sample_town import TIMEZONE, SampleTown, get_day, get_past_instant
-from sadyba.core.database import db
-from sadyba.core.months import get_period, shift_period
+from sadyba.core.db.database import db
+from sadyba.core.time.months import get_period, shift_period
 from sadyba.features.bills.models import (
     Bill,
     Payment,

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from dev.server.sample_town import SampleTown, add_record, get_local_instant
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.events.models import Attendance, Event, EventCategory
 from sadyba.features.events.operations import schedule_reminder
 

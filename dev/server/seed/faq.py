@@ -1,5 +1,5 @@
 from dev.server.sample_town import SampleTown
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.faq.models import FaqItem
 
 # Ukrainian question and answer, then English question and answer.

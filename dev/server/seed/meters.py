@@ -2,9 +2,9 @@ from datetime import date, timedelta
 from decimal import Decimal
 
 from dev.server.sample_town import TIMEZONE, SampleTown, add_record, get_day
-from sadyba.core.clock import get_day_start
-from sadyba.core.database import db
-from sadyba.core.months import get_period
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_day_start
+from sadyba.core.time.months import get_period
 from sadyba.features.meters.models import Meter, MeterReading, MeterReminder, MeterUtility
 from sadyba.features.meters.readings import copy_to_meter
 

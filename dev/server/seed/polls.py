@@ -1,5 +1,5 @@
 from dev.server.sample_town import SampleTown, add_record, get_local_instant
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.polls.models import Poll, PollOption, Vote
 
 

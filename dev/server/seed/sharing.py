@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from dev.server.item_illustrations import draw_item
 from dev.server.sample_town import SampleTown, add_record, get_local_instant, get_past_instant
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.files.models import AttachmentTarget
 from sadyba.features.sharing.models import Borrow, BorrowStatus, SharedItem, SharedItemKind
 

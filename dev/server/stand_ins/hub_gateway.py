@@ -14,8 +14,8 @@ from sqlalchemy import select
 from dev.server.settings import get_dev_settings
 from dev.server.stand_in_requests import build_control_response, load_town, read_fields, verify_call
 from dev.server.stand_ins import StandIn
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.models import AlarmState
 from sadyba.features.towns.models import House, Town
 from sadyba.integrations.hub_gateway import HUB_TIMEOUT_SECONDS

@@ -10,9 +10,9 @@ from werkzeug import Response
 from dev.server.settings import get_dev_settings
 from dev.server.stand_in_requests import read_fields
 from dev.server.stand_ins import StandIn
-from sadyba.core.database import db, get_one
-from sadyba.core.formatting import format_money
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db, get_one
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.text.formatting import format_money
 from sadyba.features.bills.models import Payment, PaymentEventType, PaymentMethod
 from sadyba.features.towns.models import House, Town
 from sadyba.integrations.webhooks import send_webhook

@@ -8,8 +8,8 @@ from sqlalchemy import true
 from werkzeug import Response
 
 from dev.server.stand_ins import StandIn
-from sadyba.core.database import db
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
 from sadyba.features.towns.models import Town

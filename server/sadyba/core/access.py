@@ -6,7 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sadyba.core.errors import ForbiddenError
-from sadyba.core.i18n import Language
+from sadyba.core.text.i18n import Language
 
 
 class Role(StrEnum):

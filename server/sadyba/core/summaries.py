@@ -13,9 +13,9 @@ from uuid import UUID
 from sqlalchemy import event, inspect, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from sadyba.core.database import TownRecord, acquire_lock, db
-from sadyba.core.jobs import run_periodically
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import TownRecord, acquire_lock, db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.messaging.jobs import run_periodically
 
 STALE_KEYS = "stale_summary_keys"
 

@@ -6,7 +6,7 @@ from typing import Any
 import httpx
 from standardwebhooks.webhooks import Webhook
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.integrations.http import DEFAULT_TIMEOUT_SECONDS, get_http_client
 
 

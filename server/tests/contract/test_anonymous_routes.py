@@ -8,9 +8,9 @@ from uuid import uuid4
 import pytest
 import schemathesis
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.core.schemas import Schema
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.invites import create_manager_invite
 from sadyba.features.alarms.schemas import HubEventType, HubReport
 from sadyba.features.bills.payment_schemas import PaymentEvent

@@ -1,7 +1,7 @@
 import pytest
 from flask import Flask
 
-from sadyba.core.api import Router, check_access_rules
+from sadyba.core.http.router import Router, check_access_rules
 
 
 def list_secrets() -> None:

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy.exc import OperationalError
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 
 
 @pytest.mark.parametrize(

@@ -3,9 +3,9 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from sadyba.core.clock import get_day_start
-from sadyba.core.formatting import format_instant, format_money
-from sadyba.core.text import normalize_search_text
+from sadyba.core.text.formatting import format_instant, format_money
+from sadyba.core.text.normalization import normalize_search_text
+from sadyba.core.time.clock import get_day_start
 
 KYIV = ZoneInfo("Europe/Kyiv")
 

@@ -1,4 +1,4 @@
-from sadyba.core.idempotency import REPLAY_HEADER
+from sadyba.core.db.idempotency import REPLAY_HEADER
 
 POST = {"clientId": "form-1", "title": "Apples", "body": "Two crates."}
 

@@ -4,10 +4,10 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import Job, enqueue_job, job_handlers, lease_job, run_job
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.messaging.jobs import Job, enqueue_job, job_handlers, lease_job, run_job
+from sadyba.core.time.clock import get_now
 from tests.support.live_server import run_module, wait_until
 from tests.support.recorders import run_due_jobs
 

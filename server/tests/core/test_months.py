@@ -1,6 +1,6 @@
 import pytest
 
-from sadyba.core.months import count_months_between, shift_period
+from sadyba.core.time.months import count_months_between, shift_period
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from tests.features.posts.factories import PostFactory
 
 POST_ID = str(uuid4())

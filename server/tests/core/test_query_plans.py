@@ -1,6 +1,6 @@
 from sqlalchemy import text
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 
 # psycopg prepares a statement after this many executions on a connection.
 PREPARE_THRESHOLD = 5

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from flask import current_app
 
-from sadyba.core.read_concurrency import SEMAPHORE_KEY
+from sadyba.core.http.read_concurrency import SEMAPHORE_KEY
 
 
 @pytest.fixture

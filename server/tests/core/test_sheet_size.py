@@ -4,8 +4,8 @@ from unittest.mock import Mock
 import pytest
 from xlsxwriter import Workbook
 
-from sadyba.core import sheet_files
-from sadyba.core.sheet_files import SheetTooLargeError, read_workbook
+from sadyba.spreadsheets import sheet_files
+from sadyba.spreadsheets.sheet_files import SheetTooLargeError, read_workbook
 
 
 def build_workbook(address, value):

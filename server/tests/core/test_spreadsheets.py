@@ -5,8 +5,8 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 
 from sadyba.core.errors import InvalidFieldError
-from sadyba.core.sheet_files import MAX_ROW_COUNT, MAX_UNPACKED_BYTES
-from sadyba.core.spreadsheets import format_cell, read_table
+from sadyba.spreadsheets.sheet_files import MAX_ROW_COUNT, MAX_UNPACKED_BYTES
+from sadyba.spreadsheets.tables import format_cell, read_table
 from tests.support.workbooks import build_xls, build_xlsx
 
 

@@ -2,7 +2,7 @@ import pytest
 from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
-from sadyba.core.sheet_files import decode_text
+from sadyba.spreadsheets.sheet_files import decode_text
 
 SUFFIXES = st.lists(st.sampled_from(["", "", *"АБВГІЄЇаб"]), min_size=1, max_size=300)
 

@@ -3,9 +3,9 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import select
 
-from sadyba.core.database import db
-from sadyba.core.realtime import publish_event
-from sadyba.core.transaction import commit_transaction, run_after_commit
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction, run_after_commit
+from sadyba.core.messaging.realtime import publish_event
 
 
 @pytest.fixture

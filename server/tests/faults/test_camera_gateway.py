@@ -1,6 +1,6 @@
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.cameras.streams import CACHE_MAX_AGE
 from tests.faults.proxy import PROXY_FAULTS
 from tests.features.cameras.factories import CameraFactory, serve_stream_file

@@ -4,8 +4,8 @@ from datetime import timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.integrations import mail
 from tests.faults.panics import register_device
 from tests.faults.proxy import PROXY_FAULTS, FaultProxy

@@ -2,7 +2,7 @@
 
 import pytest
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from tests.faults.proxy import FaultProxy
 from tests.features.alarms.factories import confirm_command
 from tests.support.live_server import post_json

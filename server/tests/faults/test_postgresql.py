@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import make_url
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from tests.faults.panics import (
     RECOVERY_TIMEOUT_SECONDS,
     count_incidents,

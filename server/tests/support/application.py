@@ -8,7 +8,7 @@ from sqlalchemy import text
 
 from sadyba.app import create_app
 from sadyba.config import Settings
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from tests.support.databases import REDIS_URL, create_temporary_database
 
 

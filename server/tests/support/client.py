@@ -8,7 +8,7 @@ from threading import Barrier
 
 from flask import current_app, has_app_context
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.accounts.sessions import create_session, create_token
 
 

@@ -4,8 +4,8 @@ from factory import LazyAttribute, Sequence
 from factory.alchemy import SQLAlchemyModelFactory
 
 from sadyba.core.access import Role
-from sadyba.core.database import db
-from sadyba.core.i18n import Language
+from sadyba.core.db.database import db
+from sadyba.core.text.i18n import Language
 from sadyba.features.accounts.models import User
 from sadyba.features.towns.models import House, Town
 

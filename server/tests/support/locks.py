@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from sqlalchemy import text
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from tests.support.live_server import wait_until
 
 BLOCKED_LOCK_COUNT = text(

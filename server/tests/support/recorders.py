@@ -6,10 +6,10 @@ from typing import NamedTuple
 import pytest
 from sqlalchemy import event
 
-from sadyba.core.database import db
-from sadyba.core.jobs import list_due_job_ids, run_job
-from sadyba.core.realtime import get_publisher
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.messaging.jobs import list_due_job_ids, run_job
+from sadyba.core.messaging.realtime import get_publisher
 
 
 class SocketEvent(NamedTuple):

@@ -5,7 +5,7 @@ from uuid import UUID
 from flask_jwt_extended import decode_token
 from sqlalchemy import select
 
-from sadyba.core.queries import require_row
+from sadyba.core.db.queries import require_row
 from sadyba.features.accounts.sessions import load_actor
 
 

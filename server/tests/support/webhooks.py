@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from standardwebhooks.webhooks import Webhook
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from tests.support.client import ApiClient
 
 

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { mergeClasses } from '@/utils/classNames';
 
 export const CODE_LENGTH = 6;

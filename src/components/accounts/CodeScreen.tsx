@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
+import { Button } from '@/components/ui/actions/Button';
+import { Field } from '@/components/ui/fields/Field';
 import { useResendCode, useVerifyCode } from '@/hooks/accounts/useSignIn';
 import { useNow } from '@/hooks/useNow';
 import { getErrorMessage } from '@/services/i18n';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
+import { Button } from '@/components/ui/actions/Button';
+import { Text } from '@/components/ui/content/Text';
+import { TextField } from '@/components/ui/fields/TextField';
 import { useEmailForm } from '@/hooks/accounts/useSignIn';
 
 import { SignInStep } from './SignInStep';

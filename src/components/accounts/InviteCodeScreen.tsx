@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
 import { useJoinForm } from '@/hooks/accounts/useSignIn';
 
 import { SignInStep } from './SignInStep';

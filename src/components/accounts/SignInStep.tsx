@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Button, type ButtonProps } from '@/components/ui/actions/Button';
+import { Text } from '@/components/ui/content/Text';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 
 interface SignInStepProps {
   headline: string;

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Button } from '@/components/ui/actions/Button';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 
 import { LANGUAGE_NAMES, showLanguageMenu } from './showLanguageMenu';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useQueuedPanic } from '@/hooks/alarms/usePanic';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import type { ActiveIncidentResponse } from '@/http/generated/api.schemas';

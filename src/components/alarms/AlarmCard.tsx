@@ -3,10 +3,10 @@ import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/content/Card';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Notice } from '@/components/ui/states/Notice';
 import { TONE_COLORS } from '@/constants/theme';
 import { useAlarmCommand, useAlarmState } from '@/hooks/alarms/useAlarm';
 import { useFreshness } from '@/hooks/alarms/useFreshness';

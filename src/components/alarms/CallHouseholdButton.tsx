@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/actions/IconButton';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { callPhone } from '@/services/phone';
 import { showMenu } from '@/stores/useDialogStore';

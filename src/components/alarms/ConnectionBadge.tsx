@@ -3,7 +3,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/content/Badge';
 import { useFreshness } from '@/hooks/alarms/useFreshness';
 import { useOpenIncidents } from '@/hooks/alarms/useIncidents';
 

@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/states/Notice';
 import { useFreshness } from '@/hooks/alarms/useFreshness';
 import { useOpenIncidents } from '@/hooks/alarms/useIncidents';
 import { useIsManager } from '@/hooks/useSession';

@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useTown } from '@/hooks/towns/useTown';
 import { callPhone } from '@/services/phone';
 

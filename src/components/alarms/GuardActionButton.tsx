@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useAcknowledgeIncident } from '@/hooks/alarms/useIncidents';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 

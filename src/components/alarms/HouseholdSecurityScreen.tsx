@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui/TabScreen';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useFreshness } from '@/hooks/alarms/useFreshness';
 import { useActiveIncident } from '@/hooks/alarms/useIncidents';
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Portal } from '@/components/ui/Portal';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Portal } from '@/components/ui/overlays/Portal';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { closeDialog } from '@/stores/useDialogStore';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
+import { Badge } from '@/components/ui/content/Badge';
+import { Card } from '@/components/ui/content/Card';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 

@@ -5,8 +5,8 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

@@ -3,11 +3,11 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
-import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Spinner } from '@/components/ui/states/Spinner';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { CommandMode } from '@/http/generated/api.schemas';
 import { mergeClasses } from '@/utils/classNames';
 

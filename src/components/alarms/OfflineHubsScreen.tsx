@@ -4,12 +4,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { Row } from '@/components/ui/Row';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Text } from '@/components/ui/content/Text';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { Row } from '@/components/ui/lists/Row';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useOfflineHubs } from '@/hooks/alarms/useIncidents';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';

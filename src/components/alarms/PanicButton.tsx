@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { PANIC_HOLD_MS, usePanicHold, useRaisePanic } from '@/hooks/alarms/usePanic';
 import { usePalette } from '@/hooks/useTheme';
 import { showConfirmation } from '@/stores/useDialogStore';

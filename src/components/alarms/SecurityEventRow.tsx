@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/lists/Row';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';

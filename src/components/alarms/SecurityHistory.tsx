@@ -2,10 +2,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useRefreshSecurity } from '@/hooks/alarms/useAlarm';
 import { useSecurityEvents } from '@/hooks/alarms/useIncidents';
 import { useQueuedPanic } from '@/hooks/alarms/usePanic';

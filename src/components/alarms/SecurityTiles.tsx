@@ -4,7 +4,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StatCard } from '@/components/ui/StatCard';
+import { StatCard } from '@/components/ui/content/StatCard';
 import { useSecurityOverview } from '@/hooks/alarms/useAlarm';
 import { useCameraAvailability } from '@/hooks/cameras/useCameras';
 import { useCalendar } from '@/hooks/useCalendar';

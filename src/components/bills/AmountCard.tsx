@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Card } from '@/components/ui/content/Card';
+import { Text } from '@/components/ui/content/Text';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { formatMoney } from '@/utils/money';
 
 interface AmountCardProps {

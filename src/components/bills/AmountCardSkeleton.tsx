@@ -1,5 +1,5 @@
-import { Card } from '@/components/ui/Card';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { Card } from '@/components/ui/content/Card';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 
 export function AmountCardSkeleton() {
   return (

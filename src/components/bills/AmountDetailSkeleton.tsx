@@ -1,6 +1,6 @@
-import { Card } from '@/components/ui/Card';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { Card } from '@/components/ui/content/Card';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 
 /** The skeleton of a screen that starts with an AmountHeading. */
 export function AmountDetailSkeleton() {

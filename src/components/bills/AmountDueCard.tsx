@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarChart } from '@/components/ui/BarChart';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/actions/Button';
+import { BarChart } from '@/components/ui/content/BarChart';
+import { Notice } from '@/components/ui/states/Notice';
 import { useCheckout } from '@/hooks/bills/usePayments';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';

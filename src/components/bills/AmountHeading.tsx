@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
+import { Badge } from '@/components/ui/content/Badge';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Text } from '@/components/ui/content/Text';
 import type { Tone } from '@/constants/theme';
 import { formatMoney } from '@/utils/money';
 

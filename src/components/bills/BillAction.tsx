@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { isBillOpen } from '@/hooks/bills/billRules';
+import { Button } from '@/components/ui/actions/Button';
+import { isBillOpen } from '@/domain/bills/billRules';
 import { useCheckout } from '@/hooks/bills/usePayments';
 import { useIsManager } from '@/hooks/useSession';
 import type { BillResponse } from '@/http/generated/api.schemas';

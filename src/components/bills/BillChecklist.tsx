@@ -2,11 +2,11 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import type { BillSelection } from '@/hooks/bills/useBillSelection';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BillResponse } from '@/http/generated/api.schemas';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { DayPicker } from '@/components/ui/DayPicker';
-import { Field } from '@/components/ui/Field';
-import { NativePicker } from '@/components/ui/NativePicker';
+import { DayPicker } from '@/components/ui/fields/DayPicker';
+import { Field } from '@/components/ui/fields/Field';
+import { NativePicker } from '@/components/ui/fields/NativePicker';
 import type { BillDates } from '@/hooks/bills/useBillImport';
 import { usePeriodOptions } from '@/hooks/bills/usePeriodOptions';
 

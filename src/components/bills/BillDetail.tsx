@@ -3,12 +3,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Badge } from '@/components/ui/content/Badge';
+import { Card } from '@/components/ui/content/Card';
+import { DetailRow } from '@/components/ui/content/DetailRow';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { Notice } from '@/components/ui/states/Notice';
 import type { Bill } from '@/hooks/bills/useBills';
 import { useCalendar } from '@/hooks/useCalendar';
 import { joinMeta } from '@/utils/text';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CollapsedRows } from '@/components/spreadsheets/CollapsedRows';
-import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { StatCard } from '@/components/ui/StatCard';
+import { StatCard } from '@/components/ui/content/StatCard';
+import { Row } from '@/components/ui/lists/Row';
+import { Notice } from '@/components/ui/states/Notice';
 import type { BillImportResponse } from '@/http/generated/api.schemas';
 import { formatMoney, groupDigits } from '@/utils/money';
 import { joinMeta } from '@/utils/text';

@@ -4,8 +4,8 @@ import House from 'lucide-react-native/icons/house';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '@/components/ui/MenuButton';
-import { isBillDue } from '@/hooks/bills/billRules';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
+import { isBillDue } from '@/domain/bills/billRules';
 import { useVoidBill } from '@/hooks/bills/useBills';
 import type { BillResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Badge } from '@/components/ui/content/Badge';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BillResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';

@@ -3,11 +3,11 @@ import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { Row } from '@/components/ui/Row';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { Row } from '@/components/ui/lists/Row';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useDebtors } from '@/hooks/bills/useBills';
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatMoney } from '@/utils/money';

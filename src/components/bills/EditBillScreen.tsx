@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
 import { useBill } from '@/hooks/bills/useBills';
 import { useRouteId } from '@/hooks/useRouteId';
 

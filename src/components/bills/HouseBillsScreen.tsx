@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { sumAmounts } from '@/hooks/bills/billRules';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { sumAmounts } from '@/domain/bills/billRules';
 import { useOpenBills, useTownBills } from '@/hooks/bills/useBills';
 import { useHouse } from '@/hooks/households/useHouses';
 import { useCalendar } from '@/hooks/useCalendar';

@@ -2,7 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import type { BillResponse } from '@/http/generated/api.schemas';
 
 import { ManualPaymentSheet } from './ManualPaymentSheet';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormSheet } from '@/components/ui/FormSheet';
-import { TextField } from '@/components/ui/TextField';
-import { sumAmounts } from '@/hooks/bills/billRules';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormSheet } from '@/components/ui/overlays/FormSheet';
+import { sumAmounts } from '@/domain/bills/billRules';
 import { useBillSelection } from '@/hooks/bills/useBillSelection';
 import { useManualPaymentForm } from '@/hooks/bills/usePayments';
 import type { BillResponse } from '@/http/generated/api.schemas';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { Text } from '@/components/ui/content/Text';
 import type { ColorToken } from '@/constants/theme';
 import type { BillTotalsResponse } from '@/http/generated/api.schemas';
 import { formatMoney, groupDigits } from '@/utils/money';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { QueryView } from '@/components/ui/QueryView';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { Sheet } from '@/components/ui/Sheet';
-import { sumAmounts } from '@/hooks/bills/billRules';
+import { Button } from '@/components/ui/actions/Button';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
+import { sumAmounts } from '@/domain/bills/billRules';
 import { useOpenBills } from '@/hooks/bills/useBills';
 import { useBillSelection } from '@/hooks/bills/useBillSelection';
 import { useCheckout } from '@/hooks/bills/usePayments';

@@ -5,10 +5,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
+import { DetailRow } from '@/components/ui/content/DetailRow';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';
 import type { PaymentResponse, PaymentStatus } from '@/http/generated/api.schemas';

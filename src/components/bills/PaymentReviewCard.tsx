@@ -3,11 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { DetailRow } from '@/components/ui/content/DetailRow';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PaymentReviewResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';

@@ -2,11 +2,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { DetailSkeleton } from '@/components/ui/states/DetailSkeleton';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { usePaymentReviews } from '@/hooks/bills/usePaymentReviews';
 
 import { PaymentReviewCard } from './PaymentReviewCard';

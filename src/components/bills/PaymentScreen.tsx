@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { QueryScreen } from '@/components/ui/QueryScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { canUndoPayment } from '@/hooks/bills/billRules';
+import { Button } from '@/components/ui/actions/Button';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { canUndoPayment } from '@/domain/bills/billRules';
 import { usePayment } from '@/hooks/bills/usePayments';
 import { useRouteId } from '@/hooks/useRouteId';
 import { useServices } from '@/hooks/useServices';

@@ -3,12 +3,12 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { QueryView } from '@/components/ui/QueryView';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useBillOverview, useHouseholdBills } from '@/hooks/bills/useBills';
 import { useCalendar } from '@/hooks/useCalendar';
 

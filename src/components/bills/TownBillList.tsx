@@ -2,11 +2,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar } from '@/components/ui/ChipBar';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { MonthStepper } from '@/components/ui/MonthStepper';
-import { PagedList } from '@/components/ui/PagedList';
-import { QueryView } from '@/components/ui/QueryView';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { MonthStepper } from '@/components/ui/actions/MonthStepper';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { QueryView } from '@/components/ui/states/QueryView';
 import { useBillTotals, useTownBills } from '@/hooks/bills/useBills';
 import type { BillStatus } from '@/http/generated/api.schemas';
 

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HousePickerSheet } from '@/components/households/HousePickerSheet';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { QueryScreen } from '@/components/ui/QueryScreen';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { Button } from '@/components/ui/actions/Button';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useBillTotals } from '@/hooks/bills/useBills';
 
 import { AmountCardSkeleton } from './AmountCardSkeleton';

@@ -2,12 +2,12 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { DateTile } from '@/components/ui/DateTile';
-import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Badge } from '@/components/ui/content/Badge';
+import { Card } from '@/components/ui/content/Card';
+import { DateTile } from '@/components/ui/content/DateTile';
+import { Text } from '@/components/ui/content/Text';
+import { Notice } from '@/components/ui/states/Notice';
 import { useCancelBooking } from '@/hooks/bookings/useBookings';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { getCancellationDeadline } from '@/hooks/bookings/slots';
+import { Button } from '@/components/ui/actions/Button';
+import { Text } from '@/components/ui/content/Text';
+import { getCancellationDeadline } from '@/domain/bookings/slots';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import type { SlotResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';

@@ -1,6 +1,6 @@
-import { ChipBar } from '@/components/ui/ChipBar';
-import { QueryView } from '@/components/ui/QueryView';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { QueryView } from '@/components/ui/states/QueryView';
 import { useSlotSelection } from '@/hooks/bookings/useSlotSelection';
 import { BottomInsetContext } from '@/hooks/useBottomInset';
 import { invalidateResources } from '@/http/queryClient';

@@ -2,10 +2,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/ui/FormSheet';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormSheet } from '@/components/ui/overlays/FormSheet';
 import { useManagerCancellationForm } from '@/hooks/bookings/useBookings';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BookingResponse } from '@/http/generated/api.schemas';

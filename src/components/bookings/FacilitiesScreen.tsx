@@ -3,11 +3,11 @@ import LandPlot from 'lucide-react-native/icons/land-plot';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { Row } from '@/components/ui/Row';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Badge } from '@/components/ui/content/Badge';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { Row } from '@/components/ui/lists/Row';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useFacilities } from '@/hooks/bookings/useFacilities';
 import { joinMeta } from '@/utils/text';
 

@@ -1,8 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/actions/Button';
+import { Notice } from '@/components/ui/states/Notice';
 import { useSetFacilityActive } from '@/hooks/bookings/useFacilities';
 import type { FacilityResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';

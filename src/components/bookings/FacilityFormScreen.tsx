@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { PickerField } from '@/components/ui/PickerField';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useFacilityForm } from '@/hooks/bookings/useFacilities';
 import type { FacilityResponse } from '@/http/generated/api.schemas';
 import { createFacilityBodyNameMax } from '@/http/generated/validation';

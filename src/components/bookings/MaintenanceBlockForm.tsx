@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { PeriodFields } from '@/components/ui/PeriodFields';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { PeriodFields } from '@/components/ui/fields/PeriodFields';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useMaintenanceBlockForm } from '@/hooks/bookings/useMaintenanceBlockForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { FacilityResponse } from '@/http/generated/api.schemas';

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui/QueryScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useFacilities } from '@/hooks/bookings/useFacilities';
 import { useCalendar } from '@/hooks/useCalendar';
 

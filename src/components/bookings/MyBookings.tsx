@@ -1,9 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar } from '@/components/ui/ChipBar';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useBookings } from '@/hooks/bookings/useBookings';
 import type { BookingSection } from '@/hooks/bookings/useBookingSection';
 

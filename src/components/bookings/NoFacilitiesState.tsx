@@ -3,7 +3,7 @@ import LandPlot from 'lucide-react-native/icons/land-plot';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useIsManager } from '@/hooks/useSession';
 
 export function NoFacilitiesState() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TabScreen } from '@/components/ui/TabScreen';
+import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useBookings } from '@/hooks/bookings/useBookings';
 import { useBookingSection } from '@/hooks/bookings/useBookingSection';
 import { joinMeta } from '@/utils/text';

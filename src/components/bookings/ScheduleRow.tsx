@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
 import { useCancelBooking } from '@/hooks/bookings/useBookings';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BookingResponse } from '@/http/generated/api.schemas';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Text } from '@/components/ui/content/Text';
 import type { ColorToken } from '@/constants/theme';
-import { getSlotState, type SlotState } from '@/hooks/bookings/slots';
+import { getSlotState, type SlotState } from '@/domain/bookings/slots';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SlotResponse } from '@/http/generated/api.schemas';
 import { mergeClasses } from '@/utils/classNames';

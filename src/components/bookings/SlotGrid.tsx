@@ -2,9 +2,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { groupSlotsByDayPart } from '@/hooks/bookings/slots';
+import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { groupSlotsByDayPart } from '@/domain/bookings/slots';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SlotResponse } from '@/http/generated/api.schemas';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 
 const ROW_KEYS = [0, 1, 2];
 const COLUMN_KEYS = [0, 1, 2, 3];

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useCameraForm } from '@/hooks/cameras/useCameras';
 import { type CameraResponse, CameraZone } from '@/http/generated/api.schemas';
 import { createCameraBodyNameMax } from '@/http/generated/validation';

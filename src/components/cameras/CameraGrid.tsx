@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { GRID_COLUMN_COUNT, useCameraRows } from '@/hooks/cameras/useCameras';
 import { useIsManager } from '@/hooks/useSession';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { Card } from '@/components/ui/content/Card';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 
 export function CameraGridSkeleton() {
   return [0, 1, 2].map((rowIndex) => (

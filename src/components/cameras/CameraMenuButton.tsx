@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { useDeleteCamera } from '@/hooks/cameras/useCameras';
 import type { CameraResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Text } from '@/components/ui/content/Text';
 import { useServices } from '@/hooks/useServices';
 import { useIsManager } from '@/hooks/useSession';
 import type { CameraResponse } from '@/http/generated/api.schemas';

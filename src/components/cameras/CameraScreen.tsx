@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui/QueryScreen';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 import { useCamera } from '@/hooks/cameras/useCameras';
 import { useRouteId } from '@/hooks/useRouteId';
 

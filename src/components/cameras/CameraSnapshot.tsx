@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Spinner } from '@/components/ui/states/Spinner';
 import { useSnapshot } from '@/hooks/cameras/useSnapshot';
 import { useCalendar } from '@/hooks/useCalendar';
 

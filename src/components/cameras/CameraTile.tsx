@@ -1,8 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/content/Card';
+import { Text } from '@/components/ui/content/Text';
 import type { CameraResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 

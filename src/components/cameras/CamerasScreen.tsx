@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useIsManager } from '@/hooks/useSession';
 
 import { CameraGrid } from './CameraGrid';

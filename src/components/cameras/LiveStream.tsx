@@ -4,10 +4,10 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
+import { Badge } from '@/components/ui/content/Badge';
+import { Text } from '@/components/ui/content/Text';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { Spinner } from '@/components/ui/states/Spinner';
 import { usePlayback } from '@/hooks/cameras/usePlayback';
 import { useServices } from '@/hooks/useServices';
 import { getApiUrl } from '@/http/client';

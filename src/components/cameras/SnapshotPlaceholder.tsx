@@ -3,8 +3,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 
 export function SnapshotPlaceholder({ reason }: { reason: 'noSignal' | 'offline' }) {
   const { t } = useTranslation();

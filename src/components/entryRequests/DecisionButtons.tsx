@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useDecideEntryRequest } from '@/hooks/entryRequests/useEntryRequests';
 
 interface DecisionButtonsProps {

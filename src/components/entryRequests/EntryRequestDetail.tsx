@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { GuestHeading } from '@/components/passes/GuestHeading';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { Button } from '@/components/ui/actions/Button';
+import { Card } from '@/components/ui/content/Card';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useCancelEntryRequest, useWaitingTime } from '@/hooks/entryRequests/useEntryRequests';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { HouseField } from '@/components/households/HouseField';
 import { GuestFields } from '@/components/passes/GuestFields';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { useEntryRequestForm } from '@/hooks/entryRequests/useEntryRequests';
 
 export function EntryRequestFormScreen() {

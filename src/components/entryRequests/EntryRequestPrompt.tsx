@@ -8,9 +8,9 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GuestHeading } from '@/components/passes/GuestHeading';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/constants/theme';
 import { useWaitingTime } from '@/hooks/entryRequests/useEntryRequests';
 import type { EntryRequestResponse } from '@/http/generated/api.schemas';

@@ -2,9 +2,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { Notice } from '@/components/ui/states/Notice';
 import type { EntryRequestContact } from '@/http/generated/api.schemas';
 import { callPhone } from '@/services/phone';
 

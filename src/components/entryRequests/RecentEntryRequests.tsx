@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { TONE_COLORS } from '@/constants/theme';
 import { useRecentEntryRequests } from '@/hooks/entryRequests/useEntryRequests';
 import { usePassText } from '@/hooks/passes/usePassText';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { TONE_COLORS } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import type { EntryRequestResponse } from '@/http/generated/api.schemas';

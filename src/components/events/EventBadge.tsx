@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/content/Badge';
 import type { EventResponse } from '@/http/generated/api.schemas';
 
 const STATUS_TONES = { ongoing: 'info', ended: 'neutral', cancelled: 'danger' } as const;

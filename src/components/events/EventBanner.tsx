@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/content/Icon';
 import { TONE_COLORS } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import type { EventCategory } from '@/http/generated/api.schemas';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { DateTile } from '@/components/ui/DateTile';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/content/Card';
+import { DateTile } from '@/components/ui/content/DateTile';
+import { Text } from '@/components/ui/content/Text';
 import { isEventActive } from '@/hooks/events/useEvents';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { EventResponse } from '@/http/generated/api.schemas';

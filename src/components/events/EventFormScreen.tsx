@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
-import { PeriodFields } from '@/components/ui/PeriodFields';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { PeriodFields } from '@/components/ui/fields/PeriodFields';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { useEventForm } from '@/hooks/events/useEvents';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { EventDetailResponse } from '@/http/generated/api.schemas';

@@ -3,7 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { useCancelEvent } from '@/hooks/events/useEvents';
 import { showConfirmation } from '@/stores/useDialogStore';
 

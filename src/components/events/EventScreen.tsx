@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui/QueryScreen';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 import { useEvent } from '@/hooks/events/useEvents';
 import { useRouteId } from '@/hooks/useRouteId';
 

@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar } from '@/components/ui/ChipBar';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useEvents } from '@/hooks/events/useEvents';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';

@@ -2,9 +2,9 @@ import Languages from 'lucide-react-native/icons/languages';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { useFaqItemForm } from '@/hooks/faq/useFaq';
 import type { FaqItemResponse } from '@/http/generated/api.schemas';
 import {

@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/actions/Button';
+import { IconButton } from '@/components/ui/actions/IconButton';
 import { useDeleteFaqItem } from '@/hooks/faq/useFaq';
 import { showConfirmation } from '@/stores/useDialogStore';
 

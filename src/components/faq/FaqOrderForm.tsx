@@ -4,11 +4,11 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import type { FaqEntry } from '@/hooks/faq/faqEntries';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import type { FaqEntry } from '@/domain/faq/faqEntries';
 import { useFaqOrderForm } from '@/hooks/faq/useFaq';
 
 export function FaqOrderForm({ entries }: { entries: FaqEntry[] }) {

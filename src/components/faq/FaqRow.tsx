@@ -3,11 +3,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import type { FaqEntry } from '@/hooks/faq/faqEntries';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
+import type { FaqEntry } from '@/domain/faq/faqEntries';
 import { useIsManager } from '@/hooks/useSession';
 
 import { FaqItemActions } from './FaqItemActions';

@@ -7,13 +7,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SearchInput } from '@/components/ui/SearchInput';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { SearchInput } from '@/components/ui/fields/SearchInput';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useFaqEntries } from '@/hooks/faq/useFaq';
 import { useIsManager, useUser } from '@/hooks/useSession';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 
 export function FaqSkeleton() {
   return (

@@ -4,10 +4,10 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Field } from '@/components/ui/fields/Field';
 import type { FormFieldProps } from '@/components/ui/types';
 import { useAttachmentPicker } from '@/hooks/files/useAttachmentPicker';
 import type { Attachment } from '@/services/attachments';

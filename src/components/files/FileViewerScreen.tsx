@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { QueryView } from '@/components/ui/QueryView';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 import { useDownloadedFile } from '@/hooks/files/useDownloadedFile';
 import { useRouteId } from '@/hooks/useRouteId';
 import { useServices } from '@/hooks/useServices';

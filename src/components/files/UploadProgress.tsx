@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { useUploadStore } from '@/stores/useUploadStore';
 
 /** Covers its parent with the percentage while the attachment uploads. */

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { StatCard } from '@/components/ui/StatCard';
+import { StatCard } from '@/components/ui/content/StatCard';
 import type { BillSummary } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActiveIncidentBanner } from '@/components/alarms/ActiveIncidentBanner';
 import { Feed } from '@/components/posts/Feed';
-import { IconButton } from '@/components/ui/IconButton';
-import { TabScreen } from '@/components/ui/TabScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useHome } from '@/hooks/home/useHome';
 import { useIsManager } from '@/hooks/useSession';
 

@@ -2,10 +2,10 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { Card } from '@/components/ui/content/Card';
+import { Notice } from '@/components/ui/states/Notice';
+import { Skeleton } from '@/components/ui/states/Skeleton';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 interface HomeSummaryPlaceholderProps {

@@ -10,8 +10,8 @@ import Siren from 'lucide-react-native/icons/siren';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import type { HomeResponse } from '@/http/generated/api.schemas';
 
 // The server stops counting a queue here.

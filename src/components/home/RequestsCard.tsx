@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 
-import { StatCard } from '@/components/ui/StatCard';
+import { StatCard } from '@/components/ui/content/StatCard';
 import type { RequestSummary } from '@/http/generated/api.schemas';
 
 export function RequestsCard({ requests }: { requests: RequestSummary }) {

@@ -8,10 +8,10 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsManager } from '@/hooks/useSession';
 import { mergeClasses } from '@/utils/classNames';
 

@@ -1,9 +1,9 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Avatar } from '@/components/ui/content/Avatar';
+import { Row } from '@/components/ui/lists/Row';
 import { callPhone } from '@/services/phone';
 
 interface ContactRowProps {

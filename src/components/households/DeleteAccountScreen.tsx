@@ -9,12 +9,12 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { Button } from '@/components/ui/actions/Button';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { getResolutionPath, useDeleteAccount } from '@/hooks/households/useDeleteAccount';
 import { useUser } from '@/hooks/useSession';
 import { getErrorMessage } from '@/services/i18n';

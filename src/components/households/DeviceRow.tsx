@@ -2,8 +2,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Row } from '@/components/ui/lists/Row';
 import { useSignOutDevice } from '@/hooks/households/useDevices';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SessionResponse } from '@/http/generated/api.schemas';

@@ -1,11 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { PagedList } from '@/components/ui/PagedList';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Text } from '@/components/ui/content/Text';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useDevices, useSignOutOtherDevices } from '@/hooks/households/useDevices';
 import { showConfirmation } from '@/stores/useDialogStore';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '@/components/ui/Field';
-import { SelectBox } from '@/components/ui/SelectBox';
+import { Field } from '@/components/ui/fields/Field';
+import { SelectBox } from '@/components/ui/fields/SelectBox';
 import type { FormFieldProps } from '@/components/ui/types';
 import { useHouse } from '@/hooks/households/useHouses';
 

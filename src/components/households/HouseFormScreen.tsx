@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useHouseForm } from '@/hooks/households/useHouses';
 import type { HouseDetailResponse } from '@/http/generated/api.schemas';
 

@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { FileCard } from '@/components/spreadsheets/FileCard';
 import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { ImportPreviewView } from '@/components/spreadsheets/ImportPreviewView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { StatCard } from '@/components/ui/StatCard';
+import { StatCard } from '@/components/ui/content/StatCard';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useHouseImport } from '@/hooks/households/useHouseImport';
 import { HouseColumnMeaning, type HouseImportResponse } from '@/http/generated/api.schemas';
 

@@ -1,4 +1,4 @@
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import type { HouseResponse } from '@/http/generated/api.schemas';
 
 import { HousePicker } from './HousePicker';

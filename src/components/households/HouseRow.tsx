@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/lists/Row';
 import type { HouseResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 

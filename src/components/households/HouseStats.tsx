@@ -4,7 +4,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StatCard } from '@/components/ui/StatCard';
+import { StatCard } from '@/components/ui/content/StatCard';
 import type { HouseDetailResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
 

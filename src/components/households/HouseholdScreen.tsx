@@ -2,9 +2,9 @@ import Crown from 'lucide-react-native/icons/crown';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { refreshMembership } from '@/hooks/households/useMembers';
 import { useUser } from '@/hooks/useSession';
 

@@ -8,13 +8,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ChipBar } from '@/components/ui/ChipBar';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { SearchInput } from '@/components/ui/SearchInput';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { Button } from '@/components/ui/actions/Button';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { SearchInput } from '@/components/ui/fields/SearchInput';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useHouses } from '@/hooks/households/useHouses';
 
 import { HouseRow } from './HouseRow';

@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useCreateInvite } from '@/hooks/households/useInvites';
 import type { Role } from '@/http/generated/api.schemas';
 import { showMenu } from '@/stores/useDialogStore';

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Button } from '@/components/ui/actions/Button';
+import { Card } from '@/components/ui/content/Card';
+import { Text } from '@/components/ui/content/Text';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { PALETTES } from '@/constants/theme';
 import { useRevokeInvite, useShareInvite } from '@/hooks/households/useInvites';
 import { useCalendar } from '@/hooks/useCalendar';

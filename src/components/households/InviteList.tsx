@@ -3,10 +3,10 @@ import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useInvites } from '@/hooks/households/useInvites';
 import { type MemberFilter, useMembers } from '@/hooks/households/useMembers';
 import { useCalendar } from '@/hooks/useCalendar';

@@ -6,13 +6,13 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { Button } from '@/components/ui/actions/Button';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { QueryView } from '@/components/ui/states/QueryView';
 import { useHouses } from '@/hooks/households/useHouses';
 import { useShareInviteSheet } from '@/hooks/households/useInvites';
 

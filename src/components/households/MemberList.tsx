@@ -1,11 +1,11 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { type MemberFilter, useMembers } from '@/hooks/households/useMembers';
 
 import { MemberRow } from './MemberRow';

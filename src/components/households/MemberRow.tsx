@@ -4,11 +4,11 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { Spinner } from '@/components/ui/Spinner';
+import { Avatar } from '@/components/ui/content/Avatar';
+import { Badge } from '@/components/ui/content/Badge';
+import { Icon } from '@/components/ui/content/Icon';
+import { Row } from '@/components/ui/lists/Row';
+import { Spinner } from '@/components/ui/states/Spinner';
 import { useAssignOwner, useRemoveMember } from '@/hooks/households/useMembers';
 import { useUser } from '@/hooks/useSession';
 import type { MemberResponse } from '@/http/generated/api.schemas';

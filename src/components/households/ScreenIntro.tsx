@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Text } from '@/components/ui/content/Text';
 import type { Tone } from '@/constants/theme';
 
 interface ScreenIntroProps {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { refreshMembership } from '@/hooks/households/useMembers';
 
 import { InviteButton } from './InviteButton';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow } from '@/components/ui/DetailRow';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { TextField } from '@/components/ui/TextField';
+import { DetailRow } from '@/components/ui/content/DetailRow';
+import { TextField } from '@/components/ui/fields/TextField';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useTownForm } from '@/hooks/households/useTownForm';
 import type { TownResponse } from '@/http/generated/api.schemas';
 

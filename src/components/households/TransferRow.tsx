@@ -1,8 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { Spinner } from '@/components/ui/Spinner';
+import { Row } from '@/components/ui/lists/Row';
+import { Spinner } from '@/components/ui/states/Spinner';
 import { useTransferHouse } from '@/hooks/households/useHouses';
 import type { HouseResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';

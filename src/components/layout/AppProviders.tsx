@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { PALETTES } from '@/constants/theme';
 import { useAppearance } from '@/hooks/useAppearance';
 import { SessionManagerContext } from '@/hooks/useSession';

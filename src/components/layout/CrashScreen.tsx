@@ -4,8 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useAppearance } from '@/hooks/useAppearance';
 import { reportError } from '@/services/crashReports';
 

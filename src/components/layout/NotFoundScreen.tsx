@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

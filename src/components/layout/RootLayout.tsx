@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { OverlayHost } from '@/components/ui/OverlayHost';
+import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useSessionStore } from '@/stores/useSessionStore';
 

@@ -10,7 +10,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
 import { GuardWatcher } from '@/components/alarms/GuardWatcher';
-import { type Tab, TabBar } from '@/components/ui/TabBar';
+import { type Tab, TabBar } from '@/components/ui/screens/TabBar';
 import { useUser } from '@/hooks/useSession';
 
 export function TabsLayout() {

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/content/Card';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Text } from '@/components/ui/content/Text';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 
 interface LegalDocumentProps {
   title: string;

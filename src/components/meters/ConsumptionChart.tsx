@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarChart } from '@/components/ui/BarChart';
-import { Text } from '@/components/ui/Text';
-import { formatValue, getTotalConsumption } from '@/hooks/meters/readings';
+import { BarChart } from '@/components/ui/content/BarChart';
+import { Text } from '@/components/ui/content/Text';
+import { formatValue, getTotalConsumption } from '@/domain/meters/readings';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { MeterReadingResponse, MeterUtility } from '@/http/generated/api.schemas';
 import { capitalizeText } from '@/utils/dates';

@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
 import { useMeter, useMeterReadings } from '@/hooks/meters/useMeters';
 import { useRouteId } from '@/hooks/useRouteId';
 

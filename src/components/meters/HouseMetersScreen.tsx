@@ -5,11 +5,11 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
-import { PagedList } from '@/components/ui/PagedList';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { Notice } from '@/components/ui/states/Notice';
 import { useCanEditMeters, useMeters } from '@/hooks/meters/useMeters';
 import { useCalendar } from '@/hooks/useCalendar';
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Button } from '@/components/ui/actions/Button';
+import { Card } from '@/components/ui/content/Card';
 import type { MeterResponse } from '@/http/generated/api.schemas';
 
 import { MeterRow } from './MeterRow';

@@ -3,11 +3,11 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { Button } from '@/components/ui/actions/Button';
+import { Card } from '@/components/ui/content/Card';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useCanEditMeters, useMeterReadings } from '@/hooks/meters/useMeters';
 import type { MeterResponse } from '@/http/generated/api.schemas';
 import { invalidateResources } from '@/http/queryClient';

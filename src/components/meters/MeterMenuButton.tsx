@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { useDeleteMeter, useSetMeterActive } from '@/hooks/meters/useMeters';
 import type { MeterResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';

@@ -2,11 +2,11 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { MonthStepper } from '@/components/ui/MonthStepper';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { MonthStepper } from '@/components/ui/actions/MonthStepper';
+import { Card } from '@/components/ui/content/Card';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { Text } from '@/components/ui/content/Text';
 import { useExportReadings } from '@/hooks/meters/useMeterReport';
 import type { MeterReportResponse } from '@/http/generated/api.schemas';
 

@@ -5,12 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { listOpenPeriods } from '@/hooks/meters/readings';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { listOpenPeriods } from '@/domain/meters/readings';
 import { useMeterReport, useMeterSubmissions } from '@/hooks/meters/useMeterReport';
 import { useCalendar } from '@/hooks/useCalendar';
 import { invalidateResources } from '@/http/queryClient';

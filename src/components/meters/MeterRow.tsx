@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { UTILITY_TILES } from '@/components/bills/billAppearance';
-import { Row, type RowProps } from '@/components/ui/Row';
+import { Row, type RowProps } from '@/components/ui/lists/Row';
 import { useIsManager } from '@/hooks/useSession';
 import type { MeterResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

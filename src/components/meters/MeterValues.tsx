@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
-import { formatValue } from '@/hooks/meters/readings';
+import { Badge } from '@/components/ui/content/Badge';
+import { Text } from '@/components/ui/content/Text';
+import { formatValue } from '@/domain/meters/readings';
 import type { MeterResponse } from '@/http/generated/api.schemas';
 
 const STATUS_TONES = { due: 'warning', submitted: 'success', inactive: 'neutral' } as const;

@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { HouseField } from '@/components/households/HouseField';
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchField } from '@/components/ui/SwitchField';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { SwitchField } from '@/components/ui/fields/SwitchField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useNewMeterForm } from '@/hooks/meters/useMeters';
 import { useResetHiddenField } from '@/hooks/useResetHiddenField';
 import { useIsManager } from '@/hooks/useSession';

@@ -2,9 +2,9 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { computeConsumption, formatValue } from '@/hooks/meters/readings';
+import { Text } from '@/components/ui/content/Text';
+import { TextField } from '@/components/ui/fields/TextField';
+import { computeConsumption, formatValue } from '@/domain/meters/readings';
 import type { ReadingValues } from '@/hooks/meters/useReadingForm';
 
 interface ReadingFieldProps {

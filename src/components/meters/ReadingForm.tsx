@@ -2,11 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchField } from '@/components/ui/SwitchField';
-import { listUnsubmittedPeriods } from '@/hooks/meters/readings';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { SwitchField } from '@/components/ui/fields/SwitchField';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { listUnsubmittedPeriods } from '@/domain/meters/readings';
 import { useReadingForm } from '@/hooks/meters/useReadingForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { MeterReadingResponse, MeterResponse } from '@/http/generated/api.schemas';

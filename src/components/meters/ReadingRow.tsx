@@ -3,8 +3,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { canHouseholdEdit, formatValue, getTotalConsumption } from '@/hooks/meters/readings';
+import { Row } from '@/components/ui/lists/Row';
+import { canHouseholdEdit, formatValue, getTotalConsumption } from '@/domain/meters/readings';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';
 import type { MeterReadingResponse, MeterResponse } from '@/http/generated/api.schemas';

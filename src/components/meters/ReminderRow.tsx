@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { useMeterSettings } from '@/hooks/meters/useMeterReport';
 
 import { ReminderSheet } from './ReminderSheet';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/ui/FormSheet';
-import { PickerField } from '@/components/ui/PickerField';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { FormSheet } from '@/components/ui/overlays/FormSheet';
 import { REMINDER_OFF, useReminderForm } from '@/hooks/meters/useMeterReport';
 import type { MeterSettings } from '@/http/generated/api.schemas';
 import { updateMeterSettingsBodyReminderDayMaxOne } from '@/http/generated/validation';

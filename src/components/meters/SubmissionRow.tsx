@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/lists/Row';
 import type { MeterSubmissionResponse } from '@/http/generated/api.schemas';
 
 export function SubmissionRow({ submission }: { submission: MeterSubmissionResponse }) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { computeConsumption } from '@/hooks/meters/readings';
+import { computeConsumption } from '@/domain/meters/readings';
 import type { MeterReadingResponse, MeterResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
 import { createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Avatar } from '@/components/ui/content/Avatar';
+import { Text } from '@/components/ui/content/Text';
 import { useUnblockAuthor } from '@/hooks/moderation/useBlockedAuthors';
 import type { BlockedAuthorResponse } from '@/http/generated/api.schemas';
 

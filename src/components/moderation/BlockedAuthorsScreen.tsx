@@ -1,11 +1,11 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useBlockedAuthors } from '@/hooks/moderation/useBlockedAuthors';
 
 import { BlockedAuthorRow } from './BlockedAuthorRow';

@@ -3,8 +3,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton, type MenuButtonProps } from '@/components/ui/MenuButton';
-import { type Author, canBlockAuthor, canReportAuthor } from '@/hooks/moderation/permissions';
+import { MenuButton, type MenuButtonProps } from '@/components/ui/actions/MenuButton';
+import { type Author, canBlockAuthor, canReportAuthor } from '@/domain/moderation/permissions';
 import { useBlockAuthor } from '@/hooks/moderation/useBlockedAuthors';
 import type { ReportTarget } from '@/hooks/moderation/useReports';
 import { useUser } from '@/hooks/useSession';

@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useResolveReport } from '@/hooks/moderation/useReports';
 import type { ReportResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';

@@ -4,11 +4,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Badge } from '@/components/ui/content/Badge';
+import { Card } from '@/components/ui/content/Card';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { ReportResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

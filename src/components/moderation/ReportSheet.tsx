@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormSheet } from '@/components/ui/FormSheet';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormSheet } from '@/components/ui/overlays/FormSheet';
 import { type ReportTarget, useReportForm } from '@/hooks/moderation/useReports';
 import { ReportReason } from '@/http/generated/api.schemas';
 import { createReportBodyDetailsMax } from '@/http/generated/validation';

@@ -2,12 +2,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
-import { ChipBar } from '@/components/ui/ChipBar';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { Card } from '@/components/ui/content/Card';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 import { useReports } from '@/hooks/moderation/useReports';
 import type { ReportStatus } from '@/http/generated/api.schemas';
 

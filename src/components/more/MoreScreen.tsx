@@ -8,11 +8,11 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import { PushRefusedNotice } from '@/components/notifications/PushRefusedNotice';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { TabScreen } from '@/components/ui/TabScreen';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useUser } from '@/hooks/useSession';
 
 import { ProfileCard } from './ProfileCard';

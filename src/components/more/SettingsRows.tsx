@@ -5,8 +5,8 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 
 import { LANGUAGE_NAMES, showLanguageMenu } from '@/components/accounts/showLanguageMenu';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { showMenu } from '@/stores/useDialogStore';
 import { type Appearance, usePreferencesStore } from '@/stores/usePreferencesStore';
 

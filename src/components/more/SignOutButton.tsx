@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { useSessionManager } from '@/hooks/useSession';
 import { showConfirmation } from '@/stores/useDialogStore';

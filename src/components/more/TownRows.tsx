@@ -8,8 +8,8 @@ import Users from 'lucide-react-native/icons/users';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { useTown } from '@/hooks/towns/useTown';
 import { useUser } from '@/hooks/useSession';
 import { callPhone } from '@/services/phone';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
 import { useMarkNotificationRead } from '@/hooks/notifications/useNotifications';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { NotificationResponse } from '@/http/generated/api.schemas';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { SwitchRow } from '@/components/ui/lists/SwitchRow';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import {
   useNotificationSettings,
   useUpdateMutedCategories,

@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/states/Notice';
 import { useIsPushRefused } from '@/hooks/notifications/useNotifications';
 
 export function PushRefusedNotice() {

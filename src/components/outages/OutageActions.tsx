@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import type { ActiveOutageStatus } from '@/hooks/outages/outageStatus';
+import { Button } from '@/components/ui/actions/Button';
+import type { ActiveOutageStatus } from '@/domain/outages/outageStatus';
 import { useEndOutage } from '@/hooks/outages/useOutages';
 import { showConfirmation } from '@/stores/useDialogStore';
 

@@ -1,13 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { InstantField } from '@/components/ui/InstantField';
-import { PeriodFields } from '@/components/ui/PeriodFields';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchField } from '@/components/ui/SwitchField';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { InstantField } from '@/components/ui/fields/InstantField';
+import { PeriodFields } from '@/components/ui/fields/PeriodFields';
+import { SwitchField } from '@/components/ui/fields/SwitchField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useOutageForm } from '@/hooks/outages/useOutages';
 import type { OutageResponse } from '@/http/generated/api.schemas';
 import { createOutageBodyDescriptionMax } from '@/http/generated/validation';

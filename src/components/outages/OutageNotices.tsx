@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
-import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { isActiveStatus } from '@/hooks/outages/outageStatus';
+import { Notice } from '@/components/ui/states/Notice';
+import { isActiveStatus } from '@/domain/outages/outageStatus';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import type { OutageResponse } from '@/http/generated/api.schemas';
 import { cacheDetail } from '@/http/queryClient';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/lists/Row';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { OutageResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

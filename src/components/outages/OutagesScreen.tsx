@@ -4,12 +4,12 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { getOutageStatus } from '@/hooks/outages/outageStatus';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { getOutageStatus } from '@/domain/outages/outageStatus';
 import { useOutages } from '@/hooks/outages/useOutages';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';

@@ -6,7 +6,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 
 import type { Tone } from '@/constants/theme';
-import { getOutageStatus } from '@/hooks/outages/outageStatus';
+import { getOutageStatus } from '@/domain/outages/outageStatus';
 import type { OutageKind, OutageResponse, OutageStatus } from '@/http/generated/api.schemas';
 import type { TownCalendar } from '@/utils/dates';
 

@@ -2,9 +2,9 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/actions/Button';
+import { Card } from '@/components/ui/content/Card';
+import { Notice } from '@/components/ui/states/Notice';
 import { useAdmission } from '@/hooks/passes/useAdmission';
 import { usePassText } from '@/hooks/passes/usePassText';
 import { ApiError } from '@/http/errors';

@@ -3,9 +3,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar } from '@/components/ui/ChipBar';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { usePassEntries } from '@/hooks/passes/usePassEntries';
 import { useCalendar } from '@/hooks/useCalendar';
 

@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/lists/Row';
 import { usePassText } from '@/hooks/passes/usePassText';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';

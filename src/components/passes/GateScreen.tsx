@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBadge } from '@/components/alarms/ConnectionBadge';
 import { UrgentIncidentCards } from '@/components/alarms/UrgentIncidentCards';
 import { RecentEntryRequests } from '@/components/entryRequests/RecentEntryRequests';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { TabScreen } from '@/components/ui/TabScreen';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useActivePasses } from '@/hooks/passes/usePasses';
 import { invalidateResources } from '@/http/queryClient';
 

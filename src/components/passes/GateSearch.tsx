@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { SearchInput } from '@/components/ui/SearchInput';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Text } from '@/components/ui/content/Text';
+import { SearchInput } from '@/components/ui/fields/SearchInput';
 import { usePassSearch } from '@/hooks/passes/useGate';
 
 import { AdmissionCard } from './AdmissionCard';

@@ -1,7 +1,7 @@
 import type { Control, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
 import { createPassBodyGuestNameMax, createPassBodyPlateMaxOne } from '@/http/generated/validation';
 
 interface GuestValues {

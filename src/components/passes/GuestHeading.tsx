@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { usePassText } from '@/hooks/passes/usePassText';
 
 import { LicensePlate } from './LicensePlate';

@@ -5,10 +5,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { getPassState, isUsable } from '@/hooks/passes/passValidity';
+import { Button } from '@/components/ui/actions/Button';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { getPassState, isUsable } from '@/domain/passes/passValidity';
 import { useRevokePass } from '@/hooks/passes/usePasses';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Text } from '@/components/ui/content/Text';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 
 export function LicensePlate({ plate }: { plate: string }) {
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Button } from '@/components/ui/actions/Button';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { usePassEntries } from '@/hooks/passes/usePassEntries';
 
 import { EntryRow } from './EntryRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { usePassForm } from '@/hooks/passes/usePassForm';
 
 import { GuestFields } from './GuestFields';

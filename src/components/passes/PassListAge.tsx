@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { useActivePasses } from '@/hooks/passes/usePasses';
 import { usePassText } from '@/hooks/passes/usePassText';
 import { useCalendar } from '@/hooks/useCalendar';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { getPassState } from '@/hooks/passes/passValidity';
+import { Row } from '@/components/ui/lists/Row';
+import { getPassState } from '@/domain/passes/passValidity';
 import { usePassText } from '@/hooks/passes/usePassText';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
-import { QueryScreen } from '@/components/ui/QueryScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { Card } from '@/components/ui/content/Card';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 import { usePass } from '@/hooks/passes/usePasses';
 import { useRouteId } from '@/hooks/useRouteId';
 import { useUser } from '@/hooks/useSession';

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useUser } from '@/hooks/useSession';
 
 import { ActivePassList } from './ActivePassList';

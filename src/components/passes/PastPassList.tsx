@@ -1,8 +1,8 @@
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { usePastPasses } from '@/hooks/passes/usePasses';
 
 import { PassRow } from './PassRow';

@@ -4,8 +4,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { usePassText } from '@/hooks/passes/usePassText';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useOfflineQueue, useQueueItems } from '@/hooks/useOfflineQueue';

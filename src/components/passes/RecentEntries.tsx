@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { usePassEntries } from '@/hooks/passes/usePassEntries';
 
 import { EntryRow } from './EntryRow';

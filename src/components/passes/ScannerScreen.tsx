@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useScannedPass } from '@/hooks/passes/useGate';
 import { useServices } from '@/hooks/useServices';
 import { goBack } from '@/services/navigation';

@@ -1,9 +1,9 @@
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { DayField } from '@/components/ui/DayField';
-import { InstantField } from '@/components/ui/InstantField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { DayField } from '@/components/ui/fields/DayField';
+import { InstantField } from '@/components/ui/fields/InstantField';
 import { MAX_DAYS_AHEAD, type PassFormValues } from '@/hooks/passes/usePassForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import { PassType } from '@/http/generated/api.schemas';

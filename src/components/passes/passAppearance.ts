@@ -8,7 +8,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import User from 'lucide-react-native/icons/user';
 
 import type { Tone } from '@/constants/theme';
-import type { PassState } from '@/hooks/passes/passValidity';
+import type { PassState } from '@/domain/passes/passValidity';
 
 export const STATE_APPEARANCE: Record<PassState, { icon: LucideIcon; tone: Tone }> = {
   active: { icon: QrCode, tone: 'success' },

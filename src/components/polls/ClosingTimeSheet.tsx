@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/ui/FormSheet';
-import { InstantField } from '@/components/ui/InstantField';
+import { InstantField } from '@/components/ui/fields/InstantField';
+import { FormSheet } from '@/components/ui/overlays/FormSheet';
 import { useClosingTimeForm } from '@/hooks/polls/usePolls';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PollResponse } from '@/http/generated/api.schemas';

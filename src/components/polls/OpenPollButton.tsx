@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useUpdatePollStatus } from '@/hooks/polls/usePolls';
 import { showConfirmation } from '@/stores/useDialogStore';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/content/Badge';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PollResponse, PollStatus } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

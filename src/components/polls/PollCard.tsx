@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
-import { getFraction, getPollStatus } from '@/hooks/polls/pollResults';
+import { Card } from '@/components/ui/content/Card';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { Text } from '@/components/ui/content/Text';
+import { getFraction, getPollStatus } from '@/domain/polls/pollResults';
 import type { PollResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 

@@ -3,11 +3,11 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
-import { getPollStatus, listLeadingOptions } from '@/hooks/polls/pollResults';
+import { Text } from '@/components/ui/content/Text';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { Notice } from '@/components/ui/states/Notice';
+import { getPollStatus, listLeadingOptions } from '@/domain/polls/pollResults';
 import { useVote } from '@/hooks/polls/useVote';
 import { useNow } from '@/hooks/useNow';
 import { useIsManager } from '@/hooks/useSession';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { InstantField } from '@/components/ui/InstantField';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchField } from '@/components/ui/SwitchField';
-import { TextField } from '@/components/ui/TextField';
+import { InstantField } from '@/components/ui/fields/InstantField';
+import { SwitchField } from '@/components/ui/fields/SwitchField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { usePollForm } from '@/hooks/polls/usePolls';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PollResponse } from '@/http/generated/api.schemas';

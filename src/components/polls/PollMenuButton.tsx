@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { useDeletePoll, useUpdatePollStatus } from '@/hooks/polls/usePolls';
 import type { PollResponse } from '@/http/generated/api.schemas';
 import { type MenuItem, showConfirmation } from '@/stores/useDialogStore';

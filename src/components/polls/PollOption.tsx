@@ -3,11 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { getFraction } from '@/hooks/polls/pollResults';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { Text } from '@/components/ui/content/Text';
+import { getFraction } from '@/domain/polls/pollResults';
 import type { PollOptionResponse } from '@/http/generated/api.schemas';
 import { mergeClasses } from '@/utils/classNames';
 

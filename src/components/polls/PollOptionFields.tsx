@@ -4,10 +4,10 @@ import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
+import { Button } from '@/components/ui/actions/Button';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Text } from '@/components/ui/content/Text';
+import { TextField } from '@/components/ui/fields/TextField';
 import type { PollForm } from '@/hooks/polls/usePolls';
 import {
   createPollBodyOptionsItemLabelMax,

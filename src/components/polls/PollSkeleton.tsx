@@ -1,5 +1,5 @@
-import { Card } from '@/components/ui/Card';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { Card } from '@/components/ui/content/Card';
+import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 
 export function PollSkeleton() {
   return ['w-4/5', 'w-3/5'].map((width) => (

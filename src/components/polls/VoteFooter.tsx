@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Text } from '@/components/ui/content/Text';
 import type { Vote } from '@/hooks/polls/useVote';
 import type { PollResponse } from '@/http/generated/api.schemas';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { listLeadingOptions } from '@/hooks/polls/pollResults';
+import { listLeadingOptions } from '@/domain/polls/pollResults';
 import type { PollResponse } from '@/http/generated/api.schemas';
 import type { TownCalendar } from '@/utils/dates';
 

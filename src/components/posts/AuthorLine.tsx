@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { Text } from '@/components/ui/Text';
+import { Avatar } from '@/components/ui/content/Avatar';
+import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { joinMeta } from '@/utils/text';
 

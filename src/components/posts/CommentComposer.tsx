@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Composer } from '@/components/ui/Composer';
+import { Composer } from '@/components/ui/fields/Composer';
 import { useCreateComment } from '@/hooks/posts/useComments';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { createCommentBodyTextMax } from '@/http/generated/validation';

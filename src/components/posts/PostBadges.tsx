@@ -3,7 +3,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/content/Badge';
 import type { PostResponse } from '@/http/generated/api.schemas';
 
 export function PostBadges({ post }: { post: PostResponse }) {

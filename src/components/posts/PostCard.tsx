@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FileImage } from '@/components/files/FileImage';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Badge } from '@/components/ui/content/Badge';
+import { Card } from '@/components/ui/content/Card';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PostResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

@@ -1,12 +1,12 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
-import { PagedList } from '@/components/ui/PagedList';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { Text } from '@/components/ui/content/Text';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { Notice } from '@/components/ui/states/Notice';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useComments } from '@/hooks/posts/useComments';
 import { useMarkPostReadOnMount } from '@/hooks/posts/usePosts';
 import type { PostResponse } from '@/http/generated/api.schemas';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { usePostForm } from '@/hooks/posts/usePosts';
 import type { PostResponse } from '@/http/generated/api.schemas';
 import {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FileImage } from '@/components/files/FileImage';
-import { Badge } from '@/components/ui/Badge';
-import { ThemeScope } from '@/components/ui/ThemeScope';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Badge } from '@/components/ui/content/Badge';
+import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { useServices } from '@/hooks/useServices';
 import type { FileResponse } from '@/http/generated/api.schemas';
 import { openFileViewer } from '@/services/fileViewer';

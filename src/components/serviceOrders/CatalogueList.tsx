@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useCatalogue } from '@/hooks/serviceOrders/useCatalogue';
 import { useIsManager } from '@/hooks/useSession';
 import { invalidateResources } from '@/http/queryClient';

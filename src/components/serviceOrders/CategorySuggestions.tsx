@@ -1,7 +1,7 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ChipBar } from '@/components/ui/ChipBar';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
 import type { FormFieldProps } from '@/components/ui/types';
 import { listCategories, useCatalogue } from '@/hooks/serviceOrders/useCatalogue';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import { useSetOrderStatus } from '@/hooks/serviceOrders/useOrders';
 import { useIsManager } from '@/hooks/useSession';
 import type { ServiceOrderResponse } from '@/http/generated/api.schemas';

@@ -2,12 +2,12 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import { ContactRow } from '@/components/households/ContactRow';
-import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
-import { IconTile } from '@/components/ui/IconTile';
-import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/content/Card';
+import { DetailRow } from '@/components/ui/content/DetailRow';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Text } from '@/components/ui/content/Text';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { Notice } from '@/components/ui/states/Notice';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';
 import type { ServiceOrderResponse } from '@/http/generated/api.schemas';

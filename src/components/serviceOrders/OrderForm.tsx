@@ -1,10 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { useOrderForm } from '@/hooks/serviceOrders/useOrders';
 import type { ServiceItemResponse } from '@/http/generated/api.schemas';
 import { createServiceOrderBodyCommentMax } from '@/http/generated/validation';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui/QueryScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { isOrderOpen, useOrder } from '@/hooks/serviceOrders/useOrders';
 import { useRouteId } from '@/hooks/useRouteId';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/content/Badge';
 import type { ServiceOrderStatus } from '@/http/generated/api.schemas';
 
 import { ORDER_STATUS_TONES } from './appearance';

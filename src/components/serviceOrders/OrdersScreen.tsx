@@ -3,10 +3,10 @@ import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { type OrderFilter, useOrders } from '@/hooks/serviceOrders/useOrders';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { MoneyField } from '@/components/ui/MoneyField';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchField } from '@/components/ui/SwitchField';
-import { TextField } from '@/components/ui/TextField';
+import { MoneyField } from '@/components/ui/fields/MoneyField';
+import { SwitchField } from '@/components/ui/fields/SwitchField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useServiceItemForm } from '@/hooks/serviceOrders/useCatalogue';
 import type { ServiceItemResponse } from '@/http/generated/api.schemas';
 import {

@@ -2,9 +2,9 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field } from '@/components/ui/Field';
-import { IconTile } from '@/components/ui/IconTile';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Field } from '@/components/ui/fields/Field';
 import type { FormFieldProps } from '@/components/ui/types';
 import { ServiceIcon } from '@/http/generated/api.schemas';
 import { mergeClasses } from '@/utils/classNames';

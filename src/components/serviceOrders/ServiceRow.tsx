@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
 import type { ServiceItemResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
 import { joinMeta } from '@/utils/text';

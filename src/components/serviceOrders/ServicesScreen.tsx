@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { TabScreen } from '@/components/ui/TabScreen';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useIsManager } from '@/hooks/useSession';
 
 import { CatalogueList } from './CatalogueList';

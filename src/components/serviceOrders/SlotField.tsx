@@ -2,11 +2,11 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DayPicker } from '@/components/ui/DayPicker';
-import { Field } from '@/components/ui/Field';
-import { NativePicker } from '@/components/ui/NativePicker';
+import { DayPicker } from '@/components/ui/fields/DayPicker';
+import { Field } from '@/components/ui/fields/Field';
+import { NativePicker } from '@/components/ui/fields/NativePicker';
 import type { FormFieldProps } from '@/components/ui/types';
-import { getOrderDayRange, listSlots, moveSlotToDay } from '@/hooks/serviceOrders/slots';
+import { getOrderDayRange, listSlots, moveSlotToDay } from '@/domain/serviceOrders/slots';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 

@@ -1,13 +1,13 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
-import { Sheet } from '@/components/ui/Sheet';
-import { Spinner } from '@/components/ui/Spinner';
+import { Avatar } from '@/components/ui/content/Avatar';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
+import { Spinner } from '@/components/ui/states/Spinner';
 import { useAssignRequest, useManagers } from '@/hooks/serviceRequests/useRequests';
 import { useUser } from '@/hooks/useSession';
 import type { RequestResponse } from '@/http/generated/api.schemas';

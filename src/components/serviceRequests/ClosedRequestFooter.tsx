@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/actions/Button';
+import { Notice } from '@/components/ui/states/Notice';
 import { useIsManager } from '@/hooks/useSession';
 
 export function ClosedRequestFooter() {

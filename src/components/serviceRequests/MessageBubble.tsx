@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { type Attachment, isImage } from '@/services/attachments';
 import { mergeClasses } from '@/utils/classNames';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { AttachmentTile } from '@/components/files/AttachmentTile';
-import { Composer } from '@/components/ui/Composer';
-import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { IconButton } from '@/components/ui/actions/IconButton';
+import { Composer } from '@/components/ui/fields/Composer';
+import { Notice } from '@/components/ui/states/Notice';
 import { useAttachmentPicker } from '@/hooks/files/useAttachmentPicker';
 import { useMessageDraft } from '@/hooks/serviceRequests/useMessageDraft';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UploadProgress } from '@/components/files/UploadProgress';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { type Attachment, isLocalAttachment } from '@/services/attachments';
 import { openFileViewer } from '@/services/fileViewer';
 import { joinMeta } from '@/utils/text';

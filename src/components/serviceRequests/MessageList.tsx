@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { QueryView } from '@/components/ui/QueryView';
-import { Spinner } from '@/components/ui/Spinner';
+import { QueryView } from '@/components/ui/states/QueryView';
+import { Spinner } from '@/components/ui/states/Spinner';
 import { GUTTER } from '@/constants/theme';
 import { type ChatEntry, useChat } from '@/hooks/serviceRequests/useChat';
 import { useIsManager } from '@/hooks/useSession';

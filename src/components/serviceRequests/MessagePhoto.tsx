@@ -1,6 +1,6 @@
 import { FileImage } from '@/components/files/FileImage';
 import { UploadProgress } from '@/components/files/UploadProgress';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
 import { type Attachment, isLocalAttachment } from '@/services/attachments';
 import { openFileViewer } from '@/services/fileViewer';
 import { mergeClasses } from '@/utils/classNames';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { PickerField } from '@/components/ui/PickerField';
-import { TextField } from '@/components/ui/TextField';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { MAX_FILE_MEGABYTES } from '@/constants/limits';
 import { useRequestForm } from '@/hooks/serviceRequests/useRequests';
 import { RequestCategory } from '@/http/generated/api.schemas';

@@ -3,9 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { showErrorToast } from '@/services/i18n';
 import type { QueueItem } from '@/services/queue/types';

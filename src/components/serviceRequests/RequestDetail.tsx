@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StackScreen } from '@/components/ui/StackScreen';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import type { RequestDetailResponse } from '@/http/generated/api.schemas';
 
 import { MessageComposer } from './MessageComposer';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { DetailRow } from '@/components/ui/content/DetailRow';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { RequestDetailResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

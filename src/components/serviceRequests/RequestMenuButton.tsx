@@ -3,7 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { useUpdateRequestStatus } from '@/hooks/serviceRequests/useRequests';
 import { useIsManager } from '@/hooks/useSession';
 import type { RequestDetailResponse, RequestStatus } from '@/http/generated/api.schemas';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { listProgressSteps } from '@/hooks/serviceRequests/timeline';
+import { Text } from '@/components/ui/content/Text';
+import { listProgressSteps } from '@/domain/serviceRequests/timeline';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { RequestDetailResponse } from '@/http/generated/api.schemas';
 

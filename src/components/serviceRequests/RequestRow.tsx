@@ -4,11 +4,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Badge } from '@/components/ui/content/Badge';
+import { Icon } from '@/components/ui/content/Icon';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';
 import type { RequestResponse } from '@/http/generated/api.schemas';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/content/Badge';
 import { useIsManager } from '@/hooks/useSession';
 import type { RequestStatus } from '@/http/generated/api.schemas';
 

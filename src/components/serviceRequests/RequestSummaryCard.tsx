@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/content/Card';
+import { Text } from '@/components/ui/content/Text';
 import { useIsManager } from '@/hooks/useSession';
 import type { RequestDetailResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';

@@ -1,9 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Card } from '@/components/ui/content/Card';
+import { Text } from '@/components/ui/content/Text';
 import { useUpdateRequestStatus } from '@/hooks/serviceRequests/useRequests';
 import { useCalendar } from '@/hooks/useCalendar';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/ui/FormSheet';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormSheet } from '@/components/ui/overlays/FormSheet';
 import { useBorrowReasonForm } from '@/hooks/sharing/useBorrows';
 import { setBorrowStatusBodyReasonMaxOne } from '@/http/generated/validation';
 

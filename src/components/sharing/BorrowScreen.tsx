@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
 import { useBorrow } from '@/hooks/sharing/useBorrows';
 import { useRouteId } from '@/hooks/useRouteId';
 

@@ -3,10 +3,10 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar } from '@/components/ui/ChipBar';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { PagedList } from '@/components/ui/lists/PagedList';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useBorrows } from '@/hooks/sharing/useBorrows';
 import { useIsManager } from '@/hooks/useSession';
 import type { BorrowFilter } from '@/http/generated/api.schemas';

@@ -2,11 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { MonthStepper } from '@/components/ui/MonthStepper';
-import { Text } from '@/components/ui/Text';
-import { filterOverlappingPeriods, getDayPeriod, listCalendarDays } from '@/hooks/sharing/periods';
+import { MonthStepper } from '@/components/ui/actions/MonthStepper';
+import { Badge } from '@/components/ui/content/Badge';
+import { Card } from '@/components/ui/content/Card';
+import { Text } from '@/components/ui/content/Text';
+import {
+  filterOverlappingPeriods,
+  getDayPeriod,
+  listCalendarDays,
+} from '@/domain/sharing/intervals';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BusyPeriodResponse } from '@/http/generated/api.schemas';
 import { capitalizeText, MONTH_FORMAT } from '@/utils/dates';

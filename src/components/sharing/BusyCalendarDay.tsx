@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { mergeClasses } from '@/utils/classNames';
 import { joinMeta } from '@/utils/text';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
+import { Badge } from '@/components/ui/content/Badge';
+import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import type { SharedItemResponse } from '@/http/generated/api.schemas';

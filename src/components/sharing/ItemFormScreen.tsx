@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useSharedItemForm } from '@/hooks/sharing/useSharedItems';
 import { SharedItemKind, type SharedItemResponse } from '@/http/generated/api.schemas';
 import {

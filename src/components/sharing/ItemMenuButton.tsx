@@ -4,7 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { useSetItemActive } from '@/hooks/sharing/useSharedItems';
 import type { SharedItemResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';

@@ -3,7 +3,7 @@ import Drill from 'lucide-react-native/icons/drill';
 import { View } from 'react-native';
 
 import { FileImage } from '@/components/files/FileImage';
-import { Icon } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/content/Icon';
 import type { FileResponse, SharedItemKind } from '@/http/generated/api.schemas';
 import { mergeClasses } from '@/utils/classNames';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { isBorrowTooLong } from '@/hooks/sharing/periods';
+import { isBorrowTooLong } from '@/domain/sharing/intervals';
 import type { BorrowResponse, SharedItemResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
 import { createPage, listCalls, mockApi, NETWORK_FAILURE } from '@/testing/mockApi';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/actions/Button';
+import { Text } from '@/components/ui/content/Text';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 
 const COLLAPSED_ROW_COUNT = 5;
 

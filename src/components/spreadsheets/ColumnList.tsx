@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Icon } from '@/components/ui/content/Icon';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import type { Option } from '@/components/ui/types';
 import type { ImportColumn } from '@/hooks/spreadsheets/useSpreadsheetImport';
 import { showMenu } from '@/stores/useDialogStore';

@@ -1,9 +1,9 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 
 interface FileCardProps {
   name: string;

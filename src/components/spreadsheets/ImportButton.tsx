@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/actions/Button';
 import type { ImportPreview, SpreadsheetImport } from '@/hooks/spreadsheets/useSpreadsheetImport';
 
 interface ImportButtonProps<Preview extends ImportPreview> {

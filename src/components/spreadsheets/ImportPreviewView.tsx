@@ -2,8 +2,8 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryView } from '@/components/ui/QueryView';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { QueryView } from '@/components/ui/states/QueryView';
 import type { Option } from '@/components/ui/types';
 import type { ImportPreview, SpreadsheetImport } from '@/hooks/spreadsheets/useSpreadsheetImport';
 import { isTemporaryError } from '@/http/errors';

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/lists/Row';
 import type { ImportPreview } from '@/hooks/spreadsheets/useSpreadsheetImport';
 import type { ProblemSeverity } from '@/http/generated/api.schemas';
 

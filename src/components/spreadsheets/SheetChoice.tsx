@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar } from '@/components/ui/ChipBar';
-import { Field } from '@/components/ui/Field';
+import { ChipBar } from '@/components/ui/actions/ChipBar';
+import { Field } from '@/components/ui/fields/Field';
 import type { ImportPreview } from '@/hooks/spreadsheets/useSpreadsheetImport';
 
 interface SheetChoiceProps {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getDefaultBillDates } from '@/domain/bills/billRules';
 import { useSpreadsheetImport } from '@/hooks/spreadsheets/useSpreadsheetImport';
 import { useCalendar } from '@/hooks/useCalendar';
 import { importBills } from '@/http/generated/api';
@@ -8,7 +9,6 @@ import type { BillImportForm, BillImportResponse } from '@/http/generated/api.sc
 import { goBack } from '@/services/navigation';
 import { showToast } from '@/stores/useToastStore';
 
-import { getDefaultBillDates } from './billRules';
 import { BILL_RESOURCES } from './useBills';
 
 export type BillDates = Pick<BillImportForm, 'period' | 'dueDate'>;

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
+import { isBillDue } from '@/domain/bills/billRules';
 import type { BillResponse } from '@/http/generated/api.schemas';
-
-import { isBillDue } from './billRules';
 
 export interface BillSelection {
   selectedBills: BillResponse[];

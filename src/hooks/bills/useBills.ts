@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Resource } from '@/constants/resources';
+import { getDefaultBillDates } from '@/domain/bills/billRules';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -25,8 +26,6 @@ import { createBillBody } from '@/http/generated/validation';
 import { fetchAllItems } from '@/http/pagination';
 import { getInitialItemOptions, PERSISTED } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
-
-import { getDefaultBillDates } from './billRules';
 
 /** Home shows the amount due, and the house detail its debt. */
 export const BILL_RESOURCES: [Resource, ...Resource[]] = ['bills', 'home', 'houses'];

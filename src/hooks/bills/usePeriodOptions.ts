@@ -1,6 +1,5 @@
+import { shiftPeriod } from '@/domain/bills/billRules';
 import { useCalendar } from '@/hooks/useCalendar';
-
-import { shiftPeriod } from './billRules';
 
 const FUTURE_MONTH_COUNT = 2;
 const OPTION_COUNT = 36;

@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { filterFutureSlots, isSlotFree } from '@/domain/bookings/slots';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
@@ -9,7 +10,6 @@ import { useNow } from '@/hooks/useNow';
 import { createBooking, listSlots } from '@/http/generated/api';
 import type { BookingCreate, SlotResponse } from '@/http/generated/api.schemas';
 
-import { filterFutureSlots, isSlotFree } from './slots';
 import { useFacilities } from './useFacilities';
 
 type ChosenSlot = Omit<BookingCreate, 'clientId'>;

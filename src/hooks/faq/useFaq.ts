@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { type FaqEntry, localizeFaqItem, searchFaqEntries } from '@/domain/faq/faqEntries';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import type { QueryState } from '@/hooks/usePagedQuery';
@@ -21,8 +22,6 @@ import { PERSISTED } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 import { normalizeValues } from '@/services/validation';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
-
-import { type FaqEntry, localizeFaqItem, searchFaqEntries } from './faqEntries';
 
 const NO_TRANSLATIONS: FaqTranslations = { uk: null, en: null };
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { formatValueInput, listOpenPeriods } from '@/domain/meters/readings';
 import { type ApiForm, useApiForm } from '@/hooks/useApiForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useServices } from '@/hooks/useServices';
@@ -15,8 +16,6 @@ import { type Attachment, uploadAttachments } from '@/services/attachments';
 import { getErrorMessage, i18n } from '@/services/i18n';
 import { goBack } from '@/services/navigation';
 import { showConfirmation } from '@/stores/useDialogStore';
-
-import { formatValueInput, listOpenPeriods } from './readings';
 
 export interface ReadingValues {
   period: string;

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getPassState } from '@/domain/passes/passValidity';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
@@ -11,7 +12,6 @@ import type { PassResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 import { showToast } from '@/stores/useToastStore';
 
-import { getPassState } from './passValidity';
 import { storeEndedPass, useEndedPasses } from './useEndedPasses';
 
 // Shorter than the default timeout, because a car is waiting and the queue takes over.

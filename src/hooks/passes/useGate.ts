@@ -1,12 +1,17 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import {
+  buildPassIndex,
+  parsePassCode,
+  type PassIndex,
+  searchPasses,
+} from '@/domain/passes/passSearch';
 import { hasErrorCode } from '@/http/errors';
 import { lookUpPass } from '@/http/generated/api';
 import type { PassLookup, PassResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
-import { buildPassIndex, parsePassCode, type PassIndex, searchPasses } from './passSearch';
 import { useEndedPasses } from './useEndedPasses';
 import { useActivePasses } from './usePasses';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import type { PassState } from '@/domain/passes/passValidity';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PassResponse } from '@/http/generated/api.schemas';
-
-import type { PassState } from './passValidity';
 
 /** `482 915` */
 export function formatPassCode(code: string): string {

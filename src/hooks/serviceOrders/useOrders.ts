@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { getDefaultSlot } from '@/domain/serviceOrders/slots';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -19,8 +20,6 @@ import type {
 } from '@/http/generated/api.schemas';
 import { createServiceOrderBody, setServiceOrderStatusBody } from '@/http/generated/validation';
 import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
-
-import { getDefaultSlot } from './slots';
 
 const FILTER_PARAMS = {
   open: { isOpen: true },

@@ -2,6 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import {
+  getDefaultBorrowPeriod,
+  isBorrowTooLong,
+  MAX_BORROW_HOURS,
+} from '@/domain/sharing/intervals';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -11,8 +16,6 @@ import type { BorrowFilter, BorrowResponse, BorrowStatus } from '@/http/generate
 import { createBorrowBody, setBorrowStatusBody } from '@/http/generated/validation';
 import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 import { showToast } from '@/stores/useToastStore';
-
-import { getDefaultBorrowPeriod, isBorrowTooLong, MAX_BORROW_HOURS } from './periods';
 
 export function useBorrows(filter: BorrowFilter) {
   return usePagedQuery({

@@ -5,8 +5,8 @@ from typing import Any
 from sqlalchemy import JSON, ColumnElement, and_, case, literal_column, select
 
 from sadyba.core.access import Role
-from sadyba.core.database import HouseholdRecord
-from sadyba.core.queries import build_json_array
+from sadyba.core.db.database import HouseholdRecord
+from sadyba.core.db.queries import build_json_array
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.towns.models import House

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sadyba.core.access import Role
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
 
 
 def publish_member_change(town_id: UUID, household_id: UUID | None) -> None:

@@ -8,12 +8,12 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, Role, require_role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.i18n import Language
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record
+from sadyba.core.text.i18n import Language
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.events import publish_member_change
 from sadyba.features.accounts.models import Invite, User
 from sadyba.features.accounts.queries import IS_MEMBER, build_invite_scope

@@ -6,10 +6,10 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import Base, Record, TownRecord
-from sadyba.core.i18n import Language
-from sadyba.core.text import normalize_search_text
+from sadyba.core.db.database import Base, Record, TownRecord
+from sadyba.core.text.i18n import Language
+from sadyba.core.text.normalization import normalize_search_text
+from sadyba.core.time.clock import get_now
 from sadyba.integrations.push_gateway import PushPlatform
 
 

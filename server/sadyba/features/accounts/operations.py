@@ -3,10 +3,10 @@ from uuid import UUID
 from flask_babel import gettext as _
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import InvalidFieldError
-from sadyba.core.queries import load_record
-from sadyba.core.updates import apply_changes
 from sadyba.features.accounts.models import User, UserSession
 from sadyba.features.accounts.schemas import ProfileUpdate
 from sadyba.features.accounts.sessions import end_sessions, set_push_token

@@ -1,9 +1,9 @@
 from uuid import UUID
 
 from sadyba.core.access import ALL_ROLES, MANAGERS, OWNERS, Actor, Anonymous
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page, PageQuery
-from sadyba.core.rate_limits import limiter
+from sadyba.core.db.pagination import Page, PageQuery
+from sadyba.core.http.rate_limits import limiter
+from sadyba.core.http.router import Router
 from sadyba.features.accounts import invites, operations, queries, sessions, sign_in
 from sadyba.features.accounts.schemas import (
     InviteCreate,

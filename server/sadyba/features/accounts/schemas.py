@@ -8,8 +8,7 @@ from flask_babel import gettext as _
 from pydantic import AfterValidator
 
 from sadyba.core.access import Role
-from sadyba.core.i18n import Language
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import (
     BlankAsNone,
     CreateSchema,
@@ -20,7 +19,8 @@ from sadyba.core.schemas import (
     build_value_error,
     limit_text,
 )
-from sadyba.core.text import normalize_code
+from sadyba.core.text.i18n import Language
+from sadyba.core.text.normalization import normalize_code
 from sadyba.integrations.push_gateway import PushPlatform
 
 

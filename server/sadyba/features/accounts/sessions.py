@@ -10,13 +10,13 @@ from jwt import Key
 from sqlalchemy import ColumnElement, delete, select, update
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import acquire_lock, db
-from sadyba.core.error_handlers import build_error_response
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.queries import RECORD_ID, AnySelect
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import UnauthorizedError
-from sadyba.core.queries import RECORD_ID, AnySelect
-from sadyba.core.realtime import disconnect_socket
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.http.error_handlers import build_error_response
+from sadyba.core.messaging.realtime import disconnect_socket
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import SocketConnection, User, UserSession
 from sadyba.features.towns.models import House, Town
 from sadyba.integrations.push_gateway import PushPlatform

@@ -9,12 +9,12 @@ from flask_babel import gettext as _
 from sqlalchemy import func, select, update
 
 from sadyba.config import get_settings
-from sadyba.core.clock import get_now
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import ConflictError, InvalidFieldError, RateLimitError
-from sadyba.core.i18n import Language
-from sadyba.core.jobs import enqueue_job
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.messaging.jobs import enqueue_job
+from sadyba.core.text.i18n import Language
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.invites import find_invite, redeem_invite
 from sadyba.features.accounts.models import (
     FailureKind,

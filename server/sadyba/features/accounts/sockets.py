@@ -12,9 +12,10 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import delete
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import ApiError
-from sadyba.core.realtime import (
+from sadyba.core.messaging.realtime import (
     get_household_room,
     get_role_room,
     get_town_room,
@@ -22,7 +23,6 @@ from sadyba.core.realtime import (
     room_scopes,
     socketio,
 )
-from sadyba.core.transaction import commit_transaction
 from sadyba.features.accounts.models import SocketConnection
 from sadyba.features.accounts.sessions import load_actor
 

@@ -5,10 +5,10 @@ from flask_babel import force_locale
 from flask_babel import gettext as _
 from sqlalchemy import delete
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import handle_job, run_periodically
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.messaging.jobs import handle_job, run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import SignInCode, SignInFailure, UserSession
 from sadyba.features.accounts.sessions import SESSION_IDLE_TIMEOUT, end_sessions
 from sadyba.features.accounts.sign_in import SEND_SIGN_IN_MAIL_JOB, derive_code

@@ -6,8 +6,8 @@ from uuid import UUID
 from flask_babel import gettext as _
 
 from sadyba.core.access import GUARDS, Role
-from sadyba.core.database import db
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.db.database import db
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
 from sadyba.features.alarms.models import SecurityEvent, SecurityEventType
 from sadyba.features.notifications.audiences import match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory

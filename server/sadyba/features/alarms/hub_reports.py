@@ -7,9 +7,9 @@ from uuid import UUID
 from pydantic import JsonValue
 from sqlalchemy import select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import acquire_lock, db
-from sadyba.core.realtime import get_household_room, publish_event
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.messaging.realtime import get_household_room, publish_event
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.incidents import close_incident, open_incident
 from sadyba.features.alarms.models import (
     AlarmCommand,

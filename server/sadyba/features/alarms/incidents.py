@@ -8,12 +8,12 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import build_parameters, load_record
 from sadyba.core.errors import ConflictError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.jobs import enqueue_job
-from sadyba.core.queries import build_parameters, load_record
+from sadyba.core.messaging.jobs import enqueue_job
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.announcements import (
     notify_guards,
     notify_household,

@@ -8,13 +8,13 @@ from pydantic import ValidationError
 from sqlalchemy import delete, select
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db, get_one
+from sadyba.core.db.database import db, get_one
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import ConflictError, UpstreamError, UpstreamTimeoutError
-from sadyba.core.text import truncate_text
-from sadyba.core.transaction import commit_transaction
-from sadyba.core.validation import convert_validation_error
-from sadyba.core.webhooks import accept_delivery
+from sadyba.core.http.validation import convert_validation_error
+from sadyba.core.http.webhooks import accept_delivery
+from sadyba.core.text.normalization import truncate_text
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.hub_reports import COMMAND_LIFETIME, apply_hub_report
 from sadyba.features.alarms.models import AlarmCommand, AlarmMode
 from sadyba.features.alarms.schemas import CommandMode, HubEventType, HubReport, HubWebhook

@@ -6,8 +6,8 @@ from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sadyba.core.access import HOUSEHOLD, Actor, Role
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import (
     ACTOR_HOUSE_ID,
     ACTOR_HOUSEHOLD_ID,
     ACTOR_TOWN_ID,

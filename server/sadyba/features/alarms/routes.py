@@ -3,8 +3,8 @@ from uuid import UUID
 from flask import request
 
 from sadyba.core.access import ALL_ROLES, GUARDS, HOUSEHOLD, MANAGERS, Actor, Anonymous
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page, PageQuery
+from sadyba.core.db.pagination import Page, PageQuery
+from sadyba.core.http.router import Router
 from sadyba.features.alarms import incidents, operations, queries
 from sadyba.features.alarms.incidents import load_incident
 from sadyba.features.alarms.schemas import (

@@ -8,7 +8,7 @@ from pydantic import (
     JsonValue,
 )
 
-from sadyba.core.pagination import Page, PageQuery
+from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, LenientInstant, Name, Schema, limit_text
 from sadyba.features.alarms.models import AlarmMode, SecurityEventSource, SecurityEventType
 

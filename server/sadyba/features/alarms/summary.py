@@ -6,7 +6,7 @@ from pydantic import Field
 from sqlalchemy import ColumnElement, Integer, cast, func, literal, null, select
 
 from sadyba.core.access import HOUSEHOLD, Role
-from sadyba.core.queries import build_json_object
+from sadyba.core.db.queries import build_json_object
 from sadyba.core.schemas import Schema
 from sadyba.features.alarms.queries import (
     ACTIVE_INCIDENT,

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from sqlalchemy import delete, update
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import handle_job, run_periodically
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.messaging.jobs import handle_job, run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.announcements import publish_incident_change
 from sadyba.features.alarms.incidents import FORWARD_EMERGENCY_JOB, PUSH_REPEAT_INTERVAL
 from sadyba.features.alarms.models import AlarmCommand, SecurityEvent

@@ -4,7 +4,7 @@ import re
 from decimal import ROUND_HALF_UP, Decimal
 from math import isfinite
 
-from sadyba.core.sheet_files import Cell
+from sadyba.spreadsheets.sheet_files import Cell
 
 MAX_AMOUNT_TEXT_LENGTH = 40
 CURRENCY = r"(?:грн|гривень|гривні|гривня|uah|₴)\.?"

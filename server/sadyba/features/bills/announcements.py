@@ -7,8 +7,8 @@ from uuid import UUID
 from flask_babel import gettext as _
 
 from sadyba.core.access import MANAGERS, Role
-from sadyba.core.formatting import format_day, format_money
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.text.formatting import format_day, format_money
 from sadyba.features.bills.models import Bill, Payment, Utility
 from sadyba.features.notifications.audiences import match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory

@@ -7,11 +7,11 @@ from pydantic import ValidationError
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db, get_one
-from sadyba.core.queries import load_record
-from sadyba.core.validation import convert_validation_error
-from sadyba.core.webhooks import accept_delivery
+from sadyba.core.db.database import db, get_one
+from sadyba.core.db.queries import load_record
+from sadyba.core.http.validation import convert_validation_error
+from sadyba.core.http.webhooks import accept_delivery
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.announcements import announce_review, publish_bill_change
 from sadyba.features.bills.models import (
     Bill,

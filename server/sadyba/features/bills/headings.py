@@ -4,10 +4,10 @@ import re
 from functools import lru_cache
 
 from sadyba.core.schemas import MAX_NAME_LENGTH
-from sadyba.core.spreadsheets import TOTAL_WORD
-from sadyba.core.text import normalize_search_text, truncate_text
+from sadyba.core.text.normalization import normalize_search_text, truncate_text
 from sadyba.features.bills.import_schemas import BillColumnMeaning as Meaning
 from sadyba.features.bills.models import Utility
+from sadyba.spreadsheets.tables import TOTAL_WORD
 
 
 def compile_stems(*stems: str) -> re.Pattern[str]:

@@ -7,19 +7,9 @@ from uuid import UUID
 
 from flask_babel import gettext as _
 
-from sadyba.core.formatting import format_money
-from sadyba.core.import_previews import ImportProblem, build_date_error, build_error, build_notice
 from sadyba.core.schemas import MAX_AMOUNT_KOPECKS
-from sadyba.core.sheet_files import Cell, Row
-from sadyba.core.spreadsheets import (
-    TOTAL_LABEL,
-    TOTAL_WORD,
-    format_cell,
-    is_date_cell,
-    list_texts,
-    quote_cell,
-)
-from sadyba.core.text import normalize_code, normalize_search_text
+from sadyba.core.text.formatting import format_money
+from sadyba.core.text.normalization import normalize_code, normalize_search_text
 from sadyba.features.bills import amounts
 from sadyba.features.bills.announcements import get_charge_name
 from sadyba.features.bills.headings import build_label, recognize_utility
@@ -27,6 +17,16 @@ from sadyba.features.bills.import_layout import BillColumn, Layout, get_column_n
 from sadyba.features.bills.models import Utility
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
+from sadyba.spreadsheets.previews import ImportProblem, build_date_error, build_error, build_notice
+from sadyba.spreadsheets.sheet_files import Cell, Row
+from sadyba.spreadsheets.tables import (
+    TOTAL_LABEL,
+    TOTAL_WORD,
+    format_cell,
+    is_date_cell,
+    list_texts,
+    quote_cell,
+)
 
 # Identifies a bill within a period.
 ChargeKey = tuple[UUID, Utility, str]

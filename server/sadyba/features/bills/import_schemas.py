@@ -3,10 +3,10 @@ from typing import Annotated
 
 from pydantic import Field
 
-from sadyba.core.import_previews import ImportColumn, ImportForm, ImportPreview
-from sadyba.core.months import Period
 from sadyba.core.schemas import Day, Schema
+from sadyba.core.time.months import Period
 from sadyba.features.bills.models import Utility
+from sadyba.spreadsheets.previews import ImportColumn, ImportForm, ImportPreview
 
 
 class BillColumnMeaning(StrEnum):

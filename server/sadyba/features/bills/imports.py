@@ -11,20 +11,11 @@ from flask_babel import gettext as _
 from sqlalchemy import ARRAY, Integer, Text, Uuid, func, insert, literal, select, update
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.formatting import format_money
-from sadyba.core.import_previews import (
-    MAX_LISTED_PROBLEMS,
-    ImportProblem,
-    build_error,
-    build_notice,
-    build_preview_fields,
-    read_form_table,
-    require_no_errors,
-)
-from sadyba.core.queries import fetch_rows
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import fetch_rows
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.text.formatting import format_money
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.announcements import (
     BILLS_PATH,
     build_due_content,
@@ -52,6 +43,15 @@ from sadyba.features.bills.status import BILL_STATUS, BillStatus
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_houses
 from sadyba.features.towns.models import House
+from sadyba.spreadsheets.previews import (
+    MAX_LISTED_PROBLEMS,
+    ImportProblem,
+    build_error,
+    build_notice,
+    build_preview_fields,
+    read_form_table,
+    require_no_errors,
+)
 
 
 class ExistingBill(NamedTuple):

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import Base, HouseholdRecord, TownRecord
+from sadyba.core.db.database import Base, HouseholdRecord, TownRecord
 
 LIST_ORDER = ("period", "house_sort_key", "created_at", "id")
 OPEN_ROWS = text("paid_at IS NULL AND voided_at IS NULL")

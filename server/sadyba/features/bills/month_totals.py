@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Text, bindparam, delete, func, insert, select, true
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
-from sadyba.core.months import get_current_period
-from sadyba.core.queries import ACTOR_TOWN_ID, TODAY, require_row
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import ACTOR_TOWN_ID, TODAY, require_row
 from sadyba.core.summaries import Summary
+from sadyba.core.time.months import get_current_period
 from sadyba.features.bills.models import Bill, BillTotal
 from sadyba.features.bills.schemas import BillTotalsQuery, BillTotalsResponse
 from sadyba.features.bills.status import IS_OPEN, IS_PAID, IS_PENDING, IS_VOID, sum_amounts

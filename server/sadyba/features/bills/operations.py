@@ -5,12 +5,12 @@ from sqlalchemy import Connection, event, inspect, select, update
 from sqlalchemy.orm import Mapper
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record, require_row
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record, require_row
-from sadyba.core.updates import apply_changes
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.announcements import announce_bill, get_bill_path, publish_bill_change
 from sadyba.features.bills.models import Bill, Utility
 from sadyba.features.bills.queries import build_bill_scope

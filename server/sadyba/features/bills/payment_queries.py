@@ -5,8 +5,8 @@ from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import (
     ACTOR_TOWN_ID,
     RECORD_ID,
     AnySelect,

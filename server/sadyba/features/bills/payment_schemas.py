@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, LenientInstant, OptionalName, Schema, limit_text
 from sadyba.features.bills.models import (
     PaymentEventType,

@@ -7,11 +7,11 @@ from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, select
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import build_household_scope, build_parameters, load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import build_household_scope, build_parameters, load_record
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.announcements import notify_payer, publish_bill_change
 from sadyba.features.bills.models import Bill, Payment, PaymentItem, PaymentMethod, PaymentStatus
 from sadyba.features.bills.operations import lock_bills, require_open

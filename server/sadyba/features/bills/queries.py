@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, Uuid, and_, bindparam, case, select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import (
     RECORD_ID,
     AnySelect,
     build_household_scope,

@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.months import Period
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Day, Kopecks, OptionalName, Schema
+from sadyba.core.time.months import Period
 from sadyba.features.bills.models import Utility
 from sadyba.features.bills.payment_schemas import PaymentRecord
 from sadyba.features.bills.status import BillStatus

@@ -5,7 +5,7 @@ from enum import StrEnum
 
 from sqlalchemy import ColumnElement, and_, case, func, or_
 
-from sadyba.core.queries import NOW, TODAY
+from sadyba.core.db.queries import NOW, TODAY
 from sadyba.features.bills.models import Bill, Payment, PaymentConfirmation, PaymentStatus
 
 PENDING_DURATION = timedelta(hours=48)

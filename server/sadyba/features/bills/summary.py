@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
-from sadyba.core.queries import (
+from sadyba.core.db.queries import (
     ACTOR_HOUSE_ID,
     ACTOR_HOUSEHOLD_ID,
     ACTOR_TOWN_ID,

@@ -3,9 +3,8 @@
 from sqlalchemy import any_, func, select
 
 from sadyba.core.access import Actor
-from sadyba.core.months import get_current_period, shift_period
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import (
     ACTOR_HOUSEHOLD_ID,
     ACTOR_TOWN_ID,
     TODAY,
@@ -13,6 +12,7 @@ from sadyba.core.queries import (
     build_limit,
     require_row,
 )
+from sadyba.core.time.months import get_current_period, shift_period
 from sadyba.features.bills.models import Bill
 from sadyba.features.bills.payment_schemas import MAX_BILLS_PER_PAYMENT
 from sadyba.features.bills.schemas import (

@@ -4,9 +4,9 @@ from collections.abc import Callable
 
 from flask_babel import gettext as _
 
-from sadyba.core.database import db
-from sadyba.core.formatting import format_instant
-from sadyba.core.realtime import get_town_room, publish_event
+from sadyba.core.db.database import db
+from sadyba.core.messaging.realtime import get_town_room, publish_event
+from sadyba.core.text.formatting import format_instant
 from sadyba.features.bookings.models import Booking, Facility
 from sadyba.features.notifications.audiences import match_users
 from sadyba.features.notifications.models import NotificationCategory

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import TownRecord
-from sadyba.core.periods import PeriodRecord, build_overlap_constraint
+from sadyba.core.db.database import TownRecord
+from sadyba.core.db.intervals import IntervalRecord, build_overlap_constraint
 
 CANCELLATION_NOTICE = timedelta(hours=2)
 MAX_BLOCK_DURATION = timedelta(days=31)
@@ -34,7 +34,7 @@ class Facility(TownRecord):
     active: Mapped[bool] = mapped_column(default=True)
 
 
-class Booking(PeriodRecord):
+class Booking(IntervalRecord):
     """A resident's slot or a manager's maintenance block; one constraint covers both."""
 
     __tablename__ = "bookings"

@@ -6,11 +6,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, DateTime, Uuid, and_, bindparam, select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.clock import get_day_start, get_now
-from sadyba.core.errors import NotFoundError
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.periods import match_overlap
-from sadyba.core.queries import (
+from sadyba.core.db.intervals import match_overlap
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import (
     ACTOR_ID,
     ACTOR_TOWN_ID,
     NOW,
@@ -20,6 +18,8 @@ from sadyba.core.queries import (
     fetch_one,
     fetch_rows,
 )
+from sadyba.core.errors import NotFoundError
+from sadyba.core.time.clock import get_day_start, get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.bookings.models import (
     CANCELLATION_NOTICE,

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.bookings.announcements import notify_upcoming_start
 from sadyba.features.bookings.models import Booking, BookingStatus
 

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from threading import Lock
 from typing import Generic, TypeVar
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 
 ValueT = TypeVar("ValueT")
 

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.integrations.camera_gateway import CameraGatewayError, fetch_media_playlist
 
 MAX_PLAYLIST_AGE = timedelta(seconds=30)

@@ -3,7 +3,7 @@ from enum import StrEnum
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
-from sadyba.core.database import TownRecord
+from sadyba.core.db.database import TownRecord
 
 
 class CameraZone(StrEnum):

@@ -1,10 +1,10 @@
 from uuid import UUID
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record
-from sadyba.core.updates import apply_changes
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.features.cameras.models import Camera
 from sadyba.features.cameras.queries import IS_IN_TOWN
 from sadyba.features.cameras.schemas import CameraCreate, CameraUpdate

@@ -5,8 +5,8 @@ from sqlalchemy import select
 
 from sadyba.config import get_settings
 from sadyba.core.access import Actor
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import ACTOR_TOWN_ID, RECORD_ID, fetch_one, fetch_rows, require_row
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import ACTOR_TOWN_ID, RECORD_ID, fetch_one, fetch_rows, require_row
 from sadyba.features.cameras.models import Camera, CameraZone
 from sadyba.features.cameras.schemas import CameraResponse, CameraRow
 from sadyba.features.cameras.tokens import StreamGrant, encode_stream_token, get_next_expiry

@@ -3,8 +3,8 @@ from uuid import UUID
 from flask import Response
 
 from sadyba.core.access import ALL_ROLES, MANAGERS, Actor, Anonymous
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page, PageQuery
+from sadyba.core.db.pagination import Page, PageQuery
+from sadyba.core.http.router import Router
 from sadyba.features.cameras import operations, queries, streams
 from sadyba.features.cameras.schemas import (
     CameraAvailabilityResponse,

@@ -7,8 +7,8 @@ from uuid import UUID
 from flask_babel import gettext as _
 
 from sadyba.core.access import Actor
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import NotFoundError, UnauthorizedError, UpstreamError
-from sadyba.core.transaction import commit_transaction
 from sadyba.features.accounts.sessions import load_actor
 from sadyba.features.cameras.expiring_cache import ExpiringCache
 from sadyba.features.cameras.liveness import fetch_live_playlist

@@ -8,7 +8,7 @@ from uuid import UUID
 from itsdangerous import BadSignature, Signer
 
 from sadyba.config import get_settings
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 
 SECONDS_PER_HOUR = 3600
 

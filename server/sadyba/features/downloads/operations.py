@@ -4,8 +4,8 @@ from collections.abc import Callable
 from uuid import UUID
 
 from sadyba.core.access import Actor
+from sadyba.core.db.queries import load_record
 from sadyba.core.errors import NotFoundError
-from sadyba.core.queries import load_record
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.meters.readings import load_meter_reading
 from sadyba.features.posts.operations import load_post

@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import Response, send_file
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
-from sadyba.core.api import Router
+from sadyba.core.http.router import Router
 from sadyba.features.downloads.operations import load_readable_file
 from sadyba.features.downloads.schemas import DownloadQuery
 from sadyba.integrations.file_storage import get_file_path

@@ -4,12 +4,12 @@ from flask_babel import gettext as _
 from sqlalchemy import exists, select, update
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record
-from sadyba.core.realtime import publish_event
+from sadyba.core.messaging.realtime import publish_event
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.entry_requests.models import EntryRequest, EntryRequestStatus

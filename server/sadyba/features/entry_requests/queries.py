@@ -6,8 +6,8 @@ from sqlalchemy import and_, case, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import (
     ACTOR_TOWN_ID,
     NOW,
     RECORD_ID,

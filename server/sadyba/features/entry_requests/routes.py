@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import GUARDS, HOUSEHOLD, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page
+from sadyba.core.db.pagination import Page
+from sadyba.core.http.router import Router
 from sadyba.features.entry_requests import operations, queries
 from sadyba.features.entry_requests.operations import load_entry_request
 from sadyba.features.entry_requests.schemas import (

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Name, Schema
 from sadyba.features.entry_requests.models import EntryRequestStatus
 from sadyba.features.passes.schemas import OptionalPlate

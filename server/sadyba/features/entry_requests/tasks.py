@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.entry_requests.models import EntryRequest, EntryRequestStatus
 from sadyba.features.entry_requests.operations import publish_request_change
 from sadyba.features.entry_requests.queries import HAS_TIMED_OUT

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import Base, TownRecord
+from sadyba.core.db.database import Base, TownRecord
 
 
 class EventCategory(StrEnum):

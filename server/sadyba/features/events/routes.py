@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page
+from sadyba.core.db.pagination import Page
+from sadyba.core.http.router import Router
 from sadyba.features.events import operations, queries
 from sadyba.features.events.schemas import (
     AttendanceUpdate,

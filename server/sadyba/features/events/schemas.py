@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Name, OptionalText, Schema
 from sadyba.features.events.models import EventCategory
 

@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import ColumnElement
 
 from sadyba.core.access import Role
-from sadyba.core.queries import build_json_object, build_limit
+from sadyba.core.db.queries import build_json_object, build_limit
 from sadyba.features.events.models import Event
 from sadyba.features.events.queries import IS_CANCELLED, IS_UPCOMING, select_events
 

@@ -3,9 +3,9 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.events.models import Event
 from sadyba.features.events.operations import remind_attendees
 from sadyba.features.towns.models import Town

@@ -2,7 +2,7 @@ from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import TownRecord
+from sadyba.core.db.database import TownRecord
 
 
 class FaqItem(TownRecord):

@@ -4,10 +4,10 @@ from flask_babel import gettext as _
 from sqlalchemy import func, select
 
 from sadyba.core.access import Actor
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record
 from sadyba.features.faq.models import FaqItem
 from sadyba.features.faq.schemas import MAX_FAQ_ITEM_COUNT, FaqItemCreate, FaqItemUpdate
 

@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import ACTOR_TOWN_ID, RECORD_ID, fetch_one
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import ACTOR_TOWN_ID, RECORD_ID, fetch_one
 from sadyba.features.faq.models import FaqItem
 from sadyba.features.faq.schemas import FaqItemResponse
 

@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import ALL_ROLES, MANAGERS, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page, PageQuery
+from sadyba.core.db.pagination import Page, PageQuery
+from sadyba.core.http.router import Router
 from sadyba.features.faq import operations, queries
 from sadyba.features.faq.schemas import (
     FaqItemCreate,

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.pagination import MAX_PAGE_SIZE
+from sadyba.core.db.pagination import MAX_PAGE_SIZE
 from sadyba.core.schemas import BlankAsNone, CreateSchema, LongText, Schema, limit_text
 
 # One page holds the whole FAQ, which the app caches and searches.

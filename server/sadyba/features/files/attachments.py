@@ -7,9 +7,9 @@ from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, delete, select, update
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import run_after_commit
 from sadyba.core.errors import InvalidFieldError
-from sadyba.core.transaction import run_after_commit
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.integrations.file_storage import get_file_path
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import TownRecord
+from sadyba.core.db.database import TownRecord
 
 
 class AttachmentTarget(StrEnum):

@@ -8,13 +8,13 @@ from flask_babel import gettext as _
 from sqlalchemy import func, select
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
 from sadyba.core.concurrency import run_in_thread
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.errors import InvalidFieldError, RateLimitError
-from sadyba.core.idempotency import claim_record_id
+from sadyba.core.http.uploads import read_upload
 from sadyba.core.schemas import MAX_NAME_LENGTH
-from sadyba.core.uploads import read_upload
+from sadyba.core.time.clock import get_now
 from sadyba.features.files.content import (
     MAX_IMAGE_PIXELS,
     ProcessedContent,

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, select
 
 from sadyba.core.access import Actor
-from sadyba.core.queries import PUBLIC_URL, RECORD_ID, build_json_array, fetch_one
+from sadyba.core.db.queries import PUBLIC_URL, RECORD_ID, build_json_array, fetch_one
 from sadyba.features.files.models import File
 from sadyba.features.files.schemas import FileResponse
 

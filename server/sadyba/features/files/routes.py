@@ -1,5 +1,5 @@
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
-from sadyba.core.api import Router
+from sadyba.core.http.router import Router
 from sadyba.features.files import operations, queries
 from sadyba.features.files.schemas import FileResponse, FileUpload
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
-from sadyba.core.clock import get_now
-from sadyba.core.jobs import run_periodically
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.files.attachments import delete_unattached_files
 from sadyba.features.files.models import File
 

@@ -6,8 +6,14 @@ from typing import Any
 from sqlalchemy import ColumnElement, and_, func, select
 
 from sadyba.core.access import HOUSEHOLD, Actor, Role
-from sadyba.core.database import TownRecord
-from sadyba.core.queries import ACTOR_TOWN_ID, AnySelect, build_json_object, fetch_one, require_row
+from sadyba.core.db.database import TownRecord
+from sadyba.core.db.queries import (
+    ACTOR_TOWN_ID,
+    AnySelect,
+    build_json_object,
+    fetch_one,
+    require_row,
+)
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.alarms.summary import select_alarm_summary

@@ -1,5 +1,5 @@
 from sadyba.core.access import ALL_ROLES, HOUSEHOLD, MANAGERS, Actor
-from sadyba.core.api import Router
+from sadyba.core.http.router import Router
 from sadyba.features.home import queries
 from sadyba.features.home.schemas import (
     HomeResponse,

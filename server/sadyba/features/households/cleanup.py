@@ -5,7 +5,7 @@ from uuid import UUID
 from flask_babel import gettext as _
 from sqlalchemy import delete
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.accounts.models import SignInCode, SignInFailure, User
 from sadyba.features.bookings.operations import end_member_bookings
 from sadyba.features.entry_requests.operations import erase_member_entry_requests

@@ -6,16 +6,8 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
-from sadyba.core.import_previews import (
-    ImportProblem,
-    build_error,
-    build_notice,
-    build_preview_fields,
-    read_form_table,
-    require_no_errors,
-)
-from sadyba.core.updates import apply_changes
+from sadyba.core.db.database import db
+from sadyba.core.db.updates import apply_changes
 from sadyba.features.households.house_rows import HouseRow, parse_table, recognize_heading
 from sadyba.features.households.houses import lock_house_list, reset_alarm_states
 from sadyba.features.households.schemas import (
@@ -27,6 +19,14 @@ from sadyba.features.households.schemas import (
 )
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
+from sadyba.spreadsheets.previews import (
+    ImportProblem,
+    build_error,
+    build_notice,
+    build_preview_fields,
+    read_form_table,
+    require_no_errors,
+)
 
 IDENTIFIER_NAMES = ("account_number", "alarm_hub_id")
 

@@ -6,11 +6,11 @@ from typing import NamedTuple
 from flask_babel import gettext as _
 from pydantic import ValidationError
 
-from sadyba.core.import_previews import ImportProblem, build_date_error, build_error
-from sadyba.core.sheet_files import Row
-from sadyba.core.spreadsheets import Table, format_cell, is_date_cell, quote_cell
-from sadyba.core.validation import describe_problem
+from sadyba.core.http.validation import describe_problem
 from sadyba.features.households.schemas import HouseColumnMeaning, HouseFields
+from sadyba.spreadsheets.previews import ImportProblem, build_date_error, build_error
+from sadyba.spreadsheets.sheet_files import Row
+from sadyba.spreadsheets.tables import Table, format_cell, is_date_cell, quote_cell
 
 NUMBER_WORD = r"(номер|no|number|#)"
 HOUSE_WORD = r"(буд(инок|инку)?|котеджу?|ділянк[аи]|house|cottage|plot)"

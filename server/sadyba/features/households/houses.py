@@ -6,12 +6,12 @@ from flask_babel import gettext as _
 from sqlalchemy import delete, select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import build_parameters
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import build_parameters
-from sadyba.core.realtime import get_household_room, publish_event
-from sadyba.core.updates import apply_changes
+from sadyba.core.messaging.realtime import get_household_room, publish_event
 from sadyba.features.accounts.invites import build_invite
 from sadyba.features.alarms.models import AlarmState
 from sadyba.features.households.queries import HAS_OWNER, HAS_OWNER_INVITE

@@ -7,11 +7,11 @@ from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, select, update
 
 from sadyba.core.access import MANAGERS, OWNERS, Actor, Role, require_role
-from sadyba.core.clock import get_now
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import ConflictError, UnauthorizedError
-from sadyba.core.queries import load_record
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.events import publish_member_change
 from sadyba.features.accounts.models import Invite, User, UserSession
 from sadyba.features.accounts.queries import IS_MEMBER

@@ -4,7 +4,7 @@ from sqlalchemy import Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import Base
+from sadyba.core.db.database import Base
 
 
 class HouseSearchEntry(Base):

@@ -14,8 +14,8 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from sadyba.core.access import HOUSEHOLD, Actor, Role
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import (
     ACTOR_HOUSE_ID,
     ACTOR_ID,
     ACTOR_TOWN_ID,

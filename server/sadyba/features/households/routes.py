@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import ALL_ROLES, HOUSEHOLD, MANAGERS, OWNERS, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page
+from sadyba.core.db.pagination import Page
+from sadyba.core.http.router import Router
 from sadyba.features.households import house_import, houses, members, queries
 from sadyba.features.households.schemas import (
     HouseCreate,

@@ -7,8 +7,7 @@ from flask_babel import gettext as _
 from pydantic import AfterValidator, Field
 
 from sadyba.core.access import Role
-from sadyba.core.import_previews import ImportColumn, ImportForm, ImportPreview
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import (
     BlankAsNone,
     CreateSchema,
@@ -18,6 +17,7 @@ from sadyba.core.schemas import (
     limit_text,
 )
 from sadyba.features.towns.house_numbers import normalize_house_number
+from sadyba.spreadsheets.previews import ImportColumn, ImportForm, ImportPreview
 
 MAX_HOUSE_NUMBER_LENGTH = 60
 MAX_IDENTIFIER_LENGTH = 100

@@ -21,8 +21,8 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, array
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.queries import ACTOR_TOWN_ID, build_capped_count, build_limit, require_row
-from sadyba.core.text import normalize_search_text
+from sadyba.core.db.queries import ACTOR_TOWN_ID, build_capped_count, build_limit, require_row
+from sadyba.core.text.normalization import normalize_search_text
 from sadyba.features.households.models import HouseSearchEntry
 from sadyba.features.households.search_entries import list_bigrams
 from sadyba.features.towns.house_numbers import normalize_house_number

@@ -16,7 +16,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from sadyba.core.access import Role
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.core.summaries import Summary
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER

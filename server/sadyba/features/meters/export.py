@@ -11,8 +11,8 @@ from xlsxwriter.worksheet import Worksheet
 
 from sadyba.core.access import Actor
 from sadyba.core.concurrency import run_in_thread
-from sadyba.core.database import db
-from sadyba.core.queries import ACTOR_TOWN_ID, fetch_rows
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import ACTOR_TOWN_ID, fetch_rows
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
 from sadyba.features.meters.plausibility import get_unit_name
 from sadyba.features.meters.reports import IS_PERIOD_READING, IS_REPORTED

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Numeric, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import Base, HouseholdRecord, TownRecord
+from sadyba.core.db.database import Base, HouseholdRecord, TownRecord
 
 Quantity = Annotated[Decimal, mapped_column(Numeric(12, 3))]
 

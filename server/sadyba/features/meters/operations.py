@@ -6,13 +6,13 @@ from flask_babel import gettext as _
 from sqlalchemy import func, select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.months import get_current_period
-from sadyba.core.queries import load_record
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
-from sadyba.core.updates import apply_changes
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.time.months import get_current_period
 from sadyba.features.meters.models import Meter, MeterUtility
 from sadyba.features.meters.queries import build_meter_scope
 from sadyba.features.meters.schemas import (

@@ -7,9 +7,9 @@ from flask_babel import format_decimal
 from flask_babel import gettext as _
 from sqlalchemy import select
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.months import count_months_between
+from sadyba.core.time.months import count_months_between
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
 from sadyba.features.meters.schemas import MeterReadingValues
 

@@ -6,12 +6,12 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import build_household_scope, load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.months import get_current_period, shift_period
-from sadyba.core.queries import build_household_scope, load_record
+from sadyba.core.time.clock import get_now
+from sadyba.core.time.months import get_current_period, shift_period
 from sadyba.features.files.attachments import detach_files, set_attachments
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.meters.models import Meter, MeterReading

@@ -9,9 +9,9 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_today
-from sadyba.core.database import db
-from sadyba.core.months import get_period
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_today
+from sadyba.core.time.months import get_period
 from sadyba.features.accounts.models import User
 from sadyba.features.meters.models import Meter, MeterReminder
 from sadyba.features.meters.operations import METERS_PATH

@@ -7,9 +7,9 @@ from sqlalchemy import ColumnElement, String, and_, bindparam, func, or_, select
 from sqlalchemy.orm import Mapped
 
 from sadyba.core.access import Actor
-from sadyba.core.months import get_current_period
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import ACTOR_TOWN_ID, build_limit
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import ACTOR_TOWN_ID, build_limit
+from sadyba.core.time.months import get_current_period
 from sadyba.features.meters.models import Meter, MeterReading, MeterTotal
 from sadyba.features.meters.schemas import (
     MeterPeriodQuery,

@@ -4,8 +4,8 @@ from uuid import UUID
 from flask import Response, send_file
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, OWNERS, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page, PageQuery
+from sadyba.core.db.pagination import Page, PageQuery
+from sadyba.core.http.router import Router
 from sadyba.features.meters import export, operations, queries, readings, reminders, reports, totals
 from sadyba.features.meters.operations import load_meter
 from sadyba.features.meters.schemas import (

@@ -7,8 +7,7 @@ from uuid import UUID
 from flask_babel import gettext as _
 from pydantic import BeforeValidator, Field, WithJsonSchema
 
-from sadyba.core.months import Period
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import (
     BlankAsNone,
     CreateSchema,
@@ -16,6 +15,7 @@ from sadyba.core.schemas import (
     Schema,
     build_value_error,
 )
+from sadyba.core.time.months import Period
 from sadyba.features.files.schemas import FileResponse
 from sadyba.features.meters.models import MeterUtility
 

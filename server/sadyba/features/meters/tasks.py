@@ -3,10 +3,10 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
-from sadyba.core.months import get_period
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
+from sadyba.core.time.months import get_period
 from sadyba.features.meters.models import MeterReminder
 from sadyba.features.meters.reminders import is_reminder_due, remind_missing_houses
 from sadyba.features.towns.models import Town

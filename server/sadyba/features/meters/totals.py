@@ -6,10 +6,10 @@ from sqlalchemy import Uuid, and_, bindparam, delete, func, insert, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
-from sadyba.core.months import count_months_between, shift_period
-from sadyba.core.queries import fetch_rows
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import fetch_rows
 from sadyba.core.summaries import Summary
+from sadyba.core.time.months import count_months_between, shift_period
 from sadyba.features.meters.models import Meter, MeterReading, MeterTotal
 from sadyba.features.meters.reports import (
     IS_MISSING,

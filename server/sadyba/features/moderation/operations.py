@@ -7,12 +7,12 @@ from sqlalchemy import ColumnElement, and_, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record
-from sadyba.core.realtime import get_role_room, publish_event
+from sadyba.core.messaging.realtime import get_role_room, publish_event
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.moderation.models import Report, ReportStatus
 from sadyba.features.moderation.schemas import ReportCreate

@@ -5,8 +5,8 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import ACTOR_ID, ACTOR_TOWN_ID, RECORD_ID, fetch_one
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import ACTOR_ID, ACTOR_TOWN_ID, RECORD_ID, fetch_one
 from sadyba.features.accounts.models import User
 from sadyba.features.moderation.models import Report, ReportStatus
 from sadyba.features.moderation.schemas import (

@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page, PageQuery
+from sadyba.core.db.pagination import Page, PageQuery
+from sadyba.core.http.router import Router
 from sadyba.features.moderation import operations, queries
 from sadyba.features.moderation.models import ReportStatus
 from sadyba.features.moderation.schemas import (

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Schema, limit_text
 from sadyba.features.moderation.models import ReportReason, ReportStatus
 

@@ -1,6 +1,6 @@
 from sqlalchemy import ColumnElement, select
 
-from sadyba.core.queries import ACTOR_TOWN_ID, build_capped_count
+from sadyba.core.db.queries import ACTOR_TOWN_ID, build_capped_count
 from sadyba.features.moderation.models import Report, ReportStatus
 
 MAX_OPEN_REPORT_COUNT = 100

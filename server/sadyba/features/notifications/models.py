@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import Base, TownRecord
+from sadyba.core.db.database import Base, TownRecord
 
 
 class NotificationCategory(StrEnum):

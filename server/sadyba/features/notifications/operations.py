@@ -8,14 +8,14 @@ from sqlalchemy import ColumnElement, delete, insert, literal, select, update
 
 from sadyba.config import get_settings
 from sadyba.core.access import Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.queries import load_record
 from sadyba.core.errors import InvalidFieldError
-from sadyba.core.i18n import render_in_all_languages
-from sadyba.core.jobs import enqueue_job
-from sadyba.core.queries import load_record
-from sadyba.core.realtime import get_user_room, publish_event
-from sadyba.core.text import truncate_text
+from sadyba.core.messaging.jobs import enqueue_job
+from sadyba.core.messaging.realtime import get_user_room, publish_event
+from sadyba.core.text.i18n import render_in_all_languages
+from sadyba.core.text.normalization import truncate_text
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.notifications.audiences import Audience

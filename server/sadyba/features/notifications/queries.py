@@ -1,9 +1,9 @@
 from sqlalchemy import func, select
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import ACTOR_ID, ACTOR_LANGUAGE, build_capped_count
+from sadyba.core.db.database import db
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import ACTOR_ID, ACTOR_LANGUAGE, build_capped_count
 from sadyba.features.notifications.models import InboxEntry, MutedCategory, Notification
 from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
 

@@ -4,9 +4,9 @@ from uuid import UUID
 from sqlalchemy import delete, select, tuple_, update
 
 from sadyba.config import get_settings
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import enqueue_job, handle_job, run_periodically
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import enqueue_job, handle_job, run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User, UserSession
 from sadyba.features.notifications.models import (
     URGENT_CATEGORIES,

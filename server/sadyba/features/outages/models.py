@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import TownRecord
+from sadyba.core.db.database import TownRecord
 
 
 class OutageKind(StrEnum):

@@ -5,14 +5,14 @@ from zoneinfo import ZoneInfo
 from flask_babel import gettext as _
 
 from sadyba.core.access import HOUSEHOLD, Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.formatting import format_instant
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record
-from sadyba.core.realtime import get_town_room, publish_event
-from sadyba.core.updates import apply_changes
+from sadyba.core.messaging.realtime import get_town_room, publish_event
+from sadyba.core.text.formatting import format_instant
+from sadyba.core.time.clock import get_now
 from sadyba.features.notifications.audiences import match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import and_, case, func, select
 
 from sadyba.core.access import Actor
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import ACTOR_TOWN_ID, NOW, RECORD_ID, fetch_one
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import ACTOR_TOWN_ID, NOW, RECORD_ID, fetch_one
 from sadyba.features.outages.models import Outage
 from sadyba.features.outages.schemas import (
     EXPIRY_DELAY,

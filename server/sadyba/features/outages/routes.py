@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import ALL_ROLES, MANAGERS, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page
+from sadyba.core.db.pagination import Page
+from sadyba.core.http.router import Router
 from sadyba.features.outages import operations, queries
 from sadyba.features.outages.schemas import (
     OutageCreate,

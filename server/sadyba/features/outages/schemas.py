@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Schema, limit_text
 from sadyba.features.outages.models import OutageKind
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement
 
-from sadyba.core.queries import build_json_array, build_limit
+from sadyba.core.db.queries import build_json_array, build_limit
 from sadyba.features.outages.models import Outage
 from sadyba.features.outages.queries import IS_ACTIVE, OUTAGE_ROWS
 

@@ -2,10 +2,10 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
-from sadyba.core.realtime import get_town_room, publish_event
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.messaging.realtime import get_town_room, publish_event
+from sadyba.core.time.clock import get_now
 from sadyba.features.outages.models import Outage
 from sadyba.features.outages.queries import IS_EXPIRED
 

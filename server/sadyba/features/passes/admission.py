@@ -7,12 +7,12 @@ from flask_babel import gettext as _
 from sqlalchemy import or_
 
 from sadyba.core.access import GUARDS, Actor
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from sadyba.core.formatting import format_instant
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.text import normalize_code
+from sadyba.core.text.formatting import format_instant
+from sadyba.core.text.normalization import normalize_code
+from sadyba.core.time.clock import get_now
 from sadyba.features.notifications.audiences import match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users

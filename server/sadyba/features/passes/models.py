@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import HouseholdRecord
+from sadyba.core.db.database import HouseholdRecord
 
 ACTIVE_ROWS = text("status = 'active'")
 

@@ -10,12 +10,12 @@ from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.clock import get_day_start, get_now, get_today
-from sadyba.core.database import HouseholdRecord, acquire_lock, db
+from sadyba.core.db.database import HouseholdRecord, acquire_lock, db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import ACTOR_HOUSEHOLD_ID, load_record, require_row
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import ACTOR_HOUSEHOLD_ID, load_record, require_row
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.time.clock import get_day_start, get_now, get_today
 from sadyba.features.notifications.operations import delete_notifications
 from sadyba.features.passes.models import ACTIVE_ROWS, Pass, PassEntry, PassStatus, PassType
 from sadyba.features.passes.queries import IS_ACTIVE, build_gate_scope, get_pass

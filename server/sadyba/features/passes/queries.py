@@ -14,9 +14,9 @@ from sqlalchemy import (
 )
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.database import HouseholdRecord
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.database import HouseholdRecord
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import (
     ACTOR_HOUSEHOLD_ID,
     ACTOR_TOWN_ID,
     NOW,

@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import GUARDS, HOUSEHOLD, Actor
-from sadyba.core.api import Router
-from sadyba.core.pagination import Page
+from sadyba.core.db.pagination import Page
+from sadyba.core.http.router import Router
 from sadyba.features.passes import admission, operations, queries
 from sadyba.features.passes.operations import load_pass
 from sadyba.features.passes.schemas import (

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import BlankAsNone, CreateSchema, Day, Instant, Name, Schema, limit_text
 from sadyba.features.passes.models import PassRefusalReason, PassStatus, PassType
 

@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, null, select
 
 from sadyba.core.access import HOUSEHOLD, Role
-from sadyba.core.queries import ACTOR_HOUSEHOLD_ID, build_json_object
+from sadyba.core.db.queries import ACTOR_HOUSEHOLD_ID, build_json_object
 from sadyba.core.schemas import Schema
 from sadyba.features.passes.models import Pass, PassEntry
 from sadyba.features.passes.queries import IS_ACTIVE

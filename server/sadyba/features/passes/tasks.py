@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.passes.models import Pass, PassStatus
 from sadyba.features.passes.operations import publish_pass_change
 from sadyba.features.passes.queries import HAS_ENDED, IS_STORED_ACTIVE

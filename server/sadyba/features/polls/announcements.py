@@ -6,7 +6,7 @@ from flask_babel import gettext as _
 from sqlalchemy import and_, select
 
 from sadyba.core.access import HOUSEHOLD, OWNERS, Role
-from sadyba.core.realtime import get_role_room, get_town_room, publish_event
+from sadyba.core.messaging.realtime import get_role_room, get_town_room, publish_event
 from sadyba.features.accounts.models import User
 from sadyba.features.notifications.audiences import Audience, match_roles
 from sadyba.features.notifications.models import NotificationCategory

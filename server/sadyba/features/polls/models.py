@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import Base, Record, TownRecord
+from sadyba.core.db.database import Base, Record, TownRecord
+from sadyba.core.time.clock import get_now
 
 
 class Poll(TownRecord):

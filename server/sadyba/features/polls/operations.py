@@ -5,13 +5,13 @@ from flask_babel import gettext as _
 from sqlalchemy import delete, select, update
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import load_record
-from sadyba.core.realtime import get_household_room, publish_event
-from sadyba.core.updates import apply_changes
+from sadyba.core.messaging.realtime import get_household_room, publish_event
+from sadyba.core.time.clock import get_now
 from sadyba.features.polls.announcements import notify_opening, notify_result, publish_poll_change
 from sadyba.features.polls.models import Poll, PollOption, Vote
 from sadyba.features.polls.queries import (

@@ -4,9 +4,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, case, false, func, or_, select, true
 
 from sadyba.core.access import HOUSEHOLD, Actor, Role
-from sadyba.core.database import db
-from sadyba.core.pagination import Page, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.database import db
+from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.db.queries import (
     ACTOR_HOUSE_ID,
     ACTOR_ID,
     ACTOR_TOWN_ID,

@@ -6,9 +6,9 @@ from uuid import UUID
 from flask_babel import gettext as _
 from pydantic import AfterValidator, Field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Name, Schema, build_value_error, limit_text
-from sadyba.core.text import normalize_search_text
+from sadyba.core.text.normalization import normalize_search_text
 
 
 class PollStatus(StrEnum):

@@ -1,7 +1,7 @@
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import build_limit
+from sadyba.core.db.queries import build_limit
 from sadyba.features.polls.models import Poll
 from sadyba.features.polls.queries import HAS_VOTED, IS_OPEN, build_eligibility, build_poll_scope
 

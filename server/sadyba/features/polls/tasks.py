@@ -2,10 +2,10 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement, select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
-from sadyba.core.queries import NOW
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import NOW
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.polls.announcements import notify_pending_voters
 from sadyba.features.polls.models import Poll
 from sadyba.features.polls.operations import record_result

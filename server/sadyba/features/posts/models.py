@@ -5,8 +5,8 @@ from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import Base, TownRecord
+from sadyba.core.db.database import Base, TownRecord
+from sadyba.core.time.clock import get_now
 
 
 class Post(TownRecord):

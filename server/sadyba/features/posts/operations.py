@@ -6,14 +6,14 @@ from sqlalchemy import ColumnElement, and_, delete, or_, select, union
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import MANAGERS, Actor, require_role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import ACTOR_ID, build_parameters, load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ForbiddenError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.jobs import enqueue_job
-from sadyba.core.queries import ACTOR_ID, build_parameters, load_record
-from sadyba.core.realtime import get_town_room, publish_event
-from sadyba.core.updates import apply_changes
+from sadyba.core.messaging.jobs import enqueue_job
+from sadyba.core.messaging.realtime import get_town_room, publish_event
+from sadyba.core.time.clock import get_now
 from sadyba.features.files.attachments import detach_files, set_attachments
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.notifications.audiences import match_users

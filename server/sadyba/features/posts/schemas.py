@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from sadyba.core.access import Role
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Schema, limit_text
 from sadyba.features.files.schemas import FileResponse
 

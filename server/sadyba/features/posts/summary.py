@@ -1,7 +1,7 @@
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import build_limit
+from sadyba.core.db.queries import build_limit
 from sadyba.features.posts.models import Post
 from sadyba.features.posts.queries import (
     BLOCKED_AUTHOR_IDS,

@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sadyba.core.access import HOUSEHOLD
-from sadyba.core.database import db
-from sadyba.core.jobs import handle_job
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import handle_job
 from sadyba.features.notifications.audiences import match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users

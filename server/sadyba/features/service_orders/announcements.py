@@ -5,8 +5,8 @@ from collections.abc import Callable
 from flask_babel import gettext as _
 
 from sadyba.core.access import MANAGERS, Actor, Role
-from sadyba.core.formatting import format_instant
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.text.formatting import format_instant
 from sadyba.features.notifications.audiences import match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import HouseholdRecord, TownRecord
+from sadyba.core.db.database import HouseholdRecord, TownRecord
 
 
 class ServiceIcon(StrEnum):

@@ -5,12 +5,12 @@ from flask_babel import gettext as _
 from sqlalchemy import select, update
 
 from sadyba.core.access import MANAGERS, Actor, Role, require_role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import build_household_scope, load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import build_household_scope, load_record
-from sadyba.core.updates import apply_changes
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.service_orders.announcements import announce_order, publish_order_change

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import (
     ACTOR_TOWN_ID,
     RECORD_ID,
     AnySelect,

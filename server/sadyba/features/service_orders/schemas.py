@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import (
     MAX_AMOUNT_KOPECKS,
     MAX_NAME_LENGTH,

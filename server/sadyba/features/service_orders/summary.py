@@ -4,7 +4,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import (
+from sadyba.core.db.queries import (
     NOW,
     build_capped_count,
     build_enum_literal,

@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_babel import gettext as _
 
 from sadyba.core.access import MANAGERS, Actor, Role
-from sadyba.core.realtime import get_household_room, get_role_room, publish_event
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
 from sadyba.features.notifications.audiences import (
     Audience,
     match_household,

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import Base, HouseholdRecord, TownRecord
+from sadyba.core.db.database import Base, HouseholdRecord, TownRecord
 
 
 class RequestCategory(StrEnum):

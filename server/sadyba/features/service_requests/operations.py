@@ -6,12 +6,12 @@ from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import acquire_lock, db
+from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.queries import build_household_scope, load_record
 from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.queries import build_household_scope, load_record
-from sadyba.core.text import truncate_text
+from sadyba.core.text.normalization import truncate_text
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.files.attachments import set_attachments

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, func, select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.queries import (
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import (
     ACTOR_ID,
     NOW,
     RECORD_ID,

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from sadyba.core.access import Role
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, LongText, OptionalText, Schema
 from sadyba.features.files.schemas import FileResponse
 from sadyba.features.service_requests.models import RequestCategory, RequestStatus

@@ -1,6 +1,6 @@
 """Lets whoever may read a request join its `request:{id}` room."""
 
-from sadyba.core.realtime import room_scopes
+from sadyba.core.messaging.realtime import room_scopes
 from sadyba.features.service_requests.announcements import REQUEST_ROOM_PREFIX
 from sadyba.features.service_requests.operations import load_request
 

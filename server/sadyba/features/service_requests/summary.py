@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import (
+from sadyba.core.db.queries import (
     build_capped_count,
     build_enum_literal,
     build_household_scope,

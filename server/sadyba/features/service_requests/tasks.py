@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.service_requests.announcements import announce_status
 from sadyba.features.service_requests.models import RequestStatus, ServiceRequest
 from sadyba.features.service_requests.queries import IS_CLOSED

@@ -5,9 +5,9 @@ from collections.abc import Callable
 from flask_babel import gettext as _
 
 from sadyba.core.access import MANAGERS
-from sadyba.core.database import db
-from sadyba.core.periods import format_period
-from sadyba.core.realtime import get_town_room, publish_event
+from sadyba.core.db.database import db
+from sadyba.core.db.intervals import format_interval
+from sadyba.core.messaging.realtime import get_town_room, publish_event
 from sadyba.features.notifications.audiences import Audience, match_roles, match_users
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
@@ -32,7 +32,7 @@ def announce_borrow(borrow: Borrow, audience: Audience, render_title: Callable[[
     timezone = get_town_timezone(borrow.town_id)
 
     def render_body() -> str:
-        summary = f"{item.name}, {format_period(borrow, timezone)}"
+        summary = f"{item.name}, {format_interval(borrow, timezone)}"
         return ". ".join(filter(None, [summary, borrow.reason]))
 
     content = NotificationContent(

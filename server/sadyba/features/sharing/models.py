@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.database import TownRecord
-from sadyba.core.periods import PeriodRecord, build_overlap_constraint
+from sadyba.core.db.database import TownRecord
+from sadyba.core.db.intervals import IntervalRecord, build_overlap_constraint
 
 HAS_OPEN_STATUS = text("status IN ('requested', 'approved')")
 
@@ -34,7 +34,7 @@ class SharedItem(TownRecord):
     active: Mapped[bool] = mapped_column(default=True)
 
 
-class Borrow(PeriodRecord):
+class Borrow(IntervalRecord):
     __tablename__ = "borrows"
     __table_args__ = (
         build_overlap_constraint("ex_borrows_overlap", "item_id", "status = 'approved'"),

@@ -5,13 +5,13 @@ from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, and_, update
 
 from sadyba.core.access import MANAGERS, Actor, Role, require_role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.intervals import check_overlap
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from sadyba.core.idempotency import claim_record_id
-from sadyba.core.periods import check_overlap
-from sadyba.core.queries import load_record
-from sadyba.core.updates import apply_changes
+from sadyba.core.time.clock import get_now
 from sadyba.features.files.attachments import set_attachments
 from sadyba.features.files.models import AttachmentTarget
 from sadyba.features.sharing.announcements import (

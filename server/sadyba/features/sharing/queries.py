@@ -6,9 +6,9 @@ from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, or_, select
 from sqlalchemy.orm import Mapped, aliased
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.pagination import Page, PageQuery, Paginator
-from sadyba.core.periods import match_overlap
-from sadyba.core.queries import (
+from sadyba.core.db.intervals import match_overlap
+from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.queries import (
     ACTOR_ID,
     ACTOR_TOWN_ID,
     NOW,

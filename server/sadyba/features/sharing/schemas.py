@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.pagination import PageQuery
+from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Name, OptionalName, OptionalText, Schema
 from sadyba.features.files.schemas import FileResponse
 from sadyba.features.sharing.models import BorrowStatus, SharedItemKind

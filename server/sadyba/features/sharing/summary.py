@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, func, select
 
 from sadyba.core.access import Role
-from sadyba.core.queries import ACTOR_TOWN_ID, build_capped_count, build_json_object
+from sadyba.core.db.queries import ACTOR_TOWN_ID, build_capped_count, build_json_object
 from sadyba.core.schemas import Schema
 from sadyba.features.sharing.models import Borrow, SharedItem
 from sadyba.features.sharing.queries import IS_IN_USE, IS_LATE, IS_PENDING

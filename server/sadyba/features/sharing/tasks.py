@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import run_periodically
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import run_periodically
+from sadyba.core.time.clock import get_now
 from sadyba.features.sharing.announcements import announce_expiry, announce_late_return
 from sadyba.features.sharing.models import Borrow
 from sadyba.features.sharing.operations import cancel_borrows

@@ -2,7 +2,7 @@
 
 import re
 
-from sadyba.core.text import LATIN_TO_CYRILLIC, normalize_search_text
+from sadyba.core.text.normalization import LATIN_TO_CYRILLIC, normalize_search_text
 
 NUMBER_PREFIX = re.compile(r"^(?:(?:будинок|буд|house|no|#)[.\s]*)+(?=\d)")
 SEPARATOR = re.compile(r"[\s.,\-‐-―−]+")

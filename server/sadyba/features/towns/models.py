@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from sadyba.core.database import Record, TownRecord
+from sadyba.core.db.database import Record, TownRecord
 from sadyba.features.towns.house_numbers import build_sort_key, normalize_house_number
 
 

@@ -1,9 +1,9 @@
 from uuid import UUID
 
 from sadyba.core.access import Actor
-from sadyba.core.database import db
-from sadyba.core.queries import load_record
-from sadyba.core.updates import apply_changes
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import load_record
+from sadyba.core.db.updates import apply_changes
 from sadyba.features.towns.models import House, Town
 from sadyba.features.towns.schemas import TownConfiguration, TownUpdate
 

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
-from sadyba.core.queries import ACTOR_TOWN_ID, fetch_one
+from sadyba.core.db.queries import ACTOR_TOWN_ID, fetch_one
 from sadyba.features.towns.models import Town
 from sadyba.features.towns.schemas import TownResponse
 

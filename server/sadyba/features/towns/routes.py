@@ -1,5 +1,5 @@
 from sadyba.core.access import ALL_ROLES, MANAGERS, Actor
-from sadyba.core.api import Router
+from sadyba.core.http.router import Router
 from sadyba.features.towns import operations, queries
 from sadyba.features.towns.schemas import TownResponse, TownUpdate
 

@@ -1,7 +1,7 @@
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.towns.models import Town
 
 

@@ -1,4 +1,4 @@
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.accounts.sessions import create_session
 from tests.features.accounts.factories import create_invite
 from tests.support.access import EVERYONE, AccessCase

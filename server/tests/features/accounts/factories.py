@@ -1,5 +1,5 @@
 from sadyba.core.access import Role
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.accounts.invites import build_invite
 from sadyba.features.accounts.models import SignInCode
 from sadyba.features.accounts.sign_in import hash_code

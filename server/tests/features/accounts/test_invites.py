@@ -4,8 +4,8 @@ from datetime import timedelta
 import pytest
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from tests.features.accounts.factories import create_invite
 from tests.support.factories import UserFactory
 

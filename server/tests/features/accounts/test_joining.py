@@ -5,9 +5,9 @@ from uuid import uuid4
 import pytest
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.realtime import get_household_room, get_role_room
+from sadyba.core.db.database import db
+from sadyba.core.messaging.realtime import get_household_room, get_role_room
+from sadyba.core.time.clock import get_now
 from tests.features.accounts.factories import build_verification, create_invite
 from tests.support.client import run_concurrently
 from tests.support.factories import UserFactory

@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import UserSession
 from sadyba.features.accounts.tasks import delete_expired_credentials
 from tests.support.client import ApiClient, sign_in

@@ -5,9 +5,9 @@ from uuid import UUID
 import pytest
 from sqlalchemy import func, select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.jobs import Job, enqueue_job
+from sadyba.core.db.database import db
+from sadyba.core.messaging.jobs import Job, enqueue_job
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import SignInCode
 from sadyba.features.accounts.sign_in import CODE_LIFETIME, SEND_SIGN_IN_MAIL_JOB, derive_code
 from tests.support.client import ApiClient, run_concurrently

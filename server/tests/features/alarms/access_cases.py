@@ -1,4 +1,4 @@
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.alarms.models import SecurityEventType
 from tests.features.alarms.factories import IncidentFactory, confirm_command
 from tests.support.access import HOUSE_12, RESIDENTS, AccessCase

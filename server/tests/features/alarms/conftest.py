@@ -2,7 +2,7 @@ from threading import Event
 
 import pytest
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.integrations import hub_gateway
 from tests.features.alarms.factories import confirm_command
 

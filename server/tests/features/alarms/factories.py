@@ -1,7 +1,7 @@
 from factory import LazyFunction
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.models import SecurityEvent, SecurityEventSource, SecurityEventType
 from sadyba.features.towns.models import Town
 from tests.support.factories import HouseholdRecordFactory

@@ -3,8 +3,8 @@ from datetime import datetime, timedelta
 import pytest
 from standardwebhooks.webhooks import Webhook
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from tests.features.alarms.factories import confirm_command, send_hub_report
 from tests.support.stub_servers import build_json_response, find_free_port
 

@@ -5,8 +5,8 @@ from types import SimpleNamespace
 
 import pytest
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from tests.features.alarms.factories import send_hub_report
 from tests.support.client import run_concurrently
 from tests.support.factories import TownFactory

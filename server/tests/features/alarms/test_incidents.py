@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from sadyba.core.access import Role
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.alarms.models import SecurityEventType
 from tests.features.alarms.factories import IncidentFactory, send_hub_report
 from tests.support.client import run_concurrently, sign_in

@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 from standardwebhooks.webhooks import Webhook
 
-from sadyba.core import jobs
-from sadyba.core.clock import get_now
+from sadyba.core.messaging import jobs
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.tasks import repeat_emergency_pushes
 from tests.features.alarms.factories import send_hub_report
 from tests.support.client import run_concurrently

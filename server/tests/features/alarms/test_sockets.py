@@ -1,4 +1,4 @@
-from sadyba.core.realtime import get_publisher, get_town_room
+from sadyba.core.messaging.realtime import get_publisher, get_town_room
 from tests.features.alarms.factories import send_hub_report
 from tests.support.access import EVERYONE
 from tests.support.live_server import wait_until

@@ -1,4 +1,4 @@
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.models import SecurityEventType
 from sadyba.features.alarms.summary import AlarmSummaryResponse, select_alarm_summary
 from tests.features.alarms.factories import IncidentFactory

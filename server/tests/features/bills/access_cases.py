@@ -1,6 +1,6 @@
 from io import BytesIO
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.bills.models import Payment
 from tests.features.bills.factories import (
     BillFactory,

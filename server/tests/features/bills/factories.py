@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from factory import LazyAttribute, Sequence
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.bills.models import (
     Bill,
     PaymentConfirmation,

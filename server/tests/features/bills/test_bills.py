@@ -2,7 +2,7 @@ from datetime import date, datetime, timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from tests.features.bills.factories import (
     BillFactory,
     get_bill,

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.bills.operations import transfer_unpaid_bills
 from tests.features.bills.factories import get_bill, get_status, record_payment, report_payment
 from tests.support.client import sign_in

@@ -2,7 +2,7 @@
 
 import pytest
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.bills.models import Bill
 from tests.features.bills.factories import (
     import_file,

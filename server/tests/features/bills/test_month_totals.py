@@ -6,9 +6,9 @@ from functools import partial
 import pytest
 from sqlalchemy import update
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.core.summaries import rebuild_summaries
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.models import Bill
 from tests.features.bills.factories import (
     BillFactory,

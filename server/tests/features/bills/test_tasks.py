@@ -2,7 +2,7 @@ from datetime import date, datetime, timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.tasks import release_unconfirmed_bills, send_due_reminders
 from tests.features.bills.factories import (
     BillFactory,

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 from sqlalchemy import literal
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.summary import (
     select_bill_summary,
     select_house_debt,

@@ -4,8 +4,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import func, select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.models import PaymentConfirmation
 from sadyba.features.towns.models import generate_webhook_secret
 from tests.features.bills.factories import (

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from tests.features.bookings.factories import BookingFactory, FacilityFactory
 from tests.support.access import MEMBERS, RESIDENTS, AccessCase
 

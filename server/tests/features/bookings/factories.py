@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 from factory import LazyAttribute, LazyFunction
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.bookings.models import Booking, Facility
 from tests.support.factories import RecordFactory
 

@@ -5,7 +5,7 @@ from functools import partial
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.bookings.operations import end_member_bookings
 from sadyba.features.bookings.tasks import send_booking_reminders
 from tests.features.bookings.factories import (

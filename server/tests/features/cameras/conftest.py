@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from tests.features.cameras.factories import CameraFactory, build_stream_files, serve_stream_file
 
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from werkzeug import Response
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.cameras.models import CameraZone
 from tests.features.cameras.factories import CameraFactory, serve_stream_file
 

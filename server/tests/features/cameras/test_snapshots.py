@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from tests.features.cameras.factories import encode_video
 from tests.support.client import run_concurrently
 

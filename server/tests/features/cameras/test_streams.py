@@ -4,8 +4,8 @@ from urllib.parse import urlsplit
 import pytest
 from werkzeug.utils import redirect
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from tests.features.cameras.factories import CameraFactory, serve_stream_file
 
 

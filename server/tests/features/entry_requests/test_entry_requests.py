@@ -3,8 +3,8 @@ from functools import partial
 
 import pytest
 
-from sadyba.core.clock import get_now
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.time.clock import get_now
 from sadyba.features.entry_requests.operations import erase_member_entry_requests
 from sadyba.features.entry_requests.tasks import record_expired_entry_requests
 from tests.support.client import run_concurrently

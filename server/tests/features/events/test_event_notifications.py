@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.events.tasks import send_event_reminders
 from tests.features.events.factories import build_event_fields, update_attendance
 from tests.features.notifications.factories import list_notification_titles

@@ -4,8 +4,8 @@ from functools import partial
 import pytest
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.events.models import EventCategory
 from sadyba.features.events.operations import end_member_attendances
 from sadyba.features.events.summary import select_next_event_summary

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.files.tasks import delete_expired_uploads
 from tests.features.files.factories import upload_photo
 from tests.support.client import run_concurrently

@@ -5,8 +5,8 @@ import pytest
 from PIL import Image
 from sqlalchemy import update
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.files.models import File
 from tests.features.files.factories import PDF_CONTENT, encode_image, upload_pdf
 

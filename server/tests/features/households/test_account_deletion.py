@@ -1,6 +1,6 @@
 from sqlalchemy import func, select
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.accounts.models import SignInCode
 from sadyba.features.moderation.models import Report
 from tests.features.bills.factories import BillFactory, record_payment

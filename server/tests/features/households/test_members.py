@@ -3,8 +3,8 @@ from functools import partial
 from sqlalchemy import select
 
 from sadyba.core.access import Role
-from sadyba.core.database import db
-from sadyba.core.realtime import get_household_room, get_role_room
+from sadyba.core.db.database import db
+from sadyba.core.messaging.realtime import get_household_room, get_role_room
 from sadyba.features.accounts.models import User, UserSession
 from tests.features.accounts.factories import create_invite
 from tests.features.households.factories import join_house

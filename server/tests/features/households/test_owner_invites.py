@@ -3,8 +3,8 @@ from functools import partial
 
 import time_machine
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from tests.features.accounts.factories import build_verification, create_invite
 from tests.support.client import run_concurrently
 from tests.support.factories import HouseFactory

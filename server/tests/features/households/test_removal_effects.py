@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from sadyba.core.access import Role
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.accounts.models import UserSession
 from sadyba.features.households import cleanup
 from sadyba.features.notifications.models import InboxEntry

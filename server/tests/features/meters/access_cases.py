@@ -1,6 +1,6 @@
 from zoneinfo import ZoneInfo
 
-from sadyba.core.months import get_current_period
+from sadyba.core.time.months import get_current_period
 from tests.features.meters.factories import MeterFactory, MeterReadingFactory
 from tests.support.access import HOUSE_12, MEMBERS, AccessCase
 

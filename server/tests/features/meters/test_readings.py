@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from sadyba.core.database import db
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.meters.models import MeterUtility
 from sadyba.features.meters.readings import erase_member_meter_photos
 from tests.features.files.factories import upload_photo

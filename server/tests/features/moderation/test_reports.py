@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.moderation.operations import erase_member_reports
 from sadyba.features.moderation.summary import select_open_report_count
 from tests.features.moderation.factories import create_report

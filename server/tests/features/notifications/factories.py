@@ -2,7 +2,7 @@ from types import SimpleNamespace
 
 from flask_babel import gettext as _
 
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.notifications.audiences import match_users
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users

@@ -3,9 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.time.clock import get_now
 from sadyba.features.notifications.audiences import match_household
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import (

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import UserSession
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import enqueue_push

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from factory import LazyAttribute, LazyFunction
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.outages.models import Outage, OutageKind
 from tests.support.factories import RecordFactory
 

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.outages.summary import select_outage_summary
 from sadyba.features.outages.tasks import end_expired_outages
 from tests.features.notifications.factories import list_notification_titles

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from factory import LazyAttribute, LazyFunction, Sequence
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.passes.models import Pass, PassEntry, PassType
 from sadyba.features.passes.operations import generate_token
 from sadyba.features.towns.models import House

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.passes.models import PassStatus, PassType
 from sadyba.features.passes.tasks import record_expired_passes
 from tests.features.passes.factories import PassFactory

@@ -5,9 +5,9 @@ from uuid import uuid4
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.time.clock import get_now
 from sadyba.features.passes import operations
 from sadyba.features.passes.models import PassStatus, PassType
 from sadyba.features.passes.summary import PassSummary, select_pass_summary

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 
 
 def build_poll_fields(**fields):

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.polls.summary import select_pending_poll_count
 from tests.features.polls.factories import build_poll_fields, cast_vote, create_poll, update_status
 from tests.support.summaries import fetch_summary

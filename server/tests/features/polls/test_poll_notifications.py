@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.polls.tasks import announce_poll_results, send_poll_reminders
 from tests.features.notifications.factories import list_notification_titles
 from tests.features.polls.factories import cast_vote, create_poll, update_status

@@ -4,8 +4,8 @@ from functools import partial
 import pytest
 from sqlalchemy import func, select
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.polls.models import Vote
 from sadyba.features.polls.operations import end_member_votes
 from tests.features.polls.factories import (

@@ -1,8 +1,8 @@
 from datetime import timedelta
 
 from sadyba.core.access import Role
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.posts.summary import select_unread_post_count
 from tests.features.files.factories import upload_photo
 from tests.features.posts.factories import PostFactory

@@ -1,5 +1,5 @@
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
+from sadyba.core.db.database import db
+from sadyba.core.time.clock import get_now
 from sadyba.features.posts.operations import erase_member_posts
 from tests.features.files.factories import upload_photo
 from tests.features.posts.factories import CommentFactory, PostFactory

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from factory import LazyAttribute
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.service_orders.models import ServiceItem, ServiceOrder
 from tests.support.factories import HouseholdRecordFactory, RecordFactory
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from tests.features.service_orders.factories import ServiceItemFactory, build_order_fields
 
 ITEM_FIELDS = {"category": "Garden", "name": "Lawn mowing"}

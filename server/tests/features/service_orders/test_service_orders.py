@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.service_orders.operations import end_member_orders, erase_member_orders
 from sadyba.features.service_orders.summary import ServiceOrderSummary, select_service_order_summary
 from tests.features.service_orders.factories import (

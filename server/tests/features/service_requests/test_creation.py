@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from sadyba.core.access import Role
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from tests.features.files.factories import upload_pdf, upload_photo
 from tests.features.service_requests.factories import create_request
 from tests.support.client import run_concurrently, sign_in

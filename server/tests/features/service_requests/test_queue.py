@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from sadyba.core.clock import get_now
-from sadyba.core.database import db
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.database import db
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.time.clock import get_now
 from sadyba.features.service_requests.operations import end_member_assignments
 from tests.features.service_requests.factories import (
     assign_request,

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sadyba.core.clock import get_now
+from sadyba.core.time.clock import get_now
 from sadyba.features.service_requests.summary import RequestSummary, select_request_summary
 from tests.features.service_requests.factories import create_request, send_message, set_status
 from tests.support.summaries import fetch_summary

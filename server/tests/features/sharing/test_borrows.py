@@ -4,7 +4,7 @@ from functools import partial
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from sadyba.core.transaction import commit_transaction
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.sharing.operations import end_member_borrows, erase_member_borrows
 from sadyba.features.sharing.tasks import cancel_expired_requests, report_late_returns
 from tests.features.notifications.factories import list_notification_titles

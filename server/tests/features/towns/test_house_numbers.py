@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from sadyba.core.database import db
+from sadyba.core.db.database import db
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
 from tests.support.factories import HouseFactory, TownFactory

@@ -1,0 +1,28 @@
+import { ScrollView } from 'react-native';
+
+import type { ChoiceProps } from '@/components/ui/types';
+
+import { Chip } from './Chip';
+
+/** A filter of one choice. It scrolls to the screen's edges, past the gutter. */
+export function ChipBar<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          isSingleLine
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/ui/content/Text';
+import { OfflineBanner } from '@/components/ui/states/OfflineBanner';
+import { TAB_BAR_HEIGHT } from '@/constants/theme';
+import { BottomInsetContext } from '@/hooks/useBottomInset';
+
+import { getTabBarOffset } from './TabBar';
+
+interface TabScreenProps {
+  title: ReactNode;
+  action?: ReactNode;
+  offlineMessage?: string;
+  /** A ScrollContent or a PagedList. */
+  children: ReactNode;
+}
+
+export function TabScreen({ title, action, offlineMessage, children }: TabScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <View className="min-h-16 flex-row items-center gap-3 px-4 pb-3 pt-2">
+        <View className="flex-1">
+          {typeof title === 'string' ? (
+            <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </View>
+        {action}
+      </View>
+      <OfflineBanner message={offlineMessage} />
+      <BottomInsetContext value={getTabBarOffset(insets.bottom) + TAB_BAR_HEIGHT}>
+        <View className="flex-1">{children}</View>
+      </BottomInsetContext>
+    </View>
+  );
+}
