@@ -45,7 +45,7 @@ export function createPreviewServices(apiUrl: string, standInUrl: string): Servi
       shareHtmlAsPdf: async (html) =>
         saveFile(URL.createObjectURL(new Blob([html], { type: 'text/html' })), 'sheet.html'),
     },
-    attention: {
+    deviceControl: {
       keepScreenAwake: () => logEffect('keepScreenAwake'),
       allowRotation: () => logEffect('allowRotation'),
       startSiren: () => logEffect('siren'),

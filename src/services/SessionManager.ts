@@ -99,7 +99,7 @@ export class SessionManager {
     useSessionStore.setState({ session: { token, userId: user.id }, isRejected: false });
     this.stopFunctions = [
       () => queue.stopSending(),
-      keepAwakeWhilePanicIsQueued(queue, this.services.attention),
+      keepAwakeWhilePanicIsQueued(queue, this.services.deviceControl),
       persistQueries(this.database, user.id),
       connectSocket(this.services.apiUrl, token),
       useConnectionStore.subscribe((state) => state.isServerReachable && void queue.flushQueue()),

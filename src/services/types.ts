@@ -74,7 +74,7 @@ export interface SharingService {
 export type AuthenticationResult = 'success' | 'cancelled' | 'unavailable';
 
 /** Each function returns another that undoes it. */
-export interface AttentionService {
+export interface DeviceControlService {
   keepScreenAwake(): () => void;
   allowRotation(): () => void;
   /** Sounds and vibrates, also in silent mode. */
@@ -111,7 +111,7 @@ export interface Services {
   push: PushService;
   files: FileService;
   sharing: SharingService;
-  attention: AttentionService;
+  deviceControl: DeviceControlService;
   /** Asks for biometrics or the passcode. */
   authenticateUser(prompt: string): Promise<AuthenticationResult>;
   openBrowser(url: string): Promise<void>;

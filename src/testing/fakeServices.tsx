@@ -60,7 +60,7 @@ export function createFakeServices() {
       shareViewAsImage: jest.fn().mockResolvedValue(undefined),
       shareHtmlAsPdf: jest.fn().mockResolvedValue(undefined),
     },
-    attention: {
+    deviceControl: {
       keepScreenAwake: jest.fn(() => jest.fn()),
       allowRotation: jest.fn(() => jest.fn()),
       startSiren: jest.fn(() => jest.fn()),

@@ -213,14 +213,14 @@ describe('panic', () => {
     });
 
     test('keeps the screen on while it is retried', async () => {
-      const { attention } = await renderWithFullDisk();
+      const { deviceControl } = await renderWithFullDisk();
       const releaseWakeLock = jest.fn();
-      attention.keepScreenAwake.mockReturnValue(releaseWakeLock);
+      deviceControl.keepScreenAwake.mockReturnValue(releaseWakeLock);
       mockApi({ 'POST /security/panic': NETWORK_FAILURE });
 
       await holdPanicButton(2000);
 
-      expect(attention.keepScreenAwake).toHaveBeenCalledTimes(1);
+      expect(deviceControl.keepScreenAwake).toHaveBeenCalledTimes(1);
       expect(releaseWakeLock).not.toHaveBeenCalled();
     });
 

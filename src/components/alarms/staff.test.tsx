@@ -24,23 +24,23 @@ describe('guard watcher', () => {
     mockOpenIncidents(incidents);
     const { services } = await renderScreen(GuardWatcher, { role: 'guard' });
     await advanceTime(100);
-    return services.attention;
+    return services.deviceControl;
   }
 
   test('keeps the screen awake', async () => {
-    const attention = await renderWatcher([]);
+    const deviceControl = await renderWatcher([]);
 
-    expect(attention.keepScreenAwake).toHaveBeenCalledTimes(1);
+    expect(deviceControl.keepScreenAwake).toHaveBeenCalledTimes(1);
   });
 
   test('finds a panic by polling when no socket event arrives', async () => {
-    const attention = await renderWatcher([]);
+    const deviceControl = await renderWatcher([]);
 
     mockOpenIncidents([createIncident()]);
     await advanceTime(10_000);
 
     expect(await screen.findByText('Panic · House 47')).toBeOnTheScreen();
-    expect(attention.startSiren).toHaveBeenCalledTimes(1);
+    expect(deviceControl.startSiren).toHaveBeenCalledTimes(1);
   });
 
   test('finds an alarm beyond the first page', async () => {
@@ -56,28 +56,28 @@ describe('guard watcher', () => {
   });
 
   test('sounds no siren for tampering', async () => {
-    const attention = await renderWatcher([createIncident({ type: 'tamper' })]);
+    const deviceControl = await renderWatcher([createIncident({ type: 'tamper' })]);
 
-    expect(attention.startSiren).not.toHaveBeenCalled();
+    expect(deviceControl.startSiren).not.toHaveBeenCalled();
   });
 
   test('stops the siren once another guard responds', async () => {
-    const attention = await renderWatcher([createIncident()]);
+    const deviceControl = await renderWatcher([createIncident()]);
 
     mockOpenIncidents([createIncident({ status: 'acknowledged' })]);
     await advanceTime(10_100);
 
-    expect(attention.startSiren.mock.results[0]?.value).toHaveBeenCalled();
+    expect(deviceControl.startSiren.mock.results[0]?.value).toHaveBeenCalled();
   });
 
   test('sounds again for a new panic after one was silenced', async () => {
-    const attention = await renderWatcher([createIncident()]);
+    const deviceControl = await renderWatcher([createIncident()]);
     await pressButton('Silence and close');
 
     mockOpenIncidents([createIncident(), createIncident({ id: 'incident-2' })]);
     await advanceTime(10_100);
 
-    expect(attention.startSiren).toHaveBeenCalledTimes(2);
+    expect(deviceControl.startSiren).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -22,13 +22,13 @@ interface CameraPlayerProps {
 
 export function CameraPlayer({ camera, refetchCamera }: CameraPlayerProps) {
   const { t } = useTranslation();
-  const { attention } = useServices();
+  const { deviceControl } = useServices();
   const insets = useSafeAreaInsets();
   const isManager = useIsManager();
   const isFocused = useIsFocused();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [isRetrying, setIsRetrying] = useState(false);
-  useFocusEffect(useCallback(() => attention.allowRotation(), [attention]));
+  useFocusEffect(useCallback(() => deviceControl.allowRotation(), [deviceControl]));
 
   // The stream may have failed because its `streamRef` expired.
   async function retryStream(): Promise<void> {

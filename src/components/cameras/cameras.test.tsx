@@ -59,7 +59,7 @@ describe('player', () => {
   test('allows rotation', async () => {
     const { services } = await renderPlayer();
 
-    expect(services.attention.allowRotation).toHaveBeenCalledTimes(1);
+    expect(services.deviceControl.allowRotation).toHaveBeenCalledTimes(1);
   });
 
   test('stays Live while the position advances', async () => {

@@ -9,7 +9,7 @@ import { isEmergency, useOpenIncidents } from './useIncidents';
 
 /** Keeps the screen awake, and sounds the siren while an emergency is unanswered and unsilenced. */
 export function useGuardWatcher() {
-  const { attention } = useServices();
+  const { deviceControl } = useServices();
   const query = useOpenIncidents();
   const isDisconnected = useFreshness(query) === 'outdated';
   const [silencedIds, setSilencedIds] = useState<string[]>([]);
@@ -19,8 +19,11 @@ export function useGuardWatcher() {
   );
   const hasIncidents = incidents.length > 0;
 
-  useEffect(() => attention.keepScreenAwake(), [attention]);
-  useEffect(() => (hasIncidents ? attention.startSiren() : undefined), [attention, hasIncidents]);
+  useEffect(() => deviceControl.keepScreenAwake(), [deviceControl]);
+  useEffect(
+    () => (hasIncidents ? deviceControl.startSiren() : undefined),
+    [deviceControl, hasIncidents],
+  );
   useEffect(() => {
     if (isDisconnected) {
       showToast(i18n.t('alarms.connection.warningTitle'), 'error');

@@ -38,7 +38,7 @@ async function sendUnstoredPanic(clientId: string, pressedAt: string): Promise<v
 /** Returns a function that queues a panic, or sends it directly if the phone cannot store it. */
 export function useRaisePanic(): () => void {
   const queue = useOfflineQueue();
-  const { attention } = useServices();
+  const { deviceControl } = useServices();
   return () => {
     const clientId = randomUUID();
     const pressedAt = new Date().toISOString();
@@ -46,7 +46,7 @@ export function useRaisePanic(): () => void {
     showToast(i18n.t('alarms.panic.sending'), 'info');
     queue.enqueueItem('panic', { pressedAt }, clientId).catch(async (error: unknown) => {
       reportError(error);
-      const releaseWakeLock = attention.keepScreenAwake();
+      const releaseWakeLock = deviceControl.keepScreenAwake();
       await sendUnstoredPanic(clientId, pressedAt);
       releaseWakeLock();
     });

@@ -3,8 +3,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Services } from '../types';
-import { attention, lockPortraitOrientation } from './attention';
 import { authenticateUser } from './authentication';
+import { deviceControl, lockPortraitOrientation } from './deviceControl';
 import { files } from './files';
 import { Pager } from './Pager';
 import { PdfView } from './PdfView';
@@ -32,7 +32,7 @@ export function createDeviceServices(apiUrl: string): Services {
     push: createPushService(),
     files,
     sharing,
-    attention,
+    deviceControl,
     authenticateUser,
     Pager,
     PdfView,

@@ -7,7 +7,7 @@ import { launchApp } from '@/testing/session';
 async function queuePanicOffline() {
   const services = createFakeServices();
   let wakeLockCount = 0;
-  services.attention.keepScreenAwake.mockImplementation(() => {
+  services.deviceControl.keepScreenAwake.mockImplementation(() => {
     wakeLockCount += 1;
     return jest.fn(() => (wakeLockCount -= 1));
   });

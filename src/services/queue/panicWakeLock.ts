@@ -1,4 +1,4 @@
-import type { AttentionService } from '../types';
+import type { DeviceControlService } from '../types';
 import type { OfflineQueue } from './OfflineQueue';
 
 /**
@@ -7,14 +7,14 @@ import type { OfflineQueue } from './OfflineQueue';
  */
 export function keepAwakeWhilePanicIsQueued(
   queue: OfflineQueue,
-  attention: AttentionService,
+  deviceControl: DeviceControlService,
 ): () => void {
   let releaseWakeLock: (() => void) | undefined;
 
   function updateWakeLock(): void {
     const { items } = queue.store.getState();
     if (items.some((item) => item.kind === 'panic' && item.failureMessage === null)) {
-      releaseWakeLock ??= attention.keepScreenAwake();
+      releaseWakeLock ??= deviceControl.keepScreenAwake();
     } else {
       releaseWakeLock?.();
       releaseWakeLock = undefined;

@@ -5,7 +5,7 @@ import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { Vibration } from 'react-native';
 
 import { reportError } from '../crashReports';
-import type { AttentionService } from '../types';
+import type { DeviceControlService } from '../types';
 
 const VIBRATION_PATTERN_MS = [0, 600, 400];
 
@@ -14,7 +14,7 @@ export function lockPortraitOrientation(): void {
   lockAsync(OrientationLock.PORTRAIT_UP).catch(reportError);
 }
 
-export const attention: AttentionService = {
+export const deviceControl: DeviceControlService = {
   keepScreenAwake() {
     const tag = randomUUID();
     activateKeepAwakeAsync(tag).catch(reportError);

@@ -2,7 +2,7 @@ import * as Sentry from '@sentry/react-native';
 import { waitFor } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 
-import { attention } from './attention';
+import { deviceControl } from './deviceControl';
 
 const mockPlayer = { play: jest.fn(), pause: jest.fn(), remove: jest.fn(), release: jest.fn() };
 
@@ -21,14 +21,14 @@ test('the siren vibrates when its sound cannot play', async () => {
     throw new Error('Session activation failed');
   });
 
-  attention.startSiren();
+  deviceControl.startSiren();
 
   await waitFor(() => expect(Sentry.captureException).toHaveBeenCalled());
   expect(Vibration.vibrate).toHaveBeenCalled();
 });
 
 test('a siren stopped before the audio mode is set never plays', async () => {
-  const stopSiren = attention.startSiren();
+  const stopSiren = deviceControl.startSiren();
 
   stopSiren();
   await new Promise((resolve) => setTimeout(resolve, 0));
@@ -37,7 +37,7 @@ test('a siren stopped before the audio mode is set never plays', async () => {
 });
 
 test('stopping the siren releases its native player', () => {
-  const stopSiren = attention.startSiren();
+  const stopSiren = deviceControl.startSiren();
 
   stopSiren();
 
