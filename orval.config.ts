@@ -1,10 +1,16 @@
 import { defineConfig } from 'orval';
 
+import { widenResponseEnums, writeResponseIndex } from './dev/codegen/responseEnums';
+
 const input = { target: 'server/openapi.json' };
 
 export default defineConfig({
   api: {
-    input,
+    input: { ...input, override: { transformer: widenResponseEnums } },
+    hooks: {
+      afterAllFilesWrite: () =>
+        writeResponseIndex(input.target, 'src/http/generated/responseIndex.ts'),
+    },
     output: {
       target: 'src/http/generated/api.ts',
       client: 'axios-functions',

@@ -5,6 +5,7 @@ import { setServerReachable } from '@/stores/useConnectionStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 
+import { replaceUnknownEnumValues } from './enums';
 import { ApiError, NetworkError } from './errors';
 import type { ErrorResponse } from './generated/api.schemas';
 
@@ -85,7 +86,8 @@ export async function sendRequest<Result>(
       : outcome.reason;
   }
   setServerReachable(true);
-  const { data, headers } = outcome.value;
+  const { headers } = outcome.value;
+  const data = replaceUnknownEnumValues(`${config.method} ${config.url}`, outcome.value.data);
   if (data && headers['idempotent-replayed'] === 'true') {
     replayedResponses.add(data);
   }

@@ -5,14 +5,14 @@ import { BarChart } from '@/components/ui/content/BarChart';
 import { Text } from '@/components/ui/content/Text';
 import { formatValue, getTotalConsumption } from '@/domain/meters/readings';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { MeterReadingResponse, MeterUtility } from '@/http/generated/api.schemas';
+import type { MeterReadingResponse, ReceivedMeterUtility } from '@/http/generated/api.schemas';
 import { capitalizeText } from '@/utils/dates';
 
 const MIN_BAR_COUNT = 2;
 const MAX_BAR_COUNT = 6;
 
 interface ConsumptionChartProps {
-  utility: MeterUtility;
+  utility: ReceivedMeterUtility;
   /** Latest first. */
   readings: MeterReadingResponse[];
 }

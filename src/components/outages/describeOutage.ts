@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Construction from 'lucide-react-native/icons/construction';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Flame from 'lucide-react-native/icons/flame';
@@ -7,14 +8,20 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 
 import type { Tone } from '@/constants/theme';
 import { getOutageStatus } from '@/domain/outages/outageStatus';
-import type { OutageKind, OutageResponse, OutageStatus } from '@/http/generated/api.schemas';
+import {
+  OutageKind,
+  type OutageResponse,
+  type OutageStatus,
+  type ReceivedOutageKind,
+} from '@/http/generated/api.schemas';
 import type { TownCalendar } from '@/utils/dates';
 
-const KIND_ICONS: Record<OutageKind, LucideIcon> = {
+const KIND_ICONS: Record<ReceivedOutageKind, LucideIcon> = {
   power: ZapOff,
   water: DropletOff,
   gas: Flame,
   road: Construction,
+  other: CircleAlert,
 };
 
 const STATUS_TONES: Record<OutageStatus, Tone> = {
@@ -24,7 +31,7 @@ const STATUS_TONES: Record<OutageStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export const OUTAGE_KINDS = Object.keys(KIND_ICONS) as OutageKind[];
+export const OUTAGE_KINDS = Object.values(OutageKind);
 
 function formatSchedule(
   t: TFunction,

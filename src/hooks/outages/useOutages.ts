@@ -12,7 +12,7 @@ import {
   listOutages,
   updateOutage,
 } from '@/http/generated/api';
-import type { OutagePeriod, OutageResponse } from '@/http/generated/api.schemas';
+import type { OutageKind, OutagePeriod, OutageResponse } from '@/http/generated/api.schemas';
 import { createOutageBody } from '@/http/generated/validation';
 import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
@@ -42,7 +42,8 @@ export function useOutageForm(outage?: OutageResponse) {
   return useApiForm({
     schema: createOutageBody,
     defaultValues: {
-      kind: outage?.kind ?? 'power',
+      // The fallback `other` selects no choice and fails validation, so it is never sent.
+      kind: (outage?.kind ?? 'power') as OutageKind,
       startsNow: !outage,
       startsAt: outage?.startsAt ?? nextHour.toISOString(),
       expectedEndAt:
