@@ -1,12 +1,14 @@
 """Roles, the authenticated caller, and the access rules that routes declare."""
 
 from dataclasses import dataclass
+from datetime import date
 from enum import Enum, StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sadyba.core.errors import ForbiddenError
 from sadyba.core.text.i18n import Language
+from sadyba.core.time.clock import get_today
 
 
 class Role(StrEnum):
@@ -30,6 +32,8 @@ OWNERS: Roles = frozenset({Role.OWNER})
 HOUSEHOLD: Roles = frozenset({Role.RESIDENT, Role.OWNER})
 MANAGERS: Roles = frozenset({Role.MANAGER})
 GUARDS: Roles = frozenset({Role.GUARD})
+# The roles that take part in the town's news, events, polls, bookings and sharing.
+COMMUNITY: Roles = HOUSEHOLD | MANAGERS
 ALL_ROLES: Roles = frozenset(Role)
 
 
@@ -58,6 +62,10 @@ class Actor:
     @property
     def timezone(self) -> ZoneInfo:
         return ZoneInfo(self.town_timezone)
+
+    @property
+    def today(self) -> date:
+        return get_today(self.timezone)
 
 
 def require_role(actor: Actor, roles: Roles) -> None:

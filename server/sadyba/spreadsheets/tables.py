@@ -91,9 +91,9 @@ def count_meanings(row: Row, recognize: Recognizer[MeaningT]) -> int:
 def score_header(row: Row, recognize: Recognizer[MeaningT]) -> tuple[int, int, int]:
     """Rank `row` as a header. One known word is weak evidence: titles and data have them too."""
     meaning_count = count_meanings(row, recognize)
-    word_surplus = len(list_texts(row)) - 2 * count_numbers(row)
-    is_recognized = meaning_count > 1 and word_surplus > 0
-    return (meaning_count if is_recognized else 0, word_surplus, meaning_count)
+    text_cell_score = len(list_texts(row)) - 2 * count_numbers(row)
+    is_recognized = meaning_count > 1 and text_cell_score > 0
+    return (meaning_count if is_recognized else 0, text_cell_score, meaning_count)
 
 
 def score_rows(rows: list[Row], recognize: Recognizer[MeaningT]) -> tuple[int, int, int]:

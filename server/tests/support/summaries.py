@@ -9,6 +9,6 @@ from sadyba.core.db.queries import require_row
 from sadyba.features.accounts.sessions import load_actor
 
 
-def fetch_summary(client, column):
+def fetch_summary(client, select_column):
     actor = load_actor(UUID(decode_token(client.token)["sub"]))
-    return require_row(select(column.label("summary")), actor)["summary"]
+    return require_row(select(select_column(actor).label("summary")))["summary"]

@@ -9,7 +9,6 @@ from uuid import UUID, uuid4
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from psycopg import Connection
 from sqlalchemy import (
     DateTime,
     Enum,
@@ -17,7 +16,6 @@ from sqlalchemy import (
     MetaData,
     Select,
     Text,
-    event,
     func,
     make_url,
     select,
@@ -31,8 +29,6 @@ from sadyba.core.time.clock import get_now
 MIGRATION_DIRECTORY = Path(__file__).parents[3] / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MILLISECONDS = 10_000
-# More than the application's distinct statements, so that none is evicted.
-MAX_PREPARED_STATEMENTS = 500
 
 
 class Base(DeclarativeBase):
@@ -84,9 +80,9 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 ModelT = TypeVar("ModelT", bound=Base)
 
 
-def get_one(statement: Select[ModelT], parameters: dict[str, Any] | None = None) -> ModelT:
+def get_one(statement: Select[ModelT]) -> ModelT:
     """Return the entity that `statement` selects, freshly loaded, or raise NotFoundError."""
-    entity = db.session.scalar(statement, parameters, execution_options={"populate_existing": True})
+    entity = db.session.scalar(statement, execution_options={"populate_existing": True})
     if entity is None:
         raise NotFoundError
     return entity
@@ -95,10 +91,6 @@ def get_one(statement: Select[ModelT], parameters: dict[str, Any] | None = None)
 def acquire_lock(key: str) -> None:
     """Block until no other transaction holds `key`, then hold it until this one ends."""
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
-
-
-def configure_connection(connection: Connection, _pool_entry: object) -> None:
-    connection.prepared_max = MAX_PREPARED_STATEMENTS
 
 
 def init_database(app: Flask, settings: Settings) -> None:
@@ -117,6 +109,4 @@ def init_database(app: Flask, settings: Settings) -> None:
         },
     }
     db.init_app(app)
-    with app.app_context():
-        event.listen(db.engine, "connect", configure_connection)
     Migrate(app, db, directory=str(MIGRATION_DIRECTORY), render_as_batch=False)

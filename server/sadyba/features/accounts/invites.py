@@ -49,7 +49,7 @@ def create_manager_invite(town_id: UUID) -> Invite:
     return invite
 
 
-def check_house_vacancy(house_id: UUID, role: Role) -> None:
+def check_member_limits(house_id: UUID, role: Role) -> None:
     roles = db.session.scalars(select(User.role).where(User.house_id == house_id, IS_MEMBER)).all()
     if role is Role.OWNER and Role.OWNER in roles:
         raise ConflictError("owner_exists", _("This house already has an owner."))
@@ -71,7 +71,7 @@ def create_invite(actor: Actor, fields: InviteCreate) -> UUID:
         if house_id is None:
             raise InvalidFieldError("houseId", _("Choose a house."))
         house = load_house(actor, house_id, lock=True)
-        check_house_vacancy(house.id, fields.role)
+        check_member_limits(house.id, fields.role)
     elif fields.house_id:
         raise InvalidFieldError("houseId", _("Staff don't belong to a house."))
 
@@ -82,8 +82,8 @@ def create_invite(actor: Actor, fields: InviteCreate) -> UUID:
 
 
 def revoke_invite(actor: Actor, invite_id: UUID) -> None:
-    scope = build_invite_scope(actor.role)
-    invite = load_record(Invite, actor, Invite.id == invite_id, scope, lock=True)
+    scope = build_invite_scope(actor)
+    invite = load_record(Invite, Invite.id == invite_id, scope, lock=True)
     if invite.used_by:
         raise ConflictError("invite_used", _("This invite has already been used."))
     invite.revoked_at = invite.revoked_at or get_now()
@@ -109,7 +109,7 @@ def redeem_invite(invite: Invite, *, email: str, display_name: str, language: La
             "invite_expired", _("This invite is no longer valid. Ask for a new one.")
         )
     if invite.house_id:
-        check_house_vacancy(invite.house_id, invite.role)
+        check_member_limits(invite.house_id, invite.role)
 
     user = User(
         town_id=invite.town_id,

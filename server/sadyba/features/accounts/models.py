@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, case, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from sadyba.core.access import Role
@@ -90,6 +91,13 @@ class SignInFailure(Record):
     kind: Mapped[FailureKind]
 
 
+class InviteStatus(StrEnum):
+    ACTIVE = "active"
+    USED = "used"
+    REVOKED = "revoked"
+    EXPIRED = "expired"
+
+
 class Invite(TownRecord):
     __tablename__ = "invites"
     __table_args__ = (
@@ -105,3 +113,21 @@ class Invite(TownRecord):
     expires_at: Mapped[datetime]
     used_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     revoked_at: Mapped[datetime | None]
+
+    @hybrid_property
+    def status(self) -> InviteStatus:
+        if self.used_by:
+            return InviteStatus.USED
+        if self.revoked_at:
+            return InviteStatus.REVOKED
+        return InviteStatus.EXPIRED if self.expires_at <= get_now() else InviteStatus.ACTIVE
+
+    @status.inplace.expression
+    @classmethod
+    def select_status(cls) -> ColumnElement[InviteStatus]:
+        return case(
+            (cls.used_by.is_not(None), InviteStatus.USED.value),
+            (cls.revoked_at.is_not(None), InviteStatus.REVOKED.value),
+            (cls.expires_at <= get_now(), InviteStatus.EXPIRED.value),
+            else_=InviteStatus.ACTIVE.value,
+        )

@@ -28,7 +28,7 @@ def sign_out(actor: Actor) -> None:
 
 def sign_out_session(actor: Actor, session_id: UUID) -> None:
     session = load_record(
-        UserSession, actor, UserSession.id == session_id, UserSession.user_id == actor.id
+        UserSession, UserSession.id == session_id, UserSession.user_id == actor.id
     )
     end_sessions(UserSession.id == session.id)
 

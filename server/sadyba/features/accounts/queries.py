@@ -1,69 +1,47 @@
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, select
+from sqlalchemy import ColumnElement, and_, select
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
 from sadyba.core.db.queries import (
-    ACTOR_HOUSE_ID,
-    ACTOR_HOUSEHOLD_ID,
-    ACTOR_ID,
-    ACTOR_TOWN_ID,
-    NOW,
-    RECORD_ID,
     AnySelect,
     fetch_one,
 )
-from sadyba.features.accounts.models import Invite, User, UserSession
+from sadyba.features.accounts.models import Invite, InviteStatus, User, UserSession
 from sadyba.features.accounts.schemas import (
     InviteListQuery,
     InviteResponse,
-    InviteStatus,
     SessionResponse,
 )
 from sadyba.features.towns.models import House
 
 IS_MEMBER = User.removed_at.is_(None)
 
-INVITE_STATUS = case(
-    (Invite.used_by.is_not(None), InviteStatus.USED.value),
-    (Invite.revoked_at.is_not(None), InviteStatus.REVOKED.value),
-    (Invite.expires_at <= NOW, InviteStatus.EXPIRED.value),
-    else_=InviteStatus.ACTIVE.value,
-)
-IS_ACTIVE_INVITE = and_(
-    Invite.used_by.is_(None), Invite.revoked_at.is_(None), Invite.expires_at > NOW
-)
-
-SESSIONS = Paginator(
-    Page[SessionResponse],
-    select(
-        UserSession.id,
-        UserSession.device_name,
-        (UserSession.id == RECORD_ID).label("is_current"),
-        UserSession.created_at,
-        UserSession.last_used_at,
-    ).where(UserSession.user_id == ACTOR_ID),
-    [UserSession.created_at, UserSession.id],
-)
-
 
 def list_sessions(actor: Actor, query: PageQuery) -> Page[SessionResponse]:
-    return SESSIONS.fetch_page(actor, query, record_id=actor.session_id)
+    statement = select(
+        UserSession.id,
+        UserSession.device_name,
+        (UserSession.id == actor.session_id).label("is_current"),
+        UserSession.created_at,
+        UserSession.last_used_at,
+    ).where(UserSession.user_id == actor.id)
+    sort_keys: SortKeys = [UserSession.created_at, UserSession.id]
+    return fetch_page(Page[SessionResponse], statement, sort_keys, query)
 
 
-def build_invite_scope(role: Role) -> ColumnElement[bool]:
-    if role is Role.MANAGER:
-        return Invite.town_id == ACTOR_TOWN_ID
+def build_invite_scope(actor: Actor) -> ColumnElement[bool]:
+    if actor.is_manager:
+        return Invite.town_id == actor.town_id
     return and_(
-        Invite.house_id == ACTOR_HOUSE_ID,
-        Invite.household_id == ACTOR_HOUSEHOLD_ID,
+        Invite.house_id == actor.house_id,
+        Invite.household_id == actor.household_id,
         Invite.role == Role.RESIDENT,
     )
 
 
-def select_invites(role: Role) -> AnySelect:
+def select_invites(actor: Actor) -> AnySelect:
     return (
         select(
             Invite.id,
@@ -72,7 +50,7 @@ def select_invites(role: Role) -> AnySelect:
             Invite.town_id,
             Invite.house_id,
             House.number.label("house_number"),
-            INVITE_STATUS.label("status"),
+            Invite.status,
             Invite.expires_at,
             Invite.used_by,
             User.display_name.label("used_by_name"),
@@ -80,35 +58,20 @@ def select_invites(role: Role) -> AnySelect:
         )
         .outerjoin(House, House.id == Invite.house_id)
         .outerjoin(User, User.id == Invite.used_by)
-        .where(build_invite_scope(role))
+        .where(build_invite_scope(actor))
     )
-
-
-@cache
-def build_invite_paginator(
-    role: Role, has_house_filter: bool, is_staff: bool, is_active: bool
-) -> Paginator[InviteResponse]:
-    statement = select_invites(role)
-    if has_house_filter:
-        statement = statement.where(Invite.house_id == bindparam("house_id", type_=Uuid()))
-    if is_staff:
-        statement = statement.where(Invite.house_id.is_(None))
-    if is_active:
-        statement = statement.where(IS_ACTIVE_INVITE)
-    return Paginator(Page[InviteResponse], statement, [Invite.created_at, Invite.id])
-
-
-@cache
-def build_invite_detail(role: Role) -> AnySelect:
-    return select_invites(role).where(Invite.id == RECORD_ID)
 
 
 def list_invites(actor: Actor, query: InviteListQuery) -> Page[InviteResponse]:
-    paginator = build_invite_paginator(
-        actor.role, query.house_id is not None, query.is_staff, query.is_active
-    )
-    return paginator.fetch_page(actor, query, house_id=query.house_id)
+    statement = select_invites(actor)
+    if query.house_id:
+        statement = statement.where(Invite.house_id == query.house_id)
+    if query.is_staff:
+        statement = statement.where(Invite.house_id.is_(None))
+    if query.is_active:
+        statement = statement.where(Invite.status == InviteStatus.ACTIVE)
+    return fetch_page(Page[InviteResponse], statement, [Invite.created_at, Invite.id], query)
 
 
 def get_invite(actor: Actor, invite_id: UUID) -> InviteResponse:
-    return fetch_one(InviteResponse, build_invite_detail(actor.role), actor, record_id=invite_id)
+    return fetch_one(InviteResponse, select_invites(actor).where(Invite.id == invite_id))

@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
@@ -21,6 +20,7 @@ from sadyba.core.schemas import (
 )
 from sadyba.core.text.i18n import Language
 from sadyba.core.text.normalization import normalize_code
+from sadyba.features.accounts.models import InviteStatus
 from sadyba.integrations.push_gateway import PushPlatform
 
 
@@ -87,13 +87,6 @@ class SessionResponse(Schema):
     is_current: bool
     created_at: datetime
     last_used_at: datetime
-
-
-class InviteStatus(StrEnum):
-    ACTIVE = "active"
-    USED = "used"
-    REVOKED = "revoked"
-    EXPIRED = "expired"
 
 
 class InviteCreate(CreateSchema):

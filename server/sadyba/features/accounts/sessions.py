@@ -11,7 +11,7 @@ from sqlalchemy import ColumnElement, delete, select, update
 
 from sadyba.core.access import Actor
 from sadyba.core.db.database import acquire_lock, db
-from sadyba.core.db.queries import RECORD_ID, AnySelect
+from sadyba.core.db.queries import AnySelect
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import UnauthorizedError
 from sadyba.core.http.error_handlers import build_error_response
@@ -24,39 +24,43 @@ from sadyba.integrations.push_gateway import PushPlatform
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 
-# After `last_used_at`, the columns are in the order of Actor's fields.
-ACTOR_ROW: AnySelect = (
-    select(
-        UserSession.last_used_at,
-        User.id,
-        UserSession.id,
-        User.role,
-        User.language,
-        User.email,
-        User.display_name,
-        User.phone,
-        User.town_id,
-        Town.name,
-        Town.timezone,
-        User.house_id,
-        House.number,
-        House.household_id,
+
+def select_actor(session_id: UUID) -> AnySelect:
+    """Select the fields of Actor, and the session's `last_used_at`."""
+    return (
+        select(
+            User.id,
+            UserSession.id.label("session_id"),
+            UserSession.last_used_at,
+            User.role,
+            User.language,
+            User.email,
+            User.display_name,
+            User.phone,
+            User.town_id,
+            Town.name.label("town_name"),
+            Town.timezone.label("town_timezone"),
+            User.house_id,
+            House.number.label("house_number"),
+            House.household_id,
+        )
+        .join_from(UserSession, User)
+        .join(Town, Town.id == User.town_id)
+        .outerjoin(House, House.id == User.house_id)
+        .where(UserSession.id == session_id, User.removed_at.is_(None))
     )
-    .join_from(UserSession, User)
-    .join(Town, Town.id == User.town_id)
-    .outerjoin(House, House.id == User.house_id)
-    .where(UserSession.id == RECORD_ID, User.removed_at.is_(None))
-)
-LOCKED_ACTOR_ROW = ACTOR_ROW.with_for_update(read=True, key_share=True, of=UserSession)
 
 
 def load_actor(session_id: UUID, *, lock: bool = False) -> Actor | None:
     """Return the user of a live session. With `lock`, ending it waits for this transaction."""
-    statement = LOCKED_ACTOR_ROW if lock else ACTOR_ROW
-    row = db.session.connection().execute(statement, {"record_id": session_id}).first()
+    statement = select_actor(session_id)
+    if lock:
+        statement = statement.with_for_update(read=True, key_share=True, of=UserSession)
+    row = db.session.execute(statement).first()
     if row is None:
         return None
-    last_used_at, *actor_fields = row
+    actor_fields = row._asdict()
+    last_used_at = actor_fields.pop("last_used_at")
     now = get_now()
     if now - last_used_at >= SESSION_IDLE_TIMEOUT:
         return None
@@ -66,7 +70,7 @@ def load_actor(session_id: UUID, *, lock: bool = False) -> Actor | None:
         )
         commit_transaction()
         return load_actor(session_id, lock=lock)
-    return Actor(*actor_fields)
+    return Actor(**actor_fields)
 
 
 def create_session(user: User, device_name: str | None = None) -> UserSession:

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
-from sadyba.core.db.queries import build_parameters, load_record
+from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError
 from sadyba.core.messaging.jobs import enqueue_job
 from sadyba.core.time.clock import get_now
@@ -21,7 +21,11 @@ from sadyba.features.alarms.announcements import (
     render_description,
 )
 from sadyba.features.alarms.models import SecurityEvent, SecurityEventSource, SecurityEventType
-from sadyba.features.alarms.queries import IS_OFFLINE_HUB, IS_OPEN_IN_TOWN, build_event_scope
+from sadyba.features.alarms.queries import (
+    IS_OFFLINE_HUB,
+    build_event_scope,
+    match_open_incidents,
+)
 from sadyba.features.alarms.schemas import PanicCreate
 from sadyba.features.towns.models import Town
 
@@ -32,7 +36,7 @@ EMERGENCY_TYPES = {SecurityEventType.PANIC, SecurityEventType.ALARM}
 
 def load_incident(actor: Actor, incident_id: UUID, *, lock: bool = False) -> SecurityEvent:
     conditions = (SecurityEvent.id == incident_id, SecurityEvent.is_incident.is_(True))
-    return load_record(SecurityEvent, actor, *conditions, build_event_scope(actor.role), lock=lock)
+    return load_record(SecurityEvent, *conditions, build_event_scope(actor), lock=lock)
 
 
 def open_incident(incident: SecurityEvent) -> None:
@@ -104,11 +108,11 @@ def resolve_incident(actor: Actor, incident_id: UUID, note: str) -> None:
 def resolve_offline_hubs(actor: Actor, note: str) -> None:
     statement = (
         select(SecurityEvent)
-        .where(IS_OPEN_IN_TOWN, IS_OFFLINE_HUB)
+        .where(match_open_incidents(actor), IS_OFFLINE_HUB)
         .order_by(SecurityEvent.id)
         .with_for_update(key_share=True)
     )
-    for incident in db.session.scalars(statement, build_parameters(actor)).all():
+    for incident in db.session.scalars(statement).all():
         close_incident(incident, actor.id, note)
 
 

@@ -1,20 +1,14 @@
-from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from sadyba.core.access import HOUSEHOLD, Actor, Role
-from sadyba.core.db.pagination import Page, PageQuery, Paginator
+from sadyba.core.access import HOUSEHOLD, Actor
+from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
 from sadyba.core.db.queries import (
-    ACTOR_HOUSE_ID,
-    ACTOR_HOUSEHOLD_ID,
-    ACTOR_TOWN_ID,
-    RECORD_ID,
     AnySelect,
     build_json_object,
-    build_limit,
     fetch_one,
     require_row,
 )
@@ -32,7 +26,6 @@ from sadyba.features.alarms.schemas import (
 from sadyba.features.towns.models import House, Town
 
 IS_OPEN = SecurityEvent.resolved_at.is_(None)
-IS_OPEN_IN_TOWN = and_(SecurityEvent.town_id == ACTOR_TOWN_ID, IS_OPEN)
 IS_OFFLINE_HUB = SecurityEvent.priority == 0
 IS_URGENT = SecurityEvent.priority > 0
 
@@ -42,58 +35,58 @@ INCIDENT_STATUS = case(
     else_=IncidentStatus.OPEN.value,
 )
 
-ACTIVE_INCIDENT = build_json_object(
-    select(
-        SecurityEvent.id,
-        SecurityEvent.type,
-        INCIDENT_STATUS.label("status"),
-        SecurityEvent.at,
-        SecurityEvent.false_alarm_at,
-    )
-    .where(SecurityEvent.household_id == ACTOR_HOUSEHOLD_ID, IS_OPEN, IS_URGENT)
-    .order_by(SecurityEvent.priority.desc(), SecurityEvent.created_at.desc())
-    .limit(build_limit(1))
-)
 
-ALARM_STATE = (
-    select(
-        House.id.label("house_id"),
-        case(
-            (~AlarmState.is_offline, AlarmState.reported_mode), else_=AlarmMode.UNKNOWN.value
-        ).label("mode"),
-        AlarmState.updated_at,
-        and_(House.alarm_hub_id.is_not(None), Town.hub_gateway_url.is_not(None)).label("has_hub"),
-        AlarmState.is_offline.is_(True).label("is_offline"),
-        ACTIVE_INCIDENT.label("active_incident"),
-    )
-    .join_from(House, Town)
-    .outerjoin(
-        AlarmState, and_(AlarmState.house_id == House.id, AlarmState.hub_id == House.alarm_hub_id)
-    )
-    .where(House.id == ACTOR_HOUSE_ID)
-)
+def match_open_incidents(actor: Actor) -> ColumnElement[bool]:
+    return and_(SecurityEvent.town_id == actor.town_id, IS_OPEN)
 
-OPEN_INCIDENT_CONTACTS = select_household_contacts(
-    SecurityEvent, IS_OPEN, User.id.is_distinct_from(SecurityEvent.actor_id), name_key="name"
-)
+
+def select_active_incident(actor: Actor) -> ColumnElement[Any]:
+    return build_json_object(
+        select(
+            SecurityEvent.id,
+            SecurityEvent.type,
+            INCIDENT_STATUS.label("status"),
+            SecurityEvent.at,
+            SecurityEvent.false_alarm_at,
+        )
+        .where(SecurityEvent.household_id == actor.household_id, IS_OPEN, IS_URGENT)
+        .order_by(SecurityEvent.priority.desc(), SecurityEvent.created_at.desc())
+        .limit(1)
+    )
 
 
 def get_alarm_state(actor: Actor) -> AlarmStateResponse:
-    return fetch_one(AlarmStateResponse, ALARM_STATE, actor)
+    mode = case((~AlarmState.is_offline, AlarmState.reported_mode), else_=AlarmMode.UNKNOWN.value)
+    has_hub = and_(House.alarm_hub_id.is_not(None), Town.hub_gateway_url.is_not(None))
+    is_current_hub = and_(AlarmState.house_id == House.id, AlarmState.hub_id == House.alarm_hub_id)
+    statement = (
+        select(
+            House.id.label("house_id"),
+            mode.label("mode"),
+            AlarmState.updated_at,
+            has_hub.label("has_hub"),
+            AlarmState.is_offline.is_(True).label("is_offline"),
+            select_active_incident(actor).label("active_incident"),
+        )
+        .join_from(House, Town)
+        .outerjoin(AlarmState, is_current_hub)
+        .where(House.id == actor.house_id)
+    )
+    return fetch_one(AlarmStateResponse, statement)
 
 
-def build_event_scope(role: Role) -> ColumnElement[bool]:
+def build_event_scope(actor: Actor) -> ColumnElement[bool]:
     """A household sees all its events; staff see the town's incidents and no mode changes."""
-    if role in HOUSEHOLD:
-        return SecurityEvent.household_id == ACTOR_HOUSEHOLD_ID
-    return and_(SecurityEvent.town_id == ACTOR_TOWN_ID, SecurityEvent.is_incident)
+    if actor.role in HOUSEHOLD:
+        return SecurityEvent.household_id == actor.household_id
+    return and_(SecurityEvent.town_id == actor.town_id, SecurityEvent.is_incident)
 
 
 def select_user_name(user_id: InstrumentedAttribute[UUID | None]) -> ColumnElement[Any]:
     return select(User.display_name).where(User.id == user_id).scalar_subquery()
 
 
-def select_events(role: Role) -> AnySelect:
+def select_events(actor: Actor) -> AnySelect:
     statement = (
         select(
             SecurityEvent.id,
@@ -116,54 +109,37 @@ def select_events(role: Role) -> AnySelect:
             SecurityEvent.forwarded_at,
         )
         .join_from(SecurityEvent, House, House.id == SecurityEvent.house_id)
-        .where(build_event_scope(role))
+        .where(build_event_scope(actor))
     )
-    if role in HOUSEHOLD:
+    if actor.role in HOUSEHOLD:
         return statement
-    return statement.add_columns(OPEN_INCIDENT_CONTACTS.label("contacts"))
-
-
-@cache
-def build_history_paginator(role: Role, resolved: bool | None) -> Paginator[SecurityEventResponse]:
-    statement = select_events(role)
-    if resolved is not None:
-        statement = statement.where(~IS_OPEN if resolved else IS_OPEN)
-    return Paginator(Page[SecurityEventResponse], statement, [SecurityEvent.at, SecurityEvent.id])
-
-
-@cache
-def build_event_detail(role: Role) -> AnySelect:
-    return select_events(role).where(SecurityEvent.id == RECORD_ID)
+    is_other_member = User.id.is_distinct_from(SecurityEvent.actor_id)
+    contacts = select_household_contacts(SecurityEvent, IS_OPEN, is_other_member, name_key="name")
+    return statement.add_columns(contacts.label("contacts"))
 
 
 def list_events(actor: Actor, query: SecurityEventListQuery) -> Page[SecurityEventResponse]:
-    return build_history_paginator(actor.role, query.resolved).fetch_page(actor, query)
+    statement = select_events(actor)
+    if query.resolved is not None:
+        statement = statement.where(~IS_OPEN if query.resolved else IS_OPEN)
+    sort_keys: SortKeys = [SecurityEvent.at, SecurityEvent.id]
+    return fetch_page(Page[SecurityEventResponse], statement, sort_keys, query)
 
 
 def get_event(actor: Actor, event_id: UUID) -> SecurityEventResponse:
-    statement = build_event_detail(actor.role)
-    return fetch_one(SecurityEventResponse, statement, actor, record_id=event_id)
-
-
-OPEN_INCIDENT_ROWS = select_events(Role.GUARD).where(IS_OPEN)
-URGENT_INCIDENTS = Paginator(
-    Page[SecurityEventResponse],
-    OPEN_INCIDENT_ROWS.where(IS_URGENT),
-    [SecurityEvent.priority, SecurityEvent.created_at, SecurityEvent.id],
-)
-OFFLINE_HUBS = Paginator(
-    Page[SecurityEventResponse],
-    OPEN_INCIDENT_ROWS.where(IS_OFFLINE_HUB),
-    [SecurityEvent.created_at, SecurityEvent.id],
-)
-OFFLINE_HUB_GROUP = select(
-    func.count().label("count"), func.min(SecurityEvent.at).label("since")
-).where(IS_OPEN_IN_TOWN, IS_OFFLINE_HUB)
+    statement = select_events(actor).where(SecurityEvent.id == event_id)
+    return fetch_one(SecurityEventResponse, statement)
 
 
 def list_open_incidents(actor: Actor, query: PageQuery) -> OpenIncidentsResponse:
-    page = URGENT_INCIDENTS.fetch_page(actor, query)
-    group = require_row(OFFLINE_HUB_GROUP, actor)
+    statement = select_events(actor).where(IS_OPEN, IS_URGENT)
+    sort_keys: SortKeys = [SecurityEvent.priority, SecurityEvent.created_at, SecurityEvent.id]
+    page = fetch_page(Page[SecurityEventResponse], statement, sort_keys, query)
+    group = require_row(
+        select(func.count().label("count"), func.min(SecurityEvent.at).label("since")).where(
+            match_open_incidents(actor), IS_OFFLINE_HUB
+        )
+    )
     return OpenIncidentsResponse(
         items=page.items,
         next_cursor=page.next_cursor,
@@ -172,4 +148,6 @@ def list_open_incidents(actor: Actor, query: PageQuery) -> OpenIncidentsResponse
 
 
 def list_offline_hubs(actor: Actor, query: PageQuery) -> Page[SecurityEventResponse]:
-    return OFFLINE_HUBS.fetch_page(actor, query)
+    statement = select_events(actor).where(IS_OPEN, IS_OFFLINE_HUB)
+    sort_keys: SortKeys = [SecurityEvent.created_at, SecurityEvent.id]
+    return fetch_page(Page[SecurityEventResponse], statement, sort_keys, query)

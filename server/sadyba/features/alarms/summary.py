@@ -3,21 +3,18 @@
 from typing import Any
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Integer, cast, func, literal, null, select
+from sqlalchemy import ColumnElement, Integer, cast, exists, literal, null, select
 
-from sadyba.core.access import HOUSEHOLD, Role
-from sadyba.core.db.queries import build_json_object
+from sadyba.core.access import GUARDS, HOUSEHOLD, MANAGERS, Actor
+from sadyba.core.db.queries import build_json_object, select_count
 from sadyba.core.schemas import Schema
 from sadyba.features.alarms.queries import (
-    ACTIVE_INCIDENT,
     IS_OFFLINE_HUB,
-    IS_OPEN_IN_TOWN,
     IS_URGENT,
+    match_open_incidents,
+    select_active_incident,
 )
 from sadyba.features.alarms.schemas import ActiveIncidentResponse
-
-URGENT_INCIDENT_COUNT = select(func.count()).where(IS_OPEN_IN_TOWN, IS_URGENT).scalar_subquery()
-HAS_OFFLINE_HUB = select(literal(1)).where(IS_OPEN_IN_TOWN, IS_OFFLINE_HUB).exists()
 
 
 class AlarmSummaryResponse(Schema):
@@ -29,10 +26,14 @@ class AlarmSummaryResponse(Schema):
     )
 
 
-def select_alarm_summary(role: Role) -> ColumnElement[Any]:
-    is_household = role in HOUSEHOLD
-    active_incident = ACTIVE_INCIDENT if is_household else null()
-    count = literal(0) if is_household else URGENT_INCIDENT_COUNT + cast(HAS_OFFLINE_HUB, Integer)
+def select_open_incident_count(actor: Actor) -> ColumnElement[int]:
+    has_offline_hub = exists().where(match_open_incidents(actor), IS_OFFLINE_HUB)
+    return select_count(match_open_incidents(actor), IS_URGENT) + cast(has_offline_hub, Integer)
+
+
+def select_alarm_summary(actor: Actor) -> ColumnElement[Any]:
+    active_incident = select_active_incident(actor) if actor.role in HOUSEHOLD else null()
+    count = select_open_incident_count(actor) if actor.role in MANAGERS | GUARDS else literal(0)
     return build_json_object(
         select(active_incident.label("active_incident"), count.label("open_incident_count"))
     )

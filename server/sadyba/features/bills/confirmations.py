@@ -151,7 +151,6 @@ def process_webhook(town_id: UUID, body: bytes) -> None:
 def resolve_review(actor: Actor, review_id: UUID, resolution: PaymentReviewResolution) -> None:
     review = load_record(
         PaymentConfirmation,
-        actor,
         PaymentConfirmation.id == review_id,
         PaymentConfirmation.town_id == actor.town_id,
         PaymentConfirmation.review_reason.is_not(None),

@@ -37,9 +37,8 @@ from sadyba.features.bills.import_schemas import (
     BillImportResponse,
 )
 from sadyba.features.bills.models import Bill
-from sadyba.features.bills.month_totals import BILL_TOTALS
 from sadyba.features.bills.operations import lock_bills
-from sadyba.features.bills.status import BILL_STATUS, BillStatus
+from sadyba.features.bills.status import BillStatus, select_bill_status
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_houses
 from sadyba.features.towns.models import House
@@ -90,7 +89,7 @@ def read_charges(town_id: UUID, table: BillTable) -> tuple[list[Charge], list[Im
 def load_existing_bills(actor: Actor, period: str) -> dict[ChargeKey, ExistingBill]:
     statement = (
         select(Bill.id, Bill.house_id, Bill.utility, Bill.label, Bill.amount)
-        .add_columns(BILL_STATUS.label("status"))
+        .add_columns(select_bill_status(actor.today).label("status"))
         .where(Bill.town_id == actor.town_id, Bill.period == period)
         # A later row replaces an earlier one of the same key, so a live bill hides void ones.
         .order_by(Bill.voided_at.nulls_last())
@@ -99,7 +98,7 @@ def load_existing_bills(actor: Actor, period: str) -> dict[ChargeKey, ExistingBi
         build_charge_key(row["house_id"], row["utility"], row["label"]): ExistingBill(
             row["id"], row["amount"], BillStatus(row["status"])
         )
-        for row in fetch_rows(statement, actor)
+        for row in fetch_rows(statement)
     }
 
 
@@ -185,7 +184,6 @@ def publish_plan(town_id: UUID, plan: ImportPlan, form: BillImportForm) -> None:
     if plan.corrections:
         changes = [{"id": bill.id, "amount": charge.amount} for charge, bill in plan.corrections]
         db.session.execute(update(Bill), changes)
-    BILL_TOTALS.mark_stale(town_id, form.period)
     announce_import(town_id, plan, form.due_date)
 
 

@@ -21,7 +21,7 @@ class Utility(StrEnum):
 
 
 class Bill(HouseholdRecord):
-    """Its status is derived on read; see BILL_STATUS."""
+    """Its status is derived on read; see status.py."""
 
     __tablename__ = "bills"
     __table_args__ = (
@@ -90,20 +90,6 @@ class Bill(HouseholdRecord):
     def clear_pending_payment(self) -> None:
         self.pending_payment_id = None
         self.pending_until = None
-
-
-class BillTotal(Base):
-    """Sums the bills that are not void. A summary table; see month_totals.py."""
-
-    __tablename__ = "bill_totals"
-
-    town_id: Mapped[UUID] = mapped_column(primary_key=True)
-    period: Mapped[str] = mapped_column(primary_key=True)
-    due_date: Mapped[date] = mapped_column(primary_key=True)
-    bill_count: Mapped[int]
-    paid_count: Mapped[int]
-    billed_amount: Mapped[int] = mapped_column(BigInteger)
-    collected_amount: Mapped[int] = mapped_column(BigInteger)
 
 
 class PaymentMethod(StrEnum):

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapper
 from sadyba.core.access import Actor
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
-from sadyba.core.db.queries import load_record, require_row
+from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.time.clock import get_now
@@ -15,7 +15,7 @@ from sadyba.features.bills.announcements import announce_bill, get_bill_path, pu
 from sadyba.features.bills.models import Bill, Utility
 from sadyba.features.bills.queries import build_bill_scope
 from sadyba.features.bills.schemas import BillCreate, BillUpdate
-from sadyba.features.bills.status import BILL_STATUS, IS_OPEN, IS_VOID, BillStatus
+from sadyba.features.bills.status import IS_OPEN, IS_VOID
 from sadyba.features.notifications.operations import delete_notifications
 from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
@@ -27,7 +27,7 @@ def lock_bills(town_id: UUID) -> None:
 
 
 def load_bill(actor: Actor, bill_id: UUID) -> Bill:
-    return load_record(Bill, actor, Bill.id == bill_id, build_bill_scope(actor.role))
+    return load_record(Bill, Bill.id == bill_id, build_bill_scope(actor))
 
 
 def require_open(bill: Bill) -> None:
@@ -37,10 +37,9 @@ def require_open(bill: Bill) -> None:
         raise ConflictError("bill_void", _("This bill has been cancelled."))
 
 
-def require_editable(actor: Actor, bill: Bill) -> None:
+def require_editable(bill: Bill) -> None:
     require_open(bill)
-    row = require_row(select(BILL_STATUS.label("status")).where(Bill.id == bill.id), actor)
-    if row["status"] == BillStatus.PENDING:
+    if bill.pending_until and bill.pending_until > get_now():
         raise ConflictError("bill_pending", _("This bill is being paid, so it can't be changed."))
 
 
@@ -89,7 +88,7 @@ def create_bill(actor: Actor, fields: BillCreate) -> UUID:
 def update_bill(actor: Actor, bill_id: UUID, changes: BillUpdate) -> None:
     lock_bills(actor.town_id)
     bill = load_bill(actor, bill_id)
-    require_editable(actor, bill)
+    require_editable(bill)
     apply_changes(bill, changes)
     normalize_label(bill)
     require_unique(bill)
@@ -102,7 +101,7 @@ def void_bill(actor: Actor, bill_id: UUID) -> None:
     bill = load_bill(actor, bill_id)
     if bill.voided_at:
         return
-    require_editable(actor, bill)
+    require_editable(bill)
     bill.voided_at = get_now()
     bill.voided_by = actor.id
     bill.clear_pending_payment()

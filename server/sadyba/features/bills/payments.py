@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, select
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
-from sadyba.core.db.queries import build_household_scope, build_parameters, load_record
+from sadyba.core.db.queries import build_household_scope, load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from sadyba.core.time.clock import get_now
 from sadyba.features.bills.announcements import notify_payer, publish_bill_change
@@ -27,8 +27,8 @@ from sadyba.features.towns.models import House, Town
 
 
 def load_payment(actor: Actor, payment_id: UUID) -> Payment:
-    scope = build_household_scope(Payment, actor.role)
-    return load_record(Payment, actor, Payment.id == payment_id, scope)
+    scope = build_household_scope(Payment, actor)
+    return load_record(Payment, Payment.id == payment_id, scope)
 
 
 def load_bills(condition: ColumnElement[bool]) -> Sequence[Bill]:
@@ -36,8 +36,8 @@ def load_bills(condition: ColumnElement[bool]) -> Sequence[Bill]:
 
 
 def load_payable_bills(actor: Actor, bill_ids: list[UUID]) -> Sequence[Bill]:
-    statement = select(Bill).where(Bill.id.in_(bill_ids), build_bill_scope(actor.role))
-    bills = db.session.scalars(statement.order_by(Bill.utility), build_parameters(actor)).all()
+    statement = select(Bill).where(Bill.id.in_(bill_ids), build_bill_scope(actor))
+    bills = db.session.scalars(statement.order_by(Bill.utility)).all()
     if len(bills) != len(set(bill_ids)):
         raise NotFoundError
     if len({bill.house_id for bill in bills}) > 1:

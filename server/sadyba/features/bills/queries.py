@@ -1,17 +1,13 @@
-from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, Uuid, and_, bindparam, case, select
+from sqlalchemy import ColumnElement, and_, case, select
 
-from sadyba.core.access import Actor, Role
-from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.access import Actor
+from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import (
-    RECORD_ID,
     AnySelect,
     build_household_scope,
     build_json_array,
-    build_limit,
     fetch_one,
 )
 from sadyba.features.accounts.models import User
@@ -19,25 +15,23 @@ from sadyba.features.bills.models import Bill, Payment, PaymentItem
 from sadyba.features.bills.payment_queries import select_payment_records
 from sadyba.features.bills.schemas import BillDetailResponse, BillListQuery, BillResponse
 from sadyba.features.bills.status import (
-    BILL_STATUS,
-    BILL_STATUS_CONDITIONS,
     IS_OPEN,
-    IS_PENDING,
     IS_VOID,
-    BillStatus,
+    match_bill_status,
+    match_pending_bills,
+    select_bill_status,
 )
 from sadyba.features.towns.models import House
 
 MAX_LISTED_PAYMENTS = 20
-OPEN_STATUSES = (BillStatus.UNPAID, BillStatus.PENDING, BillStatus.OVERDUE)
 
 
-def build_bill_scope(role: Role) -> ColumnElement[bool]:
-    scope = build_household_scope(Bill, role)
-    return scope if role is Role.MANAGER else and_(scope, ~IS_VOID)
+def build_bill_scope(actor: Actor) -> ColumnElement[bool]:
+    scope = build_household_scope(Bill, actor)
+    return scope if actor.is_manager else and_(scope, ~IS_VOID)
 
 
-def select_bills(role: Role) -> AnySelect:
+def select_bills(actor: Actor) -> AnySelect:
     return (
         select(
             Bill.id,
@@ -48,52 +42,41 @@ def select_bills(role: Role) -> AnySelect:
             Bill.period,
             Bill.amount,
             Bill.due_date,
-            BILL_STATUS.label("status"),
+            select_bill_status(actor.today).label("status"),
             Bill.paid_at,
             Bill.payment_id,
-            case((IS_PENDING, Bill.pending_until)).label("pending_until"),
+            case((match_pending_bills(), Bill.pending_until)).label("pending_until"),
             Bill.created_at,
         )
         .join_from(Bill, House, House.id == Bill.house_id)
-        .where(build_bill_scope(role))
+        .where(build_bill_scope(actor))
     )
-
-
-@cache
-def build_bill_paginator(
-    role: Role, status: BillStatus | None, is_open: bool, has_house: bool, has_period: bool
-) -> Paginator[BillResponse]:
-    statement = select_bills(role).where(BILL_STATUS_CONDITIONS[status] if status else ~IS_VOID)
-    # Repeating what `status` implies would make the planner expect too few rows.
-    if is_open and status not in OPEN_STATUSES:
-        statement = statement.where(IS_OPEN)
-    if has_house:
-        statement = statement.where(Bill.house_id == bindparam("house_id", type_=Uuid()))
-    sort_keys: list[SQLColumnExpression[Any]] = [Bill.house_sort_key, Bill.created_at, Bill.id]
-    if has_period:
-        statement = statement.where(Bill.period == bindparam("period", type_=Text()))
-        return Paginator(Page[BillResponse], statement, sort_keys, descending=False)
-    return Paginator(Page[BillResponse], statement, [Bill.period, *sort_keys])
 
 
 def list_bills(actor: Actor, query: BillListQuery) -> Page[BillResponse]:
-    paginator = build_bill_paginator(
-        actor.role, query.status, query.is_open, bool(query.house_id), bool(query.period)
-    )
-    return paginator.fetch_page(actor, query, house_id=query.house_id, period=query.period)
+    has_status = match_bill_status(query.status, actor.today) if query.status else ~IS_VOID
+    statement = select_bills(actor).where(has_status)
+    if query.is_open:
+        statement = statement.where(IS_OPEN)
+    if query.house_id:
+        statement = statement.where(Bill.house_id == query.house_id)
+    sort_keys: SortKeys = [Bill.house_sort_key, Bill.created_at, Bill.id]
+    if query.period:
+        statement = statement.where(Bill.period == query.period)
+        return fetch_page(Page[BillResponse], statement, sort_keys, query, descending=False)
+    return fetch_page(Page[BillResponse], statement, [Bill.period, *sort_keys], query)
 
 
-@cache
-def build_bill_detail(role: Role) -> AnySelect:
+def get_bill(actor: Actor, bill_id: UUID) -> BillDetailResponse:
     payments = (
-        select_payment_records(role)
+        select_payment_records(actor)
         .join(PaymentItem, PaymentItem.payment_id == Payment.id)
-        .where(PaymentItem.bill_id == RECORD_ID)
+        .where(PaymentItem.bill_id == bill_id)
         .order_by(Payment.created_at.desc())
-        .limit(build_limit(MAX_LISTED_PAYMENTS))
+        .limit(MAX_LISTED_PAYMENTS)
     )
-    return (
-        select_bills(role)
+    statement = (
+        select_bills(actor)
         .add_columns(
             House.account_number,
             Bill.voided_at,
@@ -101,9 +84,6 @@ def build_bill_detail(role: Role) -> AnySelect:
             build_json_array(payments).label("payments"),
         )
         .outerjoin(User, User.id == Bill.voided_by)
-        .where(Bill.id == RECORD_ID)
+        .where(Bill.id == bill_id)
     )
-
-
-def get_bill(actor: Actor, bill_id: UUID) -> BillDetailResponse:
-    return fetch_one(BillDetailResponse, build_bill_detail(actor.role), actor, record_id=bill_id)
+    return fetch_one(BillDetailResponse, statement)

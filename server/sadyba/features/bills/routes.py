@@ -8,7 +8,6 @@ from sadyba.core.http.router import Router
 from sadyba.features.bills import (
     confirmations,
     imports,
-    month_totals,
     operations,
     payment_queries,
     payments,
@@ -64,7 +63,7 @@ def get_bill_overview(actor: Actor) -> BillOverviewResponse:
 
 @routes.get("/bills/totals", access=MANAGERS)
 def get_bill_totals(actor: Actor, query: BillTotalsQuery) -> BillTotalsResponse:
-    return month_totals.get_month_totals(actor, query)
+    return totals.get_month_totals(actor, query)
 
 
 @routes.get("/bills/debtors", access=MANAGERS)

@@ -1,11 +1,11 @@
 """The statuses that follow from timestamps, as SQL expressions for every read and write."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 from enum import StrEnum
 
 from sqlalchemy import ColumnElement, and_, case, func, or_
 
-from sadyba.core.db.queries import NOW, TODAY
+from sadyba.core.time.clock import get_now
 from sadyba.features.bills.models import Bill, Payment, PaymentConfirmation, PaymentStatus
 
 PENDING_DURATION = timedelta(hours=48)
@@ -22,30 +22,45 @@ class BillStatus(StrEnum):
 IS_VOID = Bill.voided_at.is_not(None)
 IS_PAID = Bill.paid_at.is_not(None)
 IS_OPEN = and_(Bill.paid_at.is_(None), Bill.voided_at.is_(None))
-IS_PENDING = Bill.pending_until > NOW
-# Unpaid or overdue.
-IS_DUE = and_(IS_OPEN, or_(Bill.pending_until.is_(None), ~IS_PENDING))
-IS_OVERDUE = and_(IS_DUE, Bill.due_date < TODAY)
-
-BILL_STATUS_CONDITIONS = {
-    BillStatus.VOID: IS_VOID,
-    BillStatus.PAID: IS_PAID,
-    BillStatus.PENDING: and_(IS_OPEN, IS_PENDING),
-    BillStatus.OVERDUE: IS_OVERDUE,
-    BillStatus.UNPAID: and_(IS_DUE, Bill.due_date >= TODAY),
-}
-BILL_STATUS = case(
-    *((condition, status.value) for status, condition in BILL_STATUS_CONDITIONS.items())
-)
-
-IS_EXPIRED_PAYMENT = and_(
-    Payment.status == PaymentStatus.PENDING, Payment.created_at <= NOW - PENDING_DURATION
-)
-PAYMENT_STATUS = case((IS_EXPIRED_PAYMENT, PaymentStatus.EXPIRED.value), else_=Payment.status)
-
 IS_OPEN_REVIEW = and_(
     PaymentConfirmation.review_reason.is_not(None), PaymentConfirmation.resolved_at.is_(None)
 )
+
+
+def match_pending_bills() -> ColumnElement[bool]:
+    return and_(IS_OPEN, Bill.pending_until > get_now())
+
+
+def match_due_bills() -> ColumnElement[bool]:
+    """Match the unpaid and the overdue bills."""
+    return and_(IS_OPEN, or_(Bill.pending_until.is_(None), Bill.pending_until <= get_now()))
+
+
+def match_bill_status(status: BillStatus, today: date) -> ColumnElement[bool]:
+    return {
+        BillStatus.VOID: IS_VOID,
+        BillStatus.PAID: IS_PAID,
+        BillStatus.PENDING: match_pending_bills(),
+        BillStatus.OVERDUE: and_(match_due_bills(), Bill.due_date < today),
+        BillStatus.UNPAID: and_(match_due_bills(), Bill.due_date >= today),
+    }[status]
+
+
+def select_bill_status(today: date) -> ColumnElement[str]:
+    return case(
+        (IS_VOID, BillStatus.VOID.value),
+        (IS_PAID, BillStatus.PAID.value),
+        (match_pending_bills(), BillStatus.PENDING.value),
+        (Bill.due_date < today, BillStatus.OVERDUE.value),
+        else_=BillStatus.UNPAID.value,
+    )
+
+
+def select_payment_status() -> ColumnElement[str]:
+    is_expired = and_(
+        Payment.status == PaymentStatus.PENDING, Payment.created_at <= get_now() - PENDING_DURATION
+    )
+    return case((is_expired, PaymentStatus.EXPIRED.value), else_=Payment.status)
 
 
 def sum_amounts(condition: ColumnElement[bool]) -> ColumnElement[int]:

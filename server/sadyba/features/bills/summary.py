@@ -4,22 +4,23 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 
+from sadyba.core.access import Actor
 from sadyba.core.db.queries import (
-    ACTOR_HOUSE_ID,
-    ACTOR_HOUSEHOLD_ID,
-    ACTOR_TOWN_ID,
+    AnySelect,
     build_json_object,
+    select_count,
 )
 from sadyba.core.schemas import Schema
 from sadyba.features.bills.models import Bill, PaymentConfirmation
 from sadyba.features.bills.status import (
-    IS_DUE,
     IS_OPEN,
     IS_OPEN_REVIEW,
-    IS_OVERDUE,
-    IS_PENDING,
+    BillStatus,
+    match_bill_status,
+    match_due_bills,
+    match_pending_bills,
     sum_amounts,
 )
 
@@ -31,36 +32,34 @@ class BillSummary(Schema):
     pending_count: int
 
 
-IS_ACTOR_OPEN_BILL = (
-    (Bill.house_id == ACTOR_HOUSE_ID) & (Bill.household_id == ACTOR_HOUSEHOLD_ID) & IS_OPEN
-)
-BILL_SUMMARY = select(
-    sum_amounts(IS_DUE).label("due_amount"),
-    func.count().filter(IS_DUE).label("due_count"),
-    func.count().filter(IS_OVERDUE).label("overdue_count"),
-    func.count().filter(IS_PENDING).label("pending_count"),
-).where(IS_ACTOR_OPEN_BILL)
+def match_open_household_bills(actor: Actor) -> ColumnElement[bool]:
+    return and_(Bill.house_id == actor.house_id, Bill.household_id == actor.household_id, IS_OPEN)
 
 
-def select_bill_summary() -> ColumnElement[Any]:
+def select_bill_counts(actor: Actor) -> AnySelect:
+    is_overdue = match_bill_status(BillStatus.OVERDUE, actor.today)
+    return select(
+        sum_amounts(match_due_bills()).label("due_amount"),
+        func.count().filter(match_due_bills()).label("due_count"),
+        func.count().filter(is_overdue).label("overdue_count"),
+        func.count().filter(match_pending_bills()).label("pending_count"),
+    ).where(match_open_household_bills(actor))
+
+
+def select_bill_summary(actor: Actor) -> ColumnElement[Any]:
     """Select the BillSummary of the actor's household."""
-    return build_json_object(BILL_SUMMARY)
+    return build_json_object(select_bill_counts(actor))
 
 
-def select_payment_review_count() -> ColumnElement[int]:
+def select_payment_review_count(actor: Actor) -> ColumnElement[int]:
     """Count the confirmations that wait for a manager."""
-    is_in_town = PaymentConfirmation.town_id == ACTOR_TOWN_ID
-    return select(func.count()).where(is_in_town, IS_OPEN_REVIEW).scalar_subquery()
-
-
-def select_has_bills() -> ColumnElement[bool]:
-    return select(Bill.id).where(Bill.town_id == ACTOR_TOWN_ID).exists()
+    return select_count(PaymentConfirmation.town_id == actor.town_id, IS_OPEN_REVIEW)
 
 
 def select_house_debt(
-    house_id: SQLColumnExpression[UUID], *, overdue_only: bool = False
+    actor: Actor, house_id: UUID, *, overdue_only: bool = False
 ) -> ColumnElement[int]:
     """Sum the house's unpaid, overdue and pending bills, in kopecks."""
-    amount = sum_amounts(IS_OVERDUE if overdue_only else IS_OPEN)
-    statement = select(amount).where(Bill.house_id == house_id, IS_OPEN)
-    return statement.correlate_except(Bill).scalar_subquery()
+    is_overdue = match_bill_status(BillStatus.OVERDUE, actor.today)
+    amount = sum_amounts(is_overdue if overdue_only else IS_OPEN)
+    return select(amount).where(Bill.house_id == house_id, IS_OPEN).scalar_subquery()

@@ -14,7 +14,7 @@ from sadyba.features.bills.announcements import build_due_content
 from sadyba.features.bills.models import Bill, Payment
 from sadyba.features.bills.operations import lock_bills
 from sadyba.features.bills.payments import load_bills, release_bills
-from sadyba.features.bills.status import IS_DUE
+from sadyba.features.bills.status import match_due_bills
 from sadyba.features.notifications.operations import notify_houses
 from sadyba.features.towns.models import Town
 
@@ -41,12 +41,12 @@ def remind_town(town_id: UUID, today: date) -> None:
     lock_bills(town_id)
     statement = select(Bill).where(
         Bill.town_id == town_id,
-        IS_DUE,
+        match_due_bills(),
         Bill.due_date.between(today, today + REMINDER_LEAD_TIME),
         Bill.reminded_due_date.is_distinct_from(Bill.due_date),
     )
     bills_by_house_id: defaultdict[UUID, list[Bill]] = defaultdict(list)
-    for bill in db.session.scalars(statement, {"now": get_now()}):
+    for bill in db.session.scalars(statement):
         bill.reminded_due_date = bill.due_date
         bills_by_house_id[bill.house_id].append(bill)
     contents = {

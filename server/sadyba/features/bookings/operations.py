@@ -43,7 +43,7 @@ def load_facility(actor: Actor, facility_id: UUID, *, lock: bool = False) -> Fac
     if actor.role is Role.GUARD:
         raise NotFoundError
     in_town = Facility.town_id == actor.town_id
-    return load_record(Facility, actor, Facility.id == facility_id, in_town, lock=lock)
+    return load_record(Facility, Facility.id == facility_id, in_town, lock=lock)
 
 
 def check_opening_hours(facility: Facility) -> None:
@@ -201,8 +201,8 @@ def check_cancellation_deadline(actor: Actor, booking: Booking) -> None:
 
 
 def cancel_booking(actor: Actor, booking_id: UUID, reason: str | None) -> None:
-    scope = build_booking_scope(actor.role)
-    booking = load_record(Booking, actor, Booking.id == booking_id, scope, lock=True)
+    scope = build_booking_scope(actor)
+    booking = load_record(Booking, Booking.id == booking_id, scope, lock=True)
     if booking.status is BookingStatus.CANCELLED:
         return
     check_cancellation_deadline(actor, booking)

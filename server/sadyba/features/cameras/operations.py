@@ -6,12 +6,11 @@ from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.features.cameras.models import Camera
-from sadyba.features.cameras.queries import IS_IN_TOWN
 from sadyba.features.cameras.schemas import CameraCreate, CameraUpdate
 
 
 def load_camera(actor: Actor, camera_id: UUID, *, lock: bool = False) -> Camera:
-    return load_record(Camera, actor, Camera.id == camera_id, IS_IN_TOWN, lock=lock)
+    return load_record(Camera, Camera.id == camera_id, Camera.town_id == actor.town_id, lock=lock)
 
 
 def create_camera(actor: Actor, fields: CameraCreate) -> UUID:

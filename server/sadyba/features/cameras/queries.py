@@ -5,28 +5,18 @@ from sqlalchemy import select
 
 from sadyba.config import get_settings
 from sadyba.core.access import Actor
-from sadyba.core.db.pagination import Page, PageQuery, Paginator
-from sadyba.core.db.queries import ACTOR_TOWN_ID, RECORD_ID, fetch_one, fetch_rows, require_row
+from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
+from sadyba.core.db.queries import (
+    AnySelect,
+    fetch_one,
+    fetch_rows,
+    require_row,
+)
 from sadyba.features.cameras.models import Camera, CameraZone
 from sadyba.features.cameras.schemas import CameraResponse, CameraRow
 from sadyba.features.cameras.tokens import StreamGrant, encode_stream_token, get_next_expiry
 from sadyba.features.towns.models import Town
 from sadyba.integrations.camera_gateway import INDEX_FILE_NAME
-
-IS_IN_TOWN = Camera.town_id == ACTOR_TOWN_ID
-
-CAMERA_ROWS = select(Camera.id, Camera.zone, Camera.name, Camera.stream_name).where(IS_IN_TOWN)
-CAMERA_DETAIL = CAMERA_ROWS.where(Camera.id == RECORD_ID)
-CAMERAS = Paginator(
-    Page[CameraRow], CAMERA_ROWS, [Camera.zone, Camera.created_at, Camera.id], descending=False
-)
-
-SOURCE_ROWS = (
-    select(Camera.zone, (Town.camera_gateway_url + "/" + Camera.stream_name).label("stream_url"))
-    .join_from(Camera, Town)
-    .where(IS_IN_TOWN)
-)
-SOURCE_DETAIL = SOURCE_ROWS.where(Camera.id == RECORD_ID)
 
 
 class CameraSource(NamedTuple):
@@ -49,20 +39,35 @@ def build_camera_response(actor: Actor, camera: CameraRow) -> CameraResponse:
     )
 
 
+def select_cameras(actor: Actor) -> AnySelect:
+    statement = select(Camera.id, Camera.zone, Camera.name, Camera.stream_name)
+    return statement.where(Camera.town_id == actor.town_id)
+
+
 def list_cameras(actor: Actor, query: PageQuery) -> Page[CameraResponse]:
-    page = CAMERAS.fetch_page(actor, query)
+    sort_keys: SortKeys = [Camera.zone, Camera.created_at, Camera.id]
+    page = fetch_page(Page[CameraRow], select_cameras(actor), sort_keys, query, descending=False)
     items = [build_camera_response(actor, camera) for camera in page.items]
     return Page[CameraResponse](items=items, next_cursor=page.next_cursor)
 
 
 def get_camera(actor: Actor, camera_id: UUID) -> CameraResponse:
-    camera = fetch_one(CameraRow, CAMERA_DETAIL, actor, record_id=camera_id)
+    camera = fetch_one(CameraRow, select_cameras(actor).where(Camera.id == camera_id))
     return build_camera_response(actor, camera)
 
 
+def select_sources(actor: Actor) -> AnySelect:
+    stream_url = Town.camera_gateway_url + "/" + Camera.stream_name
+    return (
+        select(Camera.zone, stream_url.label("stream_url"))
+        .join_from(Camera, Town)
+        .where(Camera.town_id == actor.town_id)
+    )
+
+
 def list_sources(actor: Actor) -> list[CameraSource]:
-    return [CameraSource(**row) for row in fetch_rows(SOURCE_ROWS, actor)]
+    return [CameraSource(**row) for row in fetch_rows(select_sources(actor))]
 
 
 def get_source(actor: Actor, camera_id: UUID) -> CameraSource:
-    return CameraSource(**require_row(SOURCE_DETAIL, actor, record_id=camera_id))
+    return CameraSource(**require_row(select_sources(actor).where(Camera.id == camera_id)))

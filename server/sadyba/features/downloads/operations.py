@@ -22,7 +22,7 @@ TARGET_SCOPES: dict[AttachmentTarget, Callable[[Actor, UUID], object]] = {
 
 
 def load_readable_file(actor: Actor, file_id: UUID) -> File:
-    file = load_record(File, actor, File.id == file_id, File.town_id == actor.town_id)
+    file = load_record(File, File.id == file_id, File.town_id == actor.town_id)
     if file.target and file.target_id:
         TARGET_SCOPES[file.target](actor, file.target_id)
     elif file.uploader_id != actor.id:

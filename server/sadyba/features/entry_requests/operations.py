@@ -36,8 +36,8 @@ def get_request_path(request_id: UUID) -> str:
 
 
 def load_entry_request(actor: Actor, request_id: UUID, *, lock: bool = False) -> EntryRequest:
-    scope = build_gate_scope(EntryRequest, actor.role)
-    return load_record(EntryRequest, actor, EntryRequest.id == request_id, scope, lock=lock)
+    scope = build_gate_scope(EntryRequest, actor)
+    return load_record(EntryRequest, EntryRequest.id == request_id, scope, lock=lock)
 
 
 def publish_request_change(request: EntryRequest) -> None:

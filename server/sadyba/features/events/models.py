@@ -2,10 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, case, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import Base, TownRecord
+from sadyba.core.time.clock import get_now
 
 
 class EventCategory(StrEnum):
@@ -14,6 +16,13 @@ class EventCategory(StrEnum):
     SPORT = "sport"
     KIDS = "kids"
     OTHER = "other"
+
+
+class EventStatus(StrEnum):
+    SCHEDULED = "scheduled"
+    ONGOING = "ongoing"
+    ENDED = "ended"
+    CANCELLED = "cancelled"
 
 
 class Event(TownRecord):
@@ -35,6 +44,24 @@ class Event(TownRecord):
     remind_at: Mapped[datetime | None]
     # Changes only under the event's row lock.
     going_count: Mapped[int] = mapped_column(default=0)
+
+    @hybrid_property
+    def status(self) -> EventStatus:
+        if self.cancelled_at:
+            return EventStatus.CANCELLED
+        if self.ends_at <= get_now():
+            return EventStatus.ENDED
+        return EventStatus.ONGOING if self.starts_at <= get_now() else EventStatus.SCHEDULED
+
+    @status.inplace.expression
+    @classmethod
+    def select_status(cls) -> ColumnElement[EventStatus]:
+        return case(
+            (cls.cancelled_at.is_not(None), EventStatus.CANCELLED.value),
+            (cls.ends_at <= get_now(), EventStatus.ENDED.value),
+            (cls.starts_at <= get_now(), EventStatus.ONGOING.value),
+            else_=EventStatus.SCHEDULED.value,
+        )
 
 
 class Attendance(Base):

@@ -16,9 +16,12 @@ from sadyba.core.messaging.realtime import get_town_room, get_user_room, publish
 from sadyba.core.text.formatting import format_instant
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
-from sadyba.features.events.models import Attendance, Event
-from sadyba.features.events.queries import IS_UPCOMING, build_event_scope, get_event_status
-from sadyba.features.events.schemas import MAX_EVENT_DURATION, EventCreate, EventStatus, EventUpdate
+from sadyba.features.events.models import Attendance, Event, EventStatus
+from sadyba.features.events.queries import (
+    build_event_scope,
+    match_upcoming_events,
+)
+from sadyba.features.events.schemas import MAX_EVENT_DURATION, EventCreate, EventUpdate
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
 
@@ -26,14 +29,13 @@ REMINDER_LEAD_TIME = timedelta(hours=2)
 
 
 def load_event(actor: Actor, event_id: UUID, *, lock: bool = False) -> Event:
-    return load_record(Event, actor, Event.id == event_id, build_event_scope(actor.role), lock=lock)
+    return load_record(Event, Event.id == event_id, build_event_scope(actor), lock=lock)
 
 
-def require_active_event(actor: Actor, event: Event) -> None:
-    status = get_event_status(actor, event.id)
-    if status is EventStatus.CANCELLED:
+def require_active_event(event: Event) -> None:
+    if event.status is EventStatus.CANCELLED:
         raise ConflictError("event_cancelled", _("This event was cancelled."))
-    if status is EventStatus.ENDED:
+    if event.status is EventStatus.ENDED:
         raise ConflictError("event_ended", _("This event is over."))
 
 
@@ -94,7 +96,7 @@ def create_event(actor: Actor, fields: EventCreate) -> UUID:
 
 def update_event(actor: Actor, event_id: UUID, changes: EventUpdate) -> None:
     event = load_event(actor, event_id, lock=True)
-    require_active_event(actor, event)
+    require_active_event(event)
     previous_start, previous_place = event.starts_at, event.place
     apply_changes(event, changes)
     check_event_times(event)
@@ -111,7 +113,7 @@ def cancel_event(actor: Actor, event_id: UUID) -> None:
     event = load_event(actor, event_id, lock=True)
     if event.cancelled_at:
         return
-    require_active_event(actor, event)
+    require_active_event(event)
     event.cancelled_at = get_now()
     event.remind_at = None
     notify_attendees(
@@ -122,7 +124,7 @@ def cancel_event(actor: Actor, event_id: UUID) -> None:
 
 def update_attendance(actor: Actor, event_id: UUID, is_going: bool) -> None:
     event = load_event(actor, event_id, lock=True)
-    require_active_event(actor, event)
+    require_active_event(event)
     attendance = db.session.get(Attendance, (event.id, actor.id))
     if is_going and not attendance:
         db.session.add(Attendance(event_id=event.id, user_id=actor.id))
@@ -138,11 +140,14 @@ def end_member_attendances(user_ids: list[UUID]) -> None:
     is_members_attendance = Attendance.user_id.in_(user_ids)
     events = (
         select(Event)
-        .where(IS_UPCOMING, Event.id.in_(select(Attendance.event_id).where(is_members_attendance)))
+        .where(
+            match_upcoming_events(),
+            Event.id.in_(select(Attendance.event_id).where(is_members_attendance)),
+        )
         .order_by(Event.id)
         .with_for_update(key_share=True, of=Event)
     )
-    for event in db.session.scalars(events, {"now": get_now()}).all():
+    for event in db.session.scalars(events).all():
         removal = delete(Attendance).where(Attendance.event_id == event.id, is_members_attendance)
         event.going_count -= len(db.session.scalars(removal.returning(Attendance.user_id)).all())
         publish_event_change(event)

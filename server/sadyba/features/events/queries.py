@@ -1,50 +1,36 @@
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, false, func, select
+from sqlalchemy import ColumnElement, and_, false, func, select
 
-from sadyba.core.access import Actor, Role
-from sadyba.core.db.pagination import Page, Paginator
+from sadyba.core.access import COMMUNITY, Actor
+from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import (
-    ACTOR_ID,
-    ACTOR_TOWN_ID,
-    NOW,
-    RECORD_ID,
     AnySelect,
     fetch_one,
-    require_row,
 )
-from sadyba.features.events.models import Attendance, Event, EventCategory
+from sadyba.core.time.clock import get_now
+from sadyba.features.events.models import Attendance, Event
 from sadyba.features.events.schemas import (
     MAX_EVENT_DURATION,
     EventDetailResponse,
     EventListQuery,
     EventPeriod,
     EventResponse,
-    EventStatus,
 )
-
-# The starts_at conditions follow from the ends_at ones; they bound the index scan.
-IS_UPCOMING = and_(Event.ends_at > NOW, Event.starts_at > NOW - MAX_EVENT_DURATION)
-IS_PAST = and_(Event.ends_at <= NOW, Event.starts_at < NOW)
-IS_CANCELLED = Event.cancelled_at.is_not(None)
-EVENT_STATUS = case(
-    (IS_CANCELLED, EventStatus.CANCELLED.value),
-    (IS_PAST, EventStatus.ENDED.value),
-    (Event.starts_at <= NOW, EventStatus.ONGOING.value),
-    else_=EventStatus.SCHEDULED.value,
-)
-STATUS_DETAIL = select(EVENT_STATUS.label("status")).where(Event.id == RECORD_ID)
 
 ATTENDEE_IDS = select(Attendance.user_id).where(Attendance.event_id == Event.id)
-IS_GOING = ATTENDEE_IDS.where(Attendance.user_id == ACTOR_ID).scalar_subquery().is_not(None)
 
 
-def build_event_scope(role: Role) -> ColumnElement[bool]:
-    return false() if role is Role.GUARD else Event.town_id == ACTOR_TOWN_ID
+def match_upcoming_events() -> ColumnElement[bool]:
+    """The condition on `starts_at` follows from the one on `ends_at` and bounds the index scan."""
+    return and_(Event.ends_at > get_now(), Event.starts_at > get_now() - MAX_EVENT_DURATION)
 
 
-def select_events(role: Role) -> AnySelect:
+def build_event_scope(actor: Actor) -> ColumnElement[bool]:
+    return Event.town_id == actor.town_id if actor.role in COMMUNITY else false()
+
+
+def select_events(actor: Actor) -> AnySelect:
     return select(
         Event.id,
         Event.title,
@@ -52,43 +38,26 @@ def select_events(role: Role) -> AnySelect:
         Event.place,
         Event.starts_at,
         Event.ends_at,
-        EVENT_STATUS.label("status"),
+        Event.status,
         Event.going_count,
-        IS_GOING.label("is_going"),
-    ).where(build_event_scope(role))
-
-
-@cache
-def build_event_paginator(
-    role: Role, period: EventPeriod | None, category: EventCategory | None
-) -> Paginator[EventResponse]:
-    statement = select_events(role)
-    if period:
-        statement = statement.where(IS_PAST if period is EventPeriod.PAST else IS_UPCOMING)
-    if category:
-        statement = statement.where(Event.category == category)
-    return Paginator(
-        Page[EventResponse],
-        statement,
-        [Event.starts_at, Event.id],
-        descending=period is EventPeriod.PAST,
-    )
-
-
-@cache
-def build_event_detail(role: Role) -> AnySelect:
-    going_ids = func.array(ATTENDEE_IDS.scalar_subquery()).label("going_ids")
-    statement = select_events(role).add_columns(Event.description, going_ids)
-    return statement.where(Event.id == RECORD_ID)
+        ATTENDEE_IDS.where(Attendance.user_id == actor.id).exists().label("is_going"),
+    ).where(build_event_scope(actor))
 
 
 def list_events(actor: Actor, query: EventListQuery) -> Page[EventResponse]:
-    return build_event_paginator(actor.role, query.period, query.category).fetch_page(actor, query)
+    statement = select_events(actor)
+    is_past = query.period is EventPeriod.PAST
+    if query.period:
+        statement = statement.where(
+            Event.ends_at <= get_now() if is_past else match_upcoming_events()
+        )
+    if query.category:
+        statement = statement.where(Event.category == query.category)
+    sort_keys: SortKeys = [Event.starts_at, Event.id]
+    return fetch_page(Page[EventResponse], statement, sort_keys, query, descending=is_past)
 
 
 def get_event(actor: Actor, event_id: UUID) -> EventDetailResponse:
-    return fetch_one(EventDetailResponse, build_event_detail(actor.role), actor, record_id=event_id)
-
-
-def get_event_status(actor: Actor, event_id: UUID) -> EventStatus:
-    return EventStatus(require_row(STATUS_DETAIL, actor, record_id=event_id)["status"])
+    going_ids = func.array(ATTENDEE_IDS.scalar_subquery()).label("going_ids")
+    statement = select_events(actor).add_columns(Event.description, going_ids)
+    return fetch_one(EventDetailResponse, statement.where(Event.id == event_id))

@@ -4,16 +4,9 @@ from uuid import UUID
 
 from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Name, OptionalText, Schema
-from sadyba.features.events.models import EventCategory
+from sadyba.features.events.models import EventCategory, EventStatus
 
 MAX_EVENT_DURATION = timedelta(days=31)
-
-
-class EventStatus(StrEnum):
-    SCHEDULED = "scheduled"
-    ONGOING = "ongoing"
-    ENDED = "ended"
-    CANCELLED = "cancelled"
 
 
 class EventPeriod(StrEnum):

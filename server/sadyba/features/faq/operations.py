@@ -13,7 +13,7 @@ from sadyba.features.faq.schemas import MAX_FAQ_ITEM_COUNT, FaqItemCreate, FaqIt
 
 
 def load_faq_item(actor: Actor, item_id: UUID) -> FaqItem:
-    return load_record(FaqItem, actor, FaqItem.id == item_id, FaqItem.town_id == actor.town_id)
+    return load_record(FaqItem, FaqItem.id == item_id, FaqItem.town_id == actor.town_id)
 
 
 def lock_faq(actor: Actor) -> None:

@@ -8,4 +8,4 @@ routes = Router("files")
 
 @routes.post("/files", access=HOUSEHOLD | MANAGERS, status=201)
 def upload_file(actor: Actor, form: FileUpload) -> FileResponse:
-    return queries.get_file(actor, operations.create_file(actor, form))
+    return queries.get_file(operations.create_file(actor, form))

@@ -8,13 +8,12 @@ from sqlalchemy import delete, select
 from sadyba.core.access import Actor, Role
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
-from sadyba.core.db.queries import build_parameters
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError
 from sadyba.core.messaging.realtime import get_household_room, publish_event
 from sadyba.features.accounts.invites import build_invite
 from sadyba.features.alarms.models import AlarmState
-from sadyba.features.households.queries import HAS_OWNER, HAS_OWNER_INVITE
+from sadyba.features.households.queries import HAS_OWNER, select_has_owner_invite
 from sadyba.features.households.schemas import HouseCreate, HouseUpdate
 from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
@@ -81,9 +80,9 @@ def invite_owners(actor: Actor) -> None:
     lock_house_list(actor.town_id)
     statement = (
         select(House)
-        .where(House.town_id == actor.town_id, ~HAS_OWNER, ~HAS_OWNER_INVITE)
+        .where(House.town_id == actor.town_id, ~HAS_OWNER, ~select_has_owner_invite())
         .order_by(House.id)
         .with_for_update(key_share=True, of=House)
     )
-    houses = db.session.scalars(statement, build_parameters(actor)).all()
+    houses = db.session.scalars(statement).all()
     db.session.add_all(build_invite(actor.town_id, Role.OWNER, house, actor.id) for house in houses)

@@ -19,7 +19,6 @@ from sadyba.features.accounts.sessions import end_sessions
 from sadyba.features.bills.operations import transfer_unpaid_bills
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
 from sadyba.features.households.queries import build_member_scope
-from sadyba.features.households.search_entries import HOUSE_SEARCH
 from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
 
@@ -48,7 +47,7 @@ def lock_sessions(condition: ColumnElement[bool]) -> None:
 
 
 def load_member(actor: Actor, user_id: UUID) -> User:
-    return load_record(User, actor, User.id == user_id, build_member_scope(actor.role))
+    return load_record(User, User.id == user_id, build_member_scope(actor))
 
 
 def list_member_ids(*conditions: ColumnElement[bool]) -> list[UUID]:
@@ -67,14 +66,11 @@ def end_memberships(user_ids: list[UUID]) -> None:
     revoke_invites(Invite.created_by.in_(user_ids))
     end_member_records(user_ids)
     # A statement, because a loaded User may predate a write that this removal waited for.
-    removed_users = db.session.execute(
+    db.session.execute(
         update(User)
         .where(User.id.in_(user_ids))
         .values(removed_at=get_now(), email=None, phone=None)
-        .returning(User.town_id, User.house_id)
     )
-    for town_id, house_id in removed_users:
-        HOUSE_SEARCH.mark_stale(town_id, house_id)
     end_sessions(UserSession.user_id.in_(user_ids))
 
 

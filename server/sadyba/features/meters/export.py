@@ -5,17 +5,16 @@ from io import BytesIO
 from typing import Any
 
 from flask_babel import gettext as _
-from sqlalchemy import select
 from xlsxwriter import Workbook
 from xlsxwriter.worksheet import Worksheet
 
 from sadyba.core.access import Actor
 from sadyba.core.concurrency import run_in_thread
 from sadyba.core.db.database import db
-from sadyba.core.db.queries import ACTOR_TOWN_ID, fetch_rows
+from sadyba.core.db.queries import AnySelect, fetch_rows
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
 from sadyba.features.meters.plausibility import get_unit_name
-from sadyba.features.meters.reports import IS_PERIOD_READING, IS_REPORTED
+from sadyba.features.meters.reports import select_reported_meters
 from sadyba.features.towns.models import House
 
 XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
@@ -23,28 +22,30 @@ COLUMN_WIDTH = 18
 
 Cell = str | Decimal | None
 
-EXPORT_ROWS = (
-    select(
-        House.number,
-        House.account_number,
-        Meter.utility,
-        Meter.name,
-        Meter.serial_number,
-        Meter.has_night_zone,
-        MeterReading.previous_value,
-        MeterReading.value,
-        MeterReading.consumption,
-        MeterReading.previous_night_value,
-        MeterReading.night_value,
-        MeterReading.night_consumption,
-        MeterReading.is_meter_replaced,
-        MeterReading.corrected_at,
+
+def select_export_rows(actor: Actor, period: str) -> AnySelect:
+    return (
+        select_reported_meters(
+            actor,
+            period,
+            House.number,
+            House.account_number,
+            Meter.utility,
+            Meter.name,
+            Meter.serial_number,
+            Meter.has_night_zone,
+            MeterReading.previous_value,
+            MeterReading.value,
+            MeterReading.consumption,
+            MeterReading.previous_night_value,
+            MeterReading.night_value,
+            MeterReading.night_consumption,
+            MeterReading.is_meter_replaced,
+            MeterReading.corrected_at,
+        )
+        .join(House, House.id == Meter.house_id)
+        .order_by(House.sort_key, Meter.created_at, Meter.id)
     )
-    .join_from(Meter, House)
-    .outerjoin(MeterReading, IS_PERIOD_READING)
-    .where(Meter.town_id == ACTOR_TOWN_ID, IS_REPORTED)
-    .order_by(House.sort_key, Meter.created_at, Meter.id)
-)
 
 
 def build_header() -> list[Cell]:
@@ -124,7 +125,7 @@ def encode_workbook(sheet_name: str, rows: list[list[Cell]]) -> bytes:
 
 
 def export_readings(actor: Actor, period: str) -> bytes:
-    meter_rows = fetch_rows(EXPORT_ROWS, actor, period=period)
+    meter_rows = fetch_rows(select_export_rows(actor, period))
     # Encoding a large town takes seconds, so the database connection is released first.
     db.session.close()
     zone_rows = [cells for row in meter_rows for cells in build_zone_rows(row)]

@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Numeric, UniqueConstraint, Uuid
+from sqlalchemy import Computed, ForeignKey, Index, Numeric, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import Base, HouseholdRecord, TownRecord
@@ -76,17 +76,3 @@ class MeterReminder(Base):
     # The town's date on which `reminder_day` was set. An earlier reminder date is skipped.
     configured_on: Mapped[date]
     last_sent_period: Mapped[str | None]
-
-
-class MeterTotal(Base):
-    """A summary table; see totals.py. A period without a row has the counts of the previous row."""
-
-    __tablename__ = "meter_totals"
-
-    town_id: Mapped[UUID] = mapped_column(primary_key=True)
-    period: Mapped[str] = mapped_column(primary_key=True)
-    house_count: Mapped[int]
-    missing_house_count: Mapped[int]
-    # Null in place of an empty list.
-    house_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
-    missing_house_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))

@@ -27,7 +27,7 @@ METERS_PATH = "/meters"
 
 
 def load_meter(actor: Actor, meter_id: UUID, *, lock: bool = False) -> Meter:
-    return load_record(Meter, actor, Meter.id == meter_id, build_meter_scope(actor.role), lock=lock)
+    return load_record(Meter, Meter.id == meter_id, build_meter_scope(actor), lock=lock)
 
 
 def publish_meter_change(meter: Meter) -> None:

@@ -28,8 +28,8 @@ from sadyba.features.towns.models import House
 
 
 def load_meter_reading(actor: Actor, reading_id: UUID) -> MeterReading:
-    scope = build_household_scope(MeterReading, actor.role)
-    return load_record(MeterReading, actor, MeterReading.id == reading_id, scope)
+    scope = build_household_scope(MeterReading, actor)
+    return load_record(MeterReading, MeterReading.id == reading_id, scope)
 
 
 def list_open_periods(actor: Actor) -> list[str]:

@@ -6,7 +6,7 @@ from flask import Response, send_file
 from sadyba.core.access import HOUSEHOLD, MANAGERS, OWNERS, Actor
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
-from sadyba.features.meters import export, operations, queries, readings, reminders, reports, totals
+from sadyba.features.meters import export, operations, queries, readings, reminders, reports
 from sadyba.features.meters.operations import load_meter
 from sadyba.features.meters.schemas import (
     MeterCreate,
@@ -84,7 +84,7 @@ def update_meter_reading(
 
 @routes.get("/meter-report", access=MANAGERS)
 def get_meter_report(actor: Actor, query: MeterPeriodQuery) -> MeterReportResponse:
-    return totals.get_report(actor, query)
+    return reports.get_report(actor, query)
 
 
 @routes.get("/meter-report/houses", access=MANAGERS)

@@ -31,7 +31,7 @@ from sadyba.features.posts.schemas import PostUpdate
 
 
 def load_report(actor: Actor, report_id: UUID) -> Report:
-    return load_record(Report, actor, Report.id == report_id, Report.town_id == actor.town_id)
+    return load_record(Report, Report.id == report_id, Report.town_id == actor.town_id)
 
 
 def match_open_reports(post_id: UUID, comment_id: UUID | None) -> ColumnElement[bool]:
@@ -126,7 +126,7 @@ def update_report_status(actor: Actor, report_id: UUID, status: ReportStatus) ->
 
 
 def load_author(actor: Actor, author_id: UUID) -> User:
-    return load_record(User, actor, User.id == author_id, User.town_id == actor.town_id)
+    return load_record(User, User.id == author_id, User.town_id == actor.town_id)
 
 
 def block_author(actor: Actor, author_id: UUID) -> None:

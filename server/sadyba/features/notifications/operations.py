@@ -140,7 +140,7 @@ def mark_entries_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:
 
 def mark_notification_read(actor: Actor, notification_id: UUID) -> None:
     is_target = InboxEntry.notification_id == notification_id
-    entry = load_record(InboxEntry, actor, InboxEntry.user_id == actor.id, is_target)
+    entry = load_record(InboxEntry, InboxEntry.user_id == actor.id, is_target)
     entry.read_at = entry.read_at or get_now()
 
 

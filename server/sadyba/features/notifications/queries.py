@@ -1,38 +1,48 @@
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Mapped
 
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
-from sadyba.core.db.pagination import Page, PageQuery, Paginator
-from sadyba.core.db.queries import ACTOR_ID, ACTOR_LANGUAGE, build_capped_count
+from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
+from sadyba.core.text.i18n import Language
 from sadyba.features.notifications.models import InboxEntry, MutedCategory, Notification
 from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
 
+# The badge shows "99+" beyond this.
 MAX_UNREAD_COUNT = 100
 
-INBOX = Paginator(
-    Page[NotificationResponse],
-    select(
-        Notification.id,
-        Notification.category,
-        func.jsonb_extract_path_text(Notification.title, ACTOR_LANGUAGE).label("title"),
-        func.jsonb_extract_path_text(Notification.body, ACTOR_LANGUAGE).label("body"),
-        Notification.path,
-        InboxEntry.read_at.is_not(None).label("is_read"),
-        InboxEntry.created_at,
-    )
-    .join_from(InboxEntry, Notification)
-    .where(InboxEntry.user_id == ACTOR_ID),
-    [InboxEntry.created_at, InboxEntry.notification_id],
-)
 
-UNREAD_NOTIFICATION_COUNT = build_capped_count(
-    select(InboxEntry.user_id).where(InboxEntry.user_id == ACTOR_ID, InboxEntry.read_at.is_(None)),
-    MAX_UNREAD_COUNT,
-)
+def select_unread_notification_count(actor: Actor) -> ColumnElement[int]:
+    entries = (
+        select(InboxEntry.user_id)
+        .where(InboxEntry.user_id == actor.id, InboxEntry.read_at.is_(None))
+        .limit(MAX_UNREAD_COUNT)
+    )
+    return select(func.count()).select_from(entries.subquery()).scalar_subquery()
+
+
+def select_translation(actor: Actor, texts: Mapped[dict[str, str]]) -> ColumnElement[str]:
+    """Select the text in the actor's language, or else in the first language that has one."""
+    languages = [actor.language, *Language]
+    return func.coalesce(*(texts[language.value].as_string() for language in languages), "")
 
 
 def list_notifications(actor: Actor, query: PageQuery) -> Page[NotificationResponse]:
-    return INBOX.fetch_page(actor, query)
+    statement = (
+        select(
+            Notification.id,
+            Notification.category,
+            select_translation(actor, Notification.title).label("title"),
+            select_translation(actor, Notification.body).label("body"),
+            Notification.path,
+            InboxEntry.read_at.is_not(None).label("is_read"),
+            InboxEntry.created_at,
+        )
+        .join_from(InboxEntry, Notification)
+        .where(InboxEntry.user_id == actor.id)
+    )
+    sort_keys: SortKeys = [InboxEntry.created_at, InboxEntry.notification_id]
+    return fetch_page(Page[NotificationResponse], statement, sort_keys, query)
 
 
 def get_settings(actor: Actor) -> NotificationSettings:

@@ -1,10 +1,15 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import Index, text
+from sqlalchemy import ColumnElement, Index, and_, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import TownRecord
+from sadyba.core.time.clock import get_now
+
+# Repairs overrun, so an outage that nobody ends stays current this long past its expected end.
+EXPIRY_DELAY = timedelta(hours=24)
 
 
 class OutageKind(StrEnum):
@@ -12,6 +17,13 @@ class OutageKind(StrEnum):
     WATER = "water"
     GAS = "gas"
     ROAD = "road"
+
+
+class OutageStatus(StrEnum):
+    PLANNED = "planned"
+    CURRENT = "current"
+    ENDED = "ended"
+    CANCELLED = "cancelled"
 
 
 class Outage(TownRecord):
@@ -33,3 +45,17 @@ class Outage(TownRecord):
     expected_end_at: Mapped[datetime]
     # Before starts_at for a cancelled outage.
     ended_at: Mapped[datetime | None]
+
+    @hybrid_property
+    def is_expired(self) -> bool:
+        return self.expected_end_at <= get_now() - EXPIRY_DELAY
+
+    @hybrid_property
+    def is_active(self) -> bool:
+        """True while the outage is planned or current."""
+        return self.ended_at is None and not self.is_expired
+
+    @is_active.inplace.expression
+    @classmethod
+    def match_active(cls) -> ColumnElement[bool]:
+        return and_(cls.ended_at.is_(None), ~cls.is_expired)

@@ -17,15 +17,12 @@ from sadyba.features.notifications.audiences import match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
 from sadyba.features.outages.models import Outage, OutageKind
-from sadyba.features.outages.queries import get_outage
-from sadyba.features.outages.schemas import OutageCreate, OutageStatus, OutageUpdate
-
-ACTIVE_STATUSES = {OutageStatus.PLANNED, OutageStatus.CURRENT}
+from sadyba.features.outages.schemas import OutageCreate, OutageUpdate
 
 
 def load_outage(actor: Actor, outage_id: UUID, *, lock: bool = False) -> Outage:
     in_town = Outage.town_id == actor.town_id
-    return load_record(Outage, actor, Outage.id == outage_id, in_town, lock=lock)
+    return load_record(Outage, Outage.id == outage_id, in_town, lock=lock)
 
 
 def describe_kind(outage: Outage) -> str:
@@ -84,7 +81,7 @@ def create_outage(actor: Actor, fields: OutageCreate) -> UUID:
 
 def update_outage(actor: Actor, outage_id: UUID, changes: OutageUpdate) -> None:
     outage = load_outage(actor, outage_id, lock=True)
-    if get_outage(actor, outage.id).status not in ACTIVE_STATUSES:
+    if not outage.is_active:
         raise ConflictError("outage_ended", _("This outage is over. Announce a new one instead."))
     previous_end = outage.expected_end_at
     apply_changes(outage, changes)
@@ -100,8 +97,7 @@ def update_outage(actor: Actor, outage_id: UUID, changes: OutageUpdate) -> None:
 def end_outage(actor: Actor, outage_id: UUID) -> None:
     """End a current outage, or cancel a planned one."""
     outage = load_outage(actor, outage_id, lock=True)
-    status = get_outage(actor, outage.id).status
-    if status not in ACTIVE_STATUSES:
+    if not outage.is_active:
         return
     ended_at = outage.ended_at = get_now()
     if ended_at < outage.starts_at:

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -7,19 +7,9 @@ from pydantic import Field, computed_field
 
 from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Schema, limit_text
-from sadyba.features.outages.models import OutageKind
-
-# Repairs overrun, so an outage that nobody ends stays current this long past its expected end.
-EXPIRY_DELAY = timedelta(hours=24)
+from sadyba.features.outages.models import EXPIRY_DELAY, OutageKind, OutageStatus
 
 OutageDescription = Annotated[str, limit_text(1000, min_length=0)]
-
-
-class OutageStatus(StrEnum):
-    PLANNED = "planned"
-    CURRENT = "current"
-    ENDED = "ended"
-    CANCELLED = "cancelled"
 
 
 class OutagePeriod(StrEnum):

@@ -2,10 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, and_, case, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import HouseholdRecord
+from sadyba.core.time.clock import get_now
 
 ACTIVE_ROWS = text("status = 'active'")
 
@@ -67,10 +69,30 @@ class Pass(HouseholdRecord):
     valid_from: Mapped[datetime]
     # Exclusive: the first instant at which the pass no longer admits.
     valid_to: Mapped[datetime | None]
-    # Stays `active` until the periodic task records the expiry; read PASS_STATUS instead.
+    # Stays `active` until the periodic task records the expiry; read `current_status` instead.
     status: Mapped[PassStatus] = mapped_column(default=PassStatus.ACTIVE)
     used_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]
+
+    @hybrid_property
+    def has_lapsed(self) -> bool:
+        """True once an unused pass is past `valid_to`, until its expiry is recorded."""
+        has_ended = self.valid_to is not None and self.valid_to <= get_now()
+        return self.status is PassStatus.ACTIVE and has_ended
+
+    @has_lapsed.inplace.expression
+    @classmethod
+    def match_lapsed(cls) -> ColumnElement[bool]:
+        return and_(cls.status == PassStatus.ACTIVE, cls.valid_to <= get_now())
+
+    @hybrid_property
+    def current_status(self) -> PassStatus:
+        return PassStatus.EXPIRED if self.has_lapsed else self.status
+
+    @current_status.inplace.expression
+    @classmethod
+    def select_current_status(cls) -> ColumnElement[PassStatus]:
+        return case((cls.has_lapsed, PassStatus.EXPIRED.value), else_=cls.status)
 
 
 class PassEntry(HouseholdRecord):

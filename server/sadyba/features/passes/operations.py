@@ -6,19 +6,22 @@ from typing import Any
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.db.database import HouseholdRecord, acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
-from sadyba.core.db.queries import ACTOR_HOUSEHOLD_ID, load_record, require_row
+from sadyba.core.db.queries import load_record, select_count
 from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
 from sadyba.core.time.clock import get_day_start, get_now, get_today
 from sadyba.features.notifications.operations import delete_notifications
 from sadyba.features.passes.models import ACTIVE_ROWS, Pass, PassEntry, PassStatus, PassType
-from sadyba.features.passes.queries import IS_ACTIVE, build_gate_scope, get_pass
+from sadyba.features.passes.queries import (
+    build_gate_scope,
+    match_active_passes,
+)
 from sadyba.features.passes.schemas import PassCreate
 
 ONE_TIME_DURATION = timedelta(hours=24)
@@ -26,10 +29,6 @@ MAX_DAYS_AHEAD = 365
 MAX_ACTIVE_PASSES = 500
 MAX_CODE_ATTEMPTS = 20
 TOKEN_BYTES = 24
-
-ACTIVE_PASS_COUNT = select(func.count().label("pass_count")).where(
-    Pass.household_id == ACTOR_HOUSEHOLD_ID, IS_ACTIVE
-)
 
 
 def get_pass_path(pass_id: UUID) -> str:
@@ -45,8 +44,8 @@ def publish_pass_change(guest_pass: Pass) -> None:
 
 
 def load_pass(actor: Actor, pass_id: UUID, *, lock: bool = False) -> Pass:
-    scope = build_gate_scope(Pass, actor.role)
-    return load_record(Pass, actor, Pass.id == pass_id, scope, lock=lock)
+    scope = build_gate_scope(Pass, actor)
+    return load_record(Pass, Pass.id == pass_id, scope, lock=lock)
 
 
 def generate_code() -> str:
@@ -85,7 +84,8 @@ def check_validity_period(
 
 def check_active_pass_limit(actor: Actor) -> None:
     acquire_lock(f"active_passes:{actor.household_id}")
-    if require_row(ACTIVE_PASS_COUNT, actor)["pass_count"] >= MAX_ACTIVE_PASSES:
+    pass_count = select_count(Pass.household_id == actor.household_id, match_active_passes())
+    if db.session.execute(select(pass_count)).scalar_one() >= MAX_ACTIVE_PASSES:
         message = _(
             "A house can have up to %(count)s active passes. Revoke one first.",
             count=MAX_ACTIVE_PASSES,
@@ -139,7 +139,7 @@ def mark_pass_revoked(guest_pass: Pass) -> None:
 
 def revoke_pass(actor: Actor, pass_id: UUID) -> None:
     guest_pass = load_pass(actor, pass_id, lock=True)
-    status = get_pass(actor, pass_id).status
+    status = guest_pass.current_status
     if status is PassStatus.ACTIVE:
         mark_pass_revoked(guest_pass)
     elif status is not PassStatus.REVOKED:
@@ -148,9 +148,9 @@ def revoke_pass(actor: Actor, pass_id: UUID) -> None:
 
 def end_member_passes(user_ids: list[UUID]) -> None:
     """Revoke the active passes that `user_ids` issued."""
-    statement = select(Pass).where(Pass.created_by.in_(user_ids), IS_ACTIVE)
+    statement = select(Pass).where(Pass.created_by.in_(user_ids), match_active_passes())
     locking_statement = statement.order_by(Pass.id).with_for_update(key_share=True)
-    for guest_pass in db.session.scalars(locking_statement, {"now": get_now()}).all():
+    for guest_pass in db.session.scalars(locking_statement).all():
         mark_pass_revoked(guest_pass)
 
 

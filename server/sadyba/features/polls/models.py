@@ -1,11 +1,19 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, case, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import Base, Record, TownRecord
 from sadyba.core.time.clock import get_now
+
+
+class PollStatus(StrEnum):
+    DRAFT = "draft"
+    OPEN = "open"
+    CLOSED = "closed"
 
 
 class Poll(TownRecord):
@@ -38,6 +46,21 @@ class Poll(TownRecord):
     vote_count: Mapped[int] = mapped_column(default=0)
     # Recorded on closing, so that later members and houses do not change the turnout.
     final_eligible_count: Mapped[int | None]
+
+    @hybrid_property
+    def status(self) -> PollStatus:
+        if self.opened_at is None:
+            return PollStatus.DRAFT
+        return PollStatus.OPEN if self.closes_at > get_now() else PollStatus.CLOSED
+
+    @status.inplace.expression
+    @classmethod
+    def select_status(cls) -> ColumnElement[PollStatus]:
+        return case(
+            (cls.opened_at.is_(None), PollStatus.DRAFT.value),
+            (cls.closes_at > get_now(), PollStatus.OPEN.value),
+            else_=PollStatus.CLOSED.value,
+        )
 
 
 class PollOption(Record):

@@ -13,15 +13,13 @@ from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from sadyba.core.messaging.realtime import get_household_room, publish_event
 from sadyba.core.time.clock import get_now
 from sadyba.features.polls.announcements import notify_opening, notify_result, publish_poll_change
-from sadyba.features.polls.models import Poll, PollOption, Vote
+from sadyba.features.polls.models import Poll, PollOption, PollStatus, Vote
 from sadyba.features.polls.queries import (
-    IS_OPEN,
     build_poll_scope,
-    get_poll_status,
     list_options,
     select_eligible_count,
 )
-from sadyba.features.polls.schemas import PollCreate, PollOptionCreate, PollStatus, PollUpdate
+from sadyba.features.polls.schemas import PollCreate, PollOptionCreate, PollUpdate
 
 REMINDER_LEAD_TIME = timedelta(hours=24)
 FROZEN_COLUMNS = {"question", "per_house", "live_results"}
@@ -38,7 +36,7 @@ class PollNotOpenError(ConflictError):
 
 
 def load_poll(actor: Actor, poll_id: UUID, *, lock: bool = False) -> Poll:
-    return load_record(Poll, actor, Poll.id == poll_id, build_poll_scope(actor.role), lock=lock)
+    return load_record(Poll, Poll.id == poll_id, build_poll_scope(actor), lock=lock)
 
 
 def check_closing_time(closes_at: datetime) -> None:
@@ -96,7 +94,7 @@ def has_frozen_change(poll: Poll, changes: PollUpdate) -> bool:
 
 def update_poll(actor: Actor, poll_id: UUID, changes: PollUpdate) -> None:
     poll = load_poll(actor, poll_id, lock=True)
-    status = get_poll_status(actor, poll.id)
+    status = poll.status
     if status is PollStatus.CLOSED:
         raise PollClosedError
     if status is PollStatus.OPEN and has_frozen_change(poll, changes):
@@ -116,7 +114,7 @@ def update_poll(actor: Actor, poll_id: UUID, changes: PollUpdate) -> None:
 
 def delete_poll(actor: Actor, poll_id: UUID) -> None:
     poll = load_poll(actor, poll_id, lock=True)
-    if get_poll_status(actor, poll.id) is not PollStatus.DRAFT:
+    if poll.status is not PollStatus.DRAFT:
         raise ConflictError("poll_not_draft", _("Only a draft poll can be deleted."))
     db.session.delete(poll)
     publish_poll_change(poll)
@@ -124,7 +122,7 @@ def delete_poll(actor: Actor, poll_id: UUID) -> None:
 
 def open_poll(actor: Actor, poll_id: UUID) -> None:
     poll = load_poll(actor, poll_id, lock=True)
-    status = get_poll_status(actor, poll.id)
+    status = poll.status
     if status is PollStatus.CLOSED:
         raise PollClosedError
     if status is PollStatus.DRAFT:
@@ -135,7 +133,7 @@ def open_poll(actor: Actor, poll_id: UUID) -> None:
 
 def close_poll(actor: Actor, poll_id: UUID) -> None:
     poll = load_poll(actor, poll_id, lock=True)
-    status = get_poll_status(actor, poll.id)
+    status = poll.status
     if status is PollStatus.DRAFT:
         raise PollNotOpenError
     if status is PollStatus.OPEN:
@@ -166,7 +164,7 @@ def cast_vote(actor: Actor, poll_id: UUID, option_id: UUID) -> None:
     poll = load_poll(actor, poll_id, lock=True)
     if poll.per_house and actor.role is not Role.OWNER:
         raise ForbiddenError("owner_only", _("Only the owner of the house can vote in this poll."))
-    if get_poll_status(actor, poll.id) is PollStatus.CLOSED:
+    if poll.status is PollStatus.CLOSED:
         raise PollClosedError
     if option_id not in {option.id for option in list_options(poll.id)}:
         raise InvalidFieldError("optionId", _("Choose one of the poll's options."))
@@ -196,11 +194,15 @@ def end_member_votes(user_ids: list[UUID]) -> None:
     is_members_vote = Vote.user_id.in_(user_ids)
     polls = (
         select(Poll)
-        .where(IS_OPEN, ~Poll.per_house, Poll.id.in_(select(Vote.poll_id).where(is_members_vote)))
+        .where(
+            Poll.status == PollStatus.OPEN,
+            ~Poll.per_house,
+            Poll.id.in_(select(Vote.poll_id).where(is_members_vote)),
+        )
         .order_by(Poll.id)
         .with_for_update(key_share=True, of=Poll)
     )
-    for poll in db.session.scalars(polls, {"now": get_now()}).all():
+    for poll in db.session.scalars(polls).all():
         votes = delete(Vote).where(Vote.poll_id == poll.id, is_members_vote)
         for option_id in db.session.scalars(votes.returning(Vote.option_id)).all():
             adjust_vote_counts(poll, option_id, -1)

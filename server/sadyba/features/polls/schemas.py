@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -9,12 +8,7 @@ from pydantic import AfterValidator, Field
 from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Name, Schema, build_value_error, limit_text
 from sadyba.core.text.normalization import normalize_search_text
-
-
-class PollStatus(StrEnum):
-    DRAFT = "draft"
-    OPEN = "open"
-    CLOSED = "closed"
+from sadyba.features.polls.models import PollStatus
 
 
 class PollOptionCreate(Schema):

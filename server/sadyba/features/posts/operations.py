@@ -2,13 +2,13 @@ from collections.abc import Callable
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, and_, delete, or_, select, union
+from sqlalchemy import ColumnElement, and_, delete, literal, or_, select, union
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import MANAGERS, Actor, require_role
 from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
-from sadyba.core.db.queries import ACTOR_ID, build_parameters, load_record
+from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ForbiddenError
 from sadyba.core.messaging.jobs import enqueue_job
@@ -25,7 +25,7 @@ from sadyba.features.notifications.operations import (
     notify_users,
 )
 from sadyba.features.posts.models import AuthorBlock, Comment, Post, PostRead
-from sadyba.features.posts.queries import IS_UNREAD, build_content_scope
+from sadyba.features.posts.queries import build_content_scope, match_unread_posts
 from sadyba.features.posts.schemas import CommentCreate, PostCreate, PostUpdate
 
 ANNOUNCE_POST_JOB = "announce_post"
@@ -54,14 +54,12 @@ def get_post_path(post_id: UUID) -> str:
 
 
 def load_post(actor: Actor, post_id: UUID, *, lock: bool = False) -> Post:
-    return load_record(
-        Post, actor, Post.id == post_id, build_content_scope(Post, actor.role), lock=lock
-    )
+    return load_record(Post, Post.id == post_id, build_content_scope(Post, actor), lock=lock)
 
 
 def load_comment(actor: Actor, post_id: UUID, comment_id: UUID) -> Comment:
     is_target = and_(Comment.id == comment_id, Comment.post_id == load_post(actor, post_id).id)
-    return load_record(Comment, actor, is_target, build_content_scope(Comment, actor.role))
+    return load_record(Comment, is_target, build_content_scope(Comment, actor))
 
 
 def require_author(actor: Actor, record: Post | Comment) -> None:
@@ -129,13 +127,13 @@ def delete_post(actor: Actor, post_id: UUID) -> None:
 
 
 def mark_posts_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:
-    unread_posts = select(Post.id, ACTOR_ID).where(
-        build_content_scope(Post, actor.role), IS_UNREAD, *conditions
+    unread_posts = select(Post.id, literal(actor.id)).where(
+        build_content_scope(Post, actor), match_unread_posts(actor), *conditions
     )
     # The lock skips a concurrently deleted post, which would violate the foreign key.
     locked_posts = unread_posts.with_for_update(read=True, key_share=True, of=Post)
     statement = insert(PostRead).from_select(["post_id", "user_id"], locked_posts)
-    db.session.connection().execute(statement.on_conflict_do_nothing(), build_parameters(actor))
+    db.session.execute(statement.on_conflict_do_nothing())
 
 
 def mark_post_read(actor: Actor, post_id: UUID) -> None:

@@ -29,7 +29,7 @@ def load_service_item(actor: Actor, item_id: UUID) -> ServiceItem:
     if actor.role is Role.GUARD:
         raise NotFoundError
     in_town = ServiceItem.town_id == actor.town_id
-    return load_record(ServiceItem, actor, ServiceItem.id == item_id, in_town)
+    return load_record(ServiceItem, ServiceItem.id == item_id, in_town)
 
 
 def create_service_item(actor: Actor, fields: ServiceItemCreate) -> UUID:
@@ -82,8 +82,8 @@ def create_service_order(actor: Actor, fields: ServiceOrderCreate) -> UUID:
 def set_service_order_status(
     actor: Actor, order_id: UUID, change: ServiceOrderStatusUpdate
 ) -> None:
-    scope = build_household_scope(ServiceOrder, actor.role)
-    order = load_record(ServiceOrder, actor, ServiceOrder.id == order_id, scope, lock=True)
+    scope = build_household_scope(ServiceOrder, actor)
+    order = load_record(ServiceOrder, ServiceOrder.id == order_id, scope, lock=True)
     if change.status is not ServiceOrderStatus.CANCELLED:
         require_role(actor, MANAGERS)
     if order.status is change.status:

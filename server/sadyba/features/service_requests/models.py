@@ -2,10 +2,22 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    and_,
+    case,
+    text,
+)
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import Base, HouseholdRecord, TownRecord
+from sadyba.core.time.clock import get_now
 
 
 class RequestCategory(StrEnum):
@@ -51,7 +63,7 @@ class ServiceRequest(HouseholdRecord):
     category: Mapped[RequestCategory]
     title: Mapped[str]
     description: Mapped[str]
-    # Stays `resolved` past `closes_at` until the periodic task runs; read REQUEST_STATUS instead.
+    # Stays `resolved` past `closes_at` until the periodic task runs; read `current_status`.
     status: Mapped[RequestStatus]
     is_open: Mapped[bool] = mapped_column(
         Computed("status NOT IN ('resolved', 'closed')", persisted=True)
@@ -65,6 +77,24 @@ class ServiceRequest(HouseholdRecord):
     manager_message_count: Mapped[int] = mapped_column(default=0)
     # The value of `household_message_count` when a manager last answered.
     answered_message_count: Mapped[int] = mapped_column(default=0)
+
+    @hybrid_property
+    def is_closed(self) -> bool:
+        return self.closes_at is not None and self.closes_at <= get_now()
+
+    @is_closed.inplace.expression
+    @classmethod
+    def match_closed(cls) -> ColumnElement[bool]:
+        return and_(cls.closes_at.is_not(None), cls.closes_at <= get_now())
+
+    @hybrid_property
+    def current_status(self) -> RequestStatus:
+        return RequestStatus.CLOSED if self.is_closed else self.status
+
+    @current_status.inplace.expression
+    @classmethod
+    def select_current_status(cls) -> ColumnElement[RequestStatus]:
+        return case((cls.is_closed, RequestStatus.CLOSED.value), else_=cls.status)
 
 
 class RequestMessage(TownRecord):

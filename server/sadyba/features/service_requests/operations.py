@@ -25,7 +25,6 @@ from sadyba.features.service_requests.models import (
     RequestStatusChange,
     ServiceRequest,
 )
-from sadyba.features.service_requests.queries import get_request_status
 from sadyba.features.service_requests.schemas import MessageCreate, RequestCreate
 from sadyba.features.service_requests.transitions import OPEN_STATUSES, get_allowed_statuses
 
@@ -34,17 +33,16 @@ REOPENING_PERIOD = timedelta(days=7)
 
 
 def load_request(actor: Actor, request_id: UUID, *, lock: bool = False) -> ServiceRequest:
-    scope = build_household_scope(ServiceRequest, actor.role)
-    return load_record(ServiceRequest, actor, ServiceRequest.id == request_id, scope, lock=lock)
+    scope = build_household_scope(ServiceRequest, actor)
+    return load_record(ServiceRequest, ServiceRequest.id == request_id, scope, lock=lock)
 
 
 def load_request_message(actor: Actor, message_id: UUID) -> RequestMessage:
     return load_record(
         RequestMessage,
-        actor,
         RequestMessage.id == message_id,
         RequestMessage.request_id == ServiceRequest.id,
-        build_household_scope(ServiceRequest, actor.role),
+        build_household_scope(ServiceRequest, actor),
     )
 
 
@@ -144,7 +142,7 @@ def create_message(actor: Actor, request_id: UUID, fields: MessageCreate) -> UUI
         return claim.record_id
     if not fields.text and not fields.file_ids:
         raise InvalidFieldError("text", _("Write a message or attach a file."))
-    status = get_request_status(actor, request.id)
+    status = request.current_status
     reject_closed_status(status)
     if status is RequestStatus.WAITING_RESIDENT and not actor.is_manager:
         set_status(request, RequestStatus.IN_PROGRESS)
@@ -164,7 +162,7 @@ def check_transition(role: Role, current_status: RequestStatus, status: RequestS
 
 def update_status(actor: Actor, request_id: UUID, status: RequestStatus) -> None:
     request = load_request(actor, request_id, lock=True)
-    current_status = get_request_status(actor, request.id)
+    current_status = request.current_status
     if status is current_status:
         return
     check_transition(actor.role, current_status, status)
@@ -192,7 +190,7 @@ def assign_request(actor: Actor, request_id: UUID, assignee_id: UUID | None) -> 
     request = load_request(actor, request_id, lock=True)
     if request.assignee_id == assignee_id:
         return
-    reject_closed_status(get_request_status(actor, request.id))
+    reject_closed_status(request.current_status)
     if assignee_id:
         check_assignee(request.town_id, assignee_id)
     request.assignee_id = assignee_id

@@ -4,21 +4,18 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, func, select
 
-from sadyba.core.access import Role
+from sadyba.core.access import Actor
 from sadyba.core.db.queries import (
-    build_capped_count,
-    build_enum_literal,
+    AnySelect,
     build_household_scope,
     build_json_object,
-    build_limit,
 )
 from sadyba.core.schemas import Schema
 from sadyba.features.service_requests.models import RequestStatus, ServiceRequest
-from sadyba.features.service_requests.queries import IS_LONG_UNANSWERED, select_unread_count
-from sadyba.features.service_requests.transitions import OPEN_STATUSES
-
-# Each count reads at most this many requests, which bounds its cost.
-MAX_COUNTED_REQUESTS = 100
+from sadyba.features.service_requests.queries import (
+    match_long_unanswered,
+    select_unread_count,
+)
 
 
 class RequestSummary(Schema):
@@ -30,40 +27,18 @@ class RequestSummary(Schema):
     long_unanswered_count: int = 0
 
 
-def match_stored_status(*statuses: RequestStatus) -> ColumnElement[bool]:
-    return ServiceRequest.status.in_([build_enum_literal(status) for status in statuses])
-
-
-def select_request_count(role: Role, condition: ColumnElement[bool]) -> ColumnElement[int]:
-    scope = build_household_scope(ServiceRequest, role)
-    requests = select(ServiceRequest.town_id).where(scope, condition)
-    return build_capped_count(requests, MAX_COUNTED_REQUESTS)
-
-
-def select_unread_reply_count(role: Role) -> ColumnElement[int]:
-    requests = (
-        select(select_unread_count(role).label("unread_count"))
-        .where(
-            build_household_scope(ServiceRequest, role),
-            match_stored_status(*OPEN_STATUSES, RequestStatus.RESOLVED),
-        )
-        .limit(build_limit(MAX_COUNTED_REQUESTS))
-        .subquery()
-    )
-    return select(func.coalesce(func.sum(requests.c.unread_count), 0)).scalar_subquery()
-
-
-def select_request_summary(role: Role) -> ColumnElement[Any]:
+def select_request_summary(actor: Actor) -> ColumnElement[Any]:
     """Return a column with a RequestSummary, for a manager or a household member."""
-    if role is Role.MANAGER:
-        counts = [
-            select_request_count(role, ServiceRequest.is_open.expression).label("open_count"),
-            select_request_count(role, match_stored_status(RequestStatus.NEW)).label("new_count"),
-            select_request_count(role, IS_LONG_UNANSWERED).label("long_unanswered_count"),
-        ]
+    scope = build_household_scope(ServiceRequest, actor)
+    if actor.is_manager:
+        statement: AnySelect = select(
+            func.count().label("open_count"),
+            func.count().filter(ServiceRequest.status == RequestStatus.NEW).label("new_count"),
+            func.count().filter(match_long_unanswered()).label("long_unanswered_count"),
+        ).where(scope, ServiceRequest.is_open)
     else:
-        counts = [
-            select_request_count(role, match_stored_status(*OPEN_STATUSES)).label("open_count"),
-            select_unread_reply_count(role).label("unread_reply_count"),
-        ]
-    return build_json_object(select(*counts))
+        statement = select(
+            func.count().filter(ServiceRequest.is_open).label("open_count"),
+            func.coalesce(func.sum(select_unread_count(actor)), 0).label("unread_reply_count"),
+        ).where(scope, ~ServiceRequest.is_closed)
+    return build_json_object(statement)

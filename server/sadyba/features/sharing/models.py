@@ -2,11 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, case, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import TownRecord
 from sadyba.core.db.intervals import IntervalRecord, build_overlap_constraint
+from sadyba.core.time.clock import get_now
 
 HAS_OPEN_STATUS = text("status IN ('requested', 'approved')")
 
@@ -77,3 +79,41 @@ class Borrow(IntervalRecord):
     reason: Mapped[str | None]
     returned_at: Mapped[datetime | None]
     late_notified_at: Mapped[datetime | None]
+
+    @hybrid_property
+    def is_pending(self) -> bool:
+        return (self.status == BorrowStatus.REQUESTED) & (self.end > get_now())
+
+    @hybrid_property
+    def is_expired(self) -> bool:
+        return (self.status == BorrowStatus.REQUESTED) & (self.end <= get_now())
+
+    @hybrid_property
+    def is_approved(self) -> bool:
+        return self.status == BorrowStatus.APPROVED
+
+    @hybrid_property
+    def is_open(self) -> bool:
+        return self.is_pending | self.is_approved
+
+    @hybrid_property
+    def is_upcoming(self) -> bool:
+        return self.is_pending | (self.is_approved & (self.start > get_now()))
+
+    @hybrid_property
+    def is_in_use(self) -> bool:
+        """The item is with the borrower from the start until a manager records the return."""
+        return self.is_approved & (self.start <= get_now())
+
+    @hybrid_property
+    def is_late(self) -> bool:
+        return self.is_approved & (self.end < get_now())
+
+    @hybrid_property
+    def current_status(self) -> BorrowStatus:
+        return BorrowStatus.CANCELLED if self.is_expired else self.status
+
+    @current_status.inplace.expression
+    @classmethod
+    def select_current_status(cls) -> ColumnElement[BorrowStatus]:
+        return case((cls.is_expired, BorrowStatus.CANCELLED.value), else_=cls.status)

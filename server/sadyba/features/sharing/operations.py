@@ -2,9 +2,9 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, and_, update
+from sqlalchemy import SQLColumnExpression, and_, update
 
-from sadyba.core.access import MANAGERS, Actor, Role, require_role
+from sadyba.core.access import COMMUNITY, MANAGERS, Actor, require_role
 from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.intervals import check_overlap
@@ -21,8 +21,6 @@ from sadyba.features.sharing.announcements import (
 )
 from sadyba.features.sharing.models import Borrow, BorrowStatus, SharedItem
 from sadyba.features.sharing.queries import (
-    IS_APPROVED,
-    IS_NOT_STARTED,
     build_borrow_scope,
     get_borrow,
 )
@@ -43,15 +41,15 @@ STATUS_TRANSITIONS = {
 
 
 def load_shared_item(actor: Actor, item_id: UUID, *, lock: bool = False) -> SharedItem:
-    if actor.role is Role.GUARD:
+    if actor.role not in COMMUNITY:
         raise NotFoundError
     in_town = SharedItem.town_id == actor.town_id
-    return load_record(SharedItem, actor, SharedItem.id == item_id, in_town, lock=lock)
+    return load_record(SharedItem, SharedItem.id == item_id, in_town, lock=lock)
 
 
 def load_borrow(actor: Actor, borrow_id: UUID, *, lock: bool = False) -> Borrow:
-    scope = build_borrow_scope(actor.role)
-    return load_record(Borrow, actor, Borrow.id == borrow_id, scope, lock=lock)
+    scope = build_borrow_scope(actor)
+    return load_record(Borrow, Borrow.id == borrow_id, scope, lock=lock)
 
 
 def set_photo(actor: Actor, item: SharedItem, file_ids: list[UUID]) -> None:
@@ -81,17 +79,17 @@ def update_shared_item(actor: Actor, item_id: UUID, changes: SharedItemUpdate) -
     if changes.file_ids is not None:
         set_photo(actor, item, changes.file_ids)
     if not item.active:
-        for borrow in cancel_borrows(Borrow.item_id == item.id, IS_NOT_STARTED):
+        for borrow in cancel_borrows(Borrow.item_id == item.id, Borrow.is_upcoming):
             announce_to_borrower(borrow)
     publish_item_change(item)
 
 
-def cancel_borrows(*conditions: ColumnElement[bool]) -> list[Borrow]:
+def cancel_borrows(*conditions: SQLColumnExpression[bool]) -> list[Borrow]:
     statement = update(Borrow).where(*conditions).values(status=BorrowStatus.CANCELLED, reason=None)
-    return list(db.session.scalars(statement.returning(Borrow), {"now": get_now()}))
+    return list(db.session.scalars(statement.returning(Borrow)))
 
 
-def check_borrow_period(start: datetime, end: datetime) -> None:
+def check_borrow_interval(start: datetime, end: datetime) -> None:
     if end <= start:
         raise InvalidFieldError("end", _("The end must be after the start."))
     if end - start > timedelta(hours=MAX_BORROW_HOURS):
@@ -105,7 +103,7 @@ def check_availability(item: SharedItem, borrow: Borrow) -> None:
     if not item.active:
         raise ConflictError("item_inactive", _("This item is no longer lent out."))
     error = ConflictError("item_taken", _("This item is already taken for part of this time."))
-    check_overlap(borrow, and_(Borrow.item_id == item.id, IS_APPROVED), error)
+    check_overlap(borrow, and_(Borrow.item_id == item.id, Borrow.is_approved), error)
 
 
 def create_borrow(actor: Actor, fields: BorrowCreate) -> UUID:
@@ -113,7 +111,7 @@ def create_borrow(actor: Actor, fields: BorrowCreate) -> UUID:
     if claim.is_retry:
         return claim.record_id
     item = load_shared_item(actor, fields.item_id, lock=True)
-    check_borrow_period(fields.start, fields.end)
+    check_borrow_interval(fields.start, fields.end)
     borrow = Borrow(
         id=claim.record_id,
         town_id=actor.town_id,
@@ -161,7 +159,7 @@ def set_borrow_status(actor: Actor, borrow_id: UUID, change: BorrowStatusUpdate)
 
 def end_member_borrows(user_ids: list[UUID]) -> None:
     """Cancel the borrows of `user_ids`, except those in use, whose return is still due."""
-    for borrow in cancel_borrows(Borrow.user_id.in_(user_ids), IS_NOT_STARTED):
+    for borrow in cancel_borrows(Borrow.user_id.in_(user_ids), Borrow.is_upcoming):
         publish_item_change(db.session.get_one(SharedItem, borrow.item_id))
 
 

@@ -8,12 +8,11 @@ from sadyba.core.time.clock import get_now
 from sadyba.features.sharing.announcements import announce_expiry, announce_late_return
 from sadyba.features.sharing.models import Borrow
 from sadyba.features.sharing.operations import cancel_borrows
-from sadyba.features.sharing.queries import IS_EXPIRED, IS_LATE
 
 
 @run_periodically(timedelta(minutes=5))
 def cancel_expired_requests() -> None:
-    for borrow in cancel_borrows(IS_EXPIRED):
+    for borrow in cancel_borrows(Borrow.is_expired):
         announce_expiry(borrow)
 
 
@@ -22,8 +21,8 @@ def report_late_returns() -> None:
     now = get_now()
     statement = (
         update(Borrow)
-        .where(IS_LATE, Borrow.late_notified_at.is_(None))
+        .where(Borrow.is_late, Borrow.late_notified_at.is_(None))
         .values(late_notified_at=now)
     )
-    for borrow in db.session.scalars(statement.returning(Borrow), {"now": now}).all():
+    for borrow in db.session.scalars(statement.returning(Borrow)).all():
         announce_late_return(borrow)

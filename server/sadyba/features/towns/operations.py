@@ -28,4 +28,4 @@ def load_house(actor: Actor, house_id: UUID, *, lock: bool = False) -> House:
     conditions = [House.id == house_id, House.town_id == actor.town_id]
     if actor.house_id:
         conditions.append(House.id == actor.house_id)
-    return load_record(House, actor, *conditions, lock=lock)
+    return load_record(House, *conditions, lock=lock)

@@ -6,7 +6,7 @@ from tests.support.summaries import fetch_summary
 
 
 def get_summary(client):
-    summary = fetch_summary(client, select_alarm_summary(client.user.role))
+    summary = fetch_summary(client, select_alarm_summary)
     return AlarmSummaryResponse.model_validate(summary)
 
 

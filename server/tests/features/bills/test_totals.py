@@ -1,7 +1,7 @@
 from datetime import date
+from functools import partial
 
 import pytest
-from sqlalchemy import literal
 
 from sadyba.core.time.clock import get_now
 from sadyba.features.bills.summary import (
@@ -121,7 +121,7 @@ def test_debtors_are_in_natural_order(manager, town):
 def test_home_summary_covers_the_households_open_bills(owner, community):
     BillFactory(house=community.neighbour_house)
 
-    assert fetch_summary(owner, select_bill_summary()) == {
+    assert fetch_summary(owner, select_bill_summary) == {
         "due_amount": 21,
         "due_count": 2,
         "overdue_count": 1,
@@ -133,9 +133,9 @@ def test_home_summary_counts_unresolved_reviews(manager, town):
     PaymentReviewFactory(town=town)
     PaymentReviewFactory(town=town, resolved_at=get_now())
 
-    assert fetch_summary(manager, select_payment_review_count()) == 1
+    assert fetch_summary(manager, select_payment_review_count) == 1
 
 
 @pytest.mark.usefixtures("april_bills")
 def test_house_debt_covers_all_open_bills(manager, house):
-    assert fetch_summary(manager, select_house_debt(literal(house.id))) == 321
+    assert fetch_summary(manager, partial(select_house_debt, house_id=house.id)) == 321

@@ -3,7 +3,6 @@ from functools import partial
 
 import pytest
 
-from sadyba.core.access import Role
 from sadyba.core.db.database import db
 from sadyba.core.time.clock import get_now
 from sadyba.features.events.models import EventCategory
@@ -136,7 +135,7 @@ def test_summary_is_the_next_event_that_is_not_cancelled(owner, town):
     EventFactory(town=town, title="later")
     update_attendance(owner, event.id)
 
-    summary = fetch_summary(owner, select_next_event_summary(Role.OWNER))
+    summary = fetch_summary(owner, select_next_event_summary)
 
     assert (summary["title"], summary["is_going"], summary["going_count"]) == ("next", True, 1)
 

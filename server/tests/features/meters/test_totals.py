@@ -1,4 +1,4 @@
-"""The stored counts of the meter report follow each kind of write."""
+"""The counts of the meter report follow each kind of write."""
 
 from datetime import datetime
 from functools import partial

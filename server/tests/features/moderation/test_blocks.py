@@ -1,6 +1,5 @@
 import pytest
 
-from sadyba.core.access import Role
 from sadyba.features.posts.summary import select_unread_post_count
 from tests.features.posts.factories import CommentFactory, PostFactory
 from tests.support.summaries import fetch_summary
@@ -22,7 +21,7 @@ def test_blocked_authors_posts_leave_only_the_blockers_feed(blocked_author, owne
 def test_blocked_authors_posts_are_not_unread(blocked_author, owner):
     PostFactory(author=blocked_author.user)
 
-    assert fetch_summary(owner, select_unread_post_count(Role.OWNER)) == 0
+    assert fetch_summary(owner, select_unread_post_count) == 0
 
 
 def test_blocked_authors_comments_are_not_listed(blocked_author, owner):

@@ -147,7 +147,7 @@ def test_summary_counts_open_reports(post, comment, owner, manager):
     create_report(owner, post.id, comment.id)
     resolve_report(manager, create_report(owner, post.id).json["id"], "dismissed")
 
-    assert fetch_summary(manager, select_open_report_count()) == 1
+    assert fetch_summary(manager, select_open_report_count) == 1
 
 
 @pytest.mark.parametrize(("length", "expected_status"), [(1000, 201), (1001, 422)])

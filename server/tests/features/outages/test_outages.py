@@ -131,7 +131,7 @@ def test_summary_lists_current_then_planned_outages(owner, town):
     OutageFactory(town=town)
     OutageFactory(town=town, ended_at=get_now())
 
-    outages = fetch_summary(owner, select_outage_summary())
+    outages = fetch_summary(owner, select_outage_summary)
 
     assert [outage["status"] for outage in outages] == ["current", "planned"]
 

@@ -215,6 +215,6 @@ def test_summary_has_the_active_count_and_last_entry(owner, neighbour, guard, ho
     PassEntryFactory(house=house, guard_id=guard.id, entered_at=get_now() - timedelta(hours=1))
     PassEntryFactory(house=house, guard_id=guard.id)
 
-    summary = fetch_summary(owner, select_pass_summary(owner.user.role))
+    summary = fetch_summary(owner, select_pass_summary)
 
     assert PassSummary(**summary) == PassSummary(active_count=1, last_entry_at=get_now())

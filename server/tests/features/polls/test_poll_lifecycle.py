@@ -162,6 +162,4 @@ def test_summary_counts_open_polls_that_await_the_actor(community, role, expecte
     cast_vote(community.owner, answered_poll)
     cast_vote(community.resident, answered_poll)
 
-    assert (
-        fetch_summary(getattr(community, role), select_pending_poll_count(role)) == expected_count
-    )
+    assert fetch_summary(getattr(community, role), select_pending_poll_count) == expected_count

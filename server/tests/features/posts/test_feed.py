@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-from sadyba.core.access import Role
 from sadyba.core.db.database import db
 from sadyba.core.time.clock import get_now
 from sadyba.features.posts.summary import select_unread_post_count
@@ -91,7 +90,7 @@ def test_summary_counts_unread_posts(owner, manager):
 
     owner.post(f"/posts/{read_post.id}/read")
 
-    assert fetch_summary(owner, select_unread_post_count(Role.OWNER)) == 2
+    assert fetch_summary(owner, select_unread_post_count) == 2
 
 
 def test_marking_all_read_skips_a_post_that_is_being_deleted(owner, neighbour):

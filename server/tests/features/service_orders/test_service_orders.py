@@ -32,8 +32,7 @@ def create_order(service, house, owner):
 
 
 def get_summary(client):
-    column = select_service_order_summary(client.user.role)
-    return ServiceOrderSummary.model_validate(fetch_summary(client, column))
+    return ServiceOrderSummary.model_validate(fetch_summary(client, select_service_order_summary))
 
 
 def set_status(client, order, status, **fields):

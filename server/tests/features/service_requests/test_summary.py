@@ -7,8 +7,7 @@ from tests.support.summaries import fetch_summary
 
 
 def get_summary(client):
-    column = select_request_summary(client.user.role)
-    return RequestSummary.model_validate(fetch_summary(client, column))
+    return RequestSummary.model_validate(fetch_summary(client, select_request_summary))
 
 
 def test_resident_counts_the_open_requests_of_their_house(owner, neighbour, manager):

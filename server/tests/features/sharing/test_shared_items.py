@@ -9,8 +9,7 @@ FIELDS = {"kind": "tool", "name": "Перфоратор", "rules": "Поверн
 
 
 def get_summary(client):
-    column = select_sharing_summary(client.user.role)
-    return SharingSummary.model_validate(fetch_summary(client, column))
+    return SharingSummary.model_validate(fetch_summary(client, select_sharing_summary))
 
 
 def test_photo_can_be_replaced(manager, item):
