@@ -8,10 +8,10 @@ import {
 } from 'react-hook-form';
 
 import type { Resource } from '@/constants/resources';
-import { ApiError } from '@/http/errors';
+import { ApiError, isTemporaryError } from '@/http/errors';
 import { invalidateResources } from '@/http/queryClient';
 import { showErrorToast, i18n } from '@/services/i18n';
-import { createResolver, type FormSchema } from '@/services/validation';
+import { createResolver, type FormSchema, normalizeValues } from '@/services/validation';
 import { showToast } from '@/stores/useToastStore';
 
 import { useIdempotentCreate } from './useIdempotentCreate';
@@ -24,13 +24,14 @@ interface ApiFormOptions<Values extends FieldValues, Result> {
   target?: unknown;
   /**
    * Receives trimmed values, with a blank nullable field as null, and this form's `clientId`.
-   * For a create, it must resolve with the generated client's own result.
+   * A create sends `values`, and must resolve with the generated client's own result.
+   * An edit sends only `changes`, so that it keeps what others saved while the form was open.
    */
-  submit: (values: Values & { clientId: string }) => Promise<Result>;
+  submit: (values: Values & { clientId: string }, changes: Partial<Values>) => Promise<Result>;
   invalidates?: Resource[];
   successMessage?: string;
   onSuccess?: (result: Result) => void;
-  /** Returns true if it has dealt with `error`. */
+  /** Returns true if it has handled `error`. */
   handleError?: (error: unknown) => boolean;
 }
 
@@ -42,7 +43,7 @@ export interface FormStatus {
 
 export type ApiForm<Values extends FieldValues> = UseFormReturn<Values> &
   FormStatus & {
-    /** Submits with `flags` that overrule a refusal. They apply to this request only. */
+    /** Submits with `flags`, such as `isConfirmed`, added to the values of this request only. */
     submitConfirmed: (flags: Partial<Values>) => void;
   };
 
@@ -53,12 +54,14 @@ export function useApiForm<Values extends FieldValues, Result>(
   const sendCreate = useIdempotentCreate();
   const [success, setSuccess] = useState<{ result: Result }>();
   const isSendingRef = useRef(false);
+  // The fields of failed attempts that the server may have saved. They count as changed.
+  const unconfirmedNamesRef = useRef(new Set<string>());
   const form = useForm<Values>({
     defaultValues: options.defaultValues as DefaultValues<Values>,
     resolver: createResolver(options.schema),
   });
 
-  // Runs after the form has rendered as saved, so that leaving the screen asks no question.
+  // Runs after the form has rendered as saved, so that navigating shows no discard confirmation.
   const handleSuccess = useEffectEvent((result: Result) => options.onSuccess?.(result));
   useEffect(() => {
     if (success) {
@@ -74,19 +77,35 @@ export function useApiForm<Values extends FieldValues, Result>(
     showErrorToast(error);
   }
 
+  function getChanges(values: Values): Partial<Values> {
+    const initialValues = normalizeValues(options.schema, form.formState.defaultValues as Values);
+    const entries = Object.entries(values).filter(
+      ([name, value]) =>
+        unconfirmedNamesRef.current.has(name) ||
+        JSON.stringify(value) !== JSON.stringify(initialValues[name]),
+    );
+    return Object.fromEntries(entries) as Partial<Values>;
+  }
+
   async function sendValues(values: Values, flags?: Partial<Values>): Promise<void> {
+    const changes = getChanges(values);
     try {
       const result = await sendCreate({
         target: options.target,
         values,
-        send: (clientId) => options.submit({ ...values, ...flags, clientId }),
+        send: (clientId) =>
+          options.submit({ ...values, ...flags, clientId }, { ...changes, ...flags }),
       });
+      unconfirmedNamesRef.current.clear();
       form.reset(form.getValues());
       setSuccess({ result });
       if (options.successMessage) {
         showToast(options.successMessage);
       }
     } catch (error) {
+      if (isTemporaryError(error)) {
+        unconfirmedNamesRef.current = new Set(Object.keys(changes));
+      }
       if (!options.handleError?.(error)) {
         showError(error);
       }

@@ -92,7 +92,8 @@ export class SessionManager {
 
   private async startSession({ token, user }: SignInResponse): Promise<void> {
     const queue = new OfflineQueue(this.services, this.database, user.id);
-    queryClient.setQueryData<UserResponse>(PROFILE_QUERY_KEY, user);
+    // `user` dates from the sign-in, so `updatedAt: 0` lets a cached profile replace it.
+    queryClient.setQueryData<UserResponse>(PROFILE_QUERY_KEY, user, { updatedAt: 0 });
     await Promise.all([restoreQueries(this.database, user.id), queue.loadItems()]);
     this.queue = queue;
     setCrashReportUser(user.id);

@@ -19,6 +19,23 @@ const MIGRATIONS = [
      created_at TEXT NOT NULL,
      failure_message TEXT
    );`,
+  // Converts each cached query to an entry of TanStack's persister.
+  `CREATE TABLE cache_entries (
+     user_id TEXT NOT NULL,
+     key TEXT NOT NULL,
+     value TEXT NOT NULL,
+     PRIMARY KEY (user_id, key)
+   );
+   INSERT INTO cache_entries
+     SELECT user_id, 'tanstack-query-' || query_key, json_object(
+       'buster', '1',
+       'queryHash', query_key,
+       'queryKey', json(query_key),
+       'state', json_object('data', json(data), 'dataUpdatedAt', updated_at)
+     )
+     FROM cached_queries
+     WHERE json_valid(data);
+   DROP TABLE cached_queries;`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

@@ -1,3 +1,8 @@
+import {
+  type AsyncStorage,
+  experimental_createQueryPersister as createQueryPersister,
+  PERSISTER_KEY_PREFIX,
+} from '@tanstack/query-persist-client-core';
 import type { InfiniteData, QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import { isAccessError } from '@/http/errors';
@@ -6,12 +11,13 @@ import { queryClient } from '@/http/queryClient';
 import { reportError } from './crashReports';
 import type { SqlDatabase } from './types';
 
+/** Increment it when a persisted response changes shape. Entries of other versions are deleted. */
+const CACHE_VERSION = '1';
 const MAX_PERSISTED_PAGES = 5;
 
-interface CachedQueryRow {
-  query_key: string;
-  data: string;
-  updated_at: number;
+interface CacheEntry {
+  key: string;
+  value: string;
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -28,52 +34,86 @@ function trimPages(data: unknown): unknown {
   };
 }
 
+function createUserStorage(database: SqlDatabase, userId: string): AsyncStorage {
+  return {
+    async entries() {
+      const rows = await database.getAllAsync<CacheEntry>(
+        'SELECT key, value FROM cache_entries WHERE user_id = ?',
+        [userId],
+      );
+      return rows.map(({ key, value }) => [key, value]);
+    },
+    async getItem(key) {
+      const [row] = await database.getAllAsync<CacheEntry>(
+        'SELECT key, value FROM cache_entries WHERE user_id = ? AND key = ?',
+        [userId, key],
+      );
+      return row?.value;
+    },
+    setItem: (key, value) =>
+      database.runAsync('INSERT OR REPLACE INTO cache_entries VALUES (?, ?, ?)', [
+        userId,
+        key,
+        value,
+      ]),
+    async removeItem(key) {
+      await database.runAsync('DELETE FROM cache_entries WHERE user_id = ? AND key = ?', [
+        userId,
+        key,
+      ]);
+    },
+  };
+}
+
+/** Stores one row per query, so that a change to one query never rewrites another. */
+function createPersister(storage: AsyncStorage) {
+  return createQueryPersister({
+    storage,
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    serialize: ({ state, ...query }) =>
+      JSON.stringify({
+        ...query,
+        state: { data: trimPages(state.data), dataUpdatedAt: state.dataUpdatedAt },
+      }),
+  });
+}
+
+/** Loads the stored queries of `userId`, except those with newer data in memory. */
 export async function restoreQueries(database: SqlDatabase, userId: string): Promise<void> {
-  const rows = await database.getAllAsync<CachedQueryRow>(
-    'SELECT query_key, data, updated_at FROM cached_queries WHERE user_id = ?',
-    [userId],
-  );
-  for (const row of rows) {
-    queryClient.setQueryData(JSON.parse(row.query_key), JSON.parse(row.data), {
-      updatedAt: row.updated_at,
-    });
-  }
+  await createPersister(createUserStorage(database, userId)).restoreQueries(queryClient);
   // Socket events were missed while the app was closed.
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
-async function saveUpdate(
-  database: SqlDatabase,
-  userId: string,
-  event: QueryCacheNotifyEvent,
-): Promise<void> {
-  if (event.type !== 'updated' || !event.query.meta?.isPersisted) {
-    return;
-  }
-  const { queryHash, state } = event.query;
-  if (event.action.type === 'success') {
-    await database.runAsync('INSERT OR REPLACE INTO cached_queries VALUES (?, ?, ?, ?)', [
-      userId,
-      queryHash,
-      JSON.stringify(trimPages(state.data)),
-      state.dataUpdatedAt,
-    ]);
-  } else if (event.action.type === 'error' && isAccessError(state.error)) {
-    await database.runAsync('DELETE FROM cached_queries WHERE user_id = ? AND query_key = ?', [
-      userId,
-      queryHash,
-    ]);
-  }
-}
-
-/** Writes each PERSISTED query to its own row as it changes. Returns a function that stops. */
+/**
+ * Stores each PERSISTED query when it is fetched or set. Deletes a stored query when it is removed
+ * from memory or the server denies access to it. Returns the unsubscribe function.
+ */
 export function persistQueries(database: SqlDatabase, userId: string): () => void {
-  return queryClient.getQueryCache().subscribe((event) => {
-    saveUpdate(database, userId, event).catch(reportError);
-  });
+  const storage = createUserStorage(database, userId);
+  const persister = createPersister(storage);
+
+  async function storeChange(event: QueryCacheNotifyEvent): Promise<void> {
+    const { query } = event;
+    const actionType = event.type === 'updated' ? event.action.type : event.type;
+    if (actionType === 'success' && query.meta?.isPersisted) {
+      await persister.persistQuery(query);
+    } else if (
+      actionType === 'removed' ||
+      (actionType === 'error' && isAccessError(query.state.error))
+    ) {
+      await storage.removeItem(`${PERSISTER_KEY_PREFIX}-${query.queryHash}`);
+    }
+  }
+
+  return queryClient
+    .getQueryCache()
+    .subscribe((event) => void storeChange(event).catch(reportError));
 }
 
+/** Deletes the cache in memory and the stored cache of every user. */
 export async function clearQueries(database: SqlDatabase): Promise<void> {
   queryClient.clear();
-  await database.runAsync('DELETE FROM cached_queries', []);
+  await database.runAsync('DELETE FROM cache_entries', []);
 }

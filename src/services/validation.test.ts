@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { createBillBody, updateProfileBody } from '@/http/generated/validation';
+
 import { i18n } from './i18n';
-import { createResolver } from './validation';
+import { createResolver, type FormSchema } from './validation';
 
 const SCHEMA = z.object({
   title: z.string().min(1).max(5).regex(/^\w+$/, 'Letters only'),
@@ -9,8 +11,8 @@ const SCHEMA = z.object({
   options: z.array(z.object({ label: z.string().min(1) })).optional(),
 });
 
-function resolveValues(values: object) {
-  return createResolver(SCHEMA)(values, undefined, {
+function resolveValues(values: object, schema: FormSchema = SCHEMA) {
+  return createResolver(schema)(values, undefined, {
     fields: {},
     shouldUseNativeValidation: false,
   });
@@ -65,4 +67,15 @@ test('nests the error of a list item under its index', async () => {
   });
 
   expect(errors).toHaveProperty('options.1.label.message', i18n.t('common.validation.required'));
+});
+
+test.each([
+  ['phone', 'call me', updateProfileBody, 'Enter a phone number, such as +380 67 123 4567.'],
+  ['displayName', 'A\u0000B', updateProfileBody, 'Remove the hidden characters, or type it again.'],
+  ['amount', NaN, createBillBody, 'Enter a number, such as 1250,50.'],
+  ['utility', 'steam', createBillBody, 'Choose one of the options.'],
+])('says what is wrong with the %s %p', async (name, value, schema, message) => {
+  const { errors } = await resolveValues({ [name]: value }, schema);
+
+  expect(errors).toMatchObject({ [name]: { message } });
 });

@@ -1,66 +1,70 @@
-import { type FieldErrors, type FieldValues, get, type Resolver, set } from 'react-hook-form';
-import { type AnyZodObject, ZodEffects, type ZodIssueOptionalMessage } from 'zod';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { FieldValues, Resolver } from 'react-hook-form';
+import type { z } from 'zod';
 
-import { countCharacters } from '@/utils/text';
+import {
+  createCameraBodyStreamNameRegExp,
+  updateProfileBodyPhoneRegExpOne,
+} from '@/http/generated/validation';
 
 import { i18n } from './i18n';
 
-/** An object schema, with or without a `refine` across its fields. */
-export type FormSchema = AnyZodObject | ZodEffects<AnyZodObject>;
+export type FormSchema = z.ZodObject;
+
+/** The message of each pattern that typed text can violate. Pickers cannot violate theirs. */
+const PATTERN_MESSAGE_KEYS = new Map<string, 'phone' | 'streamName'>([
+  [String(updateProfileBodyPhoneRegExpOne), 'phone'],
+  [String(createCameraBodyStreamNameRegExp), 'streamName'],
+]);
 
 /** Trims each string in `values`, and turns a blank one into null where `schema` allows null. */
 export function normalizeValues<Values extends object>(schema: FormSchema, values: Values): Values {
-  const { shape } = schema instanceof ZodEffects ? schema.innerType() : schema;
   const entries = Object.entries(values).map(([name, value]) => {
     if (typeof value !== 'string') {
       return [name, value];
     }
-    return [name, value.trim() || (shape[name]?.isNullable() ? null : '')];
+    return [name, value.trim() || (schema.shape[name]?.safeParse(null).success ? null : '')];
   });
   return Object.fromEntries(entries);
 }
 
-function describeIssue(issue: ZodIssueOptionalMessage, value: unknown): string {
-  if (value === '' || value === null || value === undefined) {
+/** The message of an `issue` whose rule has none of its own. */
+function describeIssue(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === '' || issue.input === null || issue.input === undefined) {
     return i18n.t('common.validation.required');
   }
-  if (issue.code === 'too_big') {
-    const key = issue.type === 'string' ? 'tooLong' : 'tooBig';
-    return i18n.t(`common.validation.${key}`, { limit: Number(issue.maximum) });
+  if (Number.isNaN(issue.input)) {
+    return i18n.t('common.validation.notNumber');
   }
-  if (issue.code === 'too_small' && issue.inclusive) {
-    return i18n.t('common.validation.tooSmall', { limit: Number(issue.minimum) });
+  switch (issue.code) {
+    case 'too_big': {
+      const keys: Record<string, 'tooLong' | 'tooMany'> = { string: 'tooLong', array: 'tooMany' };
+      return i18n.t(`common.validation.${keys[issue.origin] ?? 'tooBig'}`, {
+        limit: Number(issue.maximum),
+      });
+    }
+    case 'too_small': {
+      const keys: Record<string, 'tooShort' | 'tooFew'> = { string: 'tooShort', array: 'tooFew' };
+      const numberKey = issue.inclusive ? 'tooSmall' : 'notAbove';
+      return i18n.t(`common.validation.${keys[issue.origin] ?? numberKey}`, {
+        limit: Number(issue.minimum),
+      });
+    }
+    case 'invalid_format':
+      return issue.format === 'regex'
+        ? i18n.t(`common.validation.${PATTERN_MESSAGE_KEYS.get(String(issue.pattern)) ?? 'text'}`)
+        : i18n.t('common.validation.choose');
+    default:
+      return i18n.t('common.validation.choose');
   }
-  return i18n.t('common.validation.invalid');
-}
-
-/** True if zod found a string too long only because it counts UTF-16 units. */
-function fitsCharacterLimit(issue: ZodIssueOptionalMessage, values: object): boolean {
-  return (
-    issue.code === 'too_big' &&
-    issue.type === 'string' &&
-    countCharacters(String(get(values, issue.path.join('.'))).trim()) <= issue.maximum
-  );
 }
 
 /** Yields the normalized values, including those outside `schema`, or each field's first error. */
 export function createResolver<Values extends FieldValues>(schema: FormSchema): Resolver<Values> {
-  return (formValues) => {
-    const values = normalizeValues(schema, formValues);
-    const { error } = schema.safeParse(values, {
-      errorMap: (issue, { data }) => ({ message: describeIssue(issue, data) }),
-    });
-    const issues = error?.issues.filter((issue) => !fitsCharacterLimit(issue, values)) ?? [];
-    if (issues.length === 0) {
-      return { values, errors: {} };
-    }
-    const errors: FieldErrors<Values> = {};
-    for (const { path, code, message } of issues) {
-      const name = path.join('.');
-      if (!get(errors, name)) {
-        set(errors, name, { type: code, message });
-      }
-    }
-    return { values: {}, errors };
-  };
+  const resolve = zodResolver(
+    schema as z.ZodType<unknown, FieldValues> as z.ZodType<Values, Values>,
+    { error: describeIssue },
+    { raw: true },
+  );
+  return (values, context, options) => resolve(normalizeValues(schema, values), context, options);
 }

@@ -9,6 +9,7 @@ import { useTown } from '@/hooks/towns/useTown';
 import { useUser } from '@/hooks/useSession';
 
 import { BillPreloader } from './BillPreloader';
+import { RoleGuard } from './RoleGuard';
 
 export function SignedInLayout() {
   useLanguageSync();
@@ -22,7 +23,12 @@ export function SignedInLayout() {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <RoleGuard routeName={route.name}>{children}</RoleGuard>
+        )}
+      />
       {hasHouse && <BillPreloader />}
       {hasHouse && <EntryRequestOverlay />}
     </>

@@ -11,44 +11,46 @@ import { useTranslation } from 'react-i18next';
 
 import { GuardWatcher } from '@/components/alarms/GuardWatcher';
 import { type Tab, TabBar } from '@/components/ui/screens/TabBar';
+import { canOpenScreen } from '@/domain/accounts/screenAccess';
 import { useUser } from '@/hooks/useSession';
+
+import { RoleGuard } from './RoleGuard';
 
 export function TabsLayout() {
   const { t } = useTranslation();
-  const isGuard = useUser().role === 'guard';
-  const memberTabs: Tab[] = [
+  const { role } = useUser();
+  const allTabs: Tab[] = [
     { name: 'index', label: t('common.tabs.feed'), icon: Newspaper },
     { name: 'services', label: t('common.tabs.services'), icon: LayoutGrid },
     { name: 'security', label: t('common.tabs.security'), icon: Shield },
     { name: 'bookings', label: t('common.tabs.bookings'), icon: CalendarDays },
-  ];
-  const guardTabs: Tab[] = [
     { name: 'gate', label: t('common.tabs.gate'), icon: Fence },
     { name: 'alarms', label: t('common.tabs.alarms'), icon: Siren },
     { name: 'surveillance', label: t('common.tabs.cameras'), icon: Cctv },
+    { name: 'more', label: t('common.tabs.more'), icon: Ellipsis },
   ];
-  const moreTab: Tab = { name: 'more', label: t('common.tabs.more'), icon: Ellipsis };
-  const tabs = [...(isGuard ? guardTabs : memberTabs), moreTab];
+  const tabs = allTabs.filter(({ name }) => canOpenScreen(role, `(tabs)/${name}`));
 
   return (
     <>
       <Tabs
         screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <RoleGuard routeName={`(tabs)/${route.name}`}>{children}</RoleGuard>
+        )}
         tabBar={(props) => <TabBar {...props} tabs={tabs} />}
       >
-        <Tabs.Protected guard={!isGuard}>
-          {memberTabs.map(({ name }) => (
-            <Tabs.Screen key={name} name={name} />
-          ))}
-        </Tabs.Protected>
-        <Tabs.Protected guard={isGuard}>
-          {guardTabs.map(({ name }) => (
-            <Tabs.Screen key={name} name={name} />
-          ))}
-        </Tabs.Protected>
-        <Tabs.Screen name={moreTab.name} />
+        {tabs.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+        {/* For a role without Home, `/` opens its first tab. */}
+        {!canOpenScreen(role, '(tabs)/index') && (
+          <Tabs.Protected guard={false}>
+            <Tabs.Screen name="index" />
+          </Tabs.Protected>
+        )}
       </Tabs>
-      {isGuard && <GuardWatcher />}
+      {role === 'guard' && <GuardWatcher />}
     </>
   );
 }

@@ -20,7 +20,7 @@ export function useProfileForm() {
   return useApiForm({
     schema: PROFILE_SCHEMA,
     defaultValues: { displayName: user.displayName, phone: user.phone },
-    submit: ({ displayName, phone }) => updateProfile({ displayName, phone }),
+    submit: (_values, changes) => updateProfile(changes),
     invalidates: ['profile', 'members', 'houses', 'posts', 'comments'],
     successMessage: t('common.saved'),
     onSuccess: goBack,

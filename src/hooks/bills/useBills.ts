@@ -104,10 +104,8 @@ export function useBillForm(bill?: BillResponse, initialHouseId = '') {
       period: bill?.period ?? period,
       dueDate: bill?.dueDate ?? dueDate,
     },
-    submit: ({ houseId, clientId, amount, ...fields }) =>
-      bill
-        ? updateBill(bill.id, { ...fields, amount })
-        : createBill({ ...fields, amount: Number(amount), houseId, clientId }),
+    submit: ({ amount, ...values }, changes) =>
+      bill ? updateBill(bill.id, changes) : createBill({ ...values, amount: Number(amount) }),
     invalidates: BILL_RESOURCES,
     successMessage: bill ? t('bills.form.corrected') : t('bills.form.issued'),
     onSuccess: goBack,

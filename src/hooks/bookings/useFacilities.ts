@@ -38,8 +38,8 @@ export function useFacilityForm(facility?: FacilityResponse) {
       openTo: facility?.openTo ?? '22:00',
       slotMinutes: facility?.slotMinutes ?? 60,
     },
-    submit: ({ clientId, ...values }) =>
-      facility ? updateFacility(facility.id, values) : createFacility({ ...values, clientId }),
+    submit: (values, changes) =>
+      facility ? updateFacility(facility.id, changes) : createFacility(values),
     invalidates: ['bookings'],
     successMessage: t('common.saved'),
     onSuccess: goBack,

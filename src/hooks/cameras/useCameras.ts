@@ -78,8 +78,7 @@ export function useCameraForm(camera?: CameraResponse) {
       zone: camera?.zone ?? 'entrance',
       streamName: camera?.streamName ?? '',
     },
-    submit: ({ clientId, ...fields }) =>
-      camera ? updateCamera(camera.id, fields) : createCamera({ ...fields, clientId }),
+    submit: (values, changes) => (camera ? updateCamera(camera.id, changes) : createCamera(values)),
     invalidates: ['cameras', 'home'],
     successMessage: t('common.saved'),
     onSuccess: goBack,

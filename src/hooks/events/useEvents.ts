@@ -66,8 +66,7 @@ export function useEventForm(event?: EventDetailResponse) {
       endsAt: event?.endsAt ?? calendar.getInstant(tomorrow, '20:00'),
       description: event?.description ?? '',
     },
-    submit: ({ clientId, ...fields }) =>
-      event ? updateEvent(event.id, fields) : createEvent({ ...fields, clientId }),
+    submit: (values, changes) => (event ? updateEvent(event.id, changes) : createEvent(values)),
     invalidates: ['events', 'home'],
     successMessage: event ? t('common.saved') : t('events.published'),
     onSuccess: goBack,

@@ -20,13 +20,13 @@ import { createFaqItemBody } from '@/http/generated/validation';
 import { fetchAllItems } from '@/http/pagination';
 import { PERSISTED } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
-import { normalizeValues } from '@/services/validation';
+import { type FormSchema, normalizeValues } from '@/services/validation';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 
 const NO_TRANSLATIONS: FaqTranslations = { uk: null, en: null };
 
 /** useApiForm normalizes top-level values only; this does the same for a nested `schema`. */
-function allowBlankValues(schema: z.AnyZodObject) {
+function allowBlankValues(schema: FormSchema) {
   return z.preprocess((values) => normalizeValues(schema, values as FaqTranslations), schema);
 }
 

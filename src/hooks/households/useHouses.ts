@@ -47,8 +47,7 @@ export function useHouseForm(house?: HouseDetailResponse) {
       accountNumber: house?.accountNumber ?? null,
       alarmHubId: house?.alarmHubId ?? null,
     },
-    submit: ({ clientId, ...fields }) =>
-      house ? updateHouse(house.id, fields) : createHouse({ ...fields, clientId }),
+    submit: (values, changes) => (house ? updateHouse(house.id, changes) : createHouse(values)),
     invalidates: ['houses', 'home'],
     successMessage: t(house ? 'common.saved' : 'households.houseForm.added'),
     onSuccess: ({ id }) => (house ? goBack() : router.replace(`/houses/${id}`)),

@@ -13,7 +13,7 @@ export function useTownForm(town: TownResponse) {
   return useApiForm({
     schema: TOWN_SCHEMA,
     defaultValues: { name: town.name, officePhone: town.officePhone, guardPhone: town.guardPhone },
-    submit: ({ name, officePhone, guardPhone }) => updateTown({ name, officePhone, guardPhone }),
+    submit: (_values, changes) => updateTown(changes),
     invalidates: ['town', 'profile', 'home'],
     successMessage: t('common.saved'),
     onSuccess: goBack,

@@ -76,7 +76,7 @@ export function useEditMeterForm(meter: MeterResponse, onSuccess: () => void) {
   return useApiForm({
     schema: updateMeterBody,
     defaultValues: { name: meter.name ?? '', serialNumber: meter.serialNumber ?? '' },
-    submit: ({ name, serialNumber }) => updateMeter(meter.id, { name, serialNumber }),
+    submit: (_values, changes) => updateMeter(meter.id, changes),
     invalidates: ['meters'],
     successMessage: t('common.saved'),
     onSuccess,

@@ -58,8 +58,7 @@ export function usePollForm(draft?: PollResponse) {
       liveResults: draft?.liveResults ?? false,
       closesAt: draft?.closesAt ?? calendar.getInstant(closingDay, '21:00'),
     },
-    submit: ({ clientId, ...fields }) =>
-      draft ? updatePoll(draft.id, fields) : createPoll({ ...fields, clientId }),
+    submit: (values, changes) => (draft ? updatePoll(draft.id, changes) : createPoll(values)),
     invalidates: ['polls'],
     successMessage: t('common.saved'),
     onSuccess: (poll) => {
@@ -78,7 +77,7 @@ export function useClosingTimeForm(poll: PollResponse, onSuccess: () => void) {
   return useApiForm({
     schema: CLOSING_TIME_SCHEMA,
     defaultValues: { closesAt: poll.closesAt },
-    submit: ({ closesAt }) => updatePoll(poll.id, { closesAt }),
+    submit: (_values, changes) => updatePoll(poll.id, changes),
     invalidates: ['polls', 'home'],
     successMessage: t('common.saved'),
     onSuccess,

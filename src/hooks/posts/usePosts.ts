@@ -48,9 +48,11 @@ export function usePostForm(post?: PostResponse) {
       body: post?.body ?? '',
       photos: (post?.images ?? []) as Attachment[],
     },
-    submit: async ({ photos, clientId, ...text }) => {
-      const content = { ...text, fileIds: await uploadAttachments(files, photos, clientId) };
-      return post ? updatePost(post.id, content) : createPost({ ...content, clientId });
+    submit: async ({ photos, ...values }, { photos: changedPhotos, ...changes }) => {
+      const fileIds = await uploadAttachments(files, photos, values.clientId);
+      return post
+        ? updatePost(post.id, { ...changes, ...(changedPhotos && { fileIds }) })
+        : createPost({ ...values, fileIds });
     },
     invalidates: ['posts'],
     successMessage: post ? t('common.saved') : t('posts.published'),

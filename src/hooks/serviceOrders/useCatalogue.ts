@@ -70,8 +70,8 @@ export function useServiceItemForm(item?: ServiceItemResponse) {
       unit: item?.unit ?? '',
       active: item?.active ?? true,
     },
-    submit: ({ clientId, ...fields }) =>
-      item ? updateServiceItem(item.id, fields) : createServiceItem({ ...fields, clientId }),
+    submit: (values, changes) =>
+      item ? updateServiceItem(item.id, changes) : createServiceItem(values),
     invalidates: ['serviceItems', 'home'],
     successMessage: t('common.saved'),
     onSuccess: goBack,

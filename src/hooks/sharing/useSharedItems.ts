@@ -50,9 +50,11 @@ export function useSharedItemForm(item?: SharedItemResponse) {
       rules: item?.rules ?? '',
       photos: (item?.photo ? [item.photo] : []) as Attachment[],
     },
-    submit: async ({ photos, clientId, ...values }) => {
-      const content = { ...values, fileIds: await uploadAttachments(files, photos, clientId) };
-      return item ? updateSharedItem(item.id, content) : createSharedItem({ ...content, clientId });
+    submit: async ({ photos, ...values }, { photos: changedPhotos, ...changes }) => {
+      const fileIds = await uploadAttachments(files, photos, values.clientId);
+      return item
+        ? updateSharedItem(item.id, { ...changes, ...(changedPhotos && { fileIds }) })
+        : createSharedItem({ ...values, fileIds });
     },
     invalidates: ['sharing', 'home'],
     successMessage: t('common.saved'),

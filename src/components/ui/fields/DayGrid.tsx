@@ -66,6 +66,7 @@ export function DayGrid({ day, onChange, minDay, maxDay }: DayGridProps) {
         month={month}
         minMonth={minDay && getMonth(minDay)}
         maxMonth={maxDay && getMonth(maxDay)}
+        hasYearArrows
         onChange={setMonth}
       />
       <DateTimePicker

@@ -72,3 +72,14 @@ test('without a day, opens the current month of the town', async () => {
 
   expect(screen.getByText('June 2027')).toBeOnTheScreen();
 });
+
+test.each([
+  [undefined, 'June 2028'],
+  ['2027-09-15', 'September 2027'],
+])('with maxDay %s, the year arrow opens %s', async (maxDay, expectedMonth) => {
+  await openPicker('2027-06-01', { maxDay });
+
+  await pressButton('Next year');
+
+  expect(screen.getByText(expectedMonth)).toBeOnTheScreen();
+});

@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { Text } from '@/components/ui/content/Text';
 import { showConfirmation, showMenu } from '@/stores/useDialogStore';
 import { pressButton } from '@/testing/interactions';
-import { renderScreen, setOffline } from '@/testing/renderScreen';
+import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 
 import { Sheet } from './Sheet';
 
@@ -95,4 +96,22 @@ test('the open menu of a record is disabled when the phone goes offline', async 
   await setOffline(true);
 
   expect(screen.getByRole('button', { name: 'Pin' })).toBeDisabled();
+});
+
+test.each([
+  ['a long drag closes', { translationY: 150, velocityY: 0 }, 1],
+  ['a fast drag closes', { translationY: 30, velocityY: 1500 }, 1],
+  ['a short, slow drag does not close', { translationY: 30, velocityY: 0 }, 0],
+])('%s a sheet', async (_name, drag, expectedCallCount) => {
+  const onClose = jest.fn();
+  await renderScreen(() => (
+    <Sheet title="Reason" onClose={onClose}>
+      <Text>Sheet content</Text>
+    </Sheet>
+  ));
+
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [drag]);
+  await advanceTime(0);
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
 });

@@ -2,14 +2,16 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeOut, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/content/Text';
 import { Notice } from '@/components/ui/states/Notice';
 import { MOTION_DURATION_MS } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useSheetDrag } from '@/hooks/useSheetDrag';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 export interface SheetProps {
@@ -20,11 +22,12 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** The scrim and the panel of a Sheet. */
+/** The scrim and the panel of a Sheet. Dragging its handle or title down calls `onClose`. */
 export function SheetPanel({ title, requiresNetwork, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  const drag = useSheetDrag(onClose);
   useBackHandler(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -51,24 +54,24 @@ export function SheetPanel({ title, requiresNetwork, onClose, children }: SheetP
           className="grow"
           style={{ minHeight: insets.top + 44 }}
         />
-        <Animated.View
-          entering={SlideInDown.duration(MOTION_DURATION_MS)}
-          style={{ flexShrink: 1 }}
-        >
+        <Animated.View style={[{ flexShrink: 1 }, drag.style]}>
           <View className="shrink rounded-t-3xl border-x border-t border-border bg-background">
-            <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border" />
+            <GestureDetector gesture={drag.gesture}>
+              <View collapsable={false} className="gap-4 px-4 pb-3 pt-2.5">
+                <View className="h-1 w-10 self-center rounded-full bg-border" />
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              </View>
+            </GestureDetector>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{
                 gap: 12,
-                padding: 16,
-                paddingTop: 6,
+                paddingHorizontal: 16,
                 paddingBottom: insets.bottom + 16,
               }}
             >
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
               {requiresNetwork && isOffline && (
                 <Notice icon={WifiOff} tone="warning" message={t('common.offline.banner')} />
               )}

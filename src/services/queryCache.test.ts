@@ -1,0 +1,91 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { PERSISTED, queryClient } from '@/http/queryClient';
+import { createFakeServices } from '@/testing/fakeServices';
+import { registerCleanup, runCleanupFunctions } from '@/testing/resetApp';
+
+import { migrateDatabase } from './database';
+import { persistQueries, restoreQueries } from './queryCache';
+import type { SqlDatabase } from './types';
+
+const PASSES_KEY = ['passes', 'list'] as const;
+const BILLS_KEY = ['bills', 'list'] as const;
+
+/** Returns a database in which the guard has cached one pass. */
+async function openDatabaseWithPasses(): Promise<SqlDatabase> {
+  const database = await createFakeServices().openDatabase();
+  await migrateDatabase(database);
+  registerCleanup(persistQueries(database, 'guard'));
+  await queryClient.fetchQuery({ queryKey: PASSES_KEY, queryFn: () => ['p1'], meta: PERSISTED });
+  await waitFor(async () =>
+    expect(await database.getAllAsync('SELECT key FROM cache_entries', [])).toHaveLength(1),
+  );
+  return database;
+}
+
+function closeApp(): void {
+  runCleanupFunctions();
+  queryClient.clear();
+}
+
+test('a change to one query does not rewrite another', async () => {
+  const database = await openDatabaseWithPasses();
+  const runAsync = jest.spyOn(database, 'runAsync');
+
+  await queryClient.fetchQuery({ queryKey: BILLS_KEY, queryFn: () => ['gas'], meta: PERSISTED });
+
+  await waitFor(() => expect(runAsync).toHaveBeenCalledTimes(1));
+  expect(JSON.stringify(runAsync.mock.calls)).not.toContain('p1');
+});
+
+test.each([
+  ['guard', ['p1']],
+  ['owner', undefined],
+])("restoring for the %s yields %p of the guard's cache", async (userId, expectedPasses) => {
+  const database = await openDatabaseWithPasses();
+  closeApp();
+
+  await restoreQueries(database, userId);
+
+  expect(queryClient.getQueryData(PASSES_KEY)).toEqual(expectedPasses);
+});
+
+test('an entry of another cache version is discarded', async () => {
+  const database = await openDatabaseWithPasses();
+  closeApp();
+  await database.execAsync(`UPDATE cache_entries SET value = json_set(value, '$.buster', '0')`);
+
+  await restoreQueries(database, 'guard');
+
+  expect(queryClient.getQueryData(PASSES_KEY)).toBeUndefined();
+});
+
+test('a query cached by database version 1 becomes an entry of cache version 1', async () => {
+  const database = await createFakeServices().openDatabase();
+  await database.execAsync(`
+    CREATE TABLE cached_queries (user_id TEXT NOT NULL, query_key TEXT NOT NULL, data TEXT NOT NULL,
+      updated_at INTEGER NOT NULL, PRIMARY KEY (user_id, query_key));
+    CREATE TABLE queue_items (sequence INTEGER PRIMARY KEY AUTOINCREMENT);
+    INSERT INTO cached_queries VALUES ('guard', '["passes","list"]', '["Тарас"]', 1800000000000);
+    PRAGMA user_version = 1;`);
+
+  await migrateDatabase(database);
+
+  const rows = await database.getAllAsync<{ value: string }>('SELECT value FROM cache_entries', []);
+  expect(rows.map((row) => JSON.parse(row.value))).toEqual([
+    {
+      buster: '1',
+      queryHash: '["passes","list"]',
+      queryKey: PASSES_KEY,
+      state: { data: ['Тарас'], dataUpdatedAt: 1_800_000_000_000 },
+    },
+  ]);
+});
+
+test('a query removed from memory is deleted from the database', async () => {
+  const database = await openDatabaseWithPasses();
+
+  queryClient.removeQueries({ queryKey: PASSES_KEY });
+
+  expect(await database.getAllAsync('SELECT key FROM cache_entries', [])).toEqual([]);
+});
