@@ -40,15 +40,15 @@ export function TabsLayout() {
         )}
         tabBar={(props) => <TabBar {...props} tabs={tabs} />}
       >
-        {tabs.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
         {/* For a role without Home, `/` opens its first tab. */}
-        {!canOpenScreen(role, '(tabs)/index') && (
-          <Tabs.Protected guard={false}>
-            <Tabs.Screen name="index" />
-          </Tabs.Protected>
-        )}
+        <Tabs.Protected guard={canOpenScreen(role, '(tabs)/index')}>
+          <Tabs.Screen name="index" />
+        </Tabs.Protected>
+        {tabs
+          .filter(({ name }) => name !== 'index')
+          .map(({ name }) => (
+            <Tabs.Screen key={name} name={name} />
+          ))}
       </Tabs>
       {role === 'guard' && <GuardWatcher />}
     </>

@@ -51,10 +51,10 @@ export function useOutageForm(outage?: OutageResponse) {
         nextHour.clone().add(DEFAULT_DURATION_HOURS, 'hours').toISOString(),
       description: outage?.description ?? '',
     },
-    submit: ({ clientId, startsNow, ...fields }) =>
+    submit: ({ startsNow, ...values }, changes) =>
       outage
-        ? updateOutage(outage.id, fields)
-        : createOutage({ ...fields, clientId, startsAt: startsNow ? null : fields.startsAt }),
+        ? updateOutage(outage.id, changes)
+        : createOutage({ ...values, startsAt: startsNow ? null : values.startsAt }),
     invalidates: ['outages', 'home'],
     successMessage: outage ? t('common.saved') : t('outages.announced'),
     onSuccess: goBack,
