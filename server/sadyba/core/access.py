@@ -16,6 +16,8 @@ class Role(StrEnum):
     OWNER = "owner"
     MANAGER = "manager"
     GUARD = "guard"
+    ACCOUNTANT = "accountant"
+    TECHNICIAN = "technician"
 
 
 class Anonymous(Enum):
@@ -32,6 +34,9 @@ OWNERS: Roles = frozenset({Role.OWNER})
 HOUSEHOLD: Roles = frozenset({Role.RESIDENT, Role.OWNER})
 MANAGERS: Roles = frozenset({Role.MANAGER})
 GUARDS: Roles = frozenset({Role.GUARD})
+TECHNICIANS: Roles = frozenset({Role.TECHNICIAN})
+# The roles that work with the town's bills, payments, meters and house register.
+OFFICE: Roles = frozenset({Role.MANAGER, Role.ACCOUNTANT})
 # The roles that take part in the town's news, events, polls, bookings and sharing.
 COMMUNITY: Roles = HOUSEHOLD | MANAGERS
 ALL_ROLES: Roles = frozenset(Role)
@@ -58,6 +63,10 @@ class Actor:
     @property
     def is_manager(self) -> bool:
         return self.role is Role.MANAGER
+
+    @property
+    def is_office(self) -> bool:
+        return self.role in OFFICE
 
     @property
     def timezone(self) -> ZoneInfo:

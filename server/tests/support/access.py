@@ -6,7 +6,9 @@ from dataclasses import dataclass
 HOUSE_12 = ("owner", "resident")
 RESIDENTS = (*HOUSE_12, "neighbour")
 MEMBERS = (*RESIDENTS, "manager")
-EVERYONE = (*MEMBERS, "guard")
+MEMBERS_AND_GUARD = (*MEMBERS, "guard")
+OFFICE_STAFF = ("manager", "accountant")
+EVERYONE = (*MEMBERS_AND_GUARD, "accountant", "technician")
 
 
 @dataclass(frozen=True)

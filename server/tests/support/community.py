@@ -40,6 +40,14 @@ class Community:
     def guard(self):
         return sign_in(UserFactory(town=self.town, role=Role.GUARD))
 
+    @cached_property
+    def accountant(self):
+        return sign_in(UserFactory(town=self.town, role=Role.ACCOUNTANT))
+
+    @cached_property
+    def technician(self):
+        return sign_in(UserFactory(town=self.town, role=Role.TECHNICIAN))
+
 
 @pytest.fixture
 def community():
@@ -84,3 +92,13 @@ def manager(community):
 @pytest.fixture
 def guard(community):
     return community.guard
+
+
+@pytest.fixture
+def accountant(community):
+    return community.accountant
+
+
+@pytest.fixture
+def technician(community):
+    return community.technician

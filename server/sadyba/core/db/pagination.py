@@ -8,7 +8,7 @@ from typing import Annotated, Any, Generic
 from flask_babel import gettext as _
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import SQLColumnExpression, tuple_
+from sqlalchemy import Label, SQLColumnExpression, tuple_
 
 from sadyba.core.db.queries import AnySelect, SchemaT, fetch_rows
 from sadyba.core.errors import InvalidFieldError

@@ -12,18 +12,22 @@ from sqlalchemy import (
     literal_column,
     select,
 )
+from sqlalchemy.orm import Mapped
 
-from sadyba.core.access import Actor
+from sadyba.core.access import MANAGERS, Actor, Roles
 from sadyba.core.db.database import HouseholdRecord, ModelT, db, get_one
 from sadyba.core.errors import NotFoundError
+from sadyba.core.text.i18n import Language
 
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 AnySelect = Select[*tuple[Any, ...]]
 
 
-def build_household_scope(model: type[HouseholdRecord], actor: Actor) -> ColumnElement[bool]:
-    """Match the whole town for a manager, and the actor's own household for anyone else."""
-    if actor.is_manager:
+def build_household_scope(
+    model: type[HouseholdRecord], actor: Actor, staff_roles: Roles = MANAGERS
+) -> ColumnElement[bool]:
+    """Match the whole town for `staff_roles`, and the actor's own household for anyone else."""
+    if actor.role in staff_roles:
         return model.town_id == actor.town_id
     return model.household_id == actor.household_id
 
@@ -31,6 +35,12 @@ def build_household_scope(model: type[HouseholdRecord], actor: Actor) -> ColumnE
 def select_count(*conditions: SQLColumnExpression[bool]) -> ColumnElement[int]:
     """Return a column with the number of rows that match `conditions`."""
     return select(func.count()).where(*conditions).scalar_subquery()
+
+
+def select_translation(actor: Actor, texts: Mapped[dict[str, str]]) -> ColumnElement[str]:
+    """Select the text in the actor's language, or else in the first language that has one."""
+    languages = [actor.language, *Language]
+    return func.coalesce(*(texts[language.value].as_string() for language in languages), "")
 
 
 def build_json_object(statement: AnySelect) -> ColumnElement[Any]:

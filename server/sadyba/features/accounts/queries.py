@@ -49,7 +49,7 @@ def select_invites(actor: Actor) -> AnySelect:
             Invite.role,
             Invite.town_id,
             Invite.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             Invite.status,
             Invite.expires_at,
             Invite.used_by,

@@ -41,7 +41,7 @@ def select_actor(session_id: UUID) -> AnySelect:
             Town.name.label("town_name"),
             Town.timezone.label("town_timezone"),
             User.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             House.household_id,
         )
         .join_from(UserSession, User)

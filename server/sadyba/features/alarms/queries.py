@@ -91,7 +91,7 @@ def select_events(actor: Actor) -> AnySelect:
         select(
             SecurityEvent.id,
             SecurityEvent.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             SecurityEvent.type,
             SecurityEvent.source,
             SecurityEvent.at,

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from flask import request
 
-from sadyba.core.access import ALL_ROLES, GUARDS, HOUSEHOLD, MANAGERS, Actor, Anonymous
+from sadyba.core.access import COMMUNITY, GUARDS, HOUSEHOLD, MANAGERS, Actor, Anonymous
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.alarms import incidents, operations, queries
@@ -22,6 +22,8 @@ STAFF = GUARDS | MANAGERS
 
 # Leaves time to answer 504 after the wait for the hub.
 COMMAND_TIMEOUT_SECONDS = HUB_TIMEOUT_SECONDS + 3
+
+READERS = COMMUNITY | GUARDS
 
 routes = Router("alarms")
 
@@ -43,7 +45,7 @@ def create_panic(actor: Actor, json: PanicCreate) -> SecurityEventResponse:
     return queries.get_event(actor, incidents.create_panic(actor, json))
 
 
-@routes.get("/security/events", access=ALL_ROLES)
+@routes.get("/security/events", access=READERS)
 def list_security_events(
     actor: Actor, query: SecurityEventListQuery
 ) -> Page[SecurityEventResponse]:
@@ -51,7 +53,7 @@ def list_security_events(
     return queries.list_events(actor, query)
 
 
-@routes.get("/security/events/<uuid:event_id>", access=ALL_ROLES)
+@routes.get("/security/events/<uuid:event_id>", access=READERS)
 def get_security_event(actor: Actor, event_id: UUID) -> SecurityEventResponse:
     return queries.get_event(actor, event_id)
 

@@ -105,7 +105,7 @@ def load_existing_bills(actor: Actor, period: str) -> dict[ChargeKey, ExistingBi
 def build_bill_notice(charge: Charge, bill: ExistingBill, code: str, hint: str) -> ImportProblem:
     message = _(
         "House %(number)s has a bill for “%(name)s” of %(amount)s",
-        number=charge.house.number,
+        number=charge.house.address,
         name=get_charge_name(charge.utility, charge.label),
         amount=format_money(bill.amount),
     )
@@ -190,7 +190,7 @@ def publish_plan(town_id: UUID, plan: ImportPlan, form: BillImportForm) -> None:
 def describe_correction(charge: Charge, bill: ExistingBill) -> BillCorrection:
     return BillCorrection(
         row=charge.row,
-        house_number=charge.house.number,
+        house_number=charge.house.address,
         utility=charge.utility,
         label=charge.label,
         previous_amount=bill.amount,

@@ -58,7 +58,7 @@ def select_payment_records(actor: Actor) -> AnySelect:
 def select_payments(actor: Actor) -> AnySelect:
     return (
         select_payment_records(actor)
-        .add_columns(Payment.house_id, House.number.label("house_number"), PAYMENT_BILLS)
+        .add_columns(Payment.house_id, House.address.label("house_number"), PAYMENT_BILLS)
         .join(House, House.id == Payment.house_id)
     )
 
@@ -86,7 +86,7 @@ def select_reviews(actor: Actor) -> AnySelect:
             PaymentConfirmation.payment_id,
             Payment.amount.label("expected_amount"),
             Payment.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             PAYMENT_BILLS,
             PaymentConfirmation.created_at,
             User.display_name.label("resolved_by_name"),

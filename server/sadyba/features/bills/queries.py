@@ -36,7 +36,7 @@ def select_bills(actor: Actor) -> AnySelect:
         select(
             Bill.id,
             Bill.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             Bill.utility,
             Bill.label,
             Bill.period,

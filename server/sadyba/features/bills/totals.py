@@ -96,7 +96,7 @@ def list_debtors(actor: Actor, query: PageQuery) -> Page[DebtorResponse]:
     statement = (
         select(
             House.id.label("house_id"),
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             func.sum(Bill.amount).label("debt"),
             sum_amounts(is_overdue).label("overdue_amount"),
             overdue_count.label("overdue_count"),

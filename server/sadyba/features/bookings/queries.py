@@ -105,7 +105,7 @@ def select_bookings(actor: Actor) -> AnySelect:
             Facility.name.label("facility_name"),
             Booking.user_id,
             User.display_name.label("user_name"),
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             Booking.kind,
             Booking.status,
             Booking.start,

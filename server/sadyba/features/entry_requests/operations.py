@@ -46,7 +46,7 @@ def publish_request_change(request: EntryRequest) -> None:
 
 def require_members(house: House) -> None:
     if not db.session.scalar(select(exists().where(User.house_id == house.id, IS_MEMBER))):
-        message = _("Nobody from house %(number)s uses the app yet.", number=house.number)
+        message = _("Nobody from house %(number)s uses the app yet.", number=house.address)
         raise ConflictError("house_has_no_members", message)
 
 

@@ -32,7 +32,7 @@ def select_requests(actor: Actor) -> AnySelect:
         select(
             EntryRequest.id,
             EntryRequest.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             EntryRequest.guest_name,
             EntryRequest.plate,
             EntryRequest.current_status.label("status"),

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sadyba.core.access import ALL_ROLES, MANAGERS, Actor
+from sadyba.core.access import COMMUNITY, GUARDS, MANAGERS, Actor
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.faq import operations, queries
@@ -11,10 +11,12 @@ from sadyba.features.faq.schemas import (
     FaqOrderUpdate,
 )
 
+READERS = COMMUNITY | GUARDS
+
 routes = Router("faq")
 
 
-@routes.get("/faq", access=ALL_ROLES)
+@routes.get("/faq", access=READERS)
 def list_faq_items(actor: Actor, query: PageQuery) -> Page[FaqItemResponse]:
     """Every translation of each item. With `limit=200`, one page holds the whole FAQ."""
     return queries.list_faq_items(actor, query)
@@ -30,7 +32,7 @@ def update_faq_order(actor: Actor, json: FaqOrderUpdate) -> None:
     operations.update_faq_order(actor, json.ids)
 
 
-@routes.get("/faq/<uuid:item_id>", access=ALL_ROLES)
+@routes.get("/faq/<uuid:item_id>", access=READERS)
 def get_faq_item(actor: Actor, item_id: UUID) -> FaqItemResponse:
     return queries.get_faq_item(actor, item_id)
 

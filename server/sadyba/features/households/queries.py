@@ -116,7 +116,7 @@ def get_invite_sheet(actor: Actor) -> InviteSheetResponse:
     statement = (
         select(
             House.id.label("house_id"),
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             Invite.code,
             Invite.expires_at,
         )
@@ -147,7 +147,7 @@ def select_members(actor: Actor) -> AnySelect:
             User.phone,
             User.role,
             User.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             User.created_at,
         )
         .outerjoin(House, House.id == User.house_id)

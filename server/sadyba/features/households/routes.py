@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sadyba.core.access import ALL_ROLES, HOUSEHOLD, MANAGERS, OWNERS, Actor
+from sadyba.core.access import ALL_ROLES, GUARDS, HOUSEHOLD, MANAGERS, OFFICE, OWNERS, Actor
 from sadyba.core.db.pagination import Page
 from sadyba.core.http.router import Router
 from sadyba.features.households import house_import, houses, members, queries
@@ -18,10 +18,12 @@ from sadyba.features.households.schemas import (
 )
 from sadyba.features.towns.operations import load_house
 
+HOUSE_READERS = HOUSEHOLD | OFFICE | GUARDS
+
 routes = Router("households")
 
 
-@routes.get("/houses", access=ALL_ROLES)
+@routes.get("/houses", access=HOUSE_READERS)
 def list_houses(actor: Actor, query: HouseListQuery) -> Page[HouseResponse]:
     """In natural order: 2, 12, 12А, 12/1, 100. A household member gets their own house only."""
     return queries.list_houses(actor, query)
@@ -45,7 +47,7 @@ def invite_owners(actor: Actor) -> InviteSheetResponse:
     return queries.get_invite_sheet(actor)
 
 
-@routes.get("/houses/<uuid:house_id>", access=ALL_ROLES)
+@routes.get("/houses/<uuid:house_id>", access=HOUSE_READERS)
 def get_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
     return queries.get_house(actor, house_id)
 

@@ -51,7 +51,7 @@ def select_meters(actor: Actor) -> AnySelect:
         select(
             Meter.id,
             Meter.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             Meter.utility,
             Meter.name,
             Meter.serial_number,

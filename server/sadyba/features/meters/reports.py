@@ -64,7 +64,7 @@ def list_submissions(
             actor,
             resolve_period(actor, query),
             House.id.label("house_id"),
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             func.count().label("meter_count"),
             func.coalesce(missing_utilities, func.json_build_array()).label("missing_utilities"),
         )

@@ -1,10 +1,9 @@
 from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import Mapped
 
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
-from sadyba.core.text.i18n import Language
+from sadyba.core.db.queries import select_translation
 from sadyba.features.notifications.models import InboxEntry, MutedCategory, Notification
 from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
 
@@ -19,12 +18,6 @@ def select_unread_notification_count(actor: Actor) -> ColumnElement[int]:
         .limit(MAX_UNREAD_COUNT)
     )
     return select(func.count()).select_from(entries.subquery()).scalar_subquery()
-
-
-def select_translation(actor: Actor, texts: Mapped[dict[str, str]]) -> ColumnElement[str]:
-    """Select the text in the actor's language, or else in the first language that has one."""
-    languages = [actor.language, *Language]
-    return func.coalesce(*(texts[language.value].as_string() for language in languages), "")
 
 
 def list_notifications(actor: Actor, query: PageQuery) -> Page[NotificationResponse]:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sadyba.core.access import ALL_ROLES, MANAGERS, Actor
+from sadyba.core.access import COMMUNITY, GUARDS, MANAGERS, Actor
 from sadyba.core.db.pagination import Page
 from sadyba.core.http.router import Router
 from sadyba.features.outages import operations, queries
@@ -11,10 +11,12 @@ from sadyba.features.outages.schemas import (
     OutageUpdate,
 )
 
+READERS = COMMUNITY | GUARDS
+
 routes = Router("outages")
 
 
-@routes.get("/outages", access=ALL_ROLES)
+@routes.get("/outages", access=READERS)
 def list_outages(actor: Actor, query: OutageListQuery) -> Page[OutageResponse]:
     """By start time: earliest first with `period=active`, otherwise latest first."""
     return queries.list_outages(actor, query)
@@ -25,7 +27,7 @@ def create_outage(actor: Actor, json: OutageCreate) -> OutageResponse:
     return queries.get_outage(actor, operations.create_outage(actor, json))
 
 
-@routes.get("/outages/<uuid:outage_id>", access=ALL_ROLES)
+@routes.get("/outages/<uuid:outage_id>", access=READERS)
 def get_outage(actor: Actor, outage_id: UUID) -> OutageResponse:
     return queries.get_outage(actor, outage_id)
 

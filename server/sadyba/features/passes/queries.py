@@ -47,7 +47,7 @@ def select_passes(actor: Actor) -> AnySelect:
         select(
             Pass.id,
             Pass.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             Pass.created_by,
             Pass.type,
             Pass.guest_name,
@@ -117,7 +117,7 @@ def select_entries(actor: Actor) -> AnySelect:
             PassEntry.pass_id,
             PassEntry.pass_type,
             PassEntry.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             PassEntry.guest_name,
             PassEntry.plate,
             User.display_name.label("guard_name"),

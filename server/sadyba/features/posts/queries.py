@@ -21,7 +21,10 @@ from sadyba.features.towns.models import House
 # An older post counts as read, so a new member does not start with years of unread posts.
 UNREAD_DURATION = timedelta(days=14)
 
-AUTHOR_COLUMNS = (User.display_name.label("author_name"), House.number.label("author_house_number"))
+AUTHOR_COLUMNS = (
+    User.display_name.label("author_name"),
+    House.address.label("author_house_number"),
+)
 # A former member has no house number, since another family may live there now.
 IS_AUTHOR_HOUSE = and_(House.id == User.house_id, IS_MEMBER)
 

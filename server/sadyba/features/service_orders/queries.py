@@ -54,7 +54,7 @@ def select_orders(actor: Actor) -> AnySelect:
             ServiceOrder.price,
             ServiceOrder.unit,
             ServiceOrder.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             ServiceOrder.user_id,
             User.display_name.label("user_name"),
             User.phone.label("user_phone"),

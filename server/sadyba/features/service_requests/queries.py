@@ -70,7 +70,7 @@ def select_requests(actor: Actor) -> AnySelect:
             ServiceRequest.id,
             ServiceRequest.number,
             ServiceRequest.house_id,
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             ServiceRequest.user_id,
             User.display_name.label("user_name"),
             ServiceRequest.category,

@@ -102,7 +102,7 @@ def select_borrows(actor: Actor) -> AnySelect:
             Borrow.user_id,
             User.display_name.label("user_name"),
             User.phone.label("user_phone"),
-            House.number.label("house_number"),
+            House.address.label("house_number"),
             Borrow.start,
             Borrow.end,
             Borrow.current_status.label("status"),

@@ -5,6 +5,7 @@ import re
 from sadyba.core.text.normalization import LATIN_TO_CYRILLIC, normalize_search_text
 
 NUMBER_PREFIX = re.compile(r"^(?:(?:будинок|буд|house|no|#)[.\s]*)+(?=\d)")
+STREET_WORD = re.compile(r"\b(?:вулиця|вул|улица|ул|street|st)\b|[.,\"«»“”]")
 SEPARATOR = re.compile(r"[\s.,\-‐-―−]+")
 # Sorts after every letter, which puts 12/1 after 12А.
 SORT_SEPARATOR = "\u2044"
@@ -26,3 +27,8 @@ def build_sort_key(normalized_number: str) -> str:
     """Return a key whose code point order is 2, 12, 12А, 12/1, 100."""
     padded_number = re.sub(r"\d+", lambda match: match[0].zfill(8), normalized_number)
     return re.sub(r"[/-]", SORT_SEPARATOR, padded_number).translate(TO_ALPHABETICAL_ORDER)
+
+
+def normalize_street(street: str) -> str:
+    """Map `вул. Липова`, `Липова вулиця` and `липова` to one value. A lane stays distinct."""
+    return " ".join(STREET_WORD.sub(" ", normalize_search_text(street)).split())

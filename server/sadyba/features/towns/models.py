@@ -1,12 +1,21 @@
 import secrets
 from base64 import b64encode
+from datetime import datetime
+from decimal import Decimal
+from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, Text, UniqueConstraint
+from sqlalchemy import Computed, Index, Numeric, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from sadyba.core.db.database import Record, TownRecord
-from sadyba.features.towns.house_numbers import build_sort_key, normalize_house_number
+from sadyba.features.towns.house_numbers import (
+    build_sort_key,
+    normalize_house_number,
+    normalize_street,
+)
+
+SquareMeters = Annotated[Decimal, mapped_column(Numeric(10, 2))]
 
 
 def generate_webhook_secret() -> str:
@@ -32,7 +41,7 @@ class Town(Record):
 class House(TownRecord):
     __tablename__ = "houses"
     __table_args__ = (
-        UniqueConstraint("town_id", "normalized_number"),
+        UniqueConstraint("town_id", "normalized_number", "normalized_street"),
         UniqueConstraint("town_id", "account_number"),
         UniqueConstraint("town_id", "alarm_hub_id"),
         Index(None, "town_id", "sort_key", "id"),
@@ -41,6 +50,18 @@ class House(TownRecord):
     number: Mapped[str]
     normalized_number: Mapped[str]
     sort_key: Mapped[str] = mapped_column(Text(collation="C"))
+    street: Mapped[str | None]
+    # Empty without a street.
+    normalized_street: Mapped[str] = mapped_column(default="", server_default="")
+    # Names the house wherever it is shown: the number, followed by the street if it has one.
+    address: Mapped[str] = mapped_column(Computed("number || coalesce(', ' || street, '')", True))
+    plot_area: Mapped[SquareMeters | None]
+    floor_area: Mapped[SquareMeters | None]
+    resident_count: Mapped[int | None]
+    # For an owner who does not use the app.
+    contact_name: Mapped[str | None]
+    contact_phone: Mapped[str | None]
+    archived_at: Mapped[datetime | None]
     account_number: Mapped[str | None]
     alarm_hub_id: Mapped[str | None]
     # Identifies the family that lives here now; see HouseholdRecord.
@@ -51,3 +72,8 @@ class House(TownRecord):
         self.normalized_number = normalize_house_number(number)
         self.sort_key = build_sort_key(self.normalized_number)
         return number
+
+    @validates("street")
+    def derive_street_key(self, _key: str, street: str | None) -> str | None:
+        self.normalized_street = normalize_street(street or "")
+        return street

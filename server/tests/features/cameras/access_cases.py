@@ -1,5 +1,5 @@
 from tests.features.cameras.factories import CameraFactory, serve_stream_file
-from tests.support.access import EVERYONE, AccessCase
+from tests.support.access import MEMBERS_AND_GUARD, AccessCase
 from tests.support.shared_stubs import start_shared_stub
 
 
@@ -13,11 +13,11 @@ def build_fields(_camera):
 
 
 CASES = [
-    AccessCase("listCameras", EVERYONE, create_camera),
+    AccessCase("listCameras", MEMBERS_AND_GUARD, create_camera),
     AccessCase("createCamera", ("manager",), build_request=build_fields),
-    AccessCase("getCameraAvailability", EVERYONE),
-    AccessCase("getCamera", EVERYONE, create_camera),
+    AccessCase("getCameraAvailability", MEMBERS_AND_GUARD),
+    AccessCase("getCamera", MEMBERS_AND_GUARD, create_camera),
     AccessCase("updateCamera", ("manager",), create_camera, build_request=build_fields),
     AccessCase("deleteCamera", ("manager",), create_camera),
-    AccessCase("getCameraSnapshot", EVERYONE, create_camera),
+    AccessCase("getCameraSnapshot", MEMBERS_AND_GUARD, create_camera),
 ]

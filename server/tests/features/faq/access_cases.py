@@ -1,5 +1,5 @@
 from tests.features.faq.factories import FAQ_FIELDS, FaqItemFactory
-from tests.support.access import EVERYONE, AccessCase
+from tests.support.access import MEMBERS_AND_GUARD, AccessCase
 
 
 def create_item(community):
@@ -11,8 +11,8 @@ def build_item_request(_item):
 
 
 CASES = [
-    AccessCase("listFaqItems", EVERYONE, create_item),
-    AccessCase("getFaqItem", EVERYONE, create_item),
+    AccessCase("listFaqItems", MEMBERS_AND_GUARD, create_item),
+    AccessCase("getFaqItem", MEMBERS_AND_GUARD, create_item),
     AccessCase("createFaqItem", ("manager",), build_request=build_item_request),
     AccessCase("updateFaqItem", ("manager",), create_item, build_request=build_item_request),
     AccessCase("deleteFaqItem", ("manager",), create_item),

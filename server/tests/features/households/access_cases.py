@@ -5,7 +5,7 @@ from tests.support.access import EVERYONE, HOUSE_12, AccessCase
 from tests.support.factories import UserFactory
 
 MANAGER = ("manager",)
-HOUSE_READERS = (*HOUSE_12, "manager", "guard")
+HOUSE_READERS = (*HOUSE_12, "manager", "guard", "accountant")
 MEMBER_EDITORS = ("owner", "manager")
 
 

@@ -1,5 +1,5 @@
 from tests.features.outages.factories import OutageFactory, build_outage_fields
-from tests.support.access import EVERYONE, AccessCase
+from tests.support.access import MEMBERS_AND_GUARD, AccessCase
 
 
 def create_outage(community):
@@ -11,8 +11,8 @@ def build_outage_request(_outage):
 
 
 CASES = [
-    AccessCase("listOutages", EVERYONE, create_outage),
-    AccessCase("getOutage", EVERYONE, create_outage),
+    AccessCase("listOutages", MEMBERS_AND_GUARD, create_outage),
+    AccessCase("getOutage", MEMBERS_AND_GUARD, create_outage),
     AccessCase("createOutage", ("manager",), build_request=build_outage_request),
     AccessCase("updateOutage", ("manager",), create_outage, build_request=build_outage_request),
     AccessCase("endOutage", ("manager",), create_outage),

@@ -1,0 +1,3 @@
+from tests.support.access import AccessCase
+
+CASES = [AccessCase("listAuditEntries", ("manager",))]
