@@ -31,26 +31,71 @@ export type Resource =
   | 'sharing'
   | 'town';
 
-/** The resources that each socket event makes stale. */
-export const STALE_RESOURCES_BY_EVENT: Record<string, Resource[]> = {
-  'alarm:state': ['alarm', 'incidents', 'home'],
-  'bill:status': ['bills', 'home'],
-  'booking:changed': ['bookings'],
-  'borrow:changed': ['sharing', 'home'],
-  'comment:changed': ['comments', 'posts'],
-  'entry-request:changed': ['entryRequests', 'passes'],
-  'event:changed': ['events', 'home'],
-  'incident:changed': ['incidents', 'alarm', 'home'],
-  'member:changed': ['members', 'invites', 'houses', 'profile', 'home'],
-  'message:new': ['messages'],
-  'meter:changed': ['meters'],
-  'notification:new': ['notifications', 'requests', 'home'],
-  'order:changed': ['orders', 'home'],
-  'outage:changed': ['outages', 'home'],
-  'pass:changed': ['passes', 'home'],
-  'poll:changed': ['polls', 'home'],
-  'post:changed': ['posts', 'home'],
-  'post:new': ['posts', 'home'],
-  'report:changed': ['moderation', 'home'],
-  'request:status': ['requests', 'home'],
+/** A change is refetched after a random delay in this range, with those that arrive meanwhile. */
+export const REFRESH_DELAYS_MS = {
+  /** Emergencies and the open chat. */
+  immediate: { min: 0, max: 0 },
+  /** Sent to one household or to the staff. */
+  direct: { min: 200, max: 200 },
+  /** May reach every phone of the town at once. */
+  town: { min: 2500, max: 4500 },
+  /** After a power cut, every phone reconnects at once and refetches all that it shows. */
+  reconnect: { min: 1000, max: 10_000 },
 };
+
+export type RefreshPriority = keyof typeof REFRESH_DELAYS_MS;
+
+export interface EventRule {
+  priority: RefreshPriority;
+  /** The event names a record of these: lists refetch, and only that record's own queries. */
+  records?: Resource[];
+  /** Every query of these refetches. */
+  related?: Resource[];
+  /** Only a count on the named record changed: a query or page refetches if it has that record. */
+  counters?: Resource[];
+}
+
+/** What each socket event makes stale. `docs/architecture.md` describes the rule. */
+export const EVENT_RULES: Record<string, EventRule> = {
+  'alarm:state': { priority: 'immediate', related: ['alarm', 'incidents', 'home'] },
+  'attendance:changed': { priority: 'town', counters: ['events', 'home'] },
+  'bill:status': { priority: 'town', related: ['bills', 'houses', 'home'] },
+  'booking:changed': { priority: 'town', records: ['bookings'] },
+  'borrow:changed': { priority: 'town', related: ['sharing', 'home'] },
+  'camera:changed': { priority: 'town', records: ['cameras'], related: ['home'] },
+  'comment:changed': { priority: 'town', records: ['comments'], counters: ['posts'] },
+  'entry-request:changed': {
+    priority: 'immediate',
+    records: ['entryRequests'],
+    related: ['passes'],
+  },
+  'event:changed': { priority: 'town', records: ['events'], related: ['home'] },
+  'faq:changed': { priority: 'town', records: ['faq'] },
+  'house:changed': {
+    priority: 'town',
+    records: ['houses'],
+    related: ['profile', 'members', 'passes', 'home'],
+  },
+  'incident:changed': { priority: 'immediate', records: ['incidents'], related: ['alarm', 'home'] },
+  'member:changed': {
+    priority: 'direct',
+    related: ['members', 'invites', 'houses', 'profile', 'home'],
+  },
+  'message:new': { priority: 'immediate', records: ['messages'] },
+  'meter:changed': { priority: 'direct', records: ['meters'] },
+  'notification:new': { priority: 'town', related: ['notifications', 'requests', 'home'] },
+  'notification:removed': { priority: 'town', related: ['notifications', 'home'] },
+  'order:changed': { priority: 'direct', records: ['orders'], related: ['home'] },
+  'outage:changed': { priority: 'town', records: ['outages'], related: ['home'] },
+  'pass:changed': { priority: 'direct', records: ['passes'], related: ['home'] },
+  'poll:changed': { priority: 'town', records: ['polls'] },
+  'post:changed': { priority: 'town', records: ['posts'], related: ['home'] },
+  'post:new': { priority: 'town', records: ['posts'], related: ['home'] },
+  'report:changed': { priority: 'direct', related: ['moderation', 'home'] },
+  'request:status': { priority: 'direct', records: ['requests'], related: ['home'] },
+  'service:changed': { priority: 'town', records: ['serviceItems'], related: ['home'] },
+  'town:changed': { priority: 'town', related: ['town', 'profile', 'home'] },
+};
+
+/** Refetched without delay whenever events may have been missed. */
+export const URGENT_RESOURCES: Resource[] = ['alarm', 'entryRequests', 'incidents', 'messages'];

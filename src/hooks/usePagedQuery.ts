@@ -1,8 +1,12 @@
-import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { keepPreviousData, type QueryKey, queryOptions } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 
-import type { PageParams } from '@/http/pagination';
-import type { Page } from '@/http/queryClient';
+import { listItems, type PagedData } from '@/http/pagedData';
+import { type PagedSource, PageLoader } from '@/http/PageLoader';
+import { useIsOffline } from '@/stores/useConnectionStore';
+
+import { type Expiry, useScreenQuery } from './useScreenQuery';
 
 /** What QueryView and PagedList read of a query. */
 export interface QueryState<Data> {
@@ -15,42 +19,72 @@ export interface PagedQuery<Item> extends QueryState<Item[]> {
   isFetchingMore?: boolean;
   hasMore?: boolean;
   fetchMore?: () => void;
+  /** Tells the query which items are on screen; only their pages are refetched. */
+  setVisibleIds?: (ids: string[]) => void;
 }
 
-interface PagedQueryOptions<Item> {
-  queryKey: QueryKey;
-  fetchPage: (params: PageParams) => Promise<Page<Item>>;
+export interface PagedQueryOptions<Item> extends PagedSource<Item> {
+  /** The record that the items belong to, such as the post of a list of comments. */
+  recordId?: string;
   isPersisted?: boolean;
   /** Keeps showing the previous results while a new search loads. */
   isSearch?: boolean;
+  getExpiry?: (item: Item) => Expiry;
 }
 
-export function usePagedQuery<Item extends object>({
-  queryKey,
-  fetchPage,
-  isPersisted,
-  isSearch,
-}: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const { data, error, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } =
-    useInfiniteQuery({
-      queryKey,
-      queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),
-      initialPageParam: undefined as string | undefined,
-      getNextPageParam: (page) => page.nextCursor ?? undefined,
-      placeholderData: isSearch ? keepPreviousData : undefined,
-      meta: { isPersisted },
-    });
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+export function getPagedQueryOptions<Item extends { id: string }>(
+  options: PagedQueryOptions<Item>,
+  loader = new PageLoader(),
+) {
+  return queryOptions<PagedData<Item>, Error, PagedData<Item>, QueryKey>({
+    queryKey: options.queryKey,
+    queryFn: () => loader.fetchVisiblePages(options),
+    placeholderData: options.isSearch ? keepPreviousData : undefined,
+    meta: { isPersisted: options.isPersisted, recordId: options.recordId },
+  });
+}
+
+/** A list in pages. A refetch requests the pages on screen, and the others when they are shown. */
+export function usePagedQuery<Item extends { id: string }>(
+  options: PagedQueryOptions<Item>,
+): PagedQuery<Item> {
+  const [loader] = useState(() => new PageLoader());
+  const [isFetchingMore, setIsFetchingMore] = useState(false);
+  const { data, error, refetch } = useScreenQuery({
+    ...getPagedQueryOptions(options, loader),
+    listExpiries: ({ pages }) =>
+      pages.flatMap((page) =>
+        page.isStale ? [] : page.items.map((item) => options.getExpiry?.(item)),
+      ),
+  });
+  const items = useMemo(() => data && listItems(data), [data]);
+  const hasMore = !!data?.pages.at(-1)?.nextCursor;
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const canLoad = isFocused && !isOffline;
+
+  useEffect(() => {
+    if (canLoad) {
+      loader.loadStalePages(options);
+    }
+  });
 
   return {
     data: items,
     error,
     refetch,
-    hasMore: hasNextPage,
-    isFetchingMore: isFetchingNextPage,
+    hasMore,
+    isFetchingMore,
     fetchMore: () => {
-      if (hasNextPage && !isFetching) {
-        void fetchNextPage();
+      if (hasMore && !isFetchingMore && !isOffline) {
+        setIsFetchingMore(true);
+        void loader.loadNextPage(options).finally(() => setIsFetchingMore(false));
+      }
+    },
+    setVisibleIds: (ids) => {
+      loader.setVisibleIds(ids);
+      if (canLoad) {
+        loader.loadStalePages(options);
       }
     },
   };

@@ -7,7 +7,11 @@ import { ApiError } from './errors';
 declare module '@tanstack/react-query' {
   interface Register {
     queryKey: readonly [Resource, ...unknown[]];
-    queryMeta: { isPersisted?: boolean };
+    queryMeta: {
+      isPersisted?: boolean;
+      /** The one record that the query is about. A key `[resource, 'detail', id]` implies it. */
+      recordId?: string;
+    };
   }
 }
 
@@ -25,6 +29,9 @@ export const queryClient = new QueryClient({
       staleTime: 30_000,
       // Data restored from SQLite must stay in memory until its screen opens.
       gcTime: Infinity,
+      // services/freshness.ts refetches on resume and on reconnection.
+      refetchOnWindowFocus: false,
+      refetchOnReconnect: false,
       retry: (failureCount, error) =>
         failureCount < 1 && error instanceof ApiError && error.status >= 500,
     },
@@ -33,31 +40,10 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** For the user's own write: restarts running refetches, whose answers would undo it on screen. */
+/** For the user's own write: restarts running refetches, whose responses would undo it on screen. */
 export async function invalidateResources(resources: Resource[]): Promise<void> {
   await Promise.all(
     resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
-  );
-}
-
-/**
- * For a change on the server, to `resources` or to anything. A running fetch may predate the
- * change, so another follows it; cancelling it would show nothing during a burst of changes.
- */
-export async function refreshResources(resources?: Resource[]): Promise<void> {
-  const queries = queryClient
-    .getQueryCache()
-    .findAll({ predicate: ({ queryKey }) => resources?.includes(queryKey[0]) ?? true });
-  await Promise.all(
-    queries.map(async (query) => {
-      if (query.state.fetchStatus === 'fetching') {
-        await Promise.allSettled([query.promise]);
-      }
-      await queryClient.invalidateQueries(
-        { predicate: (candidate) => candidate === query },
-        { cancelRefetch: false },
-      );
-    }),
   );
 }
 

@@ -3,8 +3,9 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 import { getHealth } from '@/http/generated/api';
-import { refreshResources } from '@/http/queryClient';
 import { setServerReachable, useConnectionStore } from '@/stores/useConnectionStore';
+
+import { scheduleRefresh } from './freshness';
 
 const PROBE_INTERVAL_MS = 4000;
 
@@ -20,12 +21,10 @@ export function watchConnection(): () => void {
   // Replaces TanStack Query's own browser listeners, so the connection store is the only source.
   onlineManager.setEventListener((setOnline) =>
     useConnectionStore.subscribe((state, previousState) => {
-      if (state.isServerReachable !== previousState.isServerReachable) {
-        setOnline(state.isServerReachable);
-        if (state.isServerReachable) {
-          void refreshResources();
-        }
+      if (state.isServerReachable && !previousState.isServerReachable) {
+        scheduleRefresh('reconnect');
       }
+      setOnline(state.isServerReachable && !state.isSocketOpening);
     }),
   );
   const networkSubscription = addNetworkStateListener(({ isConnected }) => {
@@ -38,7 +37,7 @@ export function watchConnection(): () => void {
     focusManager.setFocused(status === 'active');
     if (status === 'active') {
       probeServer();
-      void refreshResources();
+      scheduleRefresh('direct');
     }
   });
   const probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);

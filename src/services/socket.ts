@@ -1,34 +1,28 @@
 import { io, type Socket } from 'socket.io-client';
 
-import { type Resource, STALE_RESOURCES_BY_EVENT } from '@/constants/resources';
-import { refreshResources } from '@/http/queryClient';
 import { setServerReachable, useConnectionStore } from '@/stores/useConnectionStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 
+import { cancelScheduledRefreshes, handleServerEvent, scheduleRefresh } from './freshness';
+
 const INTERRUPTION_DELAY_MS = 5000;
 const RECONNECTION_DELAY_MS = 5000;
-// A burst of events, such as 300 hubs going offline, causes one refetch per interval.
-const INVALIDATION_INTERVAL_MS = 100;
+// Reads wait this long for the first connection, after which they would have to be repeated.
+const OPENING_TIMEOUT_MS = 1500;
 
 let currentSocket: Socket | undefined;
-const joinedRooms: string[] = [];
+const joinedRooms = new Set<{ room: string; onJoin: () => void }>();
+
+function finishOpening(): void {
+  useConnectionStore.setState({ isSocketOpening: false });
+}
 
 /** Keeps a socket open with `token`. Returns a function that closes it. */
 export function connectSocket(apiUrl: string, token: string): () => void {
   const socket = io(apiUrl, { auth: { token }, transports: ['websocket'], forceNew: true });
-  const staleResources = new Set<Resource>();
-  let invalidationTimer: ReturnType<typeof setTimeout> | undefined;
+  const openingTimer = setTimeout(finishOpening, OPENING_TIMEOUT_MS);
   let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectionTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function scheduleInvalidation(resources: Resource[]): void {
-    resources.forEach((resource) => staleResources.add(resource));
-    invalidationTimer ??= setTimeout(() => {
-      invalidationTimer = undefined;
-      void refreshResources([...staleResources]);
-      staleResources.clear();
-    }, INVALIDATION_INTERVAL_MS);
-  }
 
   function scheduleInterruption(): void {
     interruptionTimer ??= setTimeout(
@@ -43,16 +37,14 @@ export function connectSocket(apiUrl: string, token: string): () => void {
     useConnectionStore.setState({ isSocketInterrupted: false });
   }
 
-  socket.onAny((eventName: string) =>
-    scheduleInvalidation(STALE_RESOURCES_BY_EVENT[eventName] ?? []),
-  );
+  socket.onAny(handleServerEvent);
   socket.on('connect', () => {
     clearInterruption();
+    // Events sent while the socket was down are lost.
+    scheduleRefresh('reconnect');
     setServerReachable(true);
-    // Events sent while the socket was down are lost, so refetch once the rooms are joined.
-    void Promise.allSettled(joinedRooms.map((room) => socket.emitWithAck('join', room))).then(() =>
-      refreshResources(),
-    );
+    finishOpening();
+    joinedRooms.forEach(({ room, onJoin }) => socket.emit('join', room, onJoin));
   });
   socket.on('disconnect', (reason) => {
     scheduleInterruption();
@@ -62,6 +54,7 @@ export function connectSocket(apiUrl: string, token: string): () => void {
     }
   });
   socket.on('connect_error', (error) => {
+    finishOpening();
     if (error.message === 'unauthorized') {
       useSessionStore.setState({ isRejected: true });
     } else if (!socket.active) {
@@ -70,11 +63,14 @@ export function connectSocket(apiUrl: string, token: string): () => void {
     }
   });
   scheduleInterruption();
+  useConnectionStore.setState({ isSocketOpening: true });
   currentSocket = socket;
 
   return () => {
     socket.off().disconnect();
-    clearTimeout(invalidationTimer);
+    cancelScheduledRefreshes();
+    clearTimeout(openingTimer);
+    finishOpening();
     clearTimeout(reconnectionTimer);
     clearInterruption();
     currentSocket = undefined;
@@ -83,13 +79,14 @@ export function connectSocket(apiUrl: string, token: string): () => void {
 
 /** Joins `room` now and after each reconnection. Returns a function that leaves it. */
 export function joinRoom(room: string, onJoin: () => void): () => void {
-  joinedRooms.push(room);
+  const subscription = { room, onJoin };
+  joinedRooms.add(subscription);
   if (currentSocket?.connected) {
     currentSocket.emit('join', room, onJoin);
   }
   return () => {
-    joinedRooms.splice(joinedRooms.indexOf(room), 1);
-    if (currentSocket?.connected && !joinedRooms.includes(room)) {
+    joinedRooms.delete(subscription);
+    if (currentSocket?.connected && ![...joinedRooms].some((other) => other.room === room)) {
       currentSocket.emit('leave', room);
     }
   };

@@ -5,11 +5,14 @@ interface ConnectionState {
   isServerReachable: boolean;
   /** True once the socket has been down for longer than a normal reconnection. */
   isSocketInterrupted: boolean;
+  /** True briefly at the start of a session, until the socket first connects. Reads wait. */
+  isSocketOpening: boolean;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   isServerReachable: true,
   isSocketInterrupted: false,
+  isSocketOpening: false,
 }));
 
 export function setServerReachable(isServerReachable: boolean): void {

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/content/Card';
 import { DateTile } from '@/components/ui/content/DateTile';
 import { Text } from '@/components/ui/content/Text';
-import { isEventActive } from '@/hooks/events/useEvents';
+import { getEventStatus, isEventActive } from '@/domain/events/eventStatus';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
 import type { EventResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
@@ -16,12 +17,13 @@ import { formatAttendance, formatWeekday } from './formatEvent';
 export function EventCard({ event }: { event: EventResponse }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const status = getEventStatus(event, useNow());
   return (
     <Card
       onPress={() => router.push(`/events/${event.id}`)}
       className="flex-row items-center gap-3 p-3.5"
     >
-      <DateTile instant={event.startsAt} isAccented={isEventActive(event)} />
+      <DateTile instant={event.startsAt} isAccented={isEventActive(status)} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         <View className="shrink grow basis-44">
           <Text variant="label" numberOfLines={2}>
@@ -34,7 +36,7 @@ export function EventCard({ event }: { event: EventResponse }) {
             )}
           </Text>
         </View>
-        {event.status !== 'ended' && <EventBadge event={event} />}
+        {status !== 'ended' && <EventBadge status={status} isGoing={event.isGoing} />}
       </View>
     </Card>
   );

@@ -15,7 +15,8 @@ import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { Notice } from '@/components/ui/states/Notice';
-import { isEventActive, isReminderPending, useUpdateAttendance } from '@/hooks/events/useEvents';
+import { getEventStatus, isEventActive, isReminderPending } from '@/domain/events/eventStatus';
+import { useUpdateAttendance } from '@/hooks/events/useEvents';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useIsManager } from '@/hooks/useSession';
@@ -37,7 +38,8 @@ export function EventDetail({ event, onRefresh }: EventDetailProps) {
   const now = useNow();
   const isManager = useIsManager();
   const updateAttendance = useUpdateAttendance(event.id);
-  const isActive = isEventActive(event);
+  const status = getEventStatus(event, now);
+  const isActive = isEventActive(status);
 
   return (
     <StackScreen
@@ -59,7 +61,7 @@ export function EventDetail({ event, onRefresh }: EventDetailProps) {
       <ScrollContent onRefresh={onRefresh}>
         <EventBanner category={event.category} />
         <View className="flex-row flex-wrap gap-2">
-          <EventBadge event={event} />
+          <EventBadge status={status} isGoing={event.isGoing} />
           <Badge label={t(`events.categories.${event.category}`)} />
         </View>
         <Text role="heading" selectable variant="title" className="text-[26px] leading-[32px]">

@@ -70,7 +70,7 @@ export function PollDetail({ poll, onRefresh }: PollDetailProps) {
             />
           ))}
         </View>
-        <PollFacts poll={poll} />
+        <PollFacts poll={poll} status={status} />
       </ScrollContent>
     </StackScreen>
   );

@@ -6,19 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { PollResponse } from '@/http/generated/api.schemas';
+import type { PollResponse, PollStatus } from '@/http/generated/api.schemas';
 
 import { formatTurnout } from './formatPoll';
 
-export function PollFacts({ poll }: { poll: PollResponse }) {
+export function PollFacts({ poll, status }: { poll: PollResponse; status: PollStatus }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const isClosed = poll.status === 'closed';
+  const isClosed = status === 'closed';
   const visibility = poll.liveResults ? 'live' : 'hidden';
   const resultsNote = t(`polls.results.${isClosed ? 'final' : visibility}`);
   return (
     <RowGroup>
-      {poll.status === 'draft' ? (
+      {status === 'draft' ? (
         <Row icon={Users} title={resultsNote} />
       ) : (
         <Row icon={Users} title={formatTurnout(t, poll)} meta={resultsNote} />

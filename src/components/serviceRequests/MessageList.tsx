@@ -6,6 +6,7 @@ import { Spinner } from '@/components/ui/states/Spinner';
 import { GUTTER } from '@/constants/theme';
 import { type ChatEntry, useChat } from '@/hooks/serviceRequests/useChat';
 import { useIsManager } from '@/hooks/useSession';
+import { useViewability } from '@/hooks/useViewability';
 import type { RequestResponse } from '@/http/generated/api.schemas';
 
 import { ChatSkeleton } from './ChatSkeleton';
@@ -21,6 +22,7 @@ function renderEntry({ item }: { item: ChatEntry }): ReactElement {
 export function MessageList({ request }: { request: RequestResponse }) {
   const isManager = useIsManager();
   const { query, entries } = useChat(request.id);
+  const handleViewableItemsChanged = useViewability(query.setVisibleIds);
   const listRef = useRef<FlatList<ChatEntry>>(null);
   const newestQueuedId = entries.find((entry) => 'payload' in entry)?.clientId;
 
@@ -37,6 +39,7 @@ export function MessageList({ request }: { request: RequestResponse }) {
       data={entries}
       keyExtractor={(entry) => ('payload' in entry ? entry.clientId : entry.id)}
       renderItem={renderEntry}
+      onViewableItemsChanged={handleViewableItemsChanged}
       onEndReached={query.fetchMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,11 @@ export function getPollStatus(poll: PollResponse, now: number): PollStatus {
   return poll.status === 'open' && now >= Date.parse(poll.closesAt) ? 'closed' : poll.status;
 }
 
+/** Returns the instant at which `poll` closes and the server reveals its results, if it is open. */
+export function getPollExpiry(poll: PollResponse): string | undefined {
+  return poll.status === 'open' ? poll.closesAt : undefined;
+}
+
 /** Returns `count / totalCount`, limited to the range 0 to 1. */
 export function getFraction(count: number, totalCount: number): number {
   return totalCount > 0 ? Math.min(count / totalCount, 1) : 0;

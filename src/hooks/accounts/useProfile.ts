@@ -31,14 +31,15 @@ export function useProfileForm() {
 export function useLanguageSync(): void {
   const language = usePreferencesStore((state) => state.language);
   const isOffline = useIsOffline();
+  const isSynced = useUser().language === language;
   const { mutate } = useApiMutation({
     mutationFn: (newLanguage: Language) => updateProfile({ language: newLanguage }),
-    invalidates: ['notifications'],
+    invalidates: ['profile', 'notifications'],
     isSilent: true,
   });
   useEffect(() => {
-    if (!isOffline) {
+    if (!isSynced && !isOffline) {
       mutate(language);
     }
-  }, [language, isOffline, mutate]);
+  }, [language, isSynced, isOffline, mutate]);
 }

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { NetworkError } from '@/http/errors';
 import { getAlarmState, getSecurityOverview, sendAlarmCommand } from '@/http/generated/api';
@@ -18,7 +18,7 @@ const ALARM_QUERY_KEY = ['alarm'] as const;
 const COMMAND_TIMEOUT_MS = 20_000;
 
 export function useAlarmState() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ALARM_QUERY_KEY,
     queryFn: () => getAlarmState(),
     meta: PERSISTED,
@@ -27,7 +27,7 @@ export function useAlarmState() {
 }
 
 export function useSecurityOverview() {
-  return useQuery({ queryKey: ['home', 'security'], queryFn: () => getSecurityOverview() });
+  return useScreenQuery({ queryKey: ['home', 'security'], queryFn: () => getSecurityOverview() });
 }
 
 export function useRefreshSecurity(): () => Promise<void> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   acknowledgeIncident,
   getAlarmState,
@@ -52,7 +53,7 @@ export function useOpenIncidents() {
 
 /** The household's most urgent incident. It has its own key, for sendPanic to write to. */
 export function useActiveIncident() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ACTIVE_INCIDENT_QUERY_KEY,
     queryFn: async () => (await getAlarmState()).activeIncident,
     meta: PERSISTED,
@@ -75,7 +76,7 @@ export function useOfflineHubs() {
 }
 
 export function useIncident(incidentId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['incidents', 'detail', incidentId],
     queryFn: () => getSecurityEvent(incidentId),
     ...getInitialItemOptions<SecurityEventResponse>('incidents', incidentId),

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Resource } from '@/constants/resources';
@@ -6,7 +6,8 @@ import { getDefaultBillDates } from '@/domain/bills/billRules';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { type PagedQueryOptions, usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   createBill,
   getBill,
@@ -36,8 +37,14 @@ const billSchema = createBillBody.extend({ amount: createBillBody.shape.amount.p
 /** A bill opened from a list has no detail fields until its own request succeeds. */
 export type Bill = BillResponse & Partial<BillDetailResponse>;
 
+export const HOUSEHOLD_BILLS_QUERY: PagedQueryOptions<BillResponse> = {
+  queryKey: ['bills', 'list'],
+  fetchPage: listBills,
+  isPersisted: true,
+};
+
 export function useHouseholdBills() {
-  return usePagedQuery({ queryKey: ['bills', 'list'], fetchPage: listBills, isPersisted: true });
+  return usePagedQuery(HOUSEHOLD_BILLS_QUERY);
 }
 
 export function useTownBills(filters: Pick<ListBillsParams, 'houseId' | 'period' | 'status'>) {
@@ -49,24 +56,26 @@ export function useTownBills(filters: Pick<ListBillsParams, 'houseId' | 'period'
 
 /** All unpaid, overdue and pending bills of `houseId`, by default of the user's own house. */
 export function useOpenBills(houseId?: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bills', 'open', { houseId }],
     queryFn: () => fetchAllItems((page) => listBills({ ...page, houseId, isOpen: true })),
     gcTime: 0,
   });
 }
 
+export const BILL_OVERVIEW_QUERY = queryOptions({
+  queryKey: ['bills', 'overview'],
+  queryFn: () => getBillOverview(),
+  meta: PERSISTED,
+});
+
 export function useBillOverview() {
-  return useQuery({
-    queryKey: ['bills', 'overview'],
-    queryFn: () => getBillOverview(),
-    meta: PERSISTED,
-  });
+  return useScreenQuery(BILL_OVERVIEW_QUERY);
 }
 
 /** The totals of `period`, by default of the latest billed one. */
 export function useBillTotals(period?: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bills', 'totals', { period }],
     queryFn: () => getBillTotals({ period }),
   });
@@ -83,7 +92,7 @@ export function useDebtors() {
 }
 
 export function useBill(billId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bills', 'detail', billId],
     queryFn: (): Promise<Bill> => getBill(billId),
     ...getInitialItemOptions<Bill>('bills', billId),

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { createManualPayment, createPayment, getPayment, undoPayment } from '@/http/generated/api';
 import type { BillResponse, ManualPaymentCreateMethod } from '@/http/generated/api.schemas';
@@ -16,7 +16,7 @@ import { showToast } from '@/stores/useToastStore';
 import { BILL_RESOURCES } from './useBills';
 
 export function usePayment(paymentId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bills', 'payment', paymentId],
     queryFn: () => getPayment(paymentId),
     meta: PERSISTED,

@@ -17,6 +17,7 @@ export function useBookings(filter: ListBookingsParams) {
     queryKey: ['bookings', 'list', filter],
     fetchPage: (page) => listBookings({ ...page, ...filter }),
     isPersisted: !!filter.isUpcoming,
+    getExpiry: filter.isUpcoming ? ({ end }) => end : undefined,
   });
 }
 

@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { createFacility, getFacility, listFacilities, updateFacility } from '@/http/generated/api';
 import type { FacilityResponse } from '@/http/generated/api.schemas';
 import { createFacilityBody } from '@/http/generated/validation';
@@ -11,7 +11,7 @@ import { PERSISTED } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 
 export function useFacilities() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bookings', 'facilities'],
     queryFn: () => fetchAllItems(listFacilities),
     meta: PERSISTED,
@@ -20,8 +20,8 @@ export function useFacilities() {
 
 /** Not cached: the form takes its values once, and an edit sends every field. */
 export function useFacility(facilityId: string) {
-  return useQuery({
-    queryKey: ['bookings', 'facility', facilityId],
+  return useScreenQuery({
+    queryKey: ['bookings', 'detail', facilityId],
     queryFn: () => getFacility(facilityId),
     gcTime: 0,
   });

@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
 import { useNow } from '@/hooks/useNow';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { createBooking, listSlots } from '@/http/generated/api';
 import type { BookingCreate, SlotResponse } from '@/http/generated/api.schemas';
 
@@ -15,8 +16,9 @@ import { useFacilities } from './useFacilities';
 type ChosenSlot = Omit<BookingCreate, 'clientId'>;
 
 function useSlots(facilityId: string | undefined, date: string, now: number) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bookings', 'slots', facilityId, date],
+    meta: { recordId: facilityId },
     queryFn: facilityId ? () => listSlots(facilityId, { date }) : skipToken,
     select: (page) => filterFutureSlots(page.items, now),
   });

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   createCamera,
   deleteCamera,
@@ -42,7 +41,7 @@ function groupIntoRows(cameras: CameraResponse[]): CameraGridRow[] {
 }
 
 export function useCameraRows() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['cameras', 'grid'],
     queryFn: () => fetchAllItems((page) => listCameras(page)),
     select: groupIntoRows,
@@ -50,17 +49,16 @@ export function useCameraRows() {
 }
 
 export function useCameraAvailability() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['cameras', 'availability'],
     queryFn: () => getCameraAvailability(),
     refetchInterval: AVAILABILITY_INTERVAL_MS,
-    subscribed: useIsFocused(),
   });
 }
 
 /** Never served from an earlier visit's cache, whose `streamRef` may have expired. */
 export function useCamera(cameraId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['cameras', 'detail', cameraId],
     queryFn: () => getCamera(cameraId),
     refetchInterval: STREAM_RENEWAL_INTERVAL_MS,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useNow } from '@/hooks/useNow';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   cancelEntryRequest,
   createEntryRequest,
@@ -35,7 +36,7 @@ export function usePendingEntryRequests(): EntryRequestResponse[] {
 /** The guard's requests that are pending or have just ended, so that no answer goes unseen. */
 export function useRecentEntryRequests(): EntryRequestResponse[] {
   const now = useNow();
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: ['entryRequests', 'recent'],
     queryFn: () => listEntryRequests(),
     refetchInterval: ({ state }) =>
@@ -49,7 +50,7 @@ export function useRecentEntryRequests(): EntryRequestResponse[] {
 }
 
 export function useEntryRequest(requestId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['entryRequests', 'detail', requestId],
     queryFn: () => getEntryRequest(requestId),
     refetchInterval: ({ state }) => (state.data?.status === 'pending' ? POLL_INTERVAL_MS : false),

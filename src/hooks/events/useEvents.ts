@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { getEventExpiry } from '@/domain/events/eventStatus';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   cancelEvent,
   createEvent,
@@ -13,41 +14,23 @@ import {
   updateAttendance,
   updateEvent,
 } from '@/http/generated/api';
-import type {
-  EventCategory,
-  EventDetailResponse,
-  EventPeriod,
-  EventResponse,
-} from '@/http/generated/api.schemas';
+import type { EventCategory, EventDetailResponse, EventPeriod } from '@/http/generated/api.schemas';
 import { createEventBody } from '@/http/generated/validation';
 import { cacheDetail } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
-
-const REMINDER_LEAD_TIME_MS = 2 * 3_600_000;
-
-/** True while `event` accepts edits and attendance. */
-export function isEventActive(event: EventResponse): boolean {
-  return event.status === 'scheduled' || event.status === 'ongoing';
-}
-
-/** True if the server has yet to send the reminder of `event` at the timestamp `now`. */
-export function isReminderPending(event: EventResponse, now: number): boolean {
-  return event.status === 'scheduled' && now < Date.parse(event.startsAt) - REMINDER_LEAD_TIME_MS;
-}
 
 export function useEvents(period: EventPeriod, category: EventCategory | undefined) {
   return usePagedQuery({
     queryKey: ['events', 'list', { period, category }],
     fetchPage: (page) => listEvents({ ...page, period, category }),
+    getExpiry: getEventExpiry,
   });
 }
 
 export function useEvent(eventId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['events', 'detail', eventId],
     queryFn: () => getEvent(eventId),
-    // The server sends no socket event when another user's attendance changes `goingCount`.
-    staleTime: 0,
   });
 }
 

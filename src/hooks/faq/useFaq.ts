@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,6 +7,7 @@ import { type FaqEntry, localizeFaqItem, searchFaqEntries } from '@/domain/faq/f
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import type { QueryState } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   createFaqItem,
   deleteFaqItem,
@@ -36,12 +37,14 @@ const FAQ_ITEM_SCHEMA = createFaqItemBody.extend({
 });
 
 /** Every item with both translations. Persisted, so that search and language work offline. */
+export const FAQ_QUERY = queryOptions({
+  queryKey: ['faq', 'all'],
+  queryFn: () => fetchAllItems((page) => listFaqItems(page)),
+  meta: PERSISTED,
+});
+
 export function useFaqItems() {
-  return useQuery({
-    queryKey: ['faq', 'all'],
-    queryFn: () => fetchAllItems((page) => listFaqItems(page)),
-    meta: PERSISTED,
-  });
+  return useScreenQuery(FAQ_QUERY);
 }
 
 export function useFaqEntries(searchText = ''): QueryState<FaqEntry[]> {
@@ -55,7 +58,7 @@ export function useFaqEntries(searchText = ''): QueryState<FaqEntry[]> {
 }
 
 export function useFaqItem(itemId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['faq', 'detail', itemId],
     queryFn: () => getFaqItem(itemId),
     // The form reads its default values once, so it must not start from a cached copy.

@@ -1,8 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-
+import { getEventExpiry } from '@/domain/events/eventStatus';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getHome } from '@/http/generated/api';
 import { PERSISTED } from '@/http/queryClient';
 
 export function useHome() {
-  return useQuery({ queryKey: ['home', 'summary'], queryFn: () => getHome(), meta: PERSISTED });
+  return useScreenQuery({
+    queryKey: ['home', 'summary'],
+    queryFn: () => getHome(),
+    meta: PERSISTED,
+    listExpiries: ({ nextEvent }) => (nextEvent ? [getEventExpiry(nextEvent)] : []),
+  });
 }

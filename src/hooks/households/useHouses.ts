@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useSearchTerm } from '@/hooks/useSearchTerm';
 import {
   createHouse,
@@ -29,7 +29,7 @@ export function useHouses(searchText: string, hasOwner?: boolean) {
 
 /** Loads nothing while `houseId` is empty. */
 export function useHouse(houseId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['houses', 'detail', houseId],
     queryFn: () => getHouse(houseId),
     enabled: !!houseId,

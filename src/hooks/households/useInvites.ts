@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useSession';
 import { createInvite, inviteOwners, listInvites, revokeInvite } from '@/http/generated/api';
@@ -27,7 +27,7 @@ function selectVisibleInvites(invites: InviteResponse[]): InviteResponse[] {
 }
 
 export function useInvites(filter: MemberFilter) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['invites', 'all', filter],
     queryFn: () => fetchAllItems((page) => listInvites({ ...page, ...filter })),
     select: selectVisibleInvites,

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { assignOwner, listMembers, removeMember } from '@/http/generated/api';
 import { fetchAllItems } from '@/http/pagination';
 import { invalidateResources } from '@/http/queryClient';
@@ -10,7 +10,7 @@ import { invalidateResources } from '@/http/queryClient';
 export type MemberFilter = { houseId: string } | { isStaff: true };
 
 export function useMembers(filter: MemberFilter) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['members', 'all', filter],
     queryFn: () => fetchAllItems((page) => listMembers({ ...page, ...filter })),
   });

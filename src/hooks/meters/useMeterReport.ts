@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -6,6 +5,7 @@ import { z } from 'zod';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { getApiUrl, getRequestHeaders } from '@/http/client';
 import {
@@ -22,7 +22,7 @@ const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.s
 export const REMINDER_OFF = 'off';
 
 export function useMeterReport(period: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['meters', 'report', period],
     queryFn: () => getMeterReport({ period }),
   });
@@ -56,7 +56,7 @@ export function useExportReadings() {
 }
 
 export function useMeterSettings() {
-  return useQuery({ queryKey: ['meters', 'settings'], queryFn: () => getMeterSettings() });
+  return useScreenQuery({ queryKey: ['meters', 'settings'], queryFn: () => getMeterSettings() });
 }
 
 export function useReminderForm({ reminderDay }: MeterSettings, onSuccess: () => void) {

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useUser } from '@/hooks/useSession';
 import {
   createMeter,
@@ -35,7 +35,7 @@ export function useMeters(houseId: string | undefined) {
 }
 
 export function useMeter(meterId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['meters', 'detail', meterId],
     queryFn: () => getMeter(meterId),
     ...getInitialItemOptions<MeterResponse>('meters', meterId),
@@ -45,6 +45,7 @@ export function useMeter(meterId: string) {
 export function useMeterReadings(meterId: string) {
   return usePagedQuery({
     queryKey: ['meters', 'readings', meterId],
+    recordId: meterId,
     fetchPage: (page) => listMeterReadings(meterId, page),
   });
 }

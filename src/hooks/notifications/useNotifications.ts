@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import {
   getNotificationSettings,
@@ -39,7 +40,7 @@ export function useMarkAllNotificationsRead() {
 }
 
 export function useNotificationSettings() {
-  return useQuery({ queryKey: SETTINGS_KEY, queryFn: () => getNotificationSettings() });
+  return useScreenQuery({ queryKey: SETTINGS_KEY, queryFn: () => getNotificationSettings() });
 }
 
 export function useUpdateMutedCategories() {

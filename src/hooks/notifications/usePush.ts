@@ -5,7 +5,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useSession';
 import { updateProfile } from '@/http/generated/api';
-import { refreshResources } from '@/http/queryClient';
+import { scheduleRefresh } from '@/services/freshness';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { useIsPushRefused, useMarkNotificationRead } from './useNotifications';
@@ -42,7 +42,7 @@ export function usePushMessages(): void {
         if (message.userId !== userId) {
           return;
         }
-        void refreshResources();
+        scheduleRefresh(message.isTapped ? 'direct' : 'town');
         if (message.isTapped) {
           markRead(message.notificationId);
           router.navigate(message.path);

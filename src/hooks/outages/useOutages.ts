@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   createOutage,
   endOutage,
@@ -24,11 +24,12 @@ export function useOutages(period: OutagePeriod) {
     queryKey: ['outages', 'list', { period }],
     fetchPage: (page) => listOutages({ ...page, period }),
     isPersisted: period === 'active',
+    getExpiry: period === 'active' ? ({ expiresAt }) => expiresAt : undefined,
   });
 }
 
 export function useOutage(outageId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['outages', 'detail', outageId],
     queryFn: () => getOutage(outageId),
     ...getInitialItemOptions<OutageResponse>('outages', outageId),

@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import {
@@ -7,6 +7,7 @@ import {
   type PassIndex,
   searchPasses,
 } from '@/domain/passes/passSearch';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { hasErrorCode } from '@/http/errors';
 import { lookUpPass } from '@/http/generated/api';
 import type { PassLookup, PassResponse } from '@/http/generated/api.schemas';
@@ -34,7 +35,7 @@ function usePassIndex(): PassIndex {
 
 function usePassLookup(lookup: PassLookup | undefined) {
   const isOffline = useIsOffline();
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch } = useScreenQuery({
     queryKey: ['passes', 'lookup', lookup],
     queryFn: lookup ? () => lookUpPass(lookup) : skipToken,
     // A verdict is never reused for a later visitor.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useIsManager } from '@/hooks/useSession';
 import { getPass, listPasses, revokePass } from '@/http/generated/api';
 import type { PassResponse } from '@/http/generated/api.schemas';
@@ -23,7 +24,7 @@ const ACTIVE_PASSES_QUERY = queryOptions({
 
 /** Every active pass of the household, or of the town for a guard. */
 export function useActivePasses() {
-  return useQuery(ACTIVE_PASSES_QUERY);
+  return useScreenQuery(ACTIVE_PASSES_QUERY);
 }
 
 /** Keeps the active passes cached for offline use, whichever screen is open. */
@@ -50,7 +51,7 @@ export function usePass(passId: string) {
   const findPastPass = getInitialItemOptions<PassResponse>('passes', passId).initialData;
   const findActivePass = () =>
     queryClient.getQueryData(ACTIVE_PASSES_QUERY.queryKey)?.find(({ id }) => id === passId);
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['passes', 'detail', passId],
     queryFn: () => getPass(passId),
     initialData: () => findPastPass() ?? findActivePass(),

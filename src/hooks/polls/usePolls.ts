@@ -1,11 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { getPollExpiry } from '@/domain/polls/pollResults';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   createPoll,
   deletePoll,
@@ -33,13 +34,15 @@ export function usePolls(status: PollStatus) {
   return usePagedQuery({
     queryKey: ['polls', 'list', { status }],
     fetchPage: (page) => listPolls({ ...page, status }),
+    getExpiry: getPollExpiry,
   });
 }
 
 export function usePoll(pollId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['polls', 'detail', pollId],
     queryFn: () => getPoll(pollId),
+    listExpiries: (poll) => [getPollExpiry(poll)],
     ...getInitialItemOptions<PollResponse>('polls', pollId),
   });
 }

@@ -9,6 +9,7 @@ import type { CommentResponse } from '@/http/generated/api.schemas';
 export function useComments(postId: string) {
   return usePagedQuery({
     queryKey: ['comments', 'list', postId],
+    recordId: postId,
     fetchPage: (page) => listComments(postId, page),
   });
 }

@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import {
   createPost,
@@ -30,7 +30,7 @@ export function useFeed(source: PostSource | undefined) {
 }
 
 export function usePost(postId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['posts', 'detail', postId],
     queryFn: () => getPost(postId),
     ...getInitialItemOptions<PostResponse>('posts', postId),

@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   createServiceItem,
   getServiceItem,
@@ -28,7 +28,7 @@ function sortByCategory(items: ServiceItemResponse[], language: string): Service
 }
 
 export function useServicesOverview() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['home', 'services'],
     queryFn: () => getServicesOverview(),
     meta: PERSISTED,
@@ -37,7 +37,7 @@ export function useServicesOverview() {
 
 export function useCatalogue() {
   const { language } = useTranslation().i18n;
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['serviceItems', 'all'],
     queryFn: () => fetchAllItems((page) => listServiceItems(page)),
     select: useCallback(
@@ -50,7 +50,7 @@ export function useCatalogue() {
 
 /** Not cached: an order takes the current price, and an edit sends every field. */
 export function useServiceItem(itemId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['serviceItems', 'detail', itemId],
     queryFn: () => getServiceItem(itemId),
     gcTime: 0,

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   createServiceOrder,
   getServiceOrder,
@@ -41,7 +41,7 @@ export function useOrders(filter: OrderFilter) {
 }
 
 export function useOrder(orderId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['orders', 'detail', orderId],
     queryFn: () => getServiceOrder(orderId),
     ...getInitialItemOptions<ServiceOrderResponse>('orders', orderId),

@@ -47,6 +47,7 @@ function useMarkRequestRead(requestId: string, latestMessageId: string | undefin
 export function useChat(requestId: string) {
   const query = usePagedQuery({
     queryKey: getMessagesQueryKey(requestId),
+    recordId: requestId,
     fetchPage: (page) => listMessages(requestId, page),
     isPersisted: true,
   });

@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import {
   assignRequest,
@@ -37,7 +37,7 @@ export function useRequests(params: ListRequestsParams) {
 /** Starts from the list's copy, so that any listed request accepts a message offline. */
 export function useRequest(requestId: string) {
   const listCopyOptions = getInitialItemOptions<RequestResponse>('requests', requestId);
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['requests', 'detail', requestId],
     queryFn: () => getRequest(requestId),
     meta: PERSISTED,
@@ -90,7 +90,7 @@ export function useAssignRequest(requestId: string) {
 }
 
 export function useManagers() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['members', 'managers'],
     queryFn: async () => {
       const staff = await fetchAllItems((page) => listMembers({ ...page, isStaff: true }));

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -11,23 +10,31 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { createBorrow, getBorrow, listBorrows, setBorrowStatus } from '@/http/generated/api';
 import type { BorrowFilter, BorrowResponse, BorrowStatus } from '@/http/generated/api.schemas';
 import { createBorrowBody, setBorrowStatusBody } from '@/http/generated/validation';
 import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 import { showToast } from '@/stores/useToastStore';
 
+/** Returns the instant at which `borrow` becomes late. */
+function getBorrowExpiry({ status, isLate, end }: BorrowResponse): string | undefined {
+  return status === 'approved' && !isLate ? end : undefined;
+}
+
 export function useBorrows(filter: BorrowFilter) {
   return usePagedQuery({
     queryKey: ['sharing', 'list', 'borrows', filter],
     fetchPage: (page) => listBorrows({ ...page, filter }),
+    getExpiry: getBorrowExpiry,
   });
 }
 
 export function useBorrow(borrowId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['sharing', 'detail', borrowId],
     queryFn: () => getBorrow(borrowId),
+    listExpiries: (borrow) => [getBorrowExpiry(borrow)],
     ...getInitialItemOptions<BorrowResponse>('sharing', borrowId),
   });
 }

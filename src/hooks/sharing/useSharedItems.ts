@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import {
   createSharedItem,
@@ -24,7 +24,7 @@ export function useSharedItems() {
 }
 
 export function useSharedItem(itemId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['sharing', 'detail', itemId],
     queryFn: () => getSharedItem(itemId),
     ...getInitialItemOptions<SharedItemResponse>('sharing', itemId),
@@ -32,7 +32,7 @@ export function useSharedItem(itemId: string) {
 }
 
 export function useBusyPeriods(itemId: string) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['sharing', 'busyPeriods', itemId],
     queryFn: () => fetchAllItems((page) => listBusyPeriods(itemId, page)),
   });

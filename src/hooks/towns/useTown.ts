@@ -1,14 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getTown } from '@/http/generated/api';
 import { PERSISTED } from '@/http/queryClient';
 
 /** The town's name and phones. Persisted, so that the guard desk can be called offline. */
+export const TOWN_QUERY = queryOptions({
+  queryKey: ['town'],
+  queryFn: () => getTown(),
+  meta: PERSISTED,
+});
+
 export function useTown() {
-  return useQuery({ queryKey: ['town'], queryFn: () => getTown(), meta: PERSISTED });
+  return useScreenQuery(TOWN_QUERY);
 }
 
 /** Never cached: the form reads its default values once, and would save outdated ones back. */
 export function useEditableTown() {
-  return useQuery({ queryKey: ['town', 'editable'], queryFn: () => getTown(), gcTime: 0 });
+  return useScreenQuery({ queryKey: ['town', 'editable'], queryFn: () => getTown(), gcTime: 0 });
 }

@@ -10,6 +10,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useRefresh } from '@/hooks/useRefresh';
 import { usePalette } from '@/hooks/useTheme';
+import { useViewability } from '@/hooks/useViewability';
 import { isAccessError } from '@/http/errors';
 
 import { GroupedItem } from './GroupedItem';
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
   const refreshProps = useRefresh(onRefresh);
   const bottomInset = useBottomInset();
   const palette = usePalette();
+  const handleViewableItemsChanged = useViewability(query.setVisibleIds);
   const listRef = useRef<FlatList<Item>>(null);
   const items = isAccessError(query.error) ? [] : (query.data ?? []);
 
@@ -89,6 +91,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderListItem}
+      onViewableItemsChanged={handleViewableItemsChanged}
       onEndReached={query.fetchMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

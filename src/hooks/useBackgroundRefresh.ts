@@ -1,0 +1,49 @@
+import { useEffect, useRef } from 'react';
+
+import { queryClient } from '@/http/queryClient';
+import { scheduleRefresh } from '@/services/freshness';
+
+import { BILL_OVERVIEW_QUERY, HOUSEHOLD_BILLS_QUERY } from './bills/useBills';
+import { FAQ_QUERY } from './faq/useFaq';
+import { TOWN_QUERY } from './towns/useTown';
+import { useCalendar } from './useCalendar';
+import { useNow } from './useNow';
+import { getPagedQueryOptions } from './usePagedQuery';
+import { useUser } from './useSession';
+
+const COPY_CHECK_INTERVAL_MS = 20_000;
+
+/** With `staleTime: 'static'` it fetches what is missing; with `Infinity`, also what is invalid. */
+function prefetchOfflineCopies(hasHouse: boolean, staleTime: 'static' | number): void {
+  void queryClient.prefetchQuery({ ...TOWN_QUERY, staleTime });
+  void queryClient.prefetchQuery({ ...FAQ_QUERY, staleTime });
+  if (hasHouse) {
+    void queryClient.prefetchQuery({ ...BILL_OVERVIEW_QUERY, staleTime });
+    void queryClient.prefetchQuery({ ...getPagedQueryOptions(HOUSEHOLD_BILLS_QUERY), staleTime });
+  }
+}
+
+/** Keeps what must open offline without a first visit, and updates it after the start is over. */
+export function useOfflineCopies(): void {
+  const hasHouse = !!useUser().houseId;
+  useEffect(() => {
+    prefetchOfflineCopies(hasHouse, 'static');
+    const timer = setInterval(
+      () => prefetchOfflineCopies(hasHouse, Infinity),
+      COPY_CHECK_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [hasHouse]);
+}
+
+/** Refreshes everything at the town's midnight, when bills become overdue and months change. */
+export function useMidnightRefresh(): void {
+  const today = useCalendar().getDay(useNow());
+  const refreshedDay = useRef(today);
+  useEffect(() => {
+    if (refreshedDay.current !== today) {
+      refreshedDay.current = today;
+      scheduleRefresh('reconnect');
+    }
+  }, [today]);
+}
