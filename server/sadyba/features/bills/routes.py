@@ -7,14 +7,12 @@ from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.bills import (
     confirmations,
-    imports,
     operations,
     payment_queries,
     payments,
     queries,
     totals,
 )
-from sadyba.features.bills.import_schemas import BillImportForm, BillImportResponse
 from sadyba.features.bills.payment_schemas import (
     CheckoutResponse,
     ManualPaymentCreate,
@@ -70,12 +68,6 @@ def get_bill_totals(actor: Actor, query: BillTotalsQuery) -> BillTotalsResponse:
 def list_debtors(actor: Actor, query: PageQuery) -> Page[DebtorResponse]:
     """The houses that have an overdue bill, in the natural order of their numbers."""
     return totals.list_debtors(actor, query)
-
-
-@routes.post("/bills/import", access=MANAGERS)
-def import_bills(actor: Actor, form: BillImportForm) -> BillImportResponse:
-    """Preview with `dryRun`. Without it, publish everything, or nothing (422) if a row is wrong."""
-    return imports.import_bills(actor, form)
 
 
 @routes.get("/bills/<uuid:bill_id>", access=READERS)

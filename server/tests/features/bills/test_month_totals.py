@@ -6,9 +6,9 @@ from functools import partial
 import pytest
 
 from sadyba.core.time.clock import get_now
+from tests.features.bill_imports.factories import import_file
 from tests.features.bills.factories import (
     BillFactory,
-    import_file,
     record_payment,
     report_payment,
     start_payment,

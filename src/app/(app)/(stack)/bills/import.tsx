@@ -1,1 +1,1 @@
-export { BillImportScreen as default } from '@/components/bills/BillImportScreen';
+export { BillImportScreen as default } from '@/components/billImports/BillImportScreen';

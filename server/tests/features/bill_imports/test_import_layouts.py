@@ -5,7 +5,7 @@ from datetime import date
 import pytest
 
 from sadyba.core.db.database import db
-from tests.features.bills.factories import import_file, preview_file
+from tests.features.bill_imports.factories import import_file, preview_file
 from tests.support.workbooks import build_xlsx
 
 

@@ -16,25 +16,25 @@ from sadyba.core.db.queries import fetch_rows
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.text.formatting import format_money
 from sadyba.core.time.clock import get_now
-from sadyba.features.bills.announcements import (
-    BILLS_PATH,
-    build_due_content,
-    get_charge_name,
-    publish_bill_change,
-)
-from sadyba.features.bills.headings import recognize_heading
-from sadyba.features.bills.import_layout import (
+from sadyba.features.bill_imports.headings import recognize_heading
+from sadyba.features.bill_imports.layout import (
     BillTable,
     build_layout,
     check_layout,
     check_unread_columns,
 )
-from sadyba.features.bills.import_rows import Charge, ChargeKey, ChargeReader, build_charge_key
-from sadyba.features.bills.import_schemas import (
+from sadyba.features.bill_imports.rows import Charge, ChargeKey, ChargeReader, build_charge_key
+from sadyba.features.bill_imports.schemas import (
     BillColumnMeaning,
     BillCorrection,
     BillImportForm,
     BillImportResponse,
+)
+from sadyba.features.bills.announcements import (
+    BILLS_PATH,
+    build_due_content,
+    get_charge_name,
+    publish_bill_change,
 )
 from sadyba.features.bills.models import Bill
 from sadyba.features.bills.operations import lock_bills

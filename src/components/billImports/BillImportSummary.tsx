@@ -5,6 +5,7 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getBillName } from '@/components/bills/billAppearance';
 import { CollapsedRows } from '@/components/spreadsheets/CollapsedRows';
 import { StatCard } from '@/components/ui/content/StatCard';
 import { Row } from '@/components/ui/lists/Row';
@@ -12,8 +13,6 @@ import { Notice } from '@/components/ui/states/Notice';
 import type { BillImportResponse } from '@/http/generated/api.schemas';
 import { formatMoney, groupDigits } from '@/utils/money';
 import { joinMeta } from '@/utils/text';
-
-import { getBillName } from './billAppearance';
 
 export function BillImportSummary({ preview }: { preview: BillImportResponse }) {
   const { t } = useTranslation();

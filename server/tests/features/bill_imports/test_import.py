@@ -4,12 +4,8 @@ import pytest
 
 from sadyba.core.db.database import db
 from sadyba.features.bills.models import Bill
-from tests.features.bills.factories import (
-    import_file,
-    preview_file,
-    record_payment,
-    start_payment,
-)
+from tests.features.bill_imports.factories import import_file, preview_file
+from tests.features.bills.factories import enable_payments, record_payment, start_payment
 from tests.features.notifications.factories import list_notification_titles
 from tests.support.client import run_concurrently
 from tests.support.factories import HouseFactory
@@ -18,7 +14,19 @@ from tests.support.recorders import record_statements
 pytestmark = pytest.mark.usefixtures("neighbour")
 
 TABLE = "house,gas,water\n12,100.50,20\n14,300,\n"
+
+
+@pytest.fixture(autouse=True)
+def _enable_payments(town):
+    enable_payments(town)
+
+
 CORRECTED_TABLE = TABLE.replace("100.50", "99")
+
+
+@pytest.fixture(autouse=True)
+def _enable_payments(town):
+    enable_payments(town)
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from sadyba.core.schemas import MAX_NAME_LENGTH
 from sadyba.core.text.normalization import normalize_search_text, truncate_text
-from sadyba.features.bills.import_schemas import BillColumnMeaning as Meaning
+from sadyba.features.bill_imports.schemas import BillColumnMeaning as Meaning
 from sadyba.features.bills.models import Utility
 from sadyba.spreadsheets.tables import TOTAL_WORD
 

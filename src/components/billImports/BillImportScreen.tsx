@@ -2,6 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillDateFields } from '@/components/bills/BillDateFields';
 import { FileCard } from '@/components/spreadsheets/FileCard';
 import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { ImportPreviewView } from '@/components/spreadsheets/ImportPreviewView';
@@ -12,11 +13,10 @@ import { Text } from '@/components/ui/content/Text';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
-import { useBillImport } from '@/hooks/bills/useBillImport';
+import { useBillImport } from '@/hooks/billImports/useBillImport';
 import { useCalendar } from '@/hooks/useCalendar';
 import { BillColumnMeaning, type BillImportResponse } from '@/http/generated/api.schemas';
 
-import { BillDateFields } from './BillDateFields';
 import { BillImportSummary } from './BillImportSummary';
 
 export function BillImportScreen() {

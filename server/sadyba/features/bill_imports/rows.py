@@ -10,13 +10,13 @@ from flask_babel import gettext as _
 from sadyba.core.schemas import MAX_AMOUNT_KOPECKS
 from sadyba.core.text.formatting import format_money
 from sadyba.core.text.normalization import normalize_code, normalize_search_text
-from sadyba.features.bills import amounts
+from sadyba.features.bill_imports.headings import build_label, recognize_utility
+from sadyba.features.bill_imports.layout import BillColumn, Layout, get_column_name
 from sadyba.features.bills.announcements import get_charge_name
-from sadyba.features.bills.headings import build_label, recognize_utility
-from sadyba.features.bills.import_layout import BillColumn, Layout, get_column_name
 from sadyba.features.bills.models import Utility
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
+from sadyba.spreadsheets import amounts
 from sadyba.spreadsheets.previews import ImportProblem, build_date_error, build_error, build_notice
 from sadyba.spreadsheets.sheet_files import Cell, Row
 from sadyba.spreadsheets.tables import (

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 
 from flask_babel import gettext as _
 
-from sadyba.features.bills.amounts import AmbiguousAmountError, InvalidAmountError, parse_hryvnias
-from sadyba.features.bills.headings import UTILITY_STEMS, is_quantity_heading
-from sadyba.features.bills.import_schemas import BillColumnMeaning as Meaning
+from sadyba.features.bill_imports.headings import UTILITY_STEMS, is_quantity_heading
+from sadyba.features.bill_imports.schemas import BillColumnMeaning as Meaning
+from sadyba.spreadsheets.amounts import AmbiguousAmountError, InvalidAmountError, parse_hryvnias
 from sadyba.spreadsheets.previews import ImportProblem, build_error, build_notice
 from sadyba.spreadsheets.sheet_files import Cell
 from sadyba.spreadsheets.tables import Column, Table

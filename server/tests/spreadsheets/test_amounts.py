@@ -5,7 +5,7 @@ from hypothesis import given, seed
 from hypothesis import strategies as st
 
 from sadyba.core.schemas import MAX_AMOUNT_KOPECKS
-from sadyba.features.bills.amounts import (
+from sadyba.spreadsheets.amounts import (
     AmbiguousAmountError,
     InvalidAmountError,
     has_kopeck_fraction,
