@@ -29,6 +29,7 @@ const BARREL_IMPORTS = [
 ];
 const DEVICE_MODULES = [
   'expo-audio',
+  'expo-background-task',
   'expo-camera',
   'expo-document-picker',
   'expo-file-system',
@@ -40,6 +41,7 @@ const DEVICE_MODULES = [
   'expo-screen-orientation',
   'expo-secure-store',
   'expo-sharing',
+  'expo-task-manager',
   'expo-video',
   'expo-web-browser',
   'react-native-pager-view',

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
+import { replaceHomeResponse } from './support/responses';
 import { controlStandIn } from './support/standIns';
 
 test.use({ townOptions: { language: 'en', features: ['alarms'] } });
@@ -72,4 +73,39 @@ test('a false alarm stays open until a guard resolves it', async ({ openApp, tow
 
   await expect(guard.getText('All quiet')).toBeVisible();
   await expect(resident.getText(/It stays open/)).toBeHidden();
+});
+
+test('three offline presses and a false alarm make one flagged incident', async ({
+  openApp,
+  town,
+}) => {
+  const resident = await openApp('owner', '/security');
+  await expect(getHeading(resident, 'Armed')).toBeVisible();
+  await resident.setOffline(true);
+  for (let pressCount = 0; pressCount < 3; pressCount += 1) {
+    await resident.pressButton('Panic');
+    await resident.pressButton('Send panic alert');
+  }
+  await resident.pressButton('It’s a false alarm');
+  await resident.pressButton('Report false alarm');
+
+  await resident.setOffline(false);
+
+  await expect(resident.getText(/It stays open/)).toBeVisible();
+  expect(await town.listItems('guard', '/security/open-incidents')).toHaveLength(1);
+});
+
+test('a Home that crashed works again after a restart', async ({ openApp }) => {
+  const resident = await openApp('owner', '/security');
+  await replaceHomeResponse(resident.page);
+  await resident.restartApp('/');
+  await expect(getHeading(resident, 'This screen couldn’t open')).toBeVisible();
+  await resident.selectTab('Bookings');
+  await expect(getHeading(resident, 'Bookings')).toBeVisible();
+
+  await resident.setOffline(true);
+  await resident.restartApp('/');
+
+  await expect(resident.getText(/offline/i).first()).toBeVisible();
+  await expect(getHeading(resident, 'This screen couldn’t open')).toBeHidden();
 });

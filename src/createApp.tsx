@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 
 import { ServicesContext } from '@/hooks/useServices';
 import { startCrashReports } from '@/services/crashReports';
+import { SessionManager } from '@/services/SessionManager';
 import type { Services } from '@/services/types';
 
 const routes = require.context('./app');
@@ -13,6 +14,7 @@ const routes = require.context('./app');
 /** Returns the root component. Each entry point hands in its own `services`. */
 export function createApp(services: Services): ComponentType {
   startCrashReports();
+  services.background.defineTask(() => SessionManager.flushQueueInBackground(services));
   return function App() {
     return (
       <ServicesContext value={services}>

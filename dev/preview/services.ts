@@ -36,6 +36,11 @@ export function createPreviewServices(apiUrl: string, standInUrl: string): Servi
     },
     openDatabase: () => openDatabaseAsync('sadyba.db'),
     push: new FakePushService(standInUrl),
+    background: {
+      defineTask: () => undefined,
+      setTaskEnabled: (isEnabled) => logCall('backgroundTask', isEnabled ? 'on' : 'off'),
+      setCallNotification: (notification) => logCall('callNotification', notification?.title),
+    },
     files: browserFiles,
     sharing: {
       shareText: async (text) => logCall('shareText', text),

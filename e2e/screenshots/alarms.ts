@@ -1,5 +1,6 @@
 import { expect } from '../support/fixtures';
-import { defineScreenshots } from '../support/screenshots';
+import { replaceHomeResponse, requireAppUpdate } from '../support/responses';
+import { defineScreenshots, type SceneContext } from '../support/screenshots';
 import { controlStandIn } from '../support/standIns';
 import type { Town } from '../support/town';
 
@@ -23,6 +24,12 @@ function openAfter(setUp: (town: Town) => Promise<unknown>, path: string) {
 
 async function openAcknowledgedPanic(town: Town): Promise<string> {
   return `/incidents/${await createAcknowledgedPanic(town)}`;
+}
+
+async function showUpdateScreen({ phone, texts }: SceneContext): Promise<void> {
+  await requireAppUpdate(phone.page);
+  await phone.restartApp();
+  await phone.getText(texts.common.update.title).waitFor();
 }
 
 defineScreenshots('alarms', [
@@ -76,6 +83,58 @@ defineScreenshots('alarms', [
     prepare: ({ phone, texts }) => phone.pressButton(texts.alarms.desk.resolve),
   },
   { name: 'offline-hubs', login: 'guard', path: '/incidents/offline-hubs', states: ['empty'] },
+  {
+    name: 'second-panic',
+    login: 'guard',
+    async path(town) {
+      await createPanic(town);
+      await createPanic(town);
+      await town.callApi('neighbour', 'POST', '/security/panic', {});
+      return '/more';
+    },
+    async prepare({ phone, texts }) {
+      const name = new RegExp(`${texts.alarms.types.panic} .*\\s12`);
+      await phone.page.getByRole('alertdialog').getByRole('button', { name }).click();
+      await phone.getText(texts.alarms.desk.stillUnanswered).waitFor();
+    },
+  },
+  {
+    name: 'walk-in-during-panic',
+    login: 'owner',
+    path: openAfter(createPanic, '/security'),
+    async prepare({ phone, town, texts }) {
+      const houseId = town.houseIds['12'];
+      await town.callApi('guard', 'POST', '/entry-requests', { houseId, guestName: 'Nova Poshta' });
+      await phone.getText(texts.entryRequests.prompt).waitFor();
+      await phone.getText(texts.alarms.progress.open).click({ trial: true });
+    },
+  },
+  {
+    name: 'offline-hubs-checked',
+    login: 'guard',
+    path: openAfter(
+      (town) =>
+        town.callApi('guard', 'POST', '/security/offline-hubs/resolve', { note: 'Power cut' }),
+      '/incidents/offline-hubs',
+    ),
+  },
+  { name: 'update-household', login: 'owner', path: '/more', prepare: showUpdateScreen },
+  {
+    name: 'update-guard',
+    login: 'guard',
+    path: openAfter(createAcknowledgedPanic, '/more'),
+    prepare: showUpdateScreen,
+  },
+  {
+    name: 'screen-crash',
+    login: 'owner',
+    path: '/more',
+    async prepare({ phone, texts }) {
+      await replaceHomeResponse(phone.page);
+      await phone.restartApp();
+      await phone.getText(texts.common.screenCrash.title).waitFor();
+    },
+  },
   { name: 'incident-manager', login: 'manager', path: openAcknowledgedPanic },
   { name: 'offline-hubs-manager', login: 'manager', path: '/incidents/offline-hubs' },
 ]);

@@ -8,6 +8,8 @@ import { useIsFocused } from 'expo-router';
 
 import { getRefreshDelay } from '@/services/freshness';
 
+import { useRecordScreenQuery } from './useScreenQueryHashes';
+
 // Constant for the phone, because TanStack Query restarts its timer when the interval changes.
 const EXPIRY_DELAY_MS = getRefreshDelay('town');
 // Applies while the phone's clock is ahead of the server's.
@@ -49,6 +51,7 @@ export function useScreenQuery<Response, Data = Response, Key extends QueryKey =
   listExpiries,
   ...options
 }: ScreenQueryOptions<Response, Data, Key>): UseQueryResult<Data> {
+  useRecordScreenQuery(options.queryKey);
   const isFocused = useIsFocused();
   return useQuery({
     refetchInterval: ({ state: { data, dataUpdatedAt, errorUpdatedAt } }) =>

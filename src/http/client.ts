@@ -1,6 +1,8 @@
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
+import Constants from 'expo-constants';
 
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
+import { useAppVersionStore } from '@/stores/useAppVersionStore';
 import { setServerReachable } from '@/stores/useConnectionStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 import { useSessionStore } from '@/stores/useSessionStore';
@@ -30,6 +32,7 @@ export function getRequestHeaders(): Record<string, string> {
   const token = getToken();
   return {
     'Accept-Language': usePreferencesStore.getState().language,
+    'App-Version': Constants.expoConfig?.version ?? '',
     ...(token && { Authorization: `Bearer ${token}` }),
   };
 }
@@ -87,6 +90,7 @@ export async function sendRequest<Result>(
   }
   setServerReachable(true);
   const { headers } = outcome.value;
+  useAppVersionStore.setState({ isUpdateRequired: headers['app-update-required'] === 'true' });
   const data = replaceUnknownEnumValues(`${config.method} ${config.url}`, outcome.value.data);
   if (data && headers['idempotent-replayed'] === 'true') {
     replayedResponses.add(data);

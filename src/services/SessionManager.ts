@@ -14,6 +14,7 @@ import { reportError, setCrashReportUser } from './crashReports';
 import { migrateDatabase } from './database';
 import { clearQueries, persistQueries, restoreQueries } from './queryCache';
 import { OfflineQueue } from './queue/OfflineQueue';
+import { watchUnsentPanic } from './queue/panicBackground';
 import { keepAwakeWhilePanicIsQueued } from './queue/panicWakeLock';
 import { connectSocket } from './socket';
 import type { Services, SqlDatabase } from './types';
@@ -24,6 +25,7 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 
 /** Starts and stops all that belongs to the signed-in user: cache, offline queue and socket. */
 export class SessionManager {
+  private static runningManager: SessionManager | undefined;
   queue: OfflineQueue | undefined;
   private stopFunctions: (() => void)[] = [];
 
@@ -53,6 +55,19 @@ export class SessionManager {
       await manager.startSession(JSON.parse(storedSession));
     }
     return manager;
+  }
+
+  /** The background task. It resumes the stored session if the system started the app for it. */
+  static async flushQueueInBackground(services: Services): Promise<void> {
+    if (SessionManager.runningManager) {
+      return SessionManager.runningManager.queue?.flushQueue();
+    }
+    const manager = await SessionManager.restoreSession(services);
+    if (!manager.queue) {
+      return services.background.setTaskEnabled(false);
+    }
+    await manager.queue.flushQueue();
+    manager.stopSession();
   }
 
   async signIn(credentials: SignInResponse): Promise<void> {
@@ -88,6 +103,9 @@ export class SessionManager {
   /** Stops background work and leaves stored data as it is. */
   stopSession(): void {
     this.stopFunctions.splice(0).forEach((stop) => stop());
+    if (SessionManager.runningManager === this) {
+      SessionManager.runningManager = undefined;
+    }
   }
 
   private async startSession({ token, user }: SignInResponse): Promise<void> {
@@ -96,11 +114,13 @@ export class SessionManager {
     queryClient.setQueryData<UserResponse>(PROFILE_QUERY_KEY, user, { updatedAt: 0 });
     await Promise.all([restoreQueries(this.database, user.id), queue.loadItems()]);
     this.queue = queue;
+    SessionManager.runningManager = this;
     setCrashReportUser(user.id);
     useSessionStore.setState({ session: { token, userId: user.id }, isRejected: false });
     this.stopFunctions = [
       () => queue.stopSending(),
       keepAwakeWhilePanicIsQueued(queue, this.services.deviceControl),
+      watchUnsentPanic(queue, this.services.background),
       persistQueries(this.database, user.id),
       connectSocket(this.services.apiUrl, token),
       useConnectionStore.subscribe((state) => state.isServerReachable && void queue.flushQueue()),

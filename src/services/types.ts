@@ -81,6 +81,24 @@ export interface DeviceControlService {
   startSiren(): () => void;
 }
 
+export interface CallNotification {
+  title: string;
+  body: string;
+  /** The label of the action that dials `phone`. */
+  callLabel: string;
+  phone: string;
+}
+
+/** What the app does while it is not on screen. */
+export interface BackgroundService {
+  /** Call it before the first render: the system may start the app for `runTask` alone. */
+  defineTask(runTask: () => Promise<void>): void;
+  /** While enabled, the system runs the task when it chooses to, and only with a network. */
+  setTaskEnabled(isEnabled: boolean): void;
+  /** Shows a silent local notification, or removes it if `notification` is null. */
+  setCallNotification(notification: CallNotification | null): void;
+}
+
 export interface PagerProps {
   onIndexChange: (index: number) => void;
   children: ReactElement[];
@@ -109,6 +127,7 @@ export interface Services {
   secureStorage: SecureStorage;
   openDatabase(): Promise<SqlDatabase>;
   push: PushService;
+  background: BackgroundService;
   files: FileService;
   sharing: SharingService;
   deviceControl: DeviceControlService;

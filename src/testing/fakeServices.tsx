@@ -44,6 +44,11 @@ export function createFakeServices() {
       isPermissionRefused: jest.fn().mockResolvedValue(false),
       onReceive: jest.fn().mockReturnValue(jest.fn()),
     },
+    background: {
+      defineTask: jest.fn(),
+      setTaskEnabled: jest.fn(),
+      setCallNotification: jest.fn(),
+    },
     files: {
       pickPhotos: jest.fn().mockResolvedValue([PHOTO]),
       takePhoto: jest.fn().mockResolvedValue([PHOTO]),

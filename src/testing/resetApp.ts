@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { queryClient } from '@/http/queryClient';
+import { useAppVersionStore } from '@/stores/useAppVersionStore';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useDialogStore } from '@/stores/useDialogStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
@@ -29,6 +30,7 @@ export async function resetApp(): Promise<void> {
   queryClient.clear();
   onlineManager.setOnline(true);
   resetApi();
+  useAppVersionStore.setState({ isUpdateRequired: false });
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useDialogStore.setState({ dialog: null });
   useSessionStore.setState(useSessionStore.getInitialState());

@@ -22,6 +22,8 @@ export function createIncident(
     resolvedByName: null,
     resolutionNote: null,
     falseAlarmAt: null,
+    repeatedAt: null,
+    isRepeatUnanswered: false,
     forwardedAt: null,
     contacts: [],
     ...overrides,

@@ -54,19 +54,22 @@ def resolve_incident(sample: SampleTown, incident: SecurityEvent, note: str) -> 
 
 def add_states(sample: SampleTown) -> None:
     hours_ago, mode, _login = MODE_CHANGES[0]
+    incident_ids = {
+        number: add_event(sample, number, SecurityEventType.OFFLINE, hours_ago).id
+        for number in OFFLINE_HOUSE_NUMBERS
+    }
     db.session.add_all(
         AlarmState(
             house_id=house.id,
             hub_id=house.alarm_hub_id,
             reported_mode=mode if number == "12" else AlarmMode.DISARMED,
             is_offline=number in OFFLINE_HOUSE_NUMBERS,
+            offline_incident_id=incident_ids.get(number),
             updated_at=get_past_instant(hours=hours_ago),
         )
         for number, house in sample.houses.items()
         if house.alarm_hub_id
     )
-    for number in OFFLINE_HOUSE_NUMBERS:
-        add_event(sample, number, SecurityEventType.OFFLINE, hours_ago)
 
 
 def add_mode_changes(sample: SampleTown) -> None:

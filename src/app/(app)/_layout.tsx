@@ -1,4 +1,10 @@
-export { SignedInLayout as default } from '@/components/layout/SignedInLayout';
+import { ScreenCrashFallback } from '@/components/layout/ScreenCrashFallback';
 
-// A screen opened by a link or a notification has the tabs behind it.
-export const unstable_settings = { anchor: '(tabs)' };
+export { SignedInLayout as default } from '@/components/layout/SignedInLayout';
+export { ScreenCrashFallback as ErrorBoundary };
+
+export const unstable_settings = {
+  // A screen opened by a link or a notification has the tabs behind it.
+  anchor: '(tabs)',
+  screenErrorBoundary: ScreenCrashFallback,
+};

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/actions/Button';
-import { useQueuedPanic } from '@/hooks/alarms/usePanic';
-import { useOfflineQueue } from '@/hooks/useOfflineQueue';
+import { useUnsentPanic } from '@/hooks/alarms/usePanic';
 import type { ActiveIncidentResponse } from '@/http/generated/api.schemas';
-import { showErrorToast } from '@/services/i18n';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 
 import { FalseAlarmButton } from './FalseAlarmButton';
 import { IncidentProgressCard } from './IncidentProgressCard';
+import { UnsentPanicCard } from './UnsentPanicCard';
 
 interface ActiveIncidentBannerProps {
   incident: ActiveIncidentResponse | null | undefined;
@@ -20,30 +18,13 @@ interface ActiveIncidentBannerProps {
 /** The household's queued panic, or else `incident`. It renders nothing without either. */
 export function ActiveIncidentBanner({ incident, isOutdated }: ActiveIncidentBannerProps) {
   const { t } = useTranslation();
-  const queue = useOfflineQueue();
-  const queuedPanic = useQueuedPanic();
+  const unsentPanic = useUnsentPanic();
   const isDisconnected = useConnectionStore(
     (state) => !state.isServerReachable || state.isSocketInterrupted,
   );
 
-  if (queuedPanic) {
-    return (
-      <IncidentProgressCard
-        type="panic"
-        at={queuedPanic.payload.pressedAt}
-        step="queued"
-        note={queuedPanic.failureMessage ?? undefined}
-      >
-        {!!queuedPanic.failureMessage && (
-          <Button
-            label={t('common.retry')}
-            variant="outline"
-            isCompact
-            onPress={() => void queue.retryItem(queuedPanic).catch(showErrorToast)}
-          />
-        )}
-      </IncidentProgressCard>
-    );
+  if (unsentPanic) {
+    return <UnsentPanicCard panic={unsentPanic} />;
   }
   if (!incident || incident.status === 'resolved') {
     return null;

@@ -4,9 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/actions/Button';
 import { useTown } from '@/hooks/towns/useTown';
-import { callPhone } from '@/services/phone';
-
-const EMERGENCY_PHONE = '112';
+import { callPhone, EMERGENCY_PHONE } from '@/services/phone';
 
 export function EmergencyCallButtons() {
   const { t } = useTranslation();

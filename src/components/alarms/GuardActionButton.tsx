@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/actions/Button';
-import { useAcknowledgeIncident } from '@/hooks/alarms/useIncidents';
+import { isUnanswered, useAcknowledgeIncident } from '@/hooks/alarms/useIncidents';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 
 import { ResolutionSheet } from './ResolutionSheet';
@@ -13,7 +13,7 @@ export function GuardActionButton({ incident }: { incident: SecurityEventRespons
   const acknowledgement = useAcknowledgeIncident(incident.id);
   const [isResolving, setIsResolving] = useState(false);
 
-  if (incident.status === 'open' && incident.type !== 'offline') {
+  if (isUnanswered(incident) && incident.type !== 'offline') {
     return (
       <Button
         label={t('alarms.desk.acknowledge')}

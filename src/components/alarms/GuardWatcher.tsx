@@ -1,11 +1,27 @@
+import { SilentErrorBoundary } from '@/components/ui/states/SilentErrorBoundary';
 import { useGuardWatcher } from '@/hooks/alarms/useGuardWatcher';
 
+import { IncidentBar } from './IncidentBar';
 import { IncidentOverlay } from './IncidentOverlay';
 
 /** Mounted once for a guard. It covers any screen while a panic or alarm is unanswered. */
 export function GuardWatcher() {
-  const { incidents, silenceIncidents } = useGuardWatcher();
+  const { incidents, isMinimized, restoreOverlay, silenceIncidents, silenceOpenedIncident } =
+    useGuardWatcher();
+  if (incidents.length === 0) {
+    return null;
+  }
   return (
-    incidents.length > 0 && <IncidentOverlay incidents={incidents} onSilence={silenceIncidents} />
+    <SilentErrorBoundary>
+      {isMinimized ? (
+        <IncidentBar incidents={incidents} onPress={restoreOverlay} />
+      ) : (
+        <IncidentOverlay
+          incidents={incidents}
+          onOpen={silenceOpenedIncident}
+          onSilence={silenceIncidents}
+        />
+      )}
+    </SilentErrorBoundary>
   );
 }

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/content/Card';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { TONE_COLORS } from '@/constants/theme';
+import { isUnanswered } from '@/hooks/alarms/useIncidents';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
@@ -31,7 +32,7 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
   const calendar = useCalendar();
   const isGuard = useUser().role === 'guard';
   const { icon, tone } = EVENT_APPEARANCE[incident.type];
-  const isUrgent = incident.status === 'open' && tone === 'danger';
+  const isUrgent = isUnanswered(incident) && tone === 'danger';
   const metaColor = isUrgent ? 'danger' : 'muted';
   // Re-renders, so that the age stays current.
   useNow();
@@ -60,8 +61,17 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
         </View>
         <Icon icon={ChevronRight} size={18} color={metaColor} />
       </Touchable>
-      {!!(incident.acknowledgedByName ?? incident.falseAlarmAt) && (
+      {!!(incident.repeatedAt ?? incident.acknowledgedByName ?? incident.falseAlarmAt) && (
         <View className="flex-row flex-wrap gap-2">
+          {!!incident.repeatedAt && (
+            <Badge
+              tone="warning"
+              label={joinMeta(
+                t('alarms.incident.repeated'),
+                calendar.formatTime(incident.repeatedAt),
+              )}
+            />
+          )}
           {!!incident.acknowledgedByName && (
             <Badge
               tone="info"

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/actions/Button';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Portal } from '@/components/ui/overlays/Portal';
+import { SilentErrorBoundary } from '@/components/ui/states/SilentErrorBoundary';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { closeDialog } from '@/stores/useDialogStore';
@@ -19,10 +20,11 @@ import { IncidentCard } from './IncidentCard';
 
 interface IncidentOverlayProps {
   incidents: SecurityEventResponse[];
+  onOpen: (incident: SecurityEventResponse) => void;
   onSilence: () => void;
 }
 
-export function IncidentOverlay({ incidents, onSilence }: IncidentOverlayProps) {
+export function IncidentOverlay({ incidents, onOpen, onSilence }: IncidentOverlayProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const announcement = incidents.map(formatIncidentTitle).join('. ');
@@ -63,7 +65,16 @@ export function IncidentOverlay({ incidents, onSilence }: IncidentOverlayProps) 
           </View>
           <DisconnectedNotice />
           {incidents.map((incident) => (
-            <IncidentCard key={incident.id} incident={incident} onOpen={onSilence} />
+            <SilentErrorBoundary
+              key={incident.id}
+              fallback={
+                <Text variant="heading" color="white" className="text-center">
+                  {formatIncidentTitle(incident)}
+                </Text>
+              }
+            >
+              <IncidentCard incident={incident} onOpen={() => onOpen(incident)} />
+            </SilentErrorBoundary>
           ))}
         </ScrollView>
         <Button

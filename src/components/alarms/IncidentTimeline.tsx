@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/lists/Row';
@@ -25,6 +26,7 @@ export function IncidentTimeline({ incident }: { incident: SecurityEventResponse
       name: incident.actorName,
     },
     { at: isPanic ? incident.receivedAt : null, icon: Inbox, title: t('alarms.incident.received') },
+    { at: incident.repeatedAt, icon: Repeat, title: t('alarms.incident.repeated') },
     { at: incident.forwardedAt, icon: Building, title: t('alarms.incident.forwarded') },
     {
       at: incident.acknowledgedAt,

@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useOfflineHubs } from '@/hooks/alarms/useIncidents';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';
+import { joinMeta } from '@/utils/text';
 
 import { ResolutionSheet } from './ResolutionSheet';
 
@@ -23,13 +24,14 @@ export function OfflineHubsScreen() {
   const query = useOfflineHubs();
   const [isResolving, setIsResolving] = useState(false);
   const hasHubs = !!query.data?.length;
+  const hasUnresolvedHubs = !!query.data?.some((incident) => !incident.resolved);
 
   return (
     <StackScreen
       title={t('alarms.offlineHubs.title')}
       footer={
         isGuard &&
-        hasHubs && (
+        hasUnresolvedHubs && (
           <Button
             label={t('alarms.offlineHubs.resolveAll')}
             requiresNetwork
@@ -46,7 +48,10 @@ export function OfflineHubsScreen() {
             icon={WifiOff}
             tone="warning"
             title={t('common.house', { number: incident.houseNumber })}
-            meta={calendar.formatDateTime(incident.at)}
+            meta={joinMeta(
+              calendar.formatDateTime(incident.at),
+              incident.resolved && t('alarms.offlineHubs.stillOffline'),
+            )}
             onPress={() => router.push(`/incidents/${incident.id}`)}
           />
         )}

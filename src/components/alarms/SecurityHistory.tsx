@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/states/EmptyState';
 import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useRefreshSecurity } from '@/hooks/alarms/useAlarm';
 import { useSecurityEvents } from '@/hooks/alarms/useIncidents';
-import { useQueuedPanic } from '@/hooks/alarms/usePanic';
+import { useUnsentPanic } from '@/hooks/alarms/usePanic';
 import { useUser } from '@/hooks/useSession';
 
 import { SecurityEventRow } from './SecurityEventRow';
@@ -19,11 +19,11 @@ export function SecurityHistory({ children }: { children: ReactNode }) {
   const scope = useUser().houseId ? 'household' : 'town';
   const query = useSecurityEvents(scope === 'town' ? { resolved: true } : {});
   const refreshSecurity = useRefreshSecurity();
-  const queuedPanic = useQueuedPanic();
+  const unsentPanic = useUnsentPanic();
   return (
     <PagedList
       query={query}
-      scrollToTopKey={queuedPanic?.clientId}
+      scrollToTopKey={unsentPanic?.item.clientId}
       onRefresh={refreshSecurity}
       header={
         <>

@@ -1,11 +1,11 @@
-import { isEmergency, useOpenIncidents } from '@/hooks/alarms/useIncidents';
+import { useOpenIncidents } from '@/hooks/alarms/useIncidents';
 
 import { DisconnectedNotice } from './DisconnectedNotice';
 import { IncidentCard } from './IncidentCard';
 
-/** For a guard: the unresolved panics and alarms, as siblings for a parent with a gap. */
+/** For a guard: the unresolved incidents except offline hubs, as siblings for a parent with a gap. */
 export function UrgentIncidentCards() {
-  const incidents = useOpenIncidents().data?.items.filter(isEmergency);
+  const incidents = useOpenIncidents().data?.items;
   return (
     <>
       <DisconnectedNotice />

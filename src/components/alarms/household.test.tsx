@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import { httpClient } from '@/http/client';
@@ -134,6 +135,22 @@ describe('alarm command', () => {
     expect(await screen.findByText('Armed')).toBeOnTheScreen();
   });
 
+  test('shows its timeout on the screen that the user has moved to', async () => {
+    await renderSecurity();
+    mockApi({
+      'POST /alarm/command': async () => {
+        await new Promise((resolve) => setTimeout(resolve, 15_000));
+        return createErrorReply(504, 'hub_timeout', 'Hub did not respond');
+      },
+    });
+    await pressButton('Night');
+
+    await act(async () => router.push('/posts/post-1'));
+    await advanceTime(15_100);
+
+    expect(screen.getByText('Hub did not respond')).toBeOnTheScreen();
+  });
+
   test('drops its timeout message when the hub reports late', async () => {
     await renderSecurity();
     mockApi({ 'POST /alarm/command': createErrorReply(504, 'hub_timeout', 'Hub did not respond') });
@@ -173,6 +190,17 @@ describe('panic', () => {
     await holdPanicButton(2000);
 
     expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+  });
+
+  test('can be marked false before it is sent', async () => {
+    await renderSecurity();
+    mockApi({ 'POST /security/panic': NETWORK_FAILURE });
+    await holdPanicButton(2000);
+
+    await pressButton('It’s a false alarm');
+    await pressButton('Report false alarm');
+
+    expect(await screen.findByText(/Marked as a false alarm/)).toBeOnTheScreen();
   });
 
   test('stays received when the connection drops right after delivery', async () => {

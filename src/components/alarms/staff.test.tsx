@@ -11,6 +11,7 @@ import { GuardWatcher } from './GuardWatcher';
 import { IncidentScreen } from './IncidentScreen';
 import { OfflineHubsScreen } from './OfflineHubsScreen';
 import { SecurityScreen } from './SecurityScreen';
+import { UrgentIncidentCards } from './UrgentIncidentCards';
 
 function mockOpenIncidents(incidents: SecurityEventResponse[], offlineHubs: object | null = null) {
   mockApi({
@@ -53,6 +54,43 @@ describe('guard watcher', () => {
     await advanceTime(10_000);
 
     expect(await screen.findByText('Alarm · House 47')).toBeOnTheScreen();
+  });
+
+  test('sounds an incident of an unknown type as an alarm', async () => {
+    const deviceControl = await renderWatcher([
+      Object.assign(createIncident(), { type: String('meteor') }),
+    ]);
+
+    expect(screen.getByText('Alarm · House 47')).toBeOnTheScreen();
+    expect(deviceControl.startSiren).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps sounding for the other house when the guard opens one', async () => {
+    const deviceControl = await renderWatcher([
+      createIncident(),
+      createIncident({ id: 'incident-2', houseNumber: '8' }),
+    ]);
+
+    await pressButton(/Panic · House\s47/);
+
+    expect(screen.getByRole('button', { name: /Panic · House\s8/ })).toBeOnTheScreen();
+    expect(deviceControl.startSiren.mock.results[0]?.value).not.toHaveBeenCalled();
+  });
+
+  test('sounds again when a silenced panic is pressed again', async () => {
+    const deviceControl = await renderWatcher([createIncident()]);
+    await pressButton('Silence and close');
+
+    mockOpenIncidents([
+      createIncident({
+        status: 'acknowledged',
+        repeatedAt: '2027-05-10T09:00:05Z',
+        isRepeatUnanswered: true,
+      }),
+    ]);
+    await advanceTime(10_100);
+
+    expect(deviceControl.startSiren).toHaveBeenCalledTimes(2);
   });
 
   test('sounds no siren for tampering', async () => {
@@ -110,6 +148,22 @@ describe('Alarms tab', () => {
 
     expect(await screen.findByText('300 hubs offline')).toBeOnTheScreen();
   });
+});
+
+test('Gate shows a card for tampering', async () => {
+  mockOpenIncidents([createIncident({ type: 'tamper' })]);
+  await renderScreen(UrgentIncidentCards, { role: 'guard' });
+
+  expect(await screen.findByText('Tampering · House 47')).toBeOnTheScreen();
+});
+
+test('a resolved hub that is still offline is listed without Resolve all', async () => {
+  const incident = createIncident({ type: 'offline', status: 'resolved', resolved: true });
+  mockApi({ 'GET /security/offline-hubs': createPage([incident]) });
+  await renderScreen(OfflineHubsScreen, { role: 'guard' });
+
+  expect(await screen.findByText(/Checked, still offline/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Resolve all' })).toBeNull();
 });
 
 test('a manager sees an open incident without the guard’s actions', async () => {

@@ -11,7 +11,10 @@ import { GuestHeading } from '@/components/passes/GuestHeading';
 import { IconButton } from '@/components/ui/actions/IconButton';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
-import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/constants/theme';
+import { getTabBarOffset } from '@/components/ui/screens/TabBar';
+import { FLOATING_SHADOW, MOTION_DURATION_MS, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useActiveIncident } from '@/hooks/alarms/useIncidents';
+import { useUnsentPanic } from '@/hooks/alarms/usePanic';
 import { useWaitingTime } from '@/hooks/entryRequests/useEntryRequests';
 import type { EntryRequestResponse } from '@/http/generated/api.schemas';
 
@@ -33,6 +36,13 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
   const { elapsedTime, hasExpiredOffline } = useWaitingTime(request);
   const [isApprovalDisabled, setIsApprovalDisabled] = useState(true);
   const title = t('entryRequests.prompt');
+  const unsentPanic = useUnsentPanic();
+  const activeIncident = useActiveIncident().data;
+  // An incident's status is at the top of Home and Security, and must stay visible.
+  const position =
+    unsentPanic || activeIncident
+      ? { bottom: getTabBarOffset(insets.bottom) + TAB_BAR_HEIGHT + SCREEN_MARGIN }
+      : { top: insets.top + SCREEN_MARGIN };
 
   useEffect(() => {
     const timer = setTimeout(() => setIsApprovalDisabled(false), APPROVAL_DELAY_MS);
@@ -53,7 +63,7 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
       style={{
         position: 'absolute',
-        top: insets.top + SCREEN_MARGIN,
+        ...position,
         left: insets.left + SCREEN_MARGIN,
         right: insets.right + SCREEN_MARGIN,
       }}

@@ -5,6 +5,7 @@ import { useAppStartup } from '@/hooks/useAppStartup';
 import { useSessionStore } from '@/stores/useSessionStore';
 
 import { AppProviders } from './AppProviders';
+import { EmergencyWatcher } from './EmergencyWatcher';
 import { UserProvider } from './UserProvider';
 
 export function RootLayout() {
@@ -25,6 +26,7 @@ export function RootLayout() {
               <Stack.Screen name="(auth)" />
             </Stack.Protected>
           </Stack>
+          {isSignedIn && <EmergencyWatcher />}
         </OverlayHost>
       </UserProvider>
     </AppProviders>

@@ -9,7 +9,6 @@ import Shield from 'lucide-react-native/icons/shield';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
-import { GuardWatcher } from '@/components/alarms/GuardWatcher';
 import { type Tab, TabBar } from '@/components/ui/screens/TabBar';
 import { canOpenScreen } from '@/domain/accounts/screenAccess';
 import { useUser } from '@/hooks/useSession';
@@ -32,25 +31,22 @@ export function TabsLayout() {
   const tabs = allTabs.filter(({ name }) => canOpenScreen(role, `(tabs)/${name}`));
 
   return (
-    <>
-      <Tabs
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => (
-          <RoleGuard routeName={`(tabs)/${route.name}`}>{children}</RoleGuard>
-        )}
-        tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-      >
-        {/* For a role without Home, `/` opens its first tab. */}
-        <Tabs.Protected guard={canOpenScreen(role, '(tabs)/index')}>
-          <Tabs.Screen name="index" />
-        </Tabs.Protected>
-        {tabs
-          .filter(({ name }) => name !== 'index')
-          .map(({ name }) => (
-            <Tabs.Screen key={name} name={name} />
-          ))}
-      </Tabs>
-      {role === 'guard' && <GuardWatcher />}
-    </>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <RoleGuard routeName={`(tabs)/${route.name}`}>{children}</RoleGuard>
+      )}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {/* For a role without Home, `/` opens its first tab. */}
+      <Tabs.Protected guard={canOpenScreen(role, '(tabs)/index')}>
+        <Tabs.Screen name="index" />
+      </Tabs.Protected>
+      {tabs
+        .filter(({ name }) => name !== 'index')
+        .map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+    </Tabs>
   );
 }

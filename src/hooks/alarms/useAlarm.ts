@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { getAlarmState, getSecurityOverview, sendAlarmCommand } from '@/http/gen
 import type { AlarmStateResponse, CommandMode } from '@/http/generated/api.schemas';
 import { invalidateResources, PERSISTED, queryClient } from '@/http/queryClient';
 import { getErrorMessage } from '@/services/i18n';
+import { showToast } from '@/stores/useToastStore';
 
 import { POLLING_OPTIONS } from './useFreshness';
 
@@ -38,6 +40,7 @@ export function useRefreshSecurity(): () => Promise<void> {
 export function useAlarmCommand(currentState: AlarmStateResponse | undefined) {
   const { t } = useTranslation();
   const { authenticateUser } = useServices();
+  const navigation = useNavigation();
   const [isAuthenticating, setIsAuthenticating] = useState(false);
   const [failure, setFailure] = useState<{ message: string; stateUpdatedAt?: string | null }>();
   const command = useApiMutation({
@@ -56,10 +59,14 @@ export function useAlarmCommand(currentState: AlarmStateResponse | undefined) {
   }
 
   function showFailure(error: unknown): void {
-    setFailureMessage(
-      error instanceof NetworkError ? t('alarms.hub.noAnswer') : getErrorMessage(error),
-    );
-    notificationAsync(NotificationFeedbackType.Error).catch(() => undefined);
+    const message =
+      error instanceof NetworkError ? t('alarms.hub.noAnswer') : getErrorMessage(error);
+    setFailureMessage(message);
+    if (navigation.isFocused()) {
+      notificationAsync(NotificationFeedbackType.Error).catch(() => undefined);
+    } else {
+      showToast(message, 'error');
+    }
   }
 
   async function sendCommand(mode: CommandMode): Promise<void> {

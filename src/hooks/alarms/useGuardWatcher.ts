@@ -1,22 +1,34 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
+import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { i18n } from '@/services/i18n';
 import { showToast } from '@/stores/useToastStore';
 
 import { useFreshness } from './useFreshness';
-import { isEmergency, useOpenIncidents } from './useIncidents';
+import { isEmergency, isUnanswered, useOpenIncidents } from './useIncidents';
+
+/** A repeated press changes the key, so a silenced panic sounds again. */
+function getAlertKey({ id, repeatedAt }: SecurityEventResponse): string {
+  return `${id}:${repeatedAt}`;
+}
 
 /** Keeps the screen awake, and sounds the siren while an emergency is unanswered and unsilenced. */
 export function useGuardWatcher() {
   const { deviceControl } = useServices();
+  const pathname = usePathname();
   const query = useOpenIncidents();
   const isDisconnected = useFreshness(query) === 'outdated';
-  const [silencedIds, setSilencedIds] = useState<string[]>([]);
+  const [silencedKeys, setSilencedKeys] = useState<string[]>([]);
+  const [opened, setOpened] = useState<{ incidentId: string; alertKeys: string[] }>();
   const incidents = (query.data?.items ?? []).filter(
     (incident) =>
-      isEmergency(incident) && incident.status === 'open' && !silencedIds.includes(incident.id),
+      isEmergency(incident) &&
+      isUnanswered(incident) &&
+      !silencedKeys.includes(getAlertKey(incident)),
   );
+  const alertKeys = incidents.map(getAlertKey);
   const hasIncidents = incidents.length > 0;
 
   useEffect(() => deviceControl.keepScreenAwake(), [deviceControl]);
@@ -32,6 +44,16 @@ export function useGuardWatcher() {
 
   return {
     incidents,
-    silenceIncidents: () => setSilencedIds([...silencedIds, ...incidents.map(({ id }) => id)]),
+    /** True while the guard reads the incident that they opened, until a new alert arrives. */
+    isMinimized:
+      !!opened &&
+      pathname === `/incidents/${opened.incidentId}` &&
+      alertKeys.every((key) => opened.alertKeys.includes(key)),
+    restoreOverlay: () => setOpened(undefined),
+    silenceIncidents: () => setSilencedKeys([...silencedKeys, ...alertKeys]),
+    silenceOpenedIncident(incident: SecurityEventResponse) {
+      setSilencedKeys([...silencedKeys, getAlertKey(incident)]);
+      setOpened({ incidentId: incident.id, alertKeys });
+    },
   };
 }

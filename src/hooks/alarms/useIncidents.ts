@@ -24,8 +24,14 @@ import { ACTIVE_INCIDENT_QUERY_KEY } from '@/services/queue/panicHandler';
 
 import { POLLING_OPTIONS } from './useFreshness';
 
+/** Names the exceptions, so that a new incident type sounds the siren by default. */
 export function isEmergency({ type }: SecurityEventResponse): boolean {
-  return type === 'panic' || type === 'alarm';
+  return type !== 'tamper' && type !== 'offline';
+}
+
+/** True until a guard responds, and again after a repeated press of Panic. */
+export function isUnanswered(incident: SecurityEventResponse): boolean {
+  return incident.status === 'open' || incident.isRepeatUnanswered;
 }
 
 export function canReportFalseAlarm(incident: SecurityEventResponse): boolean {

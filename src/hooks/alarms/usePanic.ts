@@ -8,6 +8,7 @@ import { isTemporaryError } from '@/http/errors';
 import { reportError } from '@/services/crashReports';
 import { i18n, showErrorToast } from '@/services/i18n';
 import { sendPanic } from '@/services/queue/panicHandler';
+import { findUnsentPanic, type UnsentPanic } from '@/services/queue/unsentPanic';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { showToast } from '@/stores/useToastStore';
 
@@ -15,8 +16,8 @@ export const PANIC_HOLD_MS = 2000;
 const HAPTIC_INTERVAL_MS = 250;
 const RETRY_INTERVAL_MS = 3000;
 
-export function useQueuedPanic() {
-  return useQueueItems('panic')[0];
+export function useUnsentPanic(): UnsentPanic | undefined {
+  return findUnsentPanic([...useQueueItems('panic'), ...useQueueItems('falseAlarm')]);
 }
 
 /** Retries from memory after a temporary error, showing each failure, until the user signs out. */

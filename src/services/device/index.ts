@@ -4,6 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Services } from '../types';
 import { authenticateUser } from './authentication';
+import { createBackgroundService } from './background';
 import { deviceControl, lockPortraitOrientation } from './deviceControl';
 import { files } from './files';
 import { Pager } from './Pager';
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Services {
       await openBrowserAsync(url);
     },
     push: createPushService(),
+    background: createBackgroundService(),
     files,
     sharing,
     deviceControl,

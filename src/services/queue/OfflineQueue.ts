@@ -7,6 +7,7 @@ import { reportError } from '../crashReports';
 import { getErrorMessage } from '../i18n';
 import type { Services, SqlDatabase } from '../types';
 import { QUEUE_HANDLERS } from './handlers';
+import { PANIC_CHANNEL } from './panicHandler';
 import type { QueueHandler, QueueItem, QueueKind, QueuePayloads } from './types';
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -15,7 +16,7 @@ const MAX_RETRY_DELAY_MS = 10_000;
 const SELECT_ITEMS = `
   SELECT client_id AS clientId, kind, channel, payload, created_at AS createdAt,
          failure_message AS failureMessage
-  FROM queue_items WHERE user_id = ? ORDER BY kind = 'panic' DESC, sequence`;
+  FROM queue_items WHERE user_id = ? ORDER BY channel = '${PANIC_CHANNEL}' DESC, sequence`;
 
 function getHandler<Kind extends QueueKind>(item: QueueItem<Kind>): QueueHandler<Kind> {
   return QUEUE_HANDLERS[item.kind];
@@ -27,7 +28,7 @@ function getHandler<Kind extends QueueKind>(item: QueueItem<Kind>): QueueHandler
  */
 export class OfflineQueue {
   readonly store = createStore<{ items: QueueItem[] }>(() => ({ items: [] }));
-  private readonly activeChannels = new Set<string>();
+  private readonly runningFlushes = new Map<string, Promise<void>>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private isStopped = false;
@@ -54,6 +55,13 @@ export class OfflineQueue {
     payload: QueuePayloads[Kind],
     clientId: string = randomUUID(),
   ): Promise<void> {
+    const { supersededKind } = QUEUE_HANDLERS[kind];
+    if (supersededKind) {
+      await this.database.runAsync('DELETE FROM queue_items WHERE user_id = ? AND kind = ?', [
+        this.userId,
+        supersededKind,
+      ]);
+    }
     await this.database.runAsync(
       `INSERT OR IGNORE INTO queue_items (user_id, client_id, kind, channel, payload, created_at)
        VALUES (?, ?, ?, ?, ?, ?)`,
@@ -81,6 +89,7 @@ export class OfflineQueue {
     await getHandler(item).releaseItem?.(item, this.services);
   }
 
+  /** Resolves once each channel is empty or has failed, also if its flush was already running. */
   async flushQueue(): Promise<void> {
     const channels = new Set(this.store.getState().items.map((item) => item.channel));
     await Promise.all([...channels].map((channel) => this.flushChannel(channel)));
@@ -99,10 +108,14 @@ export class OfflineQueue {
   }
 
   private async flushChannel(channel: string): Promise<void> {
-    if (this.activeChannels.has(channel)) {
-      return;
+    if (!this.runningFlushes.has(channel) && this.findNextItem(channel)) {
+      this.runningFlushes.set(channel, this.sendChannelItems(channel));
     }
-    this.activeChannels.add(channel);
+    await this.runningFlushes.get(channel);
+  }
+
+  /** Requires a sendable item in `channel`, so that its `finally` runs after the caller's `set`. */
+  private async sendChannelItems(channel: string): Promise<void> {
     try {
       for (let item = this.findNextItem(channel); item; item = this.findNextItem(channel)) {
         await this.sendItem(item);
@@ -113,7 +126,7 @@ export class OfflineQueue {
       }
       this.scheduleRetry();
     } finally {
-      this.activeChannels.delete(channel);
+      this.runningFlushes.delete(channel);
     }
   }
 

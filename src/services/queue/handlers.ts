@@ -1,3 +1,4 @@
+import { falseAlarmHandler } from './falseAlarmHandler';
 import { messageHandler } from './messageHandler';
 import { panicHandler } from './panicHandler';
 import { passEntryHandler } from './passEntryHandler';
@@ -6,5 +7,6 @@ import type { QueueHandler, QueueKind } from './types';
 export const QUEUE_HANDLERS: { [Kind in QueueKind]: QueueHandler<Kind> } = {
   message: messageHandler,
   panic: panicHandler,
+  falseAlarm: falseAlarmHandler,
   passEntry: passEntryHandler,
 };

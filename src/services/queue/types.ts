@@ -5,6 +5,7 @@ import type { Services } from '../types';
 export interface QueuePayloads {
   message: { requestId: string; text: string; attachments: LocalAttachment[] };
   panic: { pressedAt: string };
+  falseAlarm: { panicClientId: string; panic: QueuePayloads['panic'] };
   passEntry: {
     passId: string;
     enteredAt: string;
@@ -28,6 +29,8 @@ export interface QueueItem<Kind extends QueueKind = QueueKind> {
 
 export interface QueueHandler<Kind extends QueueKind> {
   getChannel(payload: QueuePayloads[Kind]): string;
+  /** A new item removes the queued items of this kind. */
+  supersededKind?: QueueKind;
   /** Resolves once the server has the item and the query cache shows it. */
   sendItem(item: QueueItem<Kind>, services: Services): Promise<void>;
   releaseItem?(item: QueueItem<Kind>, services: Services): Promise<void>;

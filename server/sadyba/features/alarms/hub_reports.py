@@ -55,6 +55,7 @@ def advance_state(house: House, occurred_at: datetime) -> AlarmState | None:
         state.hub_id = str(house.alarm_hub_id)
         state.reported_mode = AlarmMode.UNKNOWN
         state.is_offline = False
+        state.offline_incident_id = None
     elif occurred_at < state.updated_at:
         return None
     state.updated_at = occurred_at
@@ -113,6 +114,7 @@ def apply_mode(
         record_mode_change(house, mode, occurred_at, command_id)
     state.reported_mode = mode
     state.is_offline = False
+    state.offline_incident_id = None
     if incident := find_offline_incident(house):
         close_incident(incident)
 
@@ -122,8 +124,11 @@ def apply_offline(house: House, occurred_at: datetime) -> None:
     if state is None or state.is_offline:
         return
     state.is_offline = True
-    if find_offline_incident(house) is None:
-        open_incident(build_hub_event(house, SecurityEventType.OFFLINE, occurred_at))
+    incident = find_offline_incident(house)
+    if incident is None:
+        incident = build_hub_event(house, SecurityEventType.OFFLINE, occurred_at)
+        open_incident(incident)
+    state.offline_incident_id = incident.id
 
 
 def apply_detection(house: House, event_type: SecurityEventType, occurred_at: datetime) -> None:

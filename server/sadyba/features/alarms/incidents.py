@@ -9,7 +9,6 @@ from sqlalchemy import select
 
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
-from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError
 from sadyba.core.messaging.jobs import enqueue_job
@@ -20,13 +19,12 @@ from sadyba.features.alarms.announcements import (
     publish_incident_change,
     render_description,
 )
-from sadyba.features.alarms.models import SecurityEvent, SecurityEventSource, SecurityEventType
+from sadyba.features.alarms.models import SecurityEvent, SecurityEventType
 from sadyba.features.alarms.queries import (
     IS_OFFLINE_HUB,
     build_event_scope,
     match_open_incidents,
 )
-from sadyba.features.alarms.schemas import PanicCreate
 from sadyba.features.towns.models import Town
 
 FORWARD_EMERGENCY_JOB = "forward_emergency"
@@ -47,6 +45,10 @@ def open_incident(incident: SecurityEvent) -> None:
         incident.next_push_at = get_now() + PUSH_REPEAT_INTERVAL
         if db.session.get_one(Town, incident.town_id).security_company_url:
             enqueue_job(FORWARD_EMERGENCY_JOB, {"incident_id": str(incident.id)})
+    announce_incident(incident)
+
+
+def announce_incident(incident: SecurityEvent) -> None:
     render_body = partial(render_description, incident.type)
     # A power cut takes every hub offline at once, and a guard could miss a panic among the pushes.
     if incident.type is not SecurityEventType.OFFLINE:
@@ -60,37 +62,20 @@ def close_incident(
     incident.resolved_at = get_now()
     incident.resolved_by = guard_id
     incident.resolution_note = note
+    incident.is_repeat_unanswered = False
     incident.next_push_at = None
     publish_incident_change(incident)
 
 
-def create_panic(actor: Actor, fields: PanicCreate) -> UUID:
-    claim = claim_record_id(SecurityEvent, actor, fields.client_id)
-    if claim.is_retry:
-        return claim.record_id
-    now = get_now()
-    open_incident(
-        SecurityEvent(
-            id=claim.record_id,
-            town_id=actor.town_id,
-            house_id=actor.house_id,
-            household_id=actor.household_id,
-            type=SecurityEventType.PANIC,
-            source=SecurityEventSource.APP,
-            at=min(fields.pressed_at or now, now),
-            actor_id=actor.id,
-        )
-    )
-    return claim.record_id
-
-
 def acknowledge_incident(actor: Actor, incident_id: UUID) -> None:
-    """Record the first guard who responds. A repeat, or a resolved incident, changes nothing."""
+    """Answer the incident or its repeated press. Only the first guard who responds is recorded."""
     incident = load_incident(actor, incident_id, lock=True)
-    if incident.acknowledged_at or incident.resolved_at:
+    if incident.resolved_at or (incident.acknowledged_at and not incident.is_repeat_unanswered):
         return
-    incident.acknowledged_at = get_now()
-    incident.acknowledged_by = actor.id
+    if incident.acknowledged_at is None:
+        incident.acknowledged_at = get_now()
+        incident.acknowledged_by = actor.id
+    incident.is_repeat_unanswered = False
     incident.next_push_at = None
     publish_incident_change(incident)
     notify_household(incident, lambda: _("A guard is responding."))

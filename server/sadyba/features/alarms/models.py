@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, text
+from sqlalchemy import Computed, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.db.database import Base, HouseholdRecord
+from sadyba.core.db.database import Base, HouseholdRecord, Record
 
 
 class AlarmMode(StrEnum):
@@ -34,12 +34,21 @@ class AlarmState(Base):
     """The hub's newest report. It is void once the house has a hub other than `hub_id`."""
 
     __tablename__ = "alarm_states"
+    __table_args__ = (
+        Index(
+            None, "offline_incident_id", postgresql_where=text("offline_incident_id IS NOT NULL")
+        ),
+    )
 
     house_id: Mapped[UUID] = mapped_column(ForeignKey("houses.id"), primary_key=True)
     hub_id: Mapped[str]
     # Kept while the hub is offline, so that reconnecting in the same mode adds no history.
     reported_mode: Mapped[AlarmMode]
     is_offline: Mapped[bool]
+    # Set while the hub is offline, so that it stays listed after a guard resolves the incident.
+    offline_incident_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("security_events.id", ondelete="SET NULL")
+    )
     updated_at: Mapped[datetime]
 
 
@@ -86,6 +95,8 @@ class SecurityEvent(HouseholdRecord):
     resolution_note: Mapped[str | None]
     false_alarm_at: Mapped[datetime | None]
     forwarded_at: Mapped[datetime | None]
+    repeated_at: Mapped[datetime | None]
+    is_repeat_unanswered: Mapped[bool] = mapped_column(default=False, server_default=false())
     # The guards' notification, which is pushed again at `next_push_at`.
     notification_id: Mapped[UUID | None]
     next_push_at: Mapped[datetime | None]
@@ -99,3 +110,11 @@ class SecurityEvent(HouseholdRecord):
             persisted=True,
         )
     )
+
+
+class PanicRepeat(Record):
+    """A further press of an unresolved panic, stored so that its retry changes nothing."""
+
+    __tablename__ = "panic_repeats"
+
+    incident_id: Mapped[UUID] = mapped_column(ForeignKey("security_events.id", ondelete="CASCADE"))

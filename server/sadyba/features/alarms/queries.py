@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import ColumnElement, and_, case, func, select, union
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sadyba.core.access import HOUSEHOLD, Actor
@@ -28,6 +28,7 @@ from sadyba.features.towns.models import House, Town
 IS_OPEN = SecurityEvent.resolved_at.is_(None)
 IS_OFFLINE_HUB = SecurityEvent.priority == 0
 IS_URGENT = SecurityEvent.priority > 0
+IS_CURRENT_HUB = and_(AlarmState.house_id == House.id, AlarmState.hub_id == House.alarm_hub_id)
 
 INCIDENT_STATUS = case(
     (~IS_OPEN, IncidentStatus.RESOLVED.value),
@@ -38,6 +39,19 @@ INCIDENT_STATUS = case(
 
 def match_open_incidents(actor: Actor) -> ColumnElement[bool]:
     return and_(SecurityEvent.town_id == actor.town_id, IS_OPEN)
+
+
+def match_offline_hubs(actor: Actor) -> ColumnElement[bool]:
+    """Match the unresolved offline incidents, and the resolved ones whose hub is still offline."""
+    unresolved_ids = select(SecurityEvent.id).where(match_open_incidents(actor), IS_OFFLINE_HUB)
+    still_offline_ids = (
+        select(AlarmState.offline_incident_id)
+        .join(House, IS_CURRENT_HUB)
+        .where(House.town_id == actor.town_id, AlarmState.offline_incident_id.is_not(None))
+    )
+    return SecurityEvent.id.in_(
+        union(unresolved_ids.correlate(None), still_offline_ids.correlate(None))
+    )
 
 
 def select_active_incident(actor: Actor) -> ColumnElement[Any]:
@@ -58,7 +72,6 @@ def select_active_incident(actor: Actor) -> ColumnElement[Any]:
 def get_alarm_state(actor: Actor) -> AlarmStateResponse:
     mode = case((~AlarmState.is_offline, AlarmState.reported_mode), else_=AlarmMode.UNKNOWN.value)
     has_hub = and_(House.alarm_hub_id.is_not(None), Town.hub_gateway_url.is_not(None))
-    is_current_hub = and_(AlarmState.house_id == House.id, AlarmState.hub_id == House.alarm_hub_id)
     statement = (
         select(
             House.id.label("house_id"),
@@ -69,7 +82,7 @@ def get_alarm_state(actor: Actor) -> AlarmStateResponse:
             select_active_incident(actor).label("active_incident"),
         )
         .join_from(House, Town)
-        .outerjoin(AlarmState, is_current_hub)
+        .outerjoin(AlarmState, IS_CURRENT_HUB)
         .where(House.id == actor.house_id)
     )
     return fetch_one(AlarmStateResponse, statement)
@@ -106,6 +119,8 @@ def select_events(actor: Actor) -> AnySelect:
             select_user_name(SecurityEvent.resolved_by).label("resolved_by_name"),
             SecurityEvent.resolution_note,
             SecurityEvent.false_alarm_at,
+            SecurityEvent.repeated_at,
+            SecurityEvent.is_repeat_unanswered,
             SecurityEvent.forwarded_at,
         )
         .join_from(SecurityEvent, House, House.id == SecurityEvent.house_id)
@@ -137,7 +152,7 @@ def list_open_incidents(actor: Actor, query: PageQuery) -> OpenIncidentsResponse
     page = fetch_page(Page[SecurityEventResponse], statement, sort_keys, query)
     group = require_row(
         select(func.count().label("count"), func.min(SecurityEvent.at).label("since")).where(
-            match_open_incidents(actor), IS_OFFLINE_HUB
+            match_offline_hubs(actor)
         )
     )
     return OpenIncidentsResponse(
@@ -148,6 +163,6 @@ def list_open_incidents(actor: Actor, query: PageQuery) -> OpenIncidentsResponse
 
 
 def list_offline_hubs(actor: Actor, query: PageQuery) -> Page[SecurityEventResponse]:
-    statement = select_events(actor).where(IS_OPEN, IS_OFFLINE_HUB)
+    statement = select_events(actor).where(match_offline_hubs(actor))
     sort_keys: SortKeys = [SecurityEvent.created_at, SecurityEvent.id]
     return fetch_page(Page[SecurityEventResponse], statement, sort_keys, query)

@@ -5,7 +5,7 @@ from flask import request
 from sadyba.core.access import COMMUNITY, GUARDS, HOUSEHOLD, MANAGERS, Actor, Anonymous
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
-from sadyba.features.alarms import incidents, operations, queries
+from sadyba.features.alarms import incidents, operations, panics, queries
 from sadyba.features.alarms.incidents import load_incident
 from sadyba.features.alarms.schemas import (
     AlarmCommandCreate,
@@ -42,7 +42,8 @@ def send_alarm_command(actor: Actor, json: AlarmCommandCreate) -> AlarmStateResp
 
 @routes.post("/security/panic", access=HOUSEHOLD, status=201, is_rate_limited=False)
 def create_panic(actor: Actor, json: PanicCreate) -> SecurityEventResponse:
-    return queries.get_event(actor, incidents.create_panic(actor, json))
+    """A press while the same person's panic is unresolved alerts again and returns that panic."""
+    return queries.get_event(actor, panics.create_panic(actor, json))
 
 
 @routes.get("/security/events", access=READERS)
@@ -86,6 +87,7 @@ def list_open_incidents(actor: Actor, query: PageQuery) -> OpenIncidentsResponse
 
 @routes.get("/security/offline-hubs", access=STAFF)
 def list_offline_hubs(actor: Actor, query: PageQuery) -> Page[SecurityEventResponse]:
+    """The incident of each hub that is offline, also if a guard has resolved it."""
     return queries.list_offline_hubs(actor, query)
 
 

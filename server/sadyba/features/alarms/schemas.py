@@ -101,6 +101,8 @@ class SecurityEventResponse(Schema):
     resolved_by_name: str | None
     resolution_note: str | None
     false_alarm_at: datetime | None
+    repeated_at: datetime | None = Field(description="When Panic was last pressed again.")
+    is_repeat_unanswered: bool = Field(description="No guard has responded since `repeatedAt`.")
     forwarded_at: datetime | None = Field(description="When the security company accepted it.")
     contacts: list[IncidentContactResponse] = Field(
         default_factory=list,

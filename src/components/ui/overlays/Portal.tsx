@@ -1,4 +1,5 @@
-import { type ReactNode, useId, useLayoutEffect } from 'react';
+import { type ReactNode, useId, useLayoutEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { removePortal, setPortal } from '@/stores/usePortalStore';
 
@@ -11,7 +12,19 @@ import { removePortal, setPortal } from '@/stores/usePortalStore';
  */
 export function Portal({ children }: { children: ReactNode }) {
   const id = useId();
-  useLayoutEffect(() => setPortal(id, children), [id, children]);
+  const [failure, setFailure] = useState<{ error: unknown }>();
+  useLayoutEffect(() => {
+    setPortal(
+      id,
+      <ErrorBoundary fallback={null} onError={(error) => setFailure({ error })}>
+        {children}
+      </ErrorBoundary>,
+    );
+  }, [id, children]);
   useLayoutEffect(() => () => removePortal(id), [id]);
+  // The outlet is outside every screen, so the owner's error boundary must get the error from here.
+  if (failure) {
+    throw failure.error;
+  }
   return null;
 }
