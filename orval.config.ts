@@ -1,6 +1,7 @@
 import { defineConfig } from 'orval';
 
 import { widenResponseEnums, writeResponseIndex } from './dev/codegen/responseEnums';
+import { writeRouteResponses } from './dev/codegen/routeResponses';
 
 const input = { target: 'server/openapi.json' };
 
@@ -8,8 +9,10 @@ export default defineConfig({
   api: {
     input: { ...input, override: { transformer: widenResponseEnums } },
     hooks: {
-      afterAllFilesWrite: () =>
-        writeResponseIndex(input.target, 'src/http/generated/responseIndex.ts'),
+      afterAllFilesWrite: () => {
+        writeResponseIndex(input.target, 'src/http/generated/responseIndex.ts');
+        writeRouteResponses(input.target, 'src/http/generated/routeResponses.ts');
+      },
     },
     output: {
       target: 'src/http/generated/api.ts',

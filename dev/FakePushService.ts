@@ -30,7 +30,7 @@ export class FakePushService implements PushService {
     return token;
   }
 
-  /** Keeps the token, as a phone usually does. */
+  /** A no-op: the token stays valid after a sign-out, as it usually does on a device. */
   async unregister(): Promise<void> {
     console.info('[device] unregisterPush');
   }

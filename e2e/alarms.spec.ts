@@ -9,20 +9,24 @@ function getHeading(phone: Phone, name: string) {
   return phone.page.getByRole('heading', { name, exact: true });
 }
 
-test('acceptance check 9: alarm timeout', async ({ openApp, town }) => {
-  await town.callApi('owner', 'POST', '/alarm/command', { mode: 'disarmed' });
-  await controlStandIn(`/hub-gateway/${town.id}/behaviour`, { behaviour: 'silent' });
-  const phone = await openApp('owner', '/security');
-  await expect(getHeading(phone, 'Disarmed')).toBeVisible();
+test(
+  'arming times out on a silent hub and leaves the mode unchanged',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    await town.callApi('owner', 'POST', '/alarm/command', { mode: 'disarmed' });
+    await controlStandIn(`/hub-gateway/${town.id}/behaviour`, { behaviour: 'silent' });
+    const phone = await openApp('owner', '/security');
+    await expect(getHeading(phone, 'Disarmed')).toBeVisible();
 
-  const startedAt = Date.now();
-  await phone.pressButton('Arm');
-  await expect(getHeading(phone, 'Sending…')).toBeVisible();
+    const startedAt = Date.now();
+    await phone.pressButton('Arm');
+    await expect(getHeading(phone, 'Sending…')).toBeVisible();
 
-  await expect(phone.getText('Hub did not respond')).toBeVisible({ timeout: 40_000 });
-  expect(Date.now() - startedAt).toBeGreaterThanOrEqual(15_000);
-  await expect(getHeading(phone, 'Disarmed')).toBeVisible();
-});
+    await expect(phone.getText('Hub did not respond')).toBeVisible({ timeout: 40_000 });
+    expect(Date.now() - startedAt).toBeGreaterThanOrEqual(15_000);
+    await expect(getHeading(phone, 'Disarmed')).toBeVisible();
+  },
+);
 
 test('a confirmed command reaches another member’s phone', async ({ openApp }) => {
   const owner = await openApp('owner', '/security');

@@ -14,25 +14,29 @@ function createBill(town: Town, utility = 'gas', amount = 35810) {
   });
 }
 
-test('acceptance check 4: bill payment', async ({ openApp, town }) => {
-  const bill = await createBill(town);
-  const phone = await openApp('resident', '/bills');
-  await phone.pressButton(/Gas.*Unpaid/);
+test(
+  'a bill is pending until the provider confirms its payment',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    const bill = await createBill(town);
+    const phone = await openApp('resident', '/bills');
+    await phone.pressButton(/Gas.*Unpaid/);
 
-  const paymentPage = await phone.openBrowserPage(/^Pay 358,10/);
-  await expect(phone.page.getByRole('button', { name: 'Pay again' })).toBeVisible();
-  expect(await town.callApi('resident', 'GET', `/bills/${bill.id}`)).toMatchObject({
-    status: 'pending',
-    paidAt: null,
-  });
-  await paymentPage.getByRole('button', { name: 'Pay', exact: true }).click();
+    const paymentPage = await phone.openBrowserPage(/^Pay 358,10/);
+    await expect(phone.page.getByRole('button', { name: 'Pay again' })).toBeVisible();
+    expect(await town.callApi('resident', 'GET', `/bills/${bill.id}`)).toMatchObject({
+      status: 'pending',
+      paidAt: null,
+    });
+    await paymentPage.getByRole('button', { name: 'Pay', exact: true }).click();
 
-  await expect(phone.getButton('View confirmation')).toBeVisible();
-  expect(await town.callApi('resident', 'GET', `/bills/${bill.id}`)).toMatchObject({
-    status: 'paid',
-    paidAt: expect.any(String),
-  });
-});
+    await expect(phone.getButton('View confirmation')).toBeVisible();
+    expect(await town.callApi('resident', 'GET', `/bills/${bill.id}`)).toMatchObject({
+      status: 'paid',
+      paidAt: expect.any(String),
+    });
+  },
+);
 
 test('everything due is paid in two taps from Home', async ({ openApp, town }) => {
   await createBill(town);

@@ -25,22 +25,26 @@ function selectBookingDay(phone: Phone): Promise<void> {
   return phone.selectChoice(new RegExp(`^${EVENING.format('D MMMM')}`));
 }
 
-test('acceptance check 6: booking clash', async ({ openApp, town }) => {
-  const facilityId = await createCourt(town);
-  const owner = await openApp('owner', '/bookings');
-  const neighbour = await openApp('neighbour', '/bookings');
-  await selectBookingDay(neighbour);
+test(
+  'a booked slot is shown as taken and cannot be booked again',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    const facilityId = await createCourt(town);
+    const owner = await openApp('owner', '/bookings');
+    const neighbour = await openApp('neighbour', '/bookings');
+    await selectBookingDay(neighbour);
 
-  await selectBookingDay(owner);
-  await owner.selectChoice('18:00');
-  await owner.pressButton(/^Book .+, 18:00–19:00$/);
+    await selectBookingDay(owner);
+    await owner.selectChoice('18:00');
+    await owner.pressButton(/^Book .+, 18:00–19:00$/);
 
-  await expect(owner.page.getByRole('radio', { name: '18:00, Yours' })).toBeVisible();
-  await expect(neighbour.page.getByRole('radio', { name: '18:00, Taken' })).toBeDisabled();
-  const forcedResponse = await requestEveningSlot(town, 'neighbour', facilityId);
-  expect(forcedResponse.status()).toBe(409);
-  expect(await forcedResponse.json()).toMatchObject({ code: 'slot_taken' });
-});
+    await expect(owner.page.getByRole('radio', { name: '18:00, Yours' })).toBeVisible();
+    await expect(neighbour.page.getByRole('radio', { name: '18:00, Taken' })).toBeDisabled();
+    const forcedResponse = await requestEveningSlot(town, 'neighbour', facilityId);
+    expect(forcedResponse.status()).toBe(409);
+    expect(await forcedResponse.json()).toMatchObject({ code: 'slot_taken' });
+  },
+);
 
 test('a booking takes 3 taps from Home', async ({ openApp, town }) => {
   await createCourt(town);

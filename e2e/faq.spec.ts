@@ -2,27 +2,31 @@ import { expect, test } from './support/fixtures';
 
 test.use({ townOptions: { language: 'en', features: ['faq'] } });
 
-test('acceptance check 11: language switch', async ({ openApp, town }) => {
-  await town.callApi('owner', 'PATCH', '/me', { language: 'uk' });
-  const phone = await openApp('owner', '/more');
-  await phone.pressButton('Питання й відповіді');
-  await expect(phone.getText('Коли вивозять сміття?')).toBeVisible();
-  await phone.pressButton('Назад');
+test(
+  'switching the language translates the screens and the FAQ',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    await town.callApi('owner', 'PATCH', '/me', { language: 'uk' });
+    const phone = await openApp('owner', '/more');
+    await phone.pressButton('Питання й відповіді');
+    await expect(phone.getText('Коли вивозять сміття?')).toBeVisible();
+    await phone.pressButton('Назад');
 
-  await phone.pressButton(/^Мова/);
-  await phone.selectChoice('English');
+    await phone.pressButton(/^Мова/);
+    await phone.selectChoice('English');
 
-  await phone.pressButton('Questions and answers');
-  await phone.pressButton('When is waste collected?');
-  await expect(phone.getText(/^On Tuesdays and Saturdays/)).toBeVisible();
-  await phone.pressButton('Back');
-  for (const tabName of ['Services', 'Security', 'Bookings', 'More', 'Feed']) {
-    await phone.selectTab(tabName);
-    await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    // The pattern needs 3 letters, since a house number such as 12А has one.
-    await expect(phone.getText(/[а-яіїєґ]{3}/i)).toHaveCount(0);
-  }
-});
+    await phone.pressButton('Questions and answers');
+    await phone.pressButton('When is waste collected?');
+    await expect(phone.getText(/^On Tuesdays and Saturdays/)).toBeVisible();
+    await phone.pressButton('Back');
+    for (const tabName of ['Services', 'Security', 'Bookings', 'More', 'Feed']) {
+      await phone.selectTab(tabName);
+      await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      // The pattern needs 3 letters, since a house number such as 12А has one.
+      await expect(phone.getText(/[а-яіїєґ]{3}/i)).toHaveCount(0);
+    }
+  },
+);
 
 test('the FAQ is searchable offline after a cold start', async ({ openApp }) => {
   const phone = await openApp('guard', '/faq');

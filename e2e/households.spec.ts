@@ -14,21 +14,25 @@ async function readInviteCode(phone: Phone): Promise<string> {
   return code;
 }
 
-test('acceptance check 1: sign-in with an invite', async ({ openApp, town }) => {
-  const manager = await openApp('manager', `/houses/${town.houseIds['12']}`);
-  await manager.pressButton('Invite a resident');
-  const inviteCode = await readInviteCode(manager);
+test(
+  'a sign-in with an invite joins its house and uses up the invite',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    const manager = await openApp('manager', `/houses/${town.houseIds['12']}`);
+    await manager.pressButton('Invite a resident');
+    const inviteCode = await readInviteCode(manager);
 
-  const phone = await openApp(null);
-  await phone.pressButton('Continue with e-mail');
-  await joinTown(phone, { email: `taras@${town.emailDomain}`, name: 'Taras Koval', inviteCode });
+    const phone = await openApp(null);
+    await phone.pressButton('Continue with e-mail');
+    await joinTown(phone, { email: `taras@${town.emailDomain}`, name: 'Taras Koval', inviteCode });
 
-  await expect(phone.getText(/House 12/)).toBeVisible();
-  await expect(manager.getText('Resident · Used by Taras Koval')).toBeVisible();
-  expect(await town.listItems('manager', '/invites')).toMatchObject([
-    { usedBy: expect.any(String) },
-  ]);
-});
+    await expect(phone.getText(/House 12/)).toBeVisible();
+    await expect(manager.getText('Resident · Used by Taras Koval')).toBeVisible();
+    expect(await town.listItems('manager', '/invites')).toMatchObject([
+      { usedBy: expect.any(String) },
+    ]);
+  },
+);
 
 test('the buyer of a house sees none of the previous household', async ({ openApp, town }) => {
   await town.callApi('owner', 'POST', '/requests', {

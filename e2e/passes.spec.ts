@@ -28,7 +28,7 @@ async function restartOffline(guard: Phone): Promise<void> {
   await guard.restartApp('/gate');
 }
 
-test('acceptance check 8: one-time pass', async ({ openApp, town }) => {
+test('a one-time pass admits only once', { tag: '@acceptance' }, async ({ openApp, town }) => {
   const owner = await openApp('owner', '/passes/new');
   await owner.getInput('Guest’s name').fill('Taras Melnyk');
   await owner.pressButton('Create pass');
@@ -47,27 +47,31 @@ test('acceptance check 8: one-time pass', async ({ openApp, town }) => {
   expect(await response.json()).toMatchObject({ code: 'pass_used' });
 });
 
-test('acceptance check 10: offline behaviour', async ({ openApp, town }) => {
-  await createPass(town);
-  const facility = { name: 'Tennis court', slotMinutes: 60, openFrom: '08:00', openTo: '20:00' };
-  await town.callApi('manager', 'POST', '/facilities', facility);
-  const phone = await openApp('owner', '/passes');
-  await expect(phone.getText('Taras Melnyk')).toBeVisible();
-  await phone.restartApp('/bookings');
-  await phone.page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(3).click();
-  await phone.selectChoice('18:00');
-  const bookButton = phone.getButton(/^Book .+18:00/);
-  await expect(bookButton).toBeEnabled();
+test(
+  'offline, a pass shows its QR code and booking is disabled',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    await createPass(town);
+    const facility = { name: 'Tennis court', slotMinutes: 60, openFrom: '08:00', openTo: '20:00' };
+    await town.callApi('manager', 'POST', '/facilities', facility);
+    const phone = await openApp('owner', '/passes');
+    await expect(phone.getText('Taras Melnyk')).toBeVisible();
+    await phone.restartApp('/bookings');
+    await phone.page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(3).click();
+    await phone.selectChoice('18:00');
+    const bookButton = phone.getButton(/^Book .+18:00/);
+    await expect(bookButton).toBeEnabled();
 
-  await phone.setOffline(true);
-  await expect(bookButton).toBeDisabled();
-  await expect(phone.getText(/You’re offline/)).toBeVisible();
+    await phone.setOffline(true);
+    await expect(bookButton).toBeDisabled();
+    await expect(phone.getText(/You’re offline/)).toBeVisible();
 
-  await phone.restartApp('/passes');
-  await phone.pressButton(/Taras Melnyk/);
-  await expect(phone.page.getByRole('img', { name: 'QR code of the pass' })).toBeVisible();
-  await expect(phone.getText('You’re offline. This pass still works.')).toBeVisible();
-});
+    await phone.restartApp('/passes');
+    await phone.pressButton(/Taras Melnyk/);
+    await expect(phone.page.getByRole('img', { name: 'QR code of the pass' })).toBeVisible();
+    await expect(phone.getText('You’re offline. This pass still works.')).toBeVisible();
+  },
+);
 
 test('a guest pass is shared in three taps from Home', async ({ openApp }) => {
   const phone = await openApp('resident');

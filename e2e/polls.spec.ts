@@ -16,25 +16,29 @@ function createOpenPoll(town: Town, settings: { perHouse?: boolean; liveResults?
   });
 }
 
-test('acceptance check 3: per-house vote', async ({ openApp, town }) => {
-  const poll = await createOpenPoll(town, { perHouse: true, liveResults: true });
-  const member = await openApp('resident', `/polls/${poll.id}`);
-  await expect(member.getButton('Vote')).toBeDisabled();
-  await expect(member.getText('Only the owner votes for the house in this poll.')).toBeVisible();
+test(
+  'only the owner votes in a per-house poll, and a changed vote counts once',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    const poll = await createOpenPoll(town, { perHouse: true, liveResults: true });
+    const member = await openApp('resident', `/polls/${poll.id}`);
+    await expect(member.getButton('Vote')).toBeDisabled();
+    await expect(member.getText('Only the owner votes for the house in this poll.')).toBeVisible();
 
-  const owner = await openApp('owner', `/polls/${poll.id}`);
-  await owner.selectChoice(/A playground/);
-  await owner.pressButton('Vote');
-  await owner.pressButton('Change vote');
-  await owner.selectChoice(/A pier/);
-  await owner.pressButton('Save new vote');
-  await expect(owner.getButton('Change vote')).toBeVisible();
+    const owner = await openApp('owner', `/polls/${poll.id}`);
+    await owner.selectChoice(/A playground/);
+    await owner.pressButton('Vote');
+    await owner.pressButton('Change vote');
+    await owner.selectChoice(/A pier/);
+    await owner.pressButton('Save new vote');
+    await expect(owner.getButton('Change vote')).toBeVisible();
 
-  expect(await town.callApi('manager', 'GET', `/polls/${poll.id}`)).toMatchObject({
-    voteCount: 1,
-    options: [{ voteCount: 0 }, { voteCount: 1 }],
-  });
-});
+    expect(await town.callApi('manager', 'GET', `/polls/${poll.id}`)).toMatchObject({
+      voteCount: 1,
+      options: [{ voteCount: 0 }, { voteCount: 1 }],
+    });
+  },
+);
 
 test('a draft reaches residents once the manager opens it', async ({ openApp }) => {
   const resident = await openApp('resident', '/polls');

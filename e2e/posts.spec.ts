@@ -2,28 +2,32 @@ import { createPhoto, expect, test } from './support/fixtures';
 
 test.use({ townOptions: { language: 'en', features: [] } });
 
-test('acceptance check 2: resident post', async ({ openApp }) => {
-  const author = await openApp('resident');
-  const neighbour = await openApp('neighbour');
-  await neighbour.selectChoice('Residents');
+test(
+  "a resident's post with photos appears in the feed until a manager hides it",
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const author = await openApp('resident');
+    const neighbour = await openApp('neighbour');
+    await neighbour.selectChoice('Residents');
 
-  await author.pressButton('New post');
-  await author.getInput('Title').fill('Apples to give away');
-  await author.getInput('Text').fill('Two crates by our gate.');
-  await author.pressButton('Attach');
-  await author.pickFiles('Choose from gallery', [createPhoto('one.png'), createPhoto('two.png')]);
-  await author.pressButton('Publish');
-  await expect(neighbour.getText('Apples to give away')).toBeVisible();
+    await author.pressButton('New post');
+    await author.getInput('Title').fill('Apples to give away');
+    await author.getInput('Text').fill('Two crates by our gate.');
+    await author.pressButton('Attach');
+    await author.pickFiles('Choose from gallery', [createPhoto('one.png'), createPhoto('two.png')]);
+    await author.pressButton('Publish');
+    await expect(neighbour.getText('Apples to give away')).toBeVisible();
 
-  const manager = await openApp('manager');
-  await manager.pressButton(/Apples to give away/);
-  await expect(manager.getText('1 / 2')).toBeVisible();
-  await manager.pressButton('Actions');
-  await manager.pressButton('Hide from residents');
+    const manager = await openApp('manager');
+    await manager.pressButton(/Apples to give away/);
+    await expect(manager.getText('1 / 2')).toBeVisible();
+    await manager.pressButton('Actions');
+    await manager.pressButton('Hide from residents');
 
-  await expect(neighbour.getText('No news yet')).toBeVisible();
-  await expect(author.getButton(/Hidden.*Apples to give away/)).toBeVisible();
-});
+    await expect(neighbour.getText('No news yet')).toBeVisible();
+    await expect(author.getButton(/Hidden.*Apples to give away/)).toBeVisible();
+  },
+);
 
 test('an edit after a lost reply is offered as a second post', async ({ openApp, town }) => {
   const phone = await openApp('owner', '/posts/new');

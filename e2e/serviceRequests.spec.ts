@@ -35,25 +35,29 @@ async function sendMessage(phone: Phone, text: string): Promise<void> {
   await expect(phone.getText(text)).toBeVisible();
 }
 
-test('acceptance check 5: request attachments', async ({ openApp }) => {
-  const phone = await openApp('owner', '/requests/new');
-  await phone.getInput('What happened?').fill(DESCRIPTION);
+test(
+  "a request's PDF opens from the chat, and an oversized file is rejected",
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const phone = await openApp('owner', '/requests/new');
+    await phone.getInput('What happened?').fill(DESCRIPTION);
 
-  await attachPdf(phone, createPdf('Scan.pdf', 20 * 2 ** 20));
-  await expect(phone.getText('“Scan.pdf” is too large. The limit is 15 MB.')).toBeVisible();
+    await attachPdf(phone, createPdf('Scan.pdf', 20 * 2 ** 20));
+    await expect(phone.getText('“Scan.pdf” is too large. The limit is 15 MB.')).toBeVisible();
 
-  await attachPdf(phone, createPdf(PDF_NAME));
-  await phone.pressButton('Send request');
-  await phone.pressButton(/Акт №5\.pdf PDF/);
+    await attachPdf(phone, createPdf(PDF_NAME));
+    await phone.pressButton('Send request');
+    await phone.pressButton(/Акт №5\.pdf PDF/);
 
-  await expect(phone.page.getByRole('heading', { name: PDF_NAME })).toBeVisible();
-  const viewerSource = await phone.page.getByTitle('PDF').getAttribute('src');
-  const downloadedContent = await phone.page.evaluate(
-    async (url) => (await fetch(url)).text(),
-    String(viewerSource),
-  );
-  expect(downloadedContent).toBe(PDF_CONTENT);
-});
+    await expect(phone.page.getByRole('heading', { name: PDF_NAME })).toBeVisible();
+    const viewerSource = await phone.page.getByTitle('PDF').getAttribute('src');
+    const downloadedContent = await phone.page.evaluate(
+      async (url) => (await fetch(url)).text(),
+      String(viewerSource),
+    );
+    expect(downloadedContent).toBe(PDF_CONTENT);
+  },
+);
 
 test('a request with a PDF is resolved in a live chat', async ({ openApp }) => {
   const manager = await openApp('manager', '/requests');

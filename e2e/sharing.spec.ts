@@ -21,22 +21,26 @@ async function openBorrowForm(phone: Phone): Promise<void> {
   await phone.pressButton('Borrow');
 }
 
-test('acceptance check 7: borrow limit', async ({ openApp, town }) => {
-  const itemId = await createVan(town);
-  const end = START.clone().add(80, 'hours');
-  const phone = await openApp('owner', '/sharing');
+test(
+  'a borrow longer than 72 hours is rejected',
+  { tag: '@acceptance' },
+  async ({ openApp, town }) => {
+    const itemId = await createVan(town);
+    const end = START.clone().add(80, 'hours');
+    const phone = await openApp('owner', '/sharing');
 
-  await openBorrowForm(phone);
-  await phone.pressButton(/^Until: /);
-  await phone.page.getByRole('dialog').getByText(end.format('D'), { exact: true }).click();
-  await phone.page.getByLabel('Until, time').selectOption(end.format('HH:mm'));
-  await phone.pressButton('Send request');
+    await openBorrowForm(phone);
+    await phone.pressButton(/^Until: /);
+    await phone.page.getByRole('dialog').getByText(end.format('D'), { exact: true }).click();
+    await phone.page.getByLabel('Until, time').selectOption(end.format('HH:mm'));
+    await phone.pressButton('Send request');
 
-  await expect(phone.getText('You can borrow for at most 72 hours.')).toBeVisible();
-  const forcedBorrow = { itemId, start: START.toISOString(), end: end.toISOString() };
-  const forcedResponse = await town.sendRequest('owner', 'POST', '/borrows', forcedBorrow);
-  expect(await forcedResponse.json()).toMatchObject({ code: 'borrow_too_long' });
-});
+    await expect(phone.getText('You can borrow for at most 72 hours.')).toBeVisible();
+    const forcedBorrow = { itemId, start: START.toISOString(), end: end.toISOString() };
+    const forcedResponse = await town.sendRequest('owner', 'POST', '/borrows', forcedBorrow);
+    expect(await forcedResponse.json()).toMatchObject({ code: 'borrow_too_long' });
+  },
+);
 
 test('a borrow is requested, approved and returned', async ({ openApp, town }) => {
   await createVan(town);

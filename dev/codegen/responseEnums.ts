@@ -33,7 +33,7 @@ function getSchemaName(schema: JsonSchema | undefined): string | undefined {
 }
 
 /** Returns each route with its response's schema name. Literal paths precede those with parameters. */
-function listRoutes({ paths }: OpenApiDocument): [string, string | undefined][] {
+export function listRoutes({ paths }: OpenApiDocument): [string, string | undefined][] {
   return Object.entries(paths)
     .sort(([a], [b]) => a.split('{').length - b.split('{').length)
     .flatMap(([path, operations]) =>

@@ -24,7 +24,7 @@ defineScreenshots('passes', [
     name: 'form',
     login: 'owner',
     path: '/passes/new',
-    prepare: ({ phone, texts }) => phone.selectChoice(texts.passes.form.periods.range),
+    prepare: ({ phone, texts }) => phone.selectChoice(texts.passes.form.validityOptions.range),
   },
   { name: 'pass', login: 'owner', path: activePassPath, states: ['offline', 'loading'] },
   {

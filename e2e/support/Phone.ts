@@ -12,7 +12,7 @@ export interface TestFile {
 
 /** One installation of the app. Its queries ignore the screens hidden behind the current one. */
 export class Phone {
-  /** What the app asked of the device, such as `shareText …` or `siren on`. */
+  /** The logged device service calls, such as `shareText …` or `siren on`. */
   readonly deviceCalls: string[] = [];
   readonly errors: Error[] = [];
   private readonly sockets: WebSocketRoute[] = [];

@@ -32,7 +32,7 @@ export interface Scene {
   name: string;
   login: Login | null;
   path: string | ((town: Town) => Promise<string>);
-  /** Brings the opened screen to the state to capture. It is skipped for `states`. */
+  /** Runs the interactions that precede the screenshot. It is skipped for `states`. */
   prepare?: (context: SceneContext) => Promise<void>;
   /** Captured besides the filled screen. `empty` opens a town without sample records. */
   states?: State[];

@@ -17,7 +17,7 @@ interface SeededTown {
   logins: Record<Login, { id: string; email: string; token: string }>;
 }
 
-/** A sample town of one test, with the API as each of its people. */
+/** One test's sample town, with an API client for each test login. */
 export type Town = Awaited<ReturnType<typeof createTown>>;
 
 export async function readSignInCode(request: APIRequestContext, email: string): Promise<string> {

@@ -7,7 +7,7 @@ import { showToast } from '@/stores/useToastStore';
 
 interface ApiMutationOptions<Result, Variables> {
   mutationFn: (variables: Variables) => Promise<Result>;
-  /** Refetched after a failure too, since a refusal often means that the screen is out of date. */
+  /** Refetched after a failure too, since an error response often means that the cached data is stale. */
   invalidates: Resource[];
   successMessage?: string;
   /** Leaves errors to the caller, for a background write or a screen that shows them itself. */

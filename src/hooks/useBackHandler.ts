@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Gives Android's back button to `onBack` while the component is mounted. */
+/** Calls `onBack` for Android's back button while the component is mounted. */
 export function useBackHandler(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {

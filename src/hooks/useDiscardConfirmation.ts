@@ -15,7 +15,7 @@ export function confirmDiscard(onConfirm: () => void): void {
   });
 }
 
-/** Asks before a back button or gesture discards typed text. */
+/** Asks for confirmation before a navigation discards unsaved changes. */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, ({ data }) =>

@@ -19,7 +19,7 @@ const QUESTION = 'Your earlier attempt was already saved';
 const KEEP = 'Keep that version, without my later changes';
 const SEND_AS_NEW = 'Send the changed version too, as a new entry';
 
-/** Plays a server that saves each new `clientId` at `route`, and loses the reply to the first. */
+/** Mocks `route` to save each new `clientId`, and to lose the first response. */
 function mockLostFirstReply(route: string, fields: object = {}): object[] {
   const records: Record<string, unknown>[] = [];
   mockApi({

@@ -9,9 +9,9 @@ import { i18n } from '@/services/i18n';
 import { requestChoice } from '@/stores/useDialogStore';
 
 interface CreateRequest<Result> {
-  /** What the record is for, such as a slot or a list of bills. Each target has its own id. */
+  /** The subject of the create, such as a slot or a list of bills. Each has its own `clientId`. */
   target?: unknown;
-  /** What the user can edit between attempts. */
+  /** The editable values, which are compared between attempts. */
   values?: unknown;
   /** Must resolve with the generated client's own result, which identifies a replay. */
   send: (clientId: string) => Promise<Result>;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 
 /** Returns the trimmed `inputText` once typing pauses. Clearing the input takes effect at once. */
 export function useSearchTerm(inputText: string): string {
@@ -11,8 +11,8 @@ export function useSearchTerm(inputText: string): string {
   }
 
   useEffect(() => {
-    const pauseTimer = setTimeout(setAppliedTerm, TYPING_PAUSE_MS, typedTerm);
-    return () => clearTimeout(pauseTimer);
+    const debounceTimer = setTimeout(setAppliedTerm, DEBOUNCE_DELAY_MS, typedTerm);
+    return () => clearTimeout(debounceTimer);
   }, [typedTerm]);
 
   return appliedTerm;

@@ -1,4 +1,4 @@
-/** The server answered with an error. `userMessage` is in the user's language, when it sent one. */
+/** An error response. `userMessage` is in the user's language, when it sent one. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer arrived, so the request may or may not have taken effect. */
+/** No response arrived, so the request may or may not have taken effect. */
 export class NetworkError extends Error {
   constructor(readonly reason: 'timeout' | 'unreachable' | 'aborted' | 'session_changed') {
     super(`Request failed: ${reason}`);

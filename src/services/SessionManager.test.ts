@@ -116,7 +116,7 @@ describe('after one user signs out and another signs in', () => {
     );
   });
 
-  test('a late answer to the first user is discarded', async () => {
+  test('a late response to the first user is discarded', async () => {
     const services = createFakeServices();
     const firstManager = await launchApp(services, 'owner');
     mockApi({

@@ -30,7 +30,7 @@ export type Dialog =
 export const useDialogStore = create<{ dialog: Dialog | null }>(() => ({ dialog: null }));
 
 function openDialog(dialog: Dialog): void {
-  // An earlier toast would cover the dialog's buttons.
+  // A toast from an earlier action does not apply to this dialog.
   useToastStore.setState({ toast: null });
   useDialogStore.setState({ dialog });
 }
@@ -59,7 +59,7 @@ export async function requestChoice<Value>(
     title,
     items.map(({ value, ...item }) => ({ ...item, onPress: () => (chosenValue = value) })),
   );
-  // A press closes the menu and calls `onPress` in one task, so both precede the return.
+  // A press closes the menu and calls `onPress` synchronously, so both finish before this resumes.
   await waitForDialogChange();
   return chosenValue;
 }

@@ -7,7 +7,7 @@ export interface Session {
 
 interface SessionState {
   session: Session | null;
-  /** Set when the server answers 401 to the current token. */
+  /** Set by a 401 response to the current token. */
   isRejected: boolean;
 }
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** What the sign-in screens have collected. It stays out of route parameters, which links can set. */
+/** The values entered during sign-in. They are not route parameters, because a link can set those. */
 export const useSignInStore = create(() => ({
   email: '',
   code: '',

@@ -2,6 +2,8 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 
 import { httpClient } from '@/http/client';
 
+import type { DeepPartial, RouteResponse } from './routeTypes';
+
 export interface ApiCall {
   body: Record<string, unknown>;
   params: Record<string, unknown>;
@@ -15,17 +17,25 @@ class ErrorReply {
   ) {}
 }
 
-class ReplayReply {
-  constructor(readonly record: object) {}
+class ReplayReply<Body> {
+  constructor(readonly record: Body) {}
 }
 
 /** A reply that never arrives, because the network is down. */
 export const NETWORK_FAILURE = Symbol('network failure');
 
-type Reply = object | null | typeof NETWORK_FAILURE;
-type Handler = Reply | ((call: ApiCall) => Reply | Promise<Reply>);
+type Reply<Body> = Body | ReplayReply<Body> | ErrorReply | typeof NETWORK_FAILURE;
+type Handler<Body> = Reply<Body> | ((call: ApiCall) => Reply<Body> | Promise<Reply<Body>>);
 
-let handlers: Record<string, Handler> = {};
+/** A reply may omit the fields that its test does not read. A key of type `string` is unchecked. */
+type Handlers<Routes extends string> = {
+  [Route in Routes]: string extends Route
+    ? Handler<object | null>
+    : Handler<MockBody<RouteResponse<Route>>>;
+};
+type MockBody<Response> = unknown extends Response ? object | null : DeepPartial<Response>;
+
+let handlers: Record<string, Handler<object | null>> = {};
 let calls: Record<string, ApiCall[]> = {};
 
 export function createErrorReply(status: number, code: string, message: string, fields?: object) {
@@ -33,7 +43,7 @@ export function createErrorReply(status: number, code: string, message: string, 
 }
 
 /** The reply to a repeated `clientId`: the `record` that an earlier attempt saved. */
-export function createReplayReply(record: object) {
+export function createReplayReply<Body>(record: Body) {
   return new ReplayReply(record);
 }
 
@@ -41,8 +51,8 @@ export function createPage<Item>(items: Item[], nextCursor: string | null = null
   return { items, nextCursor };
 }
 
-/** Adds or replaces replies, keyed as `GET /posts`. A route without one answers 501. */
-export function mockApi(newHandlers: Record<string, Handler>) {
+/** Adds or replaces replies, keyed as `GET /posts`. A route without one responds with 501. */
+export function mockApi<Routes extends string>(newHandlers: Handlers<Routes>) {
   Object.assign(handlers, newHandlers);
 }
 

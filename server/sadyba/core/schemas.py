@@ -1,5 +1,6 @@
 """Base classes and field types of request and response bodies."""
 
+from collections.abc import Callable
 from datetime import UTC, date, datetime
 from typing import Annotated, Any
 from uuid import uuid4
@@ -28,6 +29,7 @@ MAX_AMOUNT_KOPECKS = 10_000_000 * 100
 USER_MESSAGE_ERROR = "user_message"
 # PostgreSQL cannot store U+0000 in text.
 TEXT_PATTERN = r"^[^\x00]*$"
+PHONE_PATTERN = r"^\+?[0-9(][0-9 ()-]{1,22}[0-9]$"
 
 
 class Schema(BaseModel):
@@ -42,6 +44,20 @@ class Schema(BaseModel):
 def build_value_error(message: str) -> PydanticCustomError:
     """Build the error that a validator raises to show the localized `message` beside its field."""
     return PydanticCustomError(USER_MESSAGE_ERROR, "{message}", {"message": message})
+
+
+def explain_pattern(get_message: Callable[[], str]) -> WrapValidator:
+    """Report a pattern mismatch with the localized `get_message()`, not with the pattern."""
+
+    def validate_text(value: Any, validate: ValidatorFunctionWrapHandler) -> Any:
+        try:
+            return validate(value)
+        except ValidationError as error:
+            if error.errors()[0]["type"] == "string_pattern_mismatch":
+                raise build_value_error(get_message()) from None
+            raise
+
+    return WrapValidator(validate_text)
 
 
 def limit_text(max_length: int, min_length: int = 1) -> StringConstraints:
@@ -68,9 +84,7 @@ OptionalName = Annotated[Name | None, BlankAsNone]
 LongText = Annotated[str, limit_text(MAX_TEXT_LENGTH)]
 OptionalText = Annotated[str, limit_text(MAX_TEXT_LENGTH, min_length=0)]
 SearchText = Annotated[str, limit_text(MAX_NAME_LENGTH, min_length=0)]
-Phone = Annotated[
-    str, StringConstraints(strip_whitespace=True, pattern=r"^\+?[0-9(][0-9 ()-]{1,22}[0-9]$")
-]
+Phone = Annotated[str, StringConstraints(strip_whitespace=True, pattern=PHONE_PATTERN)]
 OptionalPhone = Annotated[Phone | None, BlankAsNone]
 Kopecks = Annotated[int, Field(gt=0, le=MAX_AMOUNT_KOPECKS)]
 Day = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2100, 1, 1))]

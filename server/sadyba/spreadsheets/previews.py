@@ -87,7 +87,8 @@ def parse_column_mapping(text: str | None, meanings: type[MeaningT]) -> dict[int
     try:
         return adapter.validate_json(text or "{}")
     except ValidationError:
-        raise InvalidFieldError("columnMapping", _("This value isn't valid.")) from None
+        message = _("Match each column number to one of: %(types)s.", types=", ".join(meanings))
+        raise InvalidFieldError("columnMapping", message) from None
 
 
 def read_form_table(

@@ -6,7 +6,7 @@ import { PALETTES } from '@/constants/theme';
 const GROUND = PALETTES.dark.background;
 const WINDOW_LIGHT = '#FFD98A';
 const ROOF = '#2B2420';
-// Both shapes stand on their origin and are 100 units tall.
+// Both paths have their origin at the base and are 100 units tall.
 const PINE = 'M0-100 19-62H9L28-32H13L34-6H3V6H-3V-6H-34L-13-32H-28L-9-62H-19Z';
 const WALLS = 'M-52 0V-54L0-96 52-54V0Z';
 const STARS = [

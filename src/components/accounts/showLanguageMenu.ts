@@ -2,7 +2,7 @@ import { i18n } from '@/services/i18n';
 import { showMenu } from '@/stores/useDialogStore';
 import { type Language, usePreferencesStore } from '@/stores/usePreferencesStore';
 
-/** Each name is in its own language, so that anyone can find theirs. */
+/** Each name is in its own language, whatever the current language is. */
 export const LANGUAGE_NAMES: Record<Language, string> = { uk: 'Українська', en: 'English' };
 
 export function showLanguageMenu(): void {

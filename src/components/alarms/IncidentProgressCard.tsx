@@ -26,7 +26,7 @@ interface IncidentProgressCardProps {
   children?: ReactNode;
 }
 
-/** A household's view of an incident: how far it has got, beside the call buttons. */
+/** Shows a household the status of an incident, with the call buttons. */
 export function IncidentProgressCard({
   type,
   at,

@@ -22,7 +22,7 @@ import { callPhone } from '@/services/phone';
 import { EmergencyCallButtons } from './EmergencyCallButtons';
 import { FalseAlarmButton } from './FalseAlarmButton';
 import { GuardActionButton } from './GuardActionButton';
-import { IncidentSummary } from './IncidentSummary';
+import { IncidentHeading } from './IncidentHeading';
 import { IncidentTimeline } from './IncidentTimeline';
 
 export function IncidentScreen() {
@@ -51,7 +51,7 @@ export function IncidentScreen() {
             {isOutdated && !incident.resolved && (
               <Notice icon={CloudAlert} tone="danger" message={t('alarms.outdated')} />
             )}
-            <IncidentSummary incident={incident} />
+            <IncidentHeading incident={incident} />
             {!!user.houseId && canReportFalseAlarm(incident) && (
               <FalseAlarmButton incidentId={incident.id} />
             )}

@@ -16,7 +16,7 @@ const PROGRESS_ANIMATION = {
   animationTimingFunction: 'linear',
 } as const;
 
-/** A hold raises the panic. A tap asks first, which serves screen readers and switch control. */
+/** A long press sends the panic. A tap opens a confirmation, for screen readers and switch control. */
 export function PanicButton() {
   const { t } = useTranslation();
   const palette = usePalette();

@@ -25,9 +25,9 @@ export function BillImportScreen() {
   const { spreadsheetImport, dates, setDates } = useBillImport();
   const [isChangingSource, setIsChangingSource] = useState(false);
   const { file, pickFile } = spreadsheetImport;
-  const meanings = Object.values(BillColumnMeaning).map((value) => ({
+  const columnTypes = Object.values(BillColumnMeaning).map((value) => ({
     value,
-    label: t(`bills.import.meanings.${value}`),
+    label: t(`bills.import.columnTypes.${value}`),
   }));
 
   function getPublishLabel({ newBillCount, correctionCount }: BillImportResponse): string | null {
@@ -59,7 +59,7 @@ export function BillImportScreen() {
           />
           <ImportPreviewView
             spreadsheetImport={spreadsheetImport}
-            meanings={meanings}
+            columnTypes={columnTypes}
             renderSummary={(preview) => <BillImportSummary preview={preview} />}
           />
         </ScrollContent>

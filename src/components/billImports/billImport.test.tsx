@@ -60,7 +60,7 @@ test('a file without changes cannot be published', async () => {
   expect(screen.getByRole('button', { name: 'Nothing to publish' })).toBeDisabled();
 });
 
-test('a changed meaning is sent by column index', async () => {
+test('a changed column type is sent by column index', async () => {
   await renderPreview();
 
   await pressButton(/Security/);
@@ -69,7 +69,7 @@ test('a changed meaning is sent by column index', async () => {
   expect(getLastFormField('columnMapping')).toBe('{"3":"other"}');
 });
 
-test('choosing another sheet resets the changed meanings', async () => {
+test('choosing another sheet resets the changed column types', async () => {
   await renderPreview();
   await pressButton(/Security/);
   await pressButton('Other charge');

@@ -19,7 +19,7 @@ interface BookingFooterProps {
   onBook: () => void;
 }
 
-/** Stays above the tab bar, however many slots the day has. */
+/** The Book button, fixed above the tab bar while the slots scroll. */
 export function BookingFooter({ slot, isBooking, onBook }: BookingFooterProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
@@ -32,9 +32,9 @@ export function BookingFooter({ slot, isBooking, onBook }: BookingFooterProps) {
     if (!slot) {
       return t('bookings.book');
     }
-    const period = formatSlot(calendar, slot);
+    const interval = formatSlot(calendar, slot);
     // An automatic line break would fall inside the time range.
-    return isNarrow ? `${t('bookings.book')}\n${period}` : t('bookings.bookSlot', { period });
+    return isNarrow ? `${t('bookings.book')}\n${interval}` : t('bookings.bookSlot', { interval });
   }
 
   function getHint(): string {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
-import { PeriodFields } from '@/components/ui/fields/PeriodFields';
+import { IntervalFields } from '@/components/ui/fields/IntervalFields';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useMaintenanceBlockForm } from '@/hooks/bookings/useMaintenanceBlockForm';
@@ -35,7 +35,7 @@ export function MaintenanceBlockForm({
         label={t('bookings.block.facility')}
         options={facilities.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <PeriodFields
+      <IntervalFields
         control={form.control}
         start={{ name: 'start', label: t('bookings.block.start') }}
         end={{ name: 'end', label: t('bookings.block.end') }}

@@ -4,18 +4,18 @@ import type { BookingResponse } from '@/http/generated/api.schemas';
 import type { DateInput, TownCalendar } from '@/utils/dates';
 import { joinMeta } from '@/utils/text';
 
-interface Period {
+interface Interval {
   start: string;
   end: string;
 }
 
 /** `19:00–20:00` */
-export function formatTimes(calendar: TownCalendar, { start, end }: Period): string {
+export function formatTimes(calendar: TownCalendar, { start, end }: Interval): string {
   return `${calendar.formatTime(start)}–${calendar.formatTime(end)}`;
 }
 
 /** `Wed 12 May, 19:00–20:00` */
-export function formatSlot(calendar: TownCalendar, slot: Period): string {
+export function formatSlot(calendar: TownCalendar, slot: Interval): string {
   return `${calendar.getMoment(slot.start).format('ddd D MMM')}, ${formatTimes(calendar, slot)}`;
 }
 

@@ -8,7 +8,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 
 import { SnapshotPlaceholder } from './SnapshotPlaceholder';
 
-/** Fills its parent. The time on it shows that it is a still, and how old. */
+/** The latest snapshot with its timestamp. It fills its parent. */
 export function CameraSnapshot({ snapshotUrl }: { snapshotUrl: string }) {
   const calendar = useCalendar();
   const { source, loadedAt, hasFailed, handleLoad, handleError } = useSnapshot(snapshotUrl);

@@ -19,7 +19,7 @@ interface LiveStreamProps {
   onRetry: () => void;
 }
 
-/** One playback attempt. A picture that is not advancing is dimmed, and never labelled Live. */
+/** One playback attempt. A stalled video is dimmed and has no Live badge. */
 export function LiveStream({ streamRef, isRetrying, onRetry }: LiveStreamProps) {
   const { t } = useTranslation();
   const { VideoPlayer } = useServices();

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
-import { PeriodFields } from '@/components/ui/fields/PeriodFields';
+import { IntervalFields } from '@/components/ui/fields/IntervalFields';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { Notice } from '@/components/ui/states/Notice';
@@ -49,7 +49,7 @@ export function EventFormScreen({ event }: { event?: EventDetailResponse }) {
         label={t('events.form.place')}
         lengthLimit={createEventBodyPlaceMax}
       />
-      <PeriodFields
+      <IntervalFields
         control={form.control}
         start={{ name: 'startsAt', label: t('events.form.start') }}
         end={{ name: 'endsAt', label: t('events.form.end') }}

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
 import { joinMeta } from '@/utils/text';
 
-function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 5 || hour >= 18) {
     return 'evening';
   }
@@ -32,7 +32,7 @@ export function Greeting() {
         )}
       </Text>
       <Text role="heading" variant="title" numberOfLines={2} className={sizeClassName}>
-        {t(`home.greetings.${getDayPeriod(hour)}`)}{' '}
+        {t(`home.greetings.${getPartOfDay(hour)}`)}{' '}
         <Text variant="title" className={`${sizeClassName} font-serif`}>
           {firstName}
         </Text>

@@ -13,7 +13,7 @@ interface HomeSummaryPlaceholderProps {
   onRetry: () => void;
 }
 
-/** Smaller than QueryView's states, because the feed below has its own. */
+/** Compact loading and error states, because the feed below renders the full-size ones. */
 export function HomeSummaryPlaceholder({ hasFailed, onRetry }: HomeSummaryPlaceholderProps) {
   const { t } = useTranslation();
   if (useIsOffline()) {

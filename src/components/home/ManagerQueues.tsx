@@ -14,7 +14,7 @@ import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import type { HomeResponse } from '@/http/generated/api.schemas';
 
-// The server stops counting a queue here.
+// The server caps each queue's count at this value.
 const MAX_COUNT = 100;
 
 /** The queues that are not empty, most urgent first. */

@@ -20,7 +20,7 @@ import { ScreenIntro } from './ScreenIntro';
 export function HouseImportScreen() {
   const { t } = useTranslation();
   const houseImport = useHouseImport();
-  const meanings = Object.values(HouseColumnMeaning).map((value) => ({
+  const columnTypes = Object.values(HouseColumnMeaning).map((value) => ({
     value,
     label: t(`households.import.meanings.${value}`),
   }));
@@ -55,7 +55,7 @@ export function HouseImportScreen() {
             <FileCard name={houseImport.file.name} onChange={houseImport.pickFile} />
             <ImportPreviewView
               spreadsheetImport={houseImport}
-              meanings={meanings}
+              columnTypes={columnTypes}
               renderSummary={renderSummary}
             />
           </>

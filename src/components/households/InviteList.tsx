@@ -25,7 +25,7 @@ export function InviteList({ filter }: { filter: MemberFilter }) {
     ({ id, status }) => id === selectedId && status === 'active',
   );
 
-  // Until the members load, their list shows the loading, offline or error state for both.
+  // Until the members query has data, MemberList renders the query state for both lists.
   if (!members) {
     return null;
   }

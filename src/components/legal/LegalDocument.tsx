@@ -13,7 +13,7 @@ interface LegalDocumentProps {
   sections: { icon: LucideIcon; title: string; body: string }[];
 }
 
-/** Also opens signed out, so it must not read the user. */
+/** Also rendered without a session, so it must not call useUser. */
 export function LegalDocument({ title, introduction, sections }: LegalDocumentProps) {
   return (
     <StackScreen title={title}>

@@ -16,7 +16,7 @@ interface ReadingFieldProps {
   isMeterReplaced: boolean;
 }
 
-/** One zone's input, with its previous value and the consumption that follows from the text. */
+/** One zone's input, with its previous value and the consumption computed from the input. */
 export function ReadingField({
   unit,
   previousValue,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { InstantField } from '@/components/ui/fields/InstantField';
-import { PeriodFields } from '@/components/ui/fields/PeriodFields';
+import { IntervalFields } from '@/components/ui/fields/IntervalFields';
 import { SwitchField } from '@/components/ui/fields/SwitchField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
@@ -46,7 +46,7 @@ export function OutageFormScreen({ outage }: { outage?: OutageResponse }) {
       {startsNow ? (
         <InstantField control={control} {...endField} />
       ) : (
-        <PeriodFields
+        <IntervalFields
           control={control}
           start={{ name: 'startsAt', label: t('outages.start') }}
           end={endField}

@@ -18,7 +18,7 @@ interface AdmissionCardProps {
   onAdmitted: () => void;
 }
 
-/** A pass at the gate: Mark used, or the reason to refuse. Key it by the pass id. */
+/** Shows the Mark used button, or the refusal reason. Set `key` to the pass id. */
 export function AdmissionCard({ pass: listedPass, onAdmitted }: AdmissionCardProps) {
   const { t } = useTranslation();
   const { describeState } = usePassText();
@@ -27,7 +27,7 @@ export function AdmissionCard({ pass: listedPass, onAdmitted }: AdmissionCardPro
   const serverRefusal = error instanceof ApiError ? error.userMessage : undefined;
   const refusal = state === 'active' ? serverRefusal : describeState(pass, state);
 
-  function renderVerdict() {
+  function renderDecision() {
     if (mutation.isSuccess) {
       const message = t(`passes.gate.outcomes.${mutation.data}`);
       return <Notice icon={Check} tone="success" message={message} />;
@@ -55,7 +55,7 @@ export function AdmissionCard({ pass: listedPass, onAdmitted }: AdmissionCardPro
           !refusal && describeState(pass, state),
         )}
       />
-      {renderVerdict()}
+      {renderDecision()}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
-// Beyond this age, the exact time says more than "yesterday".
+// A list older than this shows its absolute update time instead of a relative one.
 const MAX_RELATIVE_AGE_MS = 12 * 60 * 60 * 1000;
 
 export function PassListAge() {

@@ -14,7 +14,7 @@ import { goBack } from '@/services/navigation';
 import { AdmissionCard } from './AdmissionCard';
 import { MissingPassNotice } from './MissingPassNotice';
 
-/** Also leaves the scanner, which reads the camera permission only when it opens. */
+/** Also closes the scanner, because it reads the camera permission only on mount. */
 function openSettings(): void {
   goBack();
   void Linking.openSettings();

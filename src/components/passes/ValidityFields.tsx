@@ -11,22 +11,22 @@ import { PassType } from '@/http/generated/api.schemas';
 export function ValidityFields({ control }: { control: Control<PassFormValues> }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const [type, oneTimePeriod, permanentPeriod] = useWatch({
+  const [type, oneTimeValidity, permanentValidity] = useWatch({
     control,
-    name: ['type', 'oneTimePeriod', 'permanentPeriod'],
+    name: ['type', 'oneTimeValidity', 'permanentValidity'],
   });
   const isOneTime = type === 'one_time';
-  const period = isOneTime ? oneTimePeriod : permanentPeriod;
+  const validity = isOneTime ? oneTimeValidity : permanentValidity;
   const today = calendar.getDay();
   const dateProps = { control, minDay: today, maxDay: calendar.addDays(today, MAX_DAYS_AHEAD) };
   const oneTimeOptions = [
-    { value: 'default', label: t('passes.form.periods.default') },
-    { value: 'day', label: t('passes.form.periods.day') },
-    { value: 'range', label: t('passes.form.periods.range') },
+    { value: 'default', label: t('passes.form.validityOptions.default') },
+    { value: 'day', label: t('passes.form.validityOptions.day') },
+    { value: 'range', label: t('passes.form.validityOptions.range') },
   ];
   const permanentOptions = [
     { value: 'default', label: t('passes.noEnd') },
-    { value: 'through', label: t('passes.form.periods.through') },
+    { value: 'through', label: t('passes.form.validityOptions.through') },
   ];
 
   return (
@@ -44,11 +44,11 @@ export function ValidityFields({ control }: { control: Control<PassFormValues> }
       <ChoiceField
         key={type}
         control={control}
-        name={isOneTime ? 'oneTimePeriod' : 'permanentPeriod'}
-        label={t('passes.form.period')}
+        name={isOneTime ? 'oneTimeValidity' : 'permanentValidity'}
+        label={t('passes.form.validity')}
         options={isOneTime ? oneTimeOptions : permanentOptions}
       />
-      {(period === 'day' || period === 'through') && (
+      {(validity === 'day' || validity === 'through') && (
         <DayField
           {...dateProps}
           name="validThrough"
@@ -56,7 +56,7 @@ export function ValidityFields({ control }: { control: Control<PassFormValues> }
           hint={t('passes.form.dayHint')}
         />
       )}
-      {period === 'range' && (
+      {validity === 'range' && (
         <>
           <InstantField {...dateProps} name="validFrom" label={t('passes.validFrom')} />
           <InstantField {...dateProps} name="validTo" label={t('passes.validTo')} />

@@ -43,7 +43,7 @@ describe('form', () => {
     return listCalls('POST /passes')[0]?.body;
   }
 
-  test('leaves the default period to the server', async () => {
+  test('leaves the default validity to the server', async () => {
     expect(await submitForm()).toEqual({
       clientId: expect.any(String),
       type: 'one_time',
@@ -66,7 +66,7 @@ describe('form', () => {
     });
   });
 
-  test('drops the period of a type that is no longer selected', async () => {
+  test('drops the validity of a type that is no longer selected', async () => {
     expect(await submitForm('Exact hours', 'Permanent')).not.toHaveProperty('validTo');
   });
 });

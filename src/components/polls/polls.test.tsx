@@ -126,9 +126,13 @@ test('only the closing time of an open poll is editable', async () => {
   await pressButton('Actions');
   expect(screen.queryByText('Edit')).toBeNull();
   await pressButton('Change closing time');
+  await pressButton(/13 May/);
+  await pressButton('14');
   await pressButton('Save');
 
-  expect(listCalls('PATCH /polls/poll-1')[0]?.body).toEqual({ closesAt: POLL.closesAt });
+  expect(listCalls('PATCH /polls/poll-1')[0]?.body).toEqual({
+    closesAt: '2027-05-14T18:00:00.000Z',
+  });
 });
 
 describe('poll form', () => {

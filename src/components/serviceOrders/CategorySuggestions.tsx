@@ -5,7 +5,7 @@ import { ChipBar } from '@/components/ui/actions/ChipBar';
 import type { FormFieldProps } from '@/components/ui/types';
 import { listCategories, useCatalogue } from '@/hooks/serviceOrders/useCatalogue';
 
-/** Fills the free-text category with an existing one, so that a typo does not split a section. */
+/** Fills the free-text category with an existing one, so that a typo does not create a category. */
 export function CategorySuggestions<Values extends FieldValues>({
   control,
   name,

@@ -23,7 +23,7 @@ const TILES = [
   { name: 'orders', icon: Package, path: '/orders' },
 ] as const;
 
-/** The tiles open their screens even if their figures fail to load. */
+/** The tiles stay pressable if the overview query fails. */
 export function ServiceTiles() {
   const { t } = useTranslation();
   const calendar = useCalendar();

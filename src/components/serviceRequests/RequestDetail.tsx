@@ -9,7 +9,7 @@ import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { RequestHistorySheet } from './RequestHistorySheet';
 import { RequestMenuButton } from './RequestMenuButton';
-import { RequestSummaryCard } from './RequestSummaryCard';
+import { RequestHeaderCard } from './RequestHeaderCard';
 
 export function RequestDetail({ request }: { request: RequestDetailResponse }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function RequestDetail({ request }: { request: RequestDetailResponse }) {
       footer={<MessageComposer requestId={request.id} isClosed={isClosed} />}
     >
       <View className="px-4 pb-1">
-        <RequestSummaryCard request={request} onPress={() => setIsHistoryOpen(true)} />
+        <RequestHeaderCard request={request} onPress={() => setIsHistoryOpen(true)} />
       </View>
       <MessageList request={request} />
       {isHistoryOpen && (

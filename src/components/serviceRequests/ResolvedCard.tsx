@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/content/Text';
 import { useUpdateRequestStatus } from '@/hooks/serviceRequests/useRequests';
 import { useCalendar } from '@/hooks/useCalendar';
 
-/** Ends a household's chat for as long as the request can be reopened. */
+/** Shown after the last message while the household can reopen the resolved request. */
 export function ResolvedCard({ requestId, closesAt }: { requestId: string; closesAt: string }) {
   const { t } = useTranslation();
   const calendar = useCalendar();

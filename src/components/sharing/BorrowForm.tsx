@@ -3,13 +3,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PeriodFields } from '@/components/ui/fields/PeriodFields';
+import { IntervalFields } from '@/components/ui/fields/IntervalFields';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { Notice } from '@/components/ui/states/Notice';
-import { filterOverlappingPeriods, MAX_BORROW_HOURS } from '@/domain/sharing/intervals';
+import { filterOverlappingIntervals, MAX_BORROW_HOURS } from '@/domain/sharing/intervals';
 import { useBorrowForm } from '@/hooks/sharing/useBorrows';
 import { useBusyPeriods } from '@/hooks/sharing/useSharedItems';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -23,7 +23,7 @@ export function BorrowForm({ item, day }: { item: SharedItemResponse; day?: stri
   const calendar = useCalendar();
   const form = useBorrowForm(item.id, day);
   const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
-  const conflicts = filterOverlappingPeriods(useBusyPeriods(item.id).data ?? [], { start, end });
+  const conflicts = filterOverlappingIntervals(useBusyPeriods(item.id).data ?? [], { start, end });
 
   return (
     <FormScreen form={form} title={t('sharing.form.open')} submitLabel={t('sharing.form.submit')}>
@@ -35,7 +35,7 @@ export function BorrowForm({ item, day }: { item: SharedItemResponse; day?: stri
           metaLines={3}
         />
       </RowGroup>
-      <PeriodFields
+      <IntervalFields
         control={form.control}
         start={{ name: 'start', label: t('sharing.form.start') }}
         end={{ name: 'end', label: t('sharing.form.end') }}

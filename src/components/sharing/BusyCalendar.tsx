@@ -7,8 +7,8 @@ import { Badge } from '@/components/ui/content/Badge';
 import { Card } from '@/components/ui/content/Card';
 import { Text } from '@/components/ui/content/Text';
 import {
-  filterOverlappingPeriods,
-  getDayPeriod,
+  filterOverlappingIntervals,
+  getDayInterval,
   listCalendarDays,
 } from '@/domain/sharing/intervals';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -25,7 +25,7 @@ interface BusyCalendarProps {
   onSelect: (day: string) => void;
 }
 
-/** A month with its busy days marked, above the busy periods of the selected day. */
+/** A month with its busy days marked, above the busy intervals of the selected day. */
 export function BusyCalendar({ busyPeriods, selectedDay, onSelect }: BusyCalendarProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
@@ -33,11 +33,11 @@ export function BusyCalendar({ busyPeriods, selectedDay, onSelect }: BusyCalenda
   const [month, setMonth] = useState(currentMonth);
   const days = listCalendarDays(calendar, month);
 
-  function listPeriodsOfDay(day: string): BusyPeriodResponse[] {
-    return filterOverlappingPeriods(busyPeriods, getDayPeriod(calendar, day));
+  function listIntervalsOfDay(day: string): BusyPeriodResponse[] {
+    return filterOverlappingIntervals(busyPeriods, getDayInterval(calendar, day));
   }
 
-  const selectedPeriods = listPeriodsOfDay(selectedDay);
+  const selectedIntervals = listIntervalsOfDay(selectedDay);
   return (
     <Card className="p-1">
       <MonthStepper month={month} minMonth={currentMonth} onChange={setMonth} />
@@ -54,7 +54,7 @@ export function BusyCalendar({ busyPeriods, selectedDay, onSelect }: BusyCalenda
             {day.startsWith(month) && (
               <BusyCalendarDay
                 day={day}
-                isBusy={listPeriodsOfDay(day).length > 0}
+                isBusy={listIntervalsOfDay(day).length > 0}
                 isSelected={day === selectedDay}
                 onPress={() => onSelect(day)}
               />
@@ -63,13 +63,13 @@ export function BusyCalendar({ busyPeriods, selectedDay, onSelect }: BusyCalenda
         ))}
       </View>
       <View aria-live="polite" className="mx-3 mt-2 gap-2 border-t border-border py-3">
-        {selectedPeriods.length === 0 && (
+        {selectedIntervals.length === 0 && (
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text variant="label">{calendar.formatDay(selectedDay)}</Text>
             <Badge label={t('sharing.calendar.free')} tone="success" />
           </View>
         )}
-        {selectedPeriods.map(({ start, end, isMine }) => (
+        {selectedIntervals.map(({ start, end, isMine }) => (
           <View key={start} className="flex-row items-center gap-2">
             <Text variant="label" className="flex-1">
               {calendar.formatRange(start, end)}

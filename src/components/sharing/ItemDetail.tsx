@@ -62,7 +62,9 @@ export function ItemDetail({ item }: { item: SharedItemResponse }) {
         </Card>
         <SectionLabel label={t('sharing.calendar.title')} />
         <QueryView query={busyPeriods} skeleton={<SkeletonBlock className="h-80 rounded-2xl" />}>
-          {(periods) => <BusyCalendar busyPeriods={periods} selectedDay={day} onSelect={setDay} />}
+          {(intervals) => (
+            <BusyCalendar busyPeriods={intervals} selectedDay={day} onSelect={setDay} />
+          )}
         </QueryView>
       </ScrollContent>
     </StackScreen>

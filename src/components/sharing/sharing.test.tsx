@@ -75,7 +75,7 @@ describe('item', () => {
     expect(await screen.findByText('Return is late')).toBeVisible();
   });
 
-  test('marks the days of a busy period, but not the day at whose start it ends', async () => {
+  test('marks the days of a busy interval, but not the day at whose start it ends', async () => {
     await renderScreen(ItemScreen, { params });
 
     const busyDays = await screen.findAllByLabelText(/Taken/);
@@ -115,7 +115,7 @@ describe('borrow form', () => {
     expect(listCalls('POST /borrows')[0]?.body.start).toBe('2027-05-10T09:15:00.000Z');
   });
 
-  test('warns of an overlap with a busy period', async () => {
+  test('warns of an overlap with a busy interval', async () => {
     await renderScreen(NewBorrowScreen, { params: { id: VAN.id, day: '2027-05-12' } });
 
     expect(await screen.findByText('Already taken')).toBeVisible();

@@ -10,21 +10,21 @@ import { showMenu } from '@/stores/useDialogStore';
 
 interface ColumnListProps {
   columns: ImportColumn[];
-  meanings: Option<string>[];
-  onChange: (index: number, meaning: string) => void;
+  columnTypes: Option<string>[];
+  onChange: (index: number, columnType: string) => void;
 }
 
-export function ColumnList({ columns, meanings, onChange }: ColumnListProps) {
+export function ColumnList({ columns, columnTypes, onChange }: ColumnListProps) {
   const { t } = useTranslation();
 
   function getHeading({ heading, index }: ImportColumn): string {
     return heading || t('spreadsheets.unnamedColumn', { number: index + 1 });
   }
 
-  function showMeanings(column: ImportColumn): void {
+  function showColumnTypes(column: ImportColumn): void {
     showMenu(
-      t('spreadsheets.chooseMeaning', { heading: getHeading(column) }),
-      meanings.map(({ value, label }) => ({
+      t('spreadsheets.chooseColumnType', { heading: getHeading(column) }),
+      columnTypes.map(({ value, label }) => ({
         label,
         isSelected: value === column.meaning,
         onPress: () => onChange(column.index, value),
@@ -42,11 +42,11 @@ export function ColumnList({ columns, meanings, onChange }: ColumnListProps) {
           meta={column.sample}
           metaLines={1}
           value={
-            meanings.find(({ value }) => value === column.meaning)?.label ??
+            columnTypes.find(({ value }) => value === column.meaning)?.label ??
             t('spreadsheets.unrecognized')
           }
           trailing={<Icon icon={ChevronDown} size={18} color="muted" />}
-          onPress={() => showMeanings(column)}
+          onPress={() => showColumnTypes(column)}
         />
       ))}
     </RowGroup>

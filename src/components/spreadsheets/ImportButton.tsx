@@ -10,7 +10,7 @@ interface ImportButtonProps<Preview extends ImportPreview> {
   getPublishLabel: (preview: Preview) => string | null;
 }
 
-/** The footer of an import: picks the file, then publishes it or says what prevents that. */
+/** The import's footer: the file picker button, then the publish button or why it is disabled. */
 export function ImportButton<Preview extends ImportPreview>({
   spreadsheetImport: { file, previewQuery, isPublishing, pickFile, publishFile },
   getPublishLabel,

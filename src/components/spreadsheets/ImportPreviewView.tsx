@@ -15,7 +15,7 @@ import { SheetChoice } from './SheetChoice';
 
 interface ImportPreviewViewProps<Preview extends ImportPreview> {
   spreadsheetImport: SpreadsheetImport<Preview>;
-  meanings: Option<string>[];
+  columnTypes: Option<string>[];
   /** The feature's own figures, shown above the problems. */
   renderSummary: (preview: Preview) => ReactNode;
 }
@@ -23,7 +23,7 @@ interface ImportPreviewViewProps<Preview extends ImportPreview> {
 /** The preview of a picked file in each of its states. Place it in a ScrollContent. */
 export function ImportPreviewView<Preview extends ImportPreview>({
   spreadsheetImport: { previewQuery, pickFile, selectSheet, setColumnMeaning },
-  meanings,
+  columnTypes,
   renderSummary,
 }: ImportPreviewViewProps<Preview>) {
   const { t } = useTranslation();
@@ -46,7 +46,11 @@ export function ImportPreviewView<Preview extends ImportPreview>({
           {renderSummary(preview)}
           <ProblemList preview={preview} severity="error" />
           <ProblemList preview={preview} severity="notice" />
-          <ColumnList columns={preview.columns} meanings={meanings} onChange={setColumnMeaning} />
+          <ColumnList
+            columns={preview.columns}
+            columnTypes={columnTypes}
+            onChange={setColumnMeaning}
+          />
         </>
       )}
     </QueryView>

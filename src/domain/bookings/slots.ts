@@ -24,7 +24,7 @@ export function isSlotFree(slot: SlotResponse): boolean {
   return getSlotState(slot) === 'free';
 }
 
-/** Omits the slots that have started, also those that started after the server's answer. */
+/** Omits the slots that have started, also those that started after the server's response. */
 export function filterFutureSlots(slots: SlotResponse[], now: number): SlotResponse[] {
   return slots.filter((slot) => !slot.isPast && Date.parse(slot.start) > now);
 }

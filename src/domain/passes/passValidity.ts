@@ -4,7 +4,7 @@ const IMMEDIATE_START_TOLERANCE_MS = 5000;
 
 export type PassState = 'active' | PassRefusalReason;
 
-/** A pass that starts on creation has started, even if this phone's clock is behind the server's. */
+/** A pass valid from its creation counts as started, even if this phone's clock is slow. */
 function hasStarted({ validFrom, createdAt }: PassResponse, now: number): boolean {
   const immediateStartLimit = Date.parse(createdAt) + IMMEDIATE_START_TOLERANCE_MS;
   return Date.parse(validFrom) <= Math.max(now, immediateStartLimit);
@@ -21,7 +21,7 @@ export function getPassState(pass: PassResponse, now: number): PassState {
   return hasStarted(pass, now) ? 'active' : 'not_yet_valid';
 }
 
-/** True if the pass admits now or will admit later. */
+/** True if the pass is valid now or becomes valid later. */
 export function isUsable(state: PassState): boolean {
   return state === 'active' || state === 'not_yet_valid';
 }

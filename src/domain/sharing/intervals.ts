@@ -7,29 +7,29 @@ const QUARTER_HOUR_MS = HOUR_MS / 4;
 const DEFAULT_START_TIME = '10:00';
 const DEFAULT_BORROW_HOURS = 4;
 
-export interface Period {
+export interface Interval {
   start: string;
   end: string;
 }
 
-export function isBorrowTooLong({ start, end }: Period): boolean {
+export function isBorrowTooLong({ start, end }: Interval): boolean {
   return Date.parse(end) - Date.parse(start) > MAX_BORROW_HOURS * HOUR_MS;
 }
 
-/** Periods are half-open: one may start at the instant that another ends. */
-export function filterOverlappingPeriods(busyPeriods: BusyPeriodResponse[], period: Period) {
+/** Intervals are half-open: one may start at the instant that another ends. */
+export function filterOverlappingIntervals(busyPeriods: BusyPeriodResponse[], interval: Interval) {
   return busyPeriods.filter(
     ({ start, end }) =>
-      Date.parse(start) < Date.parse(period.end) && Date.parse(end) > Date.parse(period.start),
+      Date.parse(start) < Date.parse(interval.end) && Date.parse(end) > Date.parse(interval.start),
   );
 }
 
-export function getDayPeriod(calendar: TownCalendar, day: string): Period {
+export function getDayInterval(calendar: TownCalendar, day: string): Interval {
   return { start: calendar.getInstant(day), end: calendar.getInstant(calendar.addDays(day, 1)) };
 }
 
 /** Starts in the morning of `day`, or at the next quarter of an hour if that is later. */
-export function getDefaultBorrowPeriod(calendar: TownCalendar, day: string): Period {
+export function getDefaultBorrowPeriod(calendar: TownCalendar, day: string): Interval {
   const start = Math.max(
     Date.parse(calendar.getInstant(day, DEFAULT_START_TIME)),
     Math.ceil(Date.now() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS,

@@ -7,10 +7,10 @@ const POLL_INTERVAL_MS = 10_000;
 const MAX_LIVE_AGE_MS = 25_000;
 const AGE_CHECK_INTERVAL_MS = 2000;
 
-/** The options of a query that useFreshness evaluates. Polling covers lost socket events. */
+/** The options of a query that useFreshness evaluates. It is polled in case a socket event is lost. */
 export const POLLING_OPTIONS = { refetchInterval: POLL_INTERVAL_MS, staleTime: 0 };
 
-/** Only `live` data may be presented as the current state. */
+/** Only data with the freshness `live` may be displayed as current. */
 export type Freshness = 'live' | 'checking' | 'outdated';
 
 export function useFreshness(query: UseQueryResult): Freshness {

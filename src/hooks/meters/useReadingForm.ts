@@ -6,7 +6,7 @@ import { type ApiForm, useApiForm } from '@/hooks/useApiForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useServices } from '@/hooks/useServices';
 import { hasErrorCode } from '@/http/errors';
-import { createMeterReading, updateMeterReading } from '@/http/generated/api';
+import { createMeterReading, patchMeterReading } from '@/http/generated/api';
 import type { MeterReadingResponse, MeterResponse } from '@/http/generated/api.schemas';
 import {
   createMeterReadingBody,
@@ -26,7 +26,7 @@ export interface ReadingValues {
   photos: Attachment[];
 }
 
-/** Shows a refusal that the user can overrule, which calls `onConfirm`. */
+/** Shows `error` in a confirmation dialog, whose confirm button calls `onConfirm`. */
 function showRefusal(textKey: 'below' | 'unusual', error: unknown, onConfirm: () => void): void {
   showConfirmation({
     title: i18n.t(`meters.reading.${textKey}Title`),
@@ -61,11 +61,11 @@ export function useReadingForm(meter: MeterResponse, reading?: MeterReadingRespo
       isConfirmed: false,
       photos: reading?.photos ?? [],
     },
-    submit: async ({ photos, period, clientId, ...values }) => {
-      const content = { ...values, fileIds: await uploadAttachments(files, photos, clientId) };
+    submit: async ({ photos, ...values }, { photos: changedPhotos, ...changes }) => {
+      const fileIds = await uploadAttachments(files, photos, values.clientId);
       return reading
-        ? updateMeterReading(reading.id, content)
-        : createMeterReading(meter.id, { ...content, period, clientId });
+        ? patchMeterReading(reading.id, { ...changes, ...(changedPhotos && { fileIds }) })
+        : createMeterReading(meter.id, { ...values, fileIds });
     },
     invalidates: ['meters'],
     successMessage: reading ? t('common.saved') : t('meters.reading.submitted'),

@@ -14,10 +14,10 @@ import { showToast } from '@/stores/useToastStore';
 
 import { storeEndedPass, useEndedPasses } from './useEndedPasses';
 
-// Shorter than the default timeout, because a car is waiting and the queue takes over.
+// Shorter than the default timeout, so that a slow request falls back to the offline queue.
 const ENTRY_TIMEOUT_MS = 5000;
 
-/** Keeps the refusal on screen once the list drops the pass, and in force offline if it does not. */
+/** Fetches `passId` and, if it is not active, stores it as ended, which overrides the cached list. */
 async function storeRefusedPass(passId: string): Promise<void> {
   const pass = await getPass(passId, { timeout: ENTRY_TIMEOUT_MS }).catch(() => undefined);
   if (pass && pass.status !== 'active') {
@@ -25,7 +25,7 @@ async function storeRefusedPass(passId: string): Promise<void> {
   }
 }
 
-/** Returns false if the server gave no verdict. Throws its refusal. */
+/** Returns true if the entry was saved, false after a temporary error. Throws any other error. */
 async function sendEntry(passId: string, clientId: string): Promise<boolean> {
   try {
     await createPassEntry(passId, { clientId }, { timeout: ENTRY_TIMEOUT_MS });
@@ -54,7 +54,7 @@ export function useAdmission(listedPass: PassResponse) {
     const isSent = !isOffline && (await sendEntry(passId, clientId));
     if (!isSent) {
       const payload = { passId, enteredAt, guestName, houseNumber, plate };
-      // The same clientId, because the unanswered attempt may have reached the server.
+      // The same clientId, because the failed request may have been saved.
       await queue.enqueueItem('passEntry', payload, clientId);
     }
     if (pass.type === 'one_time') {

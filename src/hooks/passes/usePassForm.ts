@@ -15,17 +15,17 @@ export interface PassFormValues {
   type: PassType;
   guestName: string;
   plate: string | null;
-  oneTimePeriod: 'default' | 'day' | 'range';
-  permanentPeriod: 'default' | 'through';
+  oneTimeValidity: 'default' | 'day' | 'range';
+  permanentValidity: 'default' | 'through';
   validFrom: string;
   validTo: string;
   validThrough: string;
 }
 
-/** Returns the validity fields of the chosen period. Without any, the server applies its default. */
+/** Returns the request fields of the chosen validity. If there are none, the server applies its default. */
 function buildValidity(values: PassFormValues, calendar: TownCalendar): Partial<PassCreate> {
   const { validFrom, validTo, validThrough } = values;
-  switch (values.type === 'one_time' ? values.oneTimePeriod : values.permanentPeriod) {
+  switch (values.type === 'one_time' ? values.oneTimeValidity : values.permanentValidity) {
     case 'day':
       return { validFrom: calendar.getInstant(validThrough), validThrough };
     case 'range':
@@ -46,8 +46,8 @@ export function usePassForm() {
     type: params.type === 'permanent' ? 'permanent' : 'one_time',
     guestName: params.guestName ?? '',
     plate: params.plate ?? '',
-    oneTimePeriod: 'default',
-    permanentPeriod: 'default',
+    oneTimeValidity: 'default',
+    permanentValidity: 'default',
     validFrom: currentHour.toISOString(),
     validTo: currentHour.clone().add(4, 'hours').toISOString(),
     validThrough: calendar.addDays(calendar.getDay(), 1),

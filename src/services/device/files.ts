@@ -102,7 +102,7 @@ export const files: FileService = {
     const file = new File(directory, name.replace(/[\\/:*?"<>|#%[\]^]/g, '_').slice(-80));
     if (!file.exists) {
       directory.create({ intermediates: true, idempotent: true });
-      // An interrupted download must not be mistaken for the whole file.
+      // Downloads to a temporary file, so that a partial download is never read as complete.
       const partialFile = new File(directory, `${randomUUID()}.part`);
       await File.downloadFileAsync(url, partialFile, { headers });
       await partialFile.move(file);

@@ -27,7 +27,7 @@ function waitUntilEmpty(queue: OfflineQueue) {
 }
 
 test.each([429, 503])(
-  'an item answered with %i is retried with the same client id',
+  'an item that gets status %i is retried with the same client id',
   async (status) => {
     const queue = await openQueue();
     mockApi({

@@ -12,7 +12,7 @@ export const passEntryHandler: QueueHandler<'passEntry'> = {
       enteredAt: payload.enteredAt,
       isOffline: true,
     });
-    // Only the log: reloading the town's passes after each entry would slow a long queue.
+    // Invalidates only the entry log: refetching the passes after each entry would slow the queue.
     await queryClient.invalidateQueries({ queryKey: ['passes', 'entries'] });
   },
 };

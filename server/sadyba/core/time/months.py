@@ -4,11 +4,17 @@ from datetime import date
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
+from flask_babel import gettext as _
 from pydantic import Field
 
+from sadyba.core.schemas import explain_pattern
 from sadyba.core.time.clock import get_today
 
-Period = Annotated[str, Field(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$", description="YYYY-MM")]
+Period = Annotated[
+    str,
+    Field(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$", description="YYYY-MM"),
+    explain_pattern(lambda: _("Enter a month, such as 2027-05.")),
+]
 
 
 def get_period(day: date) -> str:

@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from flask_babel import gettext as _
 from pydantic import Field, StringConstraints
 
-from sadyba.core.schemas import MAX_NAME_LENGTH, CreateSchema, Name, Schema
+from sadyba.core.schemas import MAX_NAME_LENGTH, CreateSchema, Name, Schema, explain_pattern
 from sadyba.features.cameras.models import CameraZone
 
 # No path segment starts with a dot, so a name cannot leave the gateway's base URL.
@@ -15,6 +16,7 @@ StreamName = Annotated[
     StringConstraints(
         strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH, pattern=STREAM_NAME_PATTERN
     ),
+    explain_pattern(lambda: _("Use only Latin letters, digits and - _ . /, such as gate/main.")),
 ]
 
 

@@ -18,6 +18,7 @@ from sadyba.features.meters.models import Meter, MeterReading
 from sadyba.features.meters.operations import METERS_PATH, load_meter, publish_meter_change
 from sadyba.features.meters.plausibility import check_reading_values, check_upper_bounds
 from sadyba.features.meters.schemas import (
+    MeterReadingChanges,
     MeterReadingCreate,
     MeterReadingUpdate,
 )
@@ -139,6 +140,18 @@ def update_reading(actor: Actor, reading_id: UUID, fields: MeterReadingUpdate) -
         reading.corrected_at = get_now()
         notify_correction(reading)
     publish_meter_change(meter)
+
+
+def patch_reading(actor: Actor, reading_id: UUID, changes: MeterReadingChanges) -> None:
+    load_meter(actor, load_meter_reading(actor, reading_id).meter_id, lock=True)
+    reading = load_meter_reading(actor, reading_id)
+    stored_fields = MeterReadingUpdate.model_construct(
+        value=reading.value,
+        night_value=reading.night_value,
+        is_meter_replaced=reading.is_meter_replaced,
+    )
+    sent_fields = {name: value for name, value in changes if value is not None}
+    update_reading(actor, reading_id, stored_fields.model_copy(update=sent_fields))
 
 
 def erase_member_meter_photos(user_id: UUID) -> None:

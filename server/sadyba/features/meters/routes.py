@@ -12,6 +12,7 @@ from sadyba.features.meters.schemas import (
     MeterCreate,
     MeterListQuery,
     MeterPeriodQuery,
+    MeterReadingChanges,
     MeterReadingCreate,
     MeterReadingResponse,
     MeterReadingUpdate,
@@ -79,6 +80,15 @@ def update_meter_reading(
 ) -> MeterReadingResponse:
     """A manager corrects any reading; a household only its latest, while the period is open."""
     readings.update_reading(actor, reading_id, json)
+    return queries.get_reading(actor, reading_id)
+
+
+@routes.patch("/meter-readings/<uuid:reading_id>", access=READERS)
+def patch_meter_reading(
+    actor: Actor, reading_id: UUID, json: MeterReadingChanges
+) -> MeterReadingResponse:
+    """Follows the rules of `PUT`, and changes only the fields that are sent."""
+    readings.patch_reading(actor, reading_id, json)
     return queries.get_reading(actor, reading_id)
 
 

@@ -75,6 +75,16 @@ class MeterReadingUpdate(MeterReadingValues):
     file_ids: PhotoIds | None = Field(default=None, description="Null keeps the photos.")
 
 
+class MeterReadingChanges(Schema):
+    """An omitted or null field keeps its stored value."""
+
+    value: MeterValue | None = None
+    night_value: OptionalMeterValue = None
+    is_meter_replaced: bool | None = None
+    is_confirmed: bool = Field(default=False, description="Overrides `unusual_consumption`.")
+    file_ids: PhotoIds | None = None
+
+
 class MeterReadingResponse(Schema):
     id: UUID
     meter_id: UUID

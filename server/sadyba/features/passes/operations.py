@@ -58,7 +58,7 @@ def generate_token() -> str:
 
 def compute_valid_to(actor: Actor, fields: PassCreate, valid_from: datetime) -> datetime | None:
     if fields.valid_through and fields.valid_to:
-        raise InvalidFieldError("validThrough", _("This value isn't valid."))
+        raise InvalidFieldError("validThrough", _("Set the last day or the end time, not both."))
     if fields.valid_through:
         return get_day_start(fields.valid_through + timedelta(days=1), actor.timezone)
     if fields.valid_to is None and fields.type is PassType.ONE_TIME:

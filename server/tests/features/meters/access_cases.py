@@ -44,6 +44,7 @@ CASES = [
     AccessCase("listMeterReadings", READERS, create_meter),
     AccessCase("createMeterReading", READERS, create_meter, build_request=build_reading_request),
     AccessCase("updateMeterReading", READERS, create_reading, build_request=build_reading_request),
+    AccessCase("patchMeterReading", READERS, create_reading, build_request=build_reading_request),
     AccessCase("getMeterReport", ("manager",)),
     AccessCase("listMeterSubmissions", ("manager",), create_metered_house),
     AccessCase("exportMeterReadings", ("manager",)),

@@ -171,6 +171,20 @@ def test_household_edits_its_latest_reading(owner, meter, may_reading):
     assert owner.get(f"/meters/{meter.id}").json["lastValue"] == 108
 
 
+def test_patch_without_a_value_keeps_the_latest_correction(manager, may_reading):
+    correct_reading(manager, may_reading, "112")
+
+    response = manager.patch(f"/meter-readings/{may_reading['id']}", {"fileIds": []})
+
+    assert response.json["value"] == 112
+
+
+def test_patch_changes_the_value(owner, may_reading):
+    response = owner.patch(f"/meter-readings/{may_reading['id']}", {"value": "108,5"})
+
+    assert response.json["value"] == 108.5
+
+
 def test_household_cannot_edit_an_earlier_reading(owner, meter, may_reading):
     submit_reading(owner, meter, "115")
 

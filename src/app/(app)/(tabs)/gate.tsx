@@ -1,1 +1,1 @@
-export { GateScreen as default } from '@/components/passes/GateScreen';
+export { GateScreen as default } from '@/components/gate/GateScreen';

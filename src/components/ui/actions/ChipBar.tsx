@@ -4,7 +4,7 @@ import type { ChoiceProps } from '@/components/ui/types';
 
 import { Chip } from './Chip';
 
-/** A filter of one choice. It scrolls to the screen's edges, past the gutter. */
+/** A single-select row of chips. It scrolls horizontally across the screen's full width. */
 export function ChipBar<Value>({ options, value, onChange }: ChoiceProps<Value>) {
   return (
     <ScrollView

@@ -10,7 +10,7 @@ interface ChoiceFieldProps<Values extends FieldValues> extends FormFieldProps<Va
   options: Option<string | number>[];
 }
 
-/** One choice of a few, all visible as chips. */
+/** A single-select field that renders every option as a chip. */
 export function ChoiceField<Values extends FieldValues>({
   control,
   name,

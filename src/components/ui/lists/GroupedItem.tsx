@@ -10,7 +10,7 @@ interface GroupedItemProps {
   children: ReactNode;
 }
 
-/** One slice of a RowGroup's card, for a virtualized list. */
+/** Styles one item of a virtualized list as a row of a RowGroup. */
 export function GroupedItem({ isFirst, isLast, children }: GroupedItemProps) {
   return (
     <View

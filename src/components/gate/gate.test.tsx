@@ -13,7 +13,7 @@ import { buildPass } from '@/testing/passes';
 import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 
 import { GateScreen } from './GateScreen';
-import { ScannerScreen } from './ScannerScreen';
+import { ScannerScreen } from '@/components/passes/ScannerScreen';
 
 const PASS = buildPass();
 const ENTRY_ROUTE = 'POST /passes/pass-1/entries';

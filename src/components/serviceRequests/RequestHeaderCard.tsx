@@ -11,15 +11,15 @@ import { joinMeta } from '@/utils/text';
 import { RequestProgress } from './RequestProgress';
 import { RequestStatusBadge } from './RequestStatusBadge';
 
-// The window's height divided by the font scale, below which the steps would crowd out the chat.
+// The progress steps are hidden if the window's height divided by the font scale is below this.
 const MIN_EXPANDED_HEIGHT = 660;
 
-interface RequestSummaryCardProps {
+interface RequestHeaderCardProps {
   request: RequestDetailResponse;
   onPress: () => void;
 }
 
-export function RequestSummaryCard({ request, onPress }: RequestSummaryCardProps) {
+export function RequestHeaderCard({ request, onPress }: RequestHeaderCardProps) {
   const { t } = useTranslation();
   const isManager = useIsManager();
   const { height, fontScale } = useWindowDimensions();

@@ -13,9 +13,9 @@ import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useActivePasses } from '@/hooks/passes/usePasses';
 import { invalidateResources } from '@/http/queryClient';
 
-import { GateSearch } from './GateSearch';
-import { QueuedEntries } from './QueuedEntries';
-import { RecentEntries } from './RecentEntries';
+import { GateSearch } from '@/components/passes/GateSearch';
+import { QueuedEntries } from '@/components/passes/QueuedEntries';
+import { RecentEntries } from '@/components/passes/RecentEntries';
 
 export function GateScreen() {
   const { t } = useTranslation();

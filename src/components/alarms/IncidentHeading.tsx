@@ -10,7 +10,7 @@ import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 
 import { EVENT_APPEARANCE, formatIncidentTitle, STATUS_TONES } from './eventAppearance';
 
-export function IncidentSummary({ incident }: { incident: SecurityEventResponse }) {
+export function IncidentHeading({ incident }: { incident: SecurityEventResponse }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   return (

@@ -10,19 +10,19 @@ import {
 import type { DayRange } from './DayGrid';
 import { InstantField } from './InstantField';
 
-interface PeriodFieldsProps<Values extends FieldValues> extends DayRange {
+interface IntervalFieldsProps<Values extends FieldValues> extends DayRange {
   control: Control<Values>;
   start: { name: Path<Values>; label: string };
   end: { name: Path<Values>; label: string };
 }
 
 /** Two InstantFields. A change of `start` shifts `end` by the same amount. */
-export function PeriodFields<Values extends FieldValues>({
+export function IntervalFields<Values extends FieldValues>({
   control,
   start,
   end,
   ...range
-}: PeriodFieldsProps<Values>) {
+}: IntervalFieldsProps<Values>) {
   const startTime = Date.parse(useWatch({ control, name: start.name }));
   const previousStartTimeRef = useRef(startTime);
   const { field: endField } = useController({ control, name: end.name });
