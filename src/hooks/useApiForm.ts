@@ -13,6 +13,7 @@ import { invalidateResources } from '@/http/queryClient';
 import { showErrorToast, i18n } from '@/services/i18n';
 import { createResolver, type FormSchema, normalizeValues } from '@/services/validation';
 import { showToast } from '@/stores/useToastStore';
+import { type Changes, pickChanges } from '@/utils/changes';
 
 import { useIdempotentCreate } from './useIdempotentCreate';
 
@@ -27,7 +28,7 @@ interface ApiFormOptions<Values extends FieldValues, Result> {
    * A create sends `values`, and must resolve with the generated client's own result.
    * An edit sends only `changes`, so that it keeps what others saved while the form was open.
    */
-  submit: (values: Values & { clientId: string }, changes: Partial<Values>) => Promise<Result>;
+  submit: (values: Values & { clientId: string }, changes: Changes<Values>) => Promise<Result>;
   invalidates?: Resource[];
   successMessage?: string;
   onSuccess?: (result: Result) => void;
@@ -55,7 +56,7 @@ export function useApiForm<Values extends FieldValues, Result>(
   const [success, setSuccess] = useState<{ result: Result }>();
   const isSendingRef = useRef(false);
   // The fields of failed attempts that the server may have saved. They count as changed.
-  const unconfirmedNamesRef = useRef(new Set<string>());
+  const unconfirmedNamesRef = useRef<string[]>([]);
   const form = useForm<Values>({
     defaultValues: options.defaultValues as DefaultValues<Values>,
     resolver: createResolver(options.schema),
@@ -77,14 +78,10 @@ export function useApiForm<Values extends FieldValues, Result>(
     showErrorToast(error);
   }
 
-  function getChanges(values: Values): Partial<Values> {
+  function getChanges(values: Values): Changes<Values> {
     const initialValues = normalizeValues(options.schema, form.formState.defaultValues as Values);
-    const entries = Object.entries(values).filter(
-      ([name, value]) =>
-        unconfirmedNamesRef.current.has(name) ||
-        JSON.stringify(value) !== JSON.stringify(initialValues[name]),
-    );
-    return Object.fromEntries(entries) as Partial<Values>;
+    const unconfirmedFields = unconfirmedNamesRef.current.map((name) => [name, values[name]]);
+    return { ...pickChanges(values, initialValues), ...Object.fromEntries(unconfirmedFields) };
   }
 
   async function sendValues(values: Values, flags?: Partial<Values>): Promise<void> {
@@ -96,7 +93,7 @@ export function useApiForm<Values extends FieldValues, Result>(
         send: (clientId) =>
           options.submit({ ...values, ...flags, clientId }, { ...changes, ...flags }),
       });
-      unconfirmedNamesRef.current.clear();
+      unconfirmedNamesRef.current = [];
       form.reset(form.getValues());
       setSuccess({ result });
       if (options.successMessage) {
@@ -104,7 +101,7 @@ export function useApiForm<Values extends FieldValues, Result>(
       }
     } catch (error) {
       if (isTemporaryError(error)) {
-        unconfirmedNamesRef.current = new Set(Object.keys(changes));
+        unconfirmedNamesRef.current = Object.keys(changes);
       }
       if (!options.handleError?.(error)) {
         showError(error);

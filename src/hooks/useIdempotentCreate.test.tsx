@@ -6,6 +6,7 @@ import { CommentComposer } from '@/components/posts/CommentComposer';
 import { PostFormScreen } from '@/components/posts/PostFormScreen';
 import { pressButton, typeText } from '@/testing/interactions';
 import {
+  type ApiCall,
   createErrorReply,
   createPage,
   createReplayReply,
@@ -23,7 +24,7 @@ const SEND_AS_NEW = 'Send the changed version too, as a new entry';
 function mockLostFirstReply(route: string, fields: object = {}): object[] {
   const records: Record<string, unknown>[] = [];
   mockApi({
-    [route]: ({ body }) => {
+    [route]: ({ body }: ApiCall) => {
       const savedRecord = records.find(({ clientId }) => clientId === body.clientId);
       if (savedRecord) {
         return createReplayReply(savedRecord);

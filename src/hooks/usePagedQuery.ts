@@ -8,7 +8,7 @@ import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { type Expiry, useScreenQuery } from './useScreenQuery';
 
-/** What QueryView and PagedList read of a query. */
+/** The fields of a query result that QueryView and PagedList use. */
 export interface QueryState<Data> {
   data: Data | undefined;
   error: Error | null;

@@ -35,7 +35,7 @@ export const queryClient = new QueryClient({
       retry: (failureCount, error) =>
         failureCount < 1 && error instanceof ApiError && error.status >= 500,
     },
-    // A write fails at once when offline. A paused one would fire later, unseen by the user.
+    // A write fails at once when offline. A paused mutation would be sent later without feedback.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });

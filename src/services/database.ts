@@ -19,8 +19,12 @@ const MIGRATIONS = [
      created_at TEXT NOT NULL,
      failure_message TEXT
    );`,
-  // Converts each cached query to an entry of TanStack's persister.
-  `CREATE TABLE cache_entries (
+  // Converts each cached query to an entry of TanStack's persister, and the pass list to its synced form.
+  `UPDATE cached_queries
+     SET query_key = '["passes","synced"]',
+         data = json_object('items', json(data), 'syncToken', NULL, 'loadedAt', 0)
+     WHERE query_key = '["passes","active"]' AND json_valid(data);
+   CREATE TABLE cache_entries (
      user_id TEXT NOT NULL,
      key TEXT NOT NULL,
      value TEXT NOT NULL,

@@ -60,13 +60,13 @@ test('an entry of another cache version is discarded', async () => {
   expect(queryClient.getQueryData(PASSES_KEY)).toBeUndefined();
 });
 
-test('a query cached by database version 1 becomes an entry of cache version 1', async () => {
+test('the pass list of database version 1 becomes an entry of the persister', async () => {
   const database = await createFakeServices().openDatabase();
   await database.execAsync(`
     CREATE TABLE cached_queries (user_id TEXT NOT NULL, query_key TEXT NOT NULL, data TEXT NOT NULL,
       updated_at INTEGER NOT NULL, PRIMARY KEY (user_id, query_key));
     CREATE TABLE queue_items (sequence INTEGER PRIMARY KEY AUTOINCREMENT);
-    INSERT INTO cached_queries VALUES ('guard', '["passes","list"]', '["Тарас"]', 1800000000000);
+    INSERT INTO cached_queries VALUES ('guard', '["passes","active"]', '["Тарас"]', 1800000000000);
     PRAGMA user_version = 1;`);
 
   await migrateDatabase(database);
@@ -75,9 +75,12 @@ test('a query cached by database version 1 becomes an entry of cache version 1',
   expect(rows.map((row) => JSON.parse(row.value))).toEqual([
     {
       buster: '1',
-      queryHash: '["passes","list"]',
-      queryKey: PASSES_KEY,
-      state: { data: ['Тарас'], dataUpdatedAt: 1_800_000_000_000 },
+      queryHash: '["passes","synced"]',
+      queryKey: ['passes', 'synced'],
+      state: {
+        data: { items: ['Тарас'], syncToken: null, loadedAt: 0 },
+        dataUpdatedAt: 1_800_000_000_000,
+      },
     },
   ]);
 });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { FieldValues, Resolver } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import {
   createCameraBodyStreamNameRegExp,
@@ -20,10 +20,14 @@ const PATTERN_MESSAGE_KEYS = new Map<string, 'phone' | 'streamName'>([
 /** Trims each string in `values`, and turns a blank one into null where `schema` allows null. */
 export function normalizeValues<Values extends object>(schema: FormSchema, values: Values): Values {
   const entries = Object.entries(values).map(([name, value]) => {
+    const fieldSchema = schema.shape[name];
+    if (fieldSchema instanceof z.ZodObject && value) {
+      return [name, normalizeValues(fieldSchema, value)];
+    }
     if (typeof value !== 'string') {
       return [name, value];
     }
-    return [name, value.trim() || (schema.shape[name]?.safeParse(null).success ? null : '')];
+    return [name, value.trim() || (fieldSchema?.safeParse(null).success ? null : '')];
   });
   return Object.fromEntries(entries);
 }

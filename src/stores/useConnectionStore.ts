@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 interface ConnectionState {
-  /** False from a network failure or loss of signal until the server next answers. */
+  /** False from a network failure or loss of signal until the next response. */
   isServerReachable: boolean;
   /** True once the socket has been down for longer than a normal reconnection. */
   isSocketInterrupted: boolean;

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-/** Replaces socket.io-client's socket. A test plays the server with `receiveEvent`. */
+/** Replaces socket.io-client's socket. A test simulates a server event with `receiveEvent`. */
 class FakeSocket {
   connected = true;
   readonly emit = jest.fn();

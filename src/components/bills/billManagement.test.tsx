@@ -144,7 +144,7 @@ test.each([
 test('a review shows the currency that the payment page reported', async () => {
   const review = {
     id: 'review',
-    reason: 'wrong_currency',
+    reason: 'wrong_currency' as const,
     amount: 1250,
     currency: 'USD',
     expectedAmount: 1250,

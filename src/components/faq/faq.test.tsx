@@ -68,18 +68,21 @@ describe('FAQ form', () => {
     await renderScreen(EditFaqItemScreen, { role: 'manager', params: { id: WASTE_ITEM.id } });
   });
 
-  test('accepts a cleared translation', async () => {
+  test('sends only the cleared translation', async () => {
     await typeText('Question in English', '');
     await typeText('Answer in English', '');
 
     await pressButton('Save');
 
-    expect(listCalls('PUT /faq/waste')).toHaveLength(1);
+    expect(listCalls('PATCH /faq/waste')[0]?.body).toEqual({
+      question: { en: null },
+      answer: { en: null },
+    });
   });
 
   test('shows the server error of a nested field', async () => {
     const fields = { 'answer.en': 'Fill in this field.' };
-    mockApi({ 'PUT /faq/waste': createErrorReply(422, 'invalid', 'Check the form.', fields) });
+    mockApi({ 'PATCH /faq/waste': createErrorReply(422, 'invalid', 'Check the form.', fields) });
     await typeText('Answer in English', '');
 
     await pressButton('Save');

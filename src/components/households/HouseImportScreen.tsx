@@ -22,7 +22,7 @@ export function HouseImportScreen() {
   const houseImport = useHouseImport();
   const columnTypes = Object.values(HouseColumnMeaning).map((value) => ({
     value,
-    label: t(`households.import.meanings.${value}`),
+    label: t(`households.import.columnTypes.${value}`),
   }));
 
   function getPublishLabel({ newCount, updatedCount }: HouseImportResponse): string | null {

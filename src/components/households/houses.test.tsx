@@ -173,7 +173,19 @@ test('the import counts new and updated houses on its button', async () => {
 
 describe('invite sheet', () => {
   test('is shared as a PDF', async () => {
-    mockApi({ 'POST /houses/owner-invites': { townName: 'Sosnovyi Bir', invites: [INVITE] } });
+    mockApi({
+      'POST /houses/owner-invites': {
+        townName: 'Sosnovyi Bir',
+        invites: [
+          {
+            code: INVITE.code,
+            expiresAt: INVITE.expiresAt,
+            houseId: 'house-12',
+            houseNumber: '12',
+          },
+        ],
+      },
+    });
     const { services } = await renderScreen(InviteSheetScreen, OPTIONS);
 
     await pressButton('Create and share PDF');

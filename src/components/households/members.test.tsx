@@ -69,7 +69,7 @@ describe('invites', () => {
   test('a revoked invite leaves the list', async () => {
     await renderScreen(HouseholdScreen);
     await pressButton(/K7MQ 2XHD/);
-    const revokedInvite = { ...INVITE, status: 'revoked' };
+    const revokedInvite = { ...INVITE, status: 'revoked' as const };
     mockApi({
       'POST /invites/invite-1/revoke': revokedInvite,
       'GET /invites': createPage([revokedInvite]),

@@ -31,7 +31,7 @@ async function tapPush(message: object) {
 test('an inbox row opens its record and marks it read', async () => {
   const notification = {
     id: 'n1',
-    category: 'bills',
+    category: 'bills' as const,
     title: 'New bill',
     body: 'Water',
     path: '/bills',

@@ -24,7 +24,7 @@ const READ_ROUTE = 'POST /requests/request-1/read';
 const REFUSAL = createErrorReply(409, 'request_closed', 'This request is closed.');
 
 function createOwnMessage({ body }: ApiCall) {
-  return { ...MESSAGE, ...body, id: 'message-2', authorId: 'owner', authorRole: 'owner' };
+  return { ...MESSAGE, ...body, id: 'message-2', authorId: 'owner', authorRole: 'owner' as const };
 }
 
 async function renderChat() {

@@ -11,7 +11,7 @@ import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { Notice } from '@/components/ui/states/Notice';
 import { filterOverlappingIntervals, MAX_BORROW_HOURS } from '@/domain/sharing/intervals';
 import { useBorrowForm } from '@/hooks/sharing/useBorrows';
-import { useBusyPeriods } from '@/hooks/sharing/useSharedItems';
+import { useBusyIntervals } from '@/hooks/sharing/useSharedItems';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SharedItemResponse } from '@/http/generated/api.schemas';
 import { createBorrowBodyCommentMax } from '@/http/generated/validation';
@@ -23,7 +23,10 @@ export function BorrowForm({ item, day }: { item: SharedItemResponse; day?: stri
   const calendar = useCalendar();
   const form = useBorrowForm(item.id, day);
   const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
-  const conflicts = filterOverlappingIntervals(useBusyPeriods(item.id).data ?? [], { start, end });
+  const conflicts = filterOverlappingIntervals(useBusyIntervals(item.id).data ?? [], {
+    start,
+    end,
+  });
 
   return (
     <FormScreen form={form} title={t('sharing.form.open')} submitLabel={t('sharing.form.submit')}>

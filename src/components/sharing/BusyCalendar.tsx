@@ -20,13 +20,13 @@ import { BusyCalendarDay } from './BusyCalendarDay';
 const COLUMN_STYLE = { width: '14.28%' } as const;
 
 interface BusyCalendarProps {
-  busyPeriods: BusyPeriodResponse[];
+  busyIntervals: BusyPeriodResponse[];
   selectedDay: string;
   onSelect: (day: string) => void;
 }
 
 /** A month with its busy days marked, above the busy intervals of the selected day. */
-export function BusyCalendar({ busyPeriods, selectedDay, onSelect }: BusyCalendarProps) {
+export function BusyCalendar({ busyIntervals, selectedDay, onSelect }: BusyCalendarProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const currentMonth = calendar.getMoment().format(MONTH_FORMAT);
@@ -34,7 +34,7 @@ export function BusyCalendar({ busyPeriods, selectedDay, onSelect }: BusyCalenda
   const days = listCalendarDays(calendar, month);
 
   function listIntervalsOfDay(day: string): BusyPeriodResponse[] {
-    return filterOverlappingIntervals(busyPeriods, getDayInterval(calendar, day));
+    return filterOverlappingIntervals(busyIntervals, getDayInterval(calendar, day));
   }
 
   const selectedIntervals = listIntervalsOfDay(selectedDay);

@@ -11,7 +11,7 @@ import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { QueryView } from '@/components/ui/states/QueryView';
 import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
-import { useBusyPeriods } from '@/hooks/sharing/useSharedItems';
+import { useBusyIntervals } from '@/hooks/sharing/useSharedItems';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';
 import type { SharedItemResponse } from '@/http/generated/api.schemas';
@@ -26,7 +26,7 @@ export function ItemDetail({ item }: { item: SharedItemResponse }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const isManager = useIsManager();
-  const busyPeriods = useBusyPeriods(item.id);
+  const busyIntervals = useBusyIntervals(item.id);
   const [day, setDay] = useState(() => calendar.getDay());
 
   return (
@@ -61,9 +61,9 @@ export function ItemDetail({ item }: { item: SharedItemResponse }) {
           </View>
         </Card>
         <SectionLabel label={t('sharing.calendar.title')} />
-        <QueryView query={busyPeriods} skeleton={<SkeletonBlock className="h-80 rounded-2xl" />}>
+        <QueryView query={busyIntervals} skeleton={<SkeletonBlock className="h-80 rounded-2xl" />}>
           {(intervals) => (
-            <BusyCalendar busyPeriods={intervals} selectedDay={day} onSelect={setDay} />
+            <BusyCalendar busyIntervals={intervals} selectedDay={day} onSelect={setDay} />
           )}
         </QueryView>
       </ScrollContent>

@@ -22,7 +22,7 @@ interface ImportPreviewViewProps<Preview extends ImportPreview> {
 
 /** The preview of a picked file in each of its states. Place it in a ScrollContent. */
 export function ImportPreviewView<Preview extends ImportPreview>({
-  spreadsheetImport: { previewQuery, pickFile, selectSheet, setColumnMeaning },
+  spreadsheetImport: { previewQuery, pickFile, selectSheet, setColumnType },
   columnTypes,
   renderSummary,
 }: ImportPreviewViewProps<Preview>) {
@@ -49,7 +49,7 @@ export function ImportPreviewView<Preview extends ImportPreview>({
           <ColumnList
             columns={preview.columns}
             columnTypes={columnTypes}
-            onChange={setColumnMeaning}
+            onChange={setColumnType}
           />
         </>
       )}

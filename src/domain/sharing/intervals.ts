@@ -17,8 +17,11 @@ export function isBorrowTooLong({ start, end }: Interval): boolean {
 }
 
 /** Intervals are half-open: one may start at the instant that another ends. */
-export function filterOverlappingIntervals(busyPeriods: BusyPeriodResponse[], interval: Interval) {
-  return busyPeriods.filter(
+export function filterOverlappingIntervals(
+  busyIntervals: BusyPeriodResponse[],
+  interval: Interval,
+) {
+  return busyIntervals.filter(
     ({ start, end }) =>
       Date.parse(start) < Date.parse(interval.end) && Date.parse(end) > Date.parse(interval.start),
   );
@@ -29,7 +32,7 @@ export function getDayInterval(calendar: TownCalendar, day: string): Interval {
 }
 
 /** Starts in the morning of `day`, or at the next quarter of an hour if that is later. */
-export function getDefaultBorrowPeriod(calendar: TownCalendar, day: string): Interval {
+export function getDefaultBorrowInterval(calendar: TownCalendar, day: string): Interval {
   const start = Math.max(
     Date.parse(calendar.getInstant(day, DEFAULT_START_TIME)),
     Math.ceil(Date.now() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS,

@@ -27,7 +27,7 @@ export function useProfileForm() {
   });
 }
 
-/** Tells the server this phone's language, which it uses for errors and notifications. */
+/** Saves this phone's language to the profile. The server uses it for errors and notifications. */
 export function useLanguageSync(): void {
   const language = usePreferencesStore((state) => state.language);
   const isOffline = useIsOffline();

@@ -39,7 +39,7 @@ export function useCheckout(onStarted?: () => void) {
     },
   });
 
-  /** Warns first if any of `bills` is pending. */
+  /** Asks for confirmation first if any of `bills` is pending. */
   function payBills(bills: BillResponse[]): void {
     const billIds = bills.map((bill) => bill.id);
     if (bills.some((bill) => bill.status === 'pending')) {

@@ -18,7 +18,7 @@ export function useFacilities() {
   });
 }
 
-/** Not cached: the form takes its values once, and an edit sends every field. */
+/** Not cached, because the form reads its default values only on mount. */
 export function useFacility(facilityId: string) {
   return useScreenQuery({
     queryKey: ['bookings', 'detail', facilityId],

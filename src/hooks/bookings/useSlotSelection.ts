@@ -45,7 +45,7 @@ export function useSlotSelection() {
   const day = chosenDay && chosenDay >= today ? chosenDay : defaultDay;
 
   const slots = useSlots(facilityId, day, now);
-  // Derived, so that a slot that someone else takes meanwhile is no longer selected.
+  // Derived from the slots, so that the selection clears when another user books the slot.
   const selectedSlot = slots.data?.find(
     (slot) =>
       facilityId === chosenSlot?.facilityId && slot.start === chosenSlot?.start && isSlotFree(slot),

@@ -19,7 +19,7 @@ import { cacheDetail } from '@/http/queryClient';
 import { useIsOffline } from '@/stores/useConnectionStore';
 import { showToast } from '@/stores/useToastStore';
 
-// While a visitor waits, polling covers a dropped socket.
+// A pending request is polled in case the socket is disconnected.
 const POLL_INTERVAL_MS = 5000;
 const RECENT_AGE_MS = 15 * 60 * 1000;
 
@@ -33,7 +33,7 @@ export function usePendingEntryRequests(): EntryRequestResponse[] {
   return data?.items ?? [];
 }
 
-/** The guard's requests that are pending or have just ended, so that no answer goes unseen. */
+/** The guard's requests that are pending or have just ended, so that the guard sees each decision. */
 export function useRecentEntryRequests(): EntryRequestResponse[] {
   const now = useNow();
   const { data } = useScreenQuery({
@@ -57,7 +57,7 @@ export function useEntryRequest(requestId: string) {
   });
 }
 
-/** The wait so far. The call is offered early when offline, since no answer can arrive. */
+/** Returns the elapsed wait. Offline, the call is offered at once, since no decision can arrive. */
 export function useWaitingTime(request: EntryRequestResponse) {
   const now = useNow(1000);
   const isOffline = useIsOffline();

@@ -13,7 +13,7 @@ import {
   deleteFaqItem,
   getFaqItem,
   listFaqItems,
-  updateFaqItem,
+  patchFaqItem,
   updateFaqOrder,
 } from '@/http/generated/api';
 import type { FaqItemResponse, FaqTranslations } from '@/http/generated/api.schemas';
@@ -21,20 +21,9 @@ import { createFaqItemBody } from '@/http/generated/validation';
 import { fetchAllItems } from '@/http/pagination';
 import { PERSISTED } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
-import { type FormSchema, normalizeValues } from '@/services/validation';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 
 const NO_TRANSLATIONS: FaqTranslations = { uk: null, en: null };
-
-/** useApiForm normalizes top-level values only; this does the same for a nested `schema`. */
-function allowBlankValues(schema: FormSchema) {
-  return z.preprocess((values) => normalizeValues(schema, values as FaqTranslations), schema);
-}
-
-const FAQ_ITEM_SCHEMA = createFaqItemBody.extend({
-  question: allowBlankValues(createFaqItemBody.shape.question),
-  answer: allowBlankValues(createFaqItemBody.shape.answer),
-});
 
 /** Every item with both translations. Persisted, so that search and language work offline. */
 export const FAQ_QUERY = queryOptions({
@@ -70,13 +59,12 @@ export function useFaqItem(itemId: string) {
 export function useFaqItemForm(item?: FaqItemResponse) {
   const { t } = useTranslation();
   return useApiForm({
-    schema: FAQ_ITEM_SCHEMA,
+    schema: createFaqItemBody,
     defaultValues: {
       question: item?.question ?? NO_TRANSLATIONS,
       answer: item?.answer ?? NO_TRANSLATIONS,
     },
-    submit: ({ clientId, ...fields }) =>
-      item ? updateFaqItem(item.id, fields) : createFaqItem({ ...fields, clientId }),
+    submit: (values, changes) => (item ? patchFaqItem(item.id, changes) : createFaqItem(values)),
     invalidates: ['faq', 'home'],
     successMessage: t('common.saved'),
     onSuccess: goBack,

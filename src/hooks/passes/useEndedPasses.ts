@@ -3,14 +3,14 @@ import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import type { PassResponse } from '@/http/generated/api.schemas';
 import { PERSISTED, queryClient } from '@/http/queryClient';
 
-// Never fetched, so that no stale copy of the server's list can make an ended pass valid again.
+// This query is only written locally, so a stale response cannot reactivate an ended pass.
 const ENDED_PASSES_QUERY = queryOptions<PassResponse[]>({
   queryKey: ['passes', 'endedOnDevice'],
   queryFn: skipToken,
   meta: PERSISTED,
 });
 
-/** The passes that this phone has used up or had refused. Each is kept until its `validTo`. */
+/** The passes that this phone recorded as used or the server rejected, each until its `validTo`. */
 export function useEndedPasses(): PassResponse[] | undefined {
   return useQuery(ENDED_PASSES_QUERY).data;
 }

@@ -16,7 +16,7 @@ import { useIsOffline } from '@/stores/useConnectionStore';
 import { useEndedPasses } from './useEndedPasses';
 import { useActivePasses } from './usePasses';
 
-/** Why a search or a scan has no pass to show. */
+/** The reason that a search or a scan returned no pass. */
 export interface MissingPass {
   reason: 'noMatches' | 'noList' | 'checking' | 'unknown' | 'offline' | 'failed';
   retry: () => void;
@@ -38,7 +38,7 @@ function usePassLookup(lookup: PassLookup | undefined) {
   const { data, error, refetch } = useScreenQuery({
     queryKey: ['passes', 'lookup', lookup],
     queryFn: lookup ? () => lookUpPass(lookup) : skipToken,
-    // A verdict is never reused for a later visitor.
+    // The lookup is not cached, because the pass's status can change between visitors.
     gcTime: 0,
   });
 
@@ -56,7 +56,7 @@ function usePassLookup(lookup: PassLookup | undefined) {
   return { pass: data, missingPass };
 }
 
-/** Searches the cached list. A whole code that no active pass in it has is sent to the server. */
+/** Searches the cached list. If a complete code matches no active pass, calls the lookup API. */
 export function usePassSearch(text: string): { passes: PassResponse[]; missingPass: MissingPass } {
   const hasList = !!useActivePasses().data;
   const index = usePassIndex();

@@ -48,7 +48,7 @@ export function useCatalogue() {
   });
 }
 
-/** Not cached: an order takes the current price, and an edit sends every field. */
+/** Not cached, because the order form and the edit form need the current values on mount. */
 export function useServiceItem(itemId: string) {
   return useScreenQuery({
     queryKey: ['serviceItems', 'detail', itemId],

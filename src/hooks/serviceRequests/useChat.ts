@@ -61,7 +61,7 @@ export function useChat(requestId: string) {
     [query.data, queuedItems, requestId],
   );
 
-  // No event announced the messages sent before the join, so refetch after it.
+  // Messages sent before the room was joined produce no event, so refetch after joining.
   useEffect(
     () => joinRoom(`request:${requestId}`, () => void invalidateResources(['messages'])),
     [requestId],

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
-  getDefaultBorrowPeriod,
+  getDefaultBorrowInterval,
   isBorrowTooLong,
   MAX_BORROW_HOURS,
 } from '@/domain/sharing/intervals';
@@ -43,11 +43,13 @@ export function useBorrowForm(itemId: string, day: string | undefined) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   return useApiForm({
-    schema: createBorrowBody.omit({ itemId: true }).refine((period) => !isBorrowTooLong(period), {
-      path: ['end'],
-      message: t('sharing.form.tooLong', { hours: MAX_BORROW_HOURS }),
-    }),
-    defaultValues: { ...getDefaultBorrowPeriod(calendar, day ?? calendar.getDay()), comment: '' },
+    schema: createBorrowBody
+      .omit({ itemId: true })
+      .refine((interval) => !isBorrowTooLong(interval), {
+        path: ['end'],
+        message: t('sharing.form.tooLong', { hours: MAX_BORROW_HOURS }),
+      }),
+    defaultValues: { ...getDefaultBorrowInterval(calendar, day ?? calendar.getDay()), comment: '' },
     submit: (values) => createBorrow({ ...values, itemId }),
     invalidates: ['sharing'],
     successMessage: t('sharing.form.sent'),

@@ -31,9 +31,9 @@ export function useSharedItem(itemId: string) {
   });
 }
 
-export function useBusyPeriods(itemId: string) {
+export function useBusyIntervals(itemId: string) {
   return useScreenQuery({
-    queryKey: ['sharing', 'busyPeriods', itemId],
+    queryKey: ['sharing', 'busyIntervals', itemId],
     queryFn: () => fetchAllItems((page) => listBusyPeriods(itemId, page)),
   });
 }

@@ -37,7 +37,7 @@ interface ImportForm {
 interface ImportSource {
   file: LocalAttachment;
   sheetName?: string;
-  /** The meanings that the user has changed, by column index. */
+  /** The column types that the user has changed, by column index. */
   columnMapping: Record<number, string>;
 }
 
@@ -97,9 +97,9 @@ export function useSpreadsheetImport<Preview extends ImportPreview, Fields exten
     pickFile,
     selectSheet: (sheetName: string) =>
       setSource(source && { file: source.file, sheetName, columnMapping: {} }),
-    setColumnMeaning: (index: number, meaning: string) =>
+    setColumnType: (index: number, columnType: string) =>
       setSource(
-        source && { ...source, columnMapping: { ...source.columnMapping, [index]: meaning } },
+        source && { ...source, columnMapping: { ...source.columnMapping, [index]: columnType } },
       ),
     publishFile: () =>
       source && publication.mutate(source, { onError: () => void previewQuery.refetch() }),

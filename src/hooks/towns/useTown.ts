@@ -15,7 +15,7 @@ export function useTown() {
   return useScreenQuery(TOWN_QUERY);
 }
 
-/** Never cached: the form reads its default values once, and would save outdated ones back. */
+/** Not cached, because the form reads its default values only on mount. */
 export function useEditableTown() {
   return useScreenQuery({ queryKey: ['town', 'editable'], queryFn: () => getTown(), gcTime: 0 });
 }

@@ -9,7 +9,12 @@ from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from sadyba.features.faq.models import FaqItem
-from sadyba.features.faq.schemas import MAX_FAQ_ITEM_COUNT, FaqItemCreate, FaqItemUpdate
+from sadyba.features.faq.schemas import (
+    MAX_FAQ_ITEM_COUNT,
+    FaqItemChanges,
+    FaqItemCreate,
+    FaqItemUpdate,
+)
 
 
 def load_faq_item(actor: Actor, item_id: UUID) -> FaqItem:
@@ -55,6 +60,16 @@ def create_faq_item(actor: Actor, fields: FaqItemCreate) -> UUID:
 def update_faq_item(actor: Actor, item_id: UUID, fields: FaqItemUpdate) -> None:
     lock_faq(actor)
     set_translations(load_faq_item(actor, item_id), fields)
+
+
+def patch_faq_item(actor: Actor, item_id: UUID, changes: FaqItemChanges) -> None:
+    lock_faq(actor)
+    item = load_faq_item(actor, item_id)
+    fields = {
+        "question": item.question | changes.question.model_dump(exclude_unset=True),
+        "answer": item.answer | changes.answer.model_dump(exclude_unset=True),
+    }
+    update_faq_item(actor, item_id, FaqItemUpdate.model_validate(fields))
 
 
 def delete_faq_item(actor: Actor, item_id: UUID) -> None:

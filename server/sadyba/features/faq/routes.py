@@ -5,6 +5,7 @@ from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.faq import operations, queries
 from sadyba.features.faq.schemas import (
+    FaqItemChanges,
     FaqItemCreate,
     FaqItemResponse,
     FaqItemUpdate,
@@ -40,6 +41,12 @@ def get_faq_item(actor: Actor, item_id: UUID) -> FaqItemResponse:
 @routes.put("/faq/<uuid:item_id>", access=MANAGERS, scope=operations.load_faq_item)
 def update_faq_item(actor: Actor, item_id: UUID, json: FaqItemUpdate) -> FaqItemResponse:
     operations.update_faq_item(actor, item_id, json)
+    return queries.get_faq_item(actor, item_id)
+
+
+@routes.patch("/faq/<uuid:item_id>", access=MANAGERS, scope=operations.load_faq_item)
+def patch_faq_item(actor: Actor, item_id: UUID, json: FaqItemChanges) -> FaqItemResponse:
+    operations.patch_faq_item(actor, item_id, json)
     return queries.get_faq_item(actor, item_id)
 
 

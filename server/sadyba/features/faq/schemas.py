@@ -33,6 +33,13 @@ class FaqItemCreate(CreateSchema, FaqItemUpdate):
     pass
 
 
+class FaqItemChanges(Schema):
+    """An omitted language keeps its text, and a null or blank one loses it."""
+
+    question: FaqQuestion = Field(default_factory=FaqQuestion)
+    answer: FaqAnswer = Field(default_factory=FaqAnswer)
+
+
 class FaqOrderUpdate(Schema):
     ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_FAQ_ITEM_COUNT)]
 

@@ -15,6 +15,7 @@ CASES = [
     AccessCase("getFaqItem", MEMBERS_AND_GUARD, create_item),
     AccessCase("createFaqItem", ("manager",), build_request=build_item_request),
     AccessCase("updateFaqItem", ("manager",), create_item, build_request=build_item_request),
+    AccessCase("patchFaqItem", ("manager",), create_item, build_request=build_item_request),
     AccessCase("deleteFaqItem", ("manager",), create_item),
     AccessCase(
         "updateFaqOrder",

@@ -18,6 +18,14 @@ def test_list_carries_every_translation(manager, owner):
     assert {"question": item["question"], "answer": item["answer"]} == FAQ_FIELDS
 
 
+def test_patch_keeps_the_texts_that_are_not_sent(manager):
+    item = manager.post("/faq", FAQ_FIELDS).json
+
+    response = manager.patch(f"/faq/{item['id']}", {"answer": {"uk": "У середу."}})
+
+    assert response.json == item | {"answer": item["answer"] | {"uk": "У середу."}}
+
+
 def test_blank_translation_is_removed(manager, town):
     item = FaqItemFactory(town=town)
     fields = {"question": {"uk": "Де?", "en": " "}, "answer": {"uk": "Тут.", "en": ""}}
