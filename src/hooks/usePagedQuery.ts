@@ -48,7 +48,6 @@ export function getPagedQueryOptions<Item extends { id: string }>(
 export function usePagedQuery<Item extends { id: string }>(
   options: PagedQueryOptions<Item>,
 ): PagedQuery<Item> {
-  useRecordScreenQuery(queryKey);
   const [loader] = useState(() => new PageLoader());
   const [isFetchingMore, setIsFetchingMore] = useState(false);
   const { data, error, refetch } = useScreenQuery({
