@@ -70,10 +70,12 @@ class House(TownRecord):
     @validates("number")
     def derive_number_keys(self, _key: str, number: str) -> str:
         self.normalized_number = normalize_house_number(number)
-        self.sort_key = build_sort_key(self.normalized_number)
+        self.sort_key = build_sort_key(self.normalized_number, self.normalized_street)
         return number
 
     @validates("street")
-    def derive_street_key(self, _key: str, street: str | None) -> str | None:
+    def derive_street_keys(self, _key: str, street: str | None) -> str | None:
         self.normalized_street = normalize_street(street or "")
+        # The constructor may set `street` before `number`.
+        self.sort_key = build_sort_key(self.normalized_number or "", self.normalized_street)
         return street

@@ -1,9 +1,12 @@
 from uuid import UUID
 
+from flask_babel import gettext as _
+
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
+from sadyba.core.errors import ConflictError
 from sadyba.features.towns.models import House, Town
 from sadyba.features.towns.schemas import TownConfiguration, TownUpdate
 
@@ -29,3 +32,12 @@ def load_house(actor: Actor, house_id: UUID, *, lock: bool = False) -> House:
     if actor.house_id:
         conditions.append(House.id == actor.house_id)
     return load_record(House, *conditions, lock=lock)
+
+
+def load_active_house(actor: Actor, house_id: UUID, *, lock: bool = False) -> House:
+    """Load a house that is to get a new record, which an archived house cannot."""
+    house = load_house(actor, house_id, lock=lock)
+    if house.archived_at:
+        message = _("House %(number)s is archived. Restore it first.", number=house.address)
+        raise ConflictError("house_archived", message)
+    return house

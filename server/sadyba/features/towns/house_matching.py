@@ -1,0 +1,142 @@
+"""Finds the house that a spreadsheet's row or a payer's text names, or reports ambiguity."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from sadyba.core.db.database import db
+from sadyba.core.text.normalization import normalize_search_text
+from sadyba.features.towns.house_numbers import (
+    build_address_keys,
+    normalize_account_number,
+    normalize_address,
+    normalize_street,
+)
+from sadyba.features.towns.models import House
+
+# A date or an amount is one token, so that none of its parts is read as a number.
+TOKEN = re.compile(r"\d+(?:[.,]\d+)+|\w+(?:[-/']\w+)*")
+MAX_ADDRESS_TOKEN_COUNT = 7
+HOUSE_WORD = r"(?:будин(?:ок|ку)|буд|б\.|дом|д\.|котедж|ділянк[аиу]|house)"
+LABELLED_NUMBER = re.compile(rf"\b{HOUSE_WORD}[.\s]*(?:no|#)?[.\s]*(\d[\w/-]*)( [^\W\d]\b(?!/))?")
+LABELLED_ACCOUNT = re.compile(
+    r"\b(?:о/р|ор|л/с|рах\w*|сч[её]т\w*|account)[.:\s]*(?:no|#)?[.\s]*([^\W\d]{0,3}-?\d[\w/-]*)"
+)
+# A shorter number without a label could be a year, an amount or a house number.
+MIN_UNLABELLED_ACCOUNT_LENGTH = 5
+
+HouseIndex = defaultdict[str, set[House]]
+
+
+@dataclass(frozen=True)
+class HouseMatch:
+    """`candidates` is empty for an unknown house, and in natural order for an ambiguous one."""
+
+    candidates: list[House]
+    # The address and the account number name different houses. Both are in `candidates`.
+    is_conflict: bool = False
+
+    @property
+    def house(self) -> House | None:
+        return self.candidates[0] if len(self.candidates) == 1 else None
+
+    @property
+    def is_ambiguous(self) -> bool:
+        return len(self.candidates) > 1
+
+
+def combine_candidates(by_address: set[House], by_account: set[House]) -> HouseMatch:
+    common_houses = by_address & by_account
+    houses = common_houses or by_address | by_account
+    return HouseMatch(
+        sorted(houses, key=lambda house: house.sort_key),
+        is_conflict=bool(by_address and by_account and not common_houses),
+    )
+
+
+def collect_houses(index: HouseIndex, keys: Iterable[str]) -> set[House]:
+    return {house for key in keys for house in index.get(key, ())}
+
+
+def list_phrases(tokens: list[str]) -> Iterator[str]:
+    """Yield each run of 2 to MAX_ADDRESS_TOKEN_COUNT consecutive `tokens`."""
+    for length in range(2, MAX_ADDRESS_TOKEN_COUNT + 1):
+        for start in range(len(tokens) - length + 1):
+            yield " ".join(tokens[start : start + length])
+
+
+class HouseMatcher:
+    def __init__(self, houses: Iterable[House]) -> None:
+        self.houses_by_number: HouseIndex = defaultdict(set)
+        self.houses_by_address: HouseIndex = defaultdict(set)
+        self.houses_by_account: HouseIndex = defaultdict(set)
+        for house in houses:
+            self.houses_by_number[normalize_address(house.number)].add(house)
+            for key in build_address_keys(house.number, house.street):
+                self.houses_by_address[key].add(house)
+            if account_key := normalize_account_number(house.account_number or ""):
+                self.houses_by_account[account_key].add(house)
+
+    def find_by_address(self, number: str, street: str) -> set[House]:
+        number_key = normalize_address(number)
+        same_number_houses = collect_houses(self.houses_by_number, [number_key])
+        if not normalize_street(street):
+            return same_number_houses | collect_houses(self.houses_by_address, [number_key])
+        houses = collect_houses(self.houses_by_address, build_address_keys(number, street))
+        # A register without streets still matches a file that has them.
+        is_street_unknown = not any(house.street for house in same_number_houses)
+        return houses or (same_number_houses if is_street_unknown else set())
+
+    def match_fields(
+        self, number: str = "", street: str = "", account_number: str = ""
+    ) -> HouseMatch:
+        """Match the cells of a row. `number` may include the street: `Липова 12`, `12, Липова`.
+
+        `account_number` decides between equal numbers, and finds the house if `number` is empty.
+        """
+        by_address = self.find_by_address(number, street) if number else set()
+        if number and not by_address:
+            return HouseMatch([])
+        account_keys = [normalize_account_number(account_number)]
+        return combine_candidates(by_address, collect_houses(self.houses_by_account, account_keys))
+
+    def find_addresses_in_text(self, text: str) -> set[House]:
+        phrase_keys = map(normalize_address, list_phrases(TOKEN.findall(text)))
+        # Without a word, a key is a bare number, which counts only after a label such as `буд.`.
+        address_keys = [key for key in phrase_keys if re.search(r"[^\W\d]{3}", key)]
+        if houses := collect_houses(self.houses_by_address, address_keys):
+            return houses
+        # `буд. 12 в …` may mean 12 or 12В, so both are candidates.
+        number_keys = [
+            normalize_address(number + suffix)
+            for number, letter in LABELLED_NUMBER.findall(text)
+            for suffix in ("", letter)
+        ]
+        houses = collect_houses(self.houses_by_number, number_keys)
+        if re.search(r"\b(вул|ул|пров|просп)", text):
+            # The text names a street, and it is not the street of these houses.
+            return {house for house in houses if not house.street}
+        return houses
+
+    def match_text(self, text: str) -> HouseMatch:
+        """Match free text, such as the purpose of a bank transfer."""
+        folded_text = normalize_search_text(text.replace("№", " "))
+        account_numbers = LABELLED_ACCOUNT.findall(folded_text) + [
+            token
+            for token in TOKEN.findall(folded_text)
+            if len(token) >= MIN_UNLABELLED_ACCOUNT_LENGTH and not re.search(r"[.,]", token)
+        ]
+        account_keys = map(normalize_account_number, account_numbers)
+        return combine_candidates(
+            self.find_addresses_in_text(folded_text),
+            collect_houses(self.houses_by_account, account_keys),
+        )
+
+
+def load_house_matcher(town_id: UUID) -> HouseMatcher:
+    """Include archived houses, whose debts can be paid. A caller that bills must refuse them."""
+    return HouseMatcher(db.session.scalars(select(House).where(House.town_id == town_id)))
