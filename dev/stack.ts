@@ -104,6 +104,7 @@ export function listServerCommands(
   const modules = {
     api: `gunicorn --bind ${options.bindHost}:${options.basePort} --workers 1 --graceful-timeout 1 --log-level warning ${gunicornOptions} sadyba.wsgi:app`,
     worker: `${celery} worker --pool threads --concurrency 8`,
+    emergency: `${celery} worker --queues emergency --hostname emergency@%h --pool threads --concurrency 4`,
     beat: `${celery} beat --schedule "${getDataDirectory(options.name)}/beat-schedule"`,
     'stand-ins': 'dev.server',
   };

@@ -15,6 +15,7 @@ from sadyba.core.http.error_handlers import init_error_handlers
 from sadyba.core.http.rate_limits import init_rate_limits
 from sadyba.core.http.read_concurrency import init_read_concurrency
 from sadyba.core.http.router import MAX_JSON_BYTES, check_access_rules
+from sadyba.core.logs import init_error_reports
 from sadyba.core.messaging.celery import init_celery
 from sadyba.core.messaging.realtime import init_realtime
 from sadyba.core.text.i18n import init_i18n
@@ -28,6 +29,7 @@ def create_app(
     socket_async_mode: Literal["gevent", "threading"] = "threading",
 ) -> Flask:
     settings = settings or load_settings()
+    init_error_reports(settings.sentry_dsn)
     app = Flask("sadyba", static_folder=None)
     app.config.update(
         SETTINGS=settings, SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_JSON_BYTES

@@ -37,6 +37,11 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: str | None = None
     push_gateway_url: BaseUrl | None = None
+    push_gateway_token: str | None = None
+    ios_bundle_id: str = "ua.sadyba.app"
+    ios_critical_alerts: bool = False
+    sentry_dsn: Url | None = None
+    minimum_app_version: Annotated[str, Field(pattern=r"^\d+\.\d+\.\d+$")] | None = None
     cors_origins: str = ""
     trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
     user_requests_per_minute: Annotated[int, Field(gt=0)] = 1200

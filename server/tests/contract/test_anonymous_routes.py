@@ -9,6 +9,8 @@ import pytest
 import schemathesis
 
 from sadyba.core.db.database import db
+from sadyba.core.messaging.heartbeats import BEAT_SOURCE, record_heartbeat
+from sadyba.core.messaging.jobs import JobQueue
 from sadyba.core.schemas import Schema
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.invites import create_manager_invite
@@ -53,6 +55,7 @@ def load_webhook_operation(operation_id, body_model):
 def test_every_anonymous_route_is_covered_here():
     assert set(ROUTES) - {case.operation_id for case in CASES} == {
         "getHealth",
+        "getJobHealth",
         "requestSignInCode",
         "verifySignInCode",
         "getStreamFile",
@@ -63,6 +66,14 @@ def test_every_anonymous_route_is_covered_here():
 
 def test_health_conforms(anonymous):
     check_response(SCHEMA.find_operation_by_id("getHealth").Case(), anonymous.get("/health"))
+
+
+def test_job_health_conforms(anonymous):
+    for source in (BEAT_SOURCE, *JobQueue):
+        record_heartbeat(source)
+
+    case = SCHEMA.find_operation_by_id("getJobHealth").Case()
+    check_response(case, anonymous.get("/health/jobs"))
 
 
 def test_code_request_conforms(anonymous):

@@ -77,14 +77,23 @@ def test_job_of_a_crashed_worker_runs_after_its_lease(
     assert handler.call_count == expected_call_count
 
 
-def test_expired_job_is_deleted_without_running(handler, time_machine):
+def test_expired_job_is_recorded_as_failed_without_running(handler, time_machine):
     store_job(max_age=timedelta(minutes=10))
 
     time_machine.shift(timedelta(minutes=10))
     run_due_jobs()
 
     handler.assert_not_called()
-    assert db.session.scalar(select(Job.id)) is None
+    assert db.session.scalar(select(Job.failed_at)) == get_now()
+
+
+def test_new_job_runs_on_a_worker_whose_clock_is_behind(handler, time_machine):
+    job_id = store_job()
+
+    time_machine.shift(-60)
+    run_job(job_id)
+
+    handler.assert_called_once()
 
 
 def test_celery_worker_runs_a_dispatched_job(anonymous, mail_inbox, settings):

@@ -3,12 +3,14 @@
 from uuid import uuid4
 
 import pytest
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from redis import Redis
 from sqlalchemy import text
 
 from sadyba.app import create_app
 from sadyba.config import Settings
-from sadyba.core.db.database import db
+from sadyba.core.db.database import MIGRATION_DIRECTORY, db
 from tests.support.databases import REDIS_URL, create_temporary_database
 
 
@@ -38,6 +40,8 @@ def app(base_settings):
     app = create_app(base_settings)
     with app.app_context():
         db.session.execute(text("CREATE EXTENSION btree_gist"))
+        migrations = ScriptDirectory(str(MIGRATION_DIRECTORY))
+        MigrationContext.configure(db.session.connection()).stamp(migrations, "head")
         db.session.commit()
         db.create_all()
     return app

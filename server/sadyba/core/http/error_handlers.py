@@ -1,6 +1,6 @@
 """Turns every exception into the one error shape."""
 
-from flask import Flask, Response, request
+from flask import Flask, Response, current_app, request
 from flask_babel import format_decimal
 from flask_babel import gettext as _
 from flask_limiter import RateLimitExceeded
@@ -9,6 +9,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, NotFound, RequestEntityTooLarge
 
+from sadyba.core.access import Anonymous
 from sadyba.core.errors import (
     ApiError,
     ConflictError,
@@ -54,11 +55,18 @@ def handle_http_error(error: HTTPException) -> Response:
     return response
 
 
+def is_signed_route() -> bool:
+    view = current_app.view_functions.get(request.endpoint or "")
+    return getattr(view, "access", None) is Anonymous.SIGNED
+
+
 def handle_database_error(error: Exception) -> Response:
-    if isinstance(error, OperationalError) and isinstance(error.orig, DeadlockDetected):
+    log_exception(f"Endpoint {request.endpoint}", error)
+    is_deadlock = isinstance(error, OperationalError) and isinstance(error.orig, DeadlockDetected)
+    # The sender of a webhook retries after a 503, but may take a 409 as final.
+    if is_deadlock and not is_signed_route():
         message = _("Someone changed this at the same moment. Try again.")
         return build_error_response(ConflictError("concurrent_update", message))
-    log_exception(f"Endpoint {request.endpoint}", error)
     return build_error_response(UnavailableError())
 
 

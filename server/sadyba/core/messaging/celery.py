@@ -3,13 +3,15 @@
 from collections.abc import Callable
 from uuid import UUID
 
-from celery import Celery
+from celery import Celery, current_task
 from flask import Flask
+from kombu import Queue
 
 from sadyba.config import Settings
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.logs import log_exception
-from sadyba.core.messaging.jobs import RUN_JOB_TASK, periodic_tasks, run_job
+from sadyba.core.messaging.heartbeats import record_heartbeat
+from sadyba.core.messaging.jobs import RUN_JOB_TASK, JobQueue, periodic_tasks, run_job
 from sadyba.core.messaging.redis import REDIS_CLIENT_OPTIONS
 
 TASK_TIMEOUT_SECONDS = 300
@@ -24,6 +26,8 @@ def add_task(celery: Celery, app: Flask, name: str, function: Callable[..., None
                 commit_transaction()
             except Exception as error:
                 log_exception(f"Task {name}", error)
+            if delivery := current_task.request.delivery_info:
+                record_heartbeat(str(delivery["routing_key"]))
 
 
 def init_celery(app: Flask, settings: Settings) -> None:
@@ -37,17 +41,24 @@ def init_celery(app: Flask, settings: Settings) -> None:
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "max_retries": 0,
         },
+        # A worker without `--queues` serves all of these.
+        task_queues=[Queue(queue.value, routing_key=queue.value) for queue in JobQueue],
+        # A busy worker must not reserve an emergency job that an idle one could start.
+        worker_disable_prefetch=True,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
     )
     add_task(celery, app, RUN_JOB_TASK, lambda job_id: run_job(UUID(job_id)))
-    for task, interval in periodic_tasks.items():
+    for task, schedule in periodic_tasks.items():
         name = f"{task.__module__}.{task.__name__}"
         add_task(celery, app, name, task)
         celery.conf.beat_schedule[name] = {
             "task": name,
-            "schedule": interval,
-            "options": {"expires": interval.total_seconds()},
+            "schedule": schedule.interval,
+            "options": {
+                "expires": schedule.interval.total_seconds(),
+                "queue": schedule.queue.value,
+            },
         }
     app.extensions["celery"] = celery
 

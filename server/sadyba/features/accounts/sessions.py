@@ -23,6 +23,8 @@ from sadyba.integrations.push_gateway import PushPlatform
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(hours=1)
+# A token never expires, so the leeway only admits one issued by a clock that is ahead of this one.
+MAX_CLOCK_SKEW = timedelta(days=1)
 
 
 def select_actor(session_id: UUID) -> AnySelect:
@@ -112,6 +114,7 @@ def set_push_token(session_id: UUID, token: str | None, platform: PushPlatform |
 
 def init_sessions(app: Flask) -> None:
     app.config["JWT_SECRET_KEY"] = Key.load(app.config["SECRET_KEY"], "HS256")
+    app.config["JWT_DECODE_LEEWAY"] = MAX_CLOCK_SKEW.total_seconds()
     jwt = JWTManager(app)
 
     @jwt.user_lookup_loader

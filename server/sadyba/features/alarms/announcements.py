@@ -1,6 +1,8 @@
 """Tells a household and the town's staff about an incident."""
 
 from collections.abc import Callable
+from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from flask_babel import gettext as _
@@ -12,7 +14,13 @@ from sadyba.features.alarms.models import SecurityEvent, SecurityEventType
 from sadyba.features.notifications.audiences import match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
+from sadyba.features.notifications.pushes import silence_pushes
 from sadyba.features.towns.models import House
+from sadyba.integrations.push_gateway import PushStyle
+
+# How long after the latest news of a panic the presser's phone stays silent.
+OPEN_PANIC_SILENCE = timedelta(hours=6)
+RESOLVED_PANIC_SILENCE = timedelta(minutes=5)
 
 
 def render_title(incident_type: SecurityEventType, house_number: str) -> str:
@@ -49,20 +57,48 @@ def build_content(incident: SecurityEvent, render_body: Callable[[], str]) -> No
     )
 
 
-def notify_guards(incident: SecurityEvent, render_body: Callable[[], str]) -> UUID:
+def notify_guards(
+    incident: SecurityEvent,
+    render_body: Callable[[], str],
+    push_style: PushStyle = PushStyle.URGENT,
+) -> UUID:
     """Return the notification's id."""
-    return notify_users(incident.town_id, match_roles(GUARDS), build_content(incident, render_body))
+    content = build_content(incident, render_body)
+    return notify_users(incident.town_id, match_roles(GUARDS), content, push_style=push_style)
+
+
+def silence_presser(incident: SecurityEvent) -> None:
+    """Whoever pressed Panic may be hiding, so no push of any kind may sound on their phones."""
+    if incident.type is SecurityEventType.PANIC and incident.actor_id:
+        duration = RESOLVED_PANIC_SILENCE if incident.resolved_at else OPEN_PANIC_SILENCE
+        silence_pushes(incident.actor_id, duration)
 
 
 def notify_household(
-    incident: SecurityEvent, render_body: Callable[[], str], except_user_id: UUID | None = None
+    incident: SecurityEvent,
+    render_body: Callable[[], str],
+    except_user_id: UUID | None = None,
+    push_style: PushStyle = PushStyle.URGENT,
 ) -> None:
+    silence_presser(incident)
     notify_users(
         incident.town_id,
         match_household(incident.house_id, incident.household_id),
         build_content(incident, render_body),
         except_user_id=except_user_id,
+        push_style=push_style,
     )
+
+
+def announce_incident(incident: SecurityEvent) -> None:
+    """Announce the opening of `incident`. No other announcement sounds the siren."""
+    render_body = partial(render_description, incident.type)
+    # A power cut takes every hub offline at once, and a guard could miss a panic among the pushes.
+    if incident.type is SecurityEventType.OFFLINE:
+        notify_household(incident, render_body, push_style=PushStyle.ORDINARY)
+        return
+    incident.notification_id = notify_guards(incident, render_body, PushStyle.SIREN)
+    notify_household(incident, render_body, incident.actor_id, PushStyle.SIREN)
 
 
 def publish_incident_change(incident: SecurityEvent) -> None:

@@ -1,7 +1,6 @@
 """The lifecycle of an incident: opened, acknowledged by a guard, resolved."""
 
 from datetime import timedelta
-from functools import partial
 from uuid import UUID
 
 from flask_babel import gettext as _
@@ -14,10 +13,10 @@ from sadyba.core.errors import ConflictError
 from sadyba.core.messaging.jobs import enqueue_job
 from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.announcements import (
+    announce_incident,
     notify_guards,
     notify_household,
     publish_incident_change,
-    render_description,
 )
 from sadyba.features.alarms.models import SecurityEvent, SecurityEventType
 from sadyba.features.alarms.queries import (
@@ -46,14 +45,6 @@ def open_incident(incident: SecurityEvent) -> None:
         if db.session.get_one(Town, incident.town_id).security_company_url:
             enqueue_job(FORWARD_EMERGENCY_JOB, {"incident_id": str(incident.id)})
     announce_incident(incident)
-
-
-def announce_incident(incident: SecurityEvent) -> None:
-    render_body = partial(render_description, incident.type)
-    # A power cut takes every hub offline at once, and a guard could miss a panic among the pushes.
-    if incident.type is not SecurityEventType.OFFLINE:
-        incident.notification_id = notify_guards(incident, render_body)
-    notify_household(incident, render_body, except_user_id=incident.actor_id)
 
 
 def close_incident(

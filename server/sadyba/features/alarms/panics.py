@@ -8,8 +8,8 @@ from sadyba.core.access import Actor
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.time.clock import get_now
-from sadyba.features.alarms.announcements import publish_incident_change
-from sadyba.features.alarms.incidents import PUSH_REPEAT_INTERVAL, announce_incident, open_incident
+from sadyba.features.alarms.announcements import announce_incident, publish_incident_change
+from sadyba.features.alarms.incidents import PUSH_REPEAT_INTERVAL, open_incident
 from sadyba.features.alarms.models import (
     PanicRepeat,
     SecurityEvent,

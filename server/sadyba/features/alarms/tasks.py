@@ -5,20 +5,23 @@ from sqlalchemy import delete, update
 
 from sadyba.core.db.database import db
 from sadyba.core.db.transaction import commit_transaction
-from sadyba.core.messaging.jobs import handle_job, run_periodically
+from sadyba.core.messaging.jobs import JobQueue, handle_job, run_periodically
 from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.announcements import publish_incident_change
 from sadyba.features.alarms.incidents import FORWARD_EMERGENCY_JOB, PUSH_REPEAT_INTERVAL
 from sadyba.features.alarms.models import AlarmCommand, SecurityEvent
-from sadyba.features.notifications.operations import enqueue_push
+from sadyba.features.notifications.pushes import enqueue_push
 from sadyba.features.towns.models import House, Town
+from sadyba.integrations.push_gateway import PushStyle
 from sadyba.integrations.security_company import EmergencyReport, send_emergency_report
 
 # How long a delayed mode report can still be attributed to its command.
 COMMAND_RETENTION = timedelta(days=1)
+# Short, so that the repeats stored during a gateway outage do not all sound afterwards.
+REPEAT_LIFETIME = timedelta(minutes=2)
 
 
-@handle_job(FORWARD_EMERGENCY_JOB)
+@handle_job(FORWARD_EMERGENCY_JOB, JobQueue.EMERGENCY)
 def forward_emergency(incident_id: str) -> None:
     incident = db.session.get_one(SecurityEvent, UUID(incident_id))
     town = db.session.get_one(Town, incident.town_id)
@@ -33,7 +36,7 @@ def forward_emergency(incident_id: str) -> None:
     publish_incident_change(incident)
 
 
-@run_periodically(timedelta(seconds=10))
+@run_periodically(timedelta(seconds=10), JobQueue.EMERGENCY)
 def repeat_emergency_pushes() -> None:
     now = get_now()
     notification_ids = db.session.scalars(
@@ -43,7 +46,7 @@ def repeat_emergency_pushes() -> None:
         .returning(SecurityEvent.notification_id)
     ).all()
     for notification_id in filter(None, notification_ids):
-        enqueue_push([notification_id])
+        enqueue_push([notification_id], PushStyle.SIREN, lifetime=REPEAT_LIFETIME)
 
 
 @run_periodically(timedelta(hours=1))

@@ -58,3 +58,12 @@ class MutedCategory(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+
+
+class SilencedUser(Base):
+    """Someone who may be hiding. Notifications created before `ends_at` reach them silently."""
+
+    __tablename__ = "silenced_users"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    ends_at: Mapped[datetime]

@@ -10,15 +10,14 @@ from sadyba.config import get_settings
 from sadyba.core.access import Actor
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.queries import load_record
-from sadyba.core.errors import InvalidFieldError
-from sadyba.core.messaging.jobs import enqueue_job
+from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.messaging.realtime import get_user_room, publish_event
 from sadyba.core.text.i18n import render_in_all_languages
 from sadyba.core.text.normalization import truncate_text
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
-from sadyba.features.notifications.audiences import Audience
+from sadyba.features.notifications.audiences import Audience, match_users
 from sadyba.features.notifications.models import (
     URGENT_CATEGORIES,
     InboxEntry,
@@ -26,11 +25,19 @@ from sadyba.features.notifications.models import (
     Notification,
     NotificationCategory,
 )
+from sadyba.features.notifications.pushes import build_delivery_id, enqueue_push
+from sadyba.features.notifications.queries import has_push_token
 from sadyba.features.notifications.schemas import NotificationSettings
 from sadyba.features.towns.models import House
+from sadyba.integrations.push_gateway import PushStyle
 
-PUSH_NOTIFICATIONS_JOB = "push_notifications"
-PUSH_MAX_AGE = timedelta(hours=6)
+PUSH_STYLES_BY_CATEGORY = {
+    NotificationCategory.ENTRY_REQUESTS: PushStyle.VISITOR,
+    NotificationCategory.SECURITY: PushStyle.URGENT,
+}
+# Gives the guard time to lock the phone.
+TEST_ALARM_DELAY = timedelta(seconds=5)
+TEST_ALARM_LIFETIME = timedelta(minutes=2)
 MAX_TITLE_LENGTH = 120
 MAX_BODY_LENGTH = 240
 
@@ -59,29 +66,36 @@ def build_notification(town_id: UUID, content: NotificationContent) -> Notificat
     )
 
 
+def create_inbox_entries(notification: Notification, audience: Audience) -> Sequence[UUID]:
+    """Store `notification` for each current member in `audience`, and return their ids."""
+    db.session.add(notification)
+    db.session.flush()
+    recipients = select(literal(notification.id), User.id, literal(notification.created_at)).where(
+        User.town_id == notification.town_id, IS_MEMBER, audience
+    )
+    return db.session.scalars(
+        insert(InboxEntry)
+        .from_select(["notification_id", "user_id", "created_at"], recipients)
+        .returning(InboxEntry.user_id)
+    ).all()
+
+
 def notify_users(
     town_id: UUID,
     audience: Audience,
     content: NotificationContent,
     *,
     except_user_id: UUID | None = None,
+    push_style: PushStyle | None = None,
 ) -> UUID:
     """Write to the inbox of each current member in `audience` and enqueue the push.
 
-    Returns the notification's id.
+    `push_style` replaces the style of the category. Returns the notification's id.
     """
     notification = build_notification(town_id, content)
-    db.session.add(notification)
-    db.session.flush()
-    recipients = select(literal(notification.id), User.id, literal(notification.created_at)).where(
-        User.town_id == town_id, IS_MEMBER, User.id != except_user_id, audience
-    )
-    user_ids = db.session.scalars(
-        insert(InboxEntry)
-        .from_select(["notification_id", "user_id", "created_at"], recipients)
-        .returning(InboxEntry.user_id)
-    ).all()
-    announce_notifications([notification.id], user_ids)
+    user_ids = create_inbox_entries(notification, audience & (User.id != except_user_id))
+    style = push_style or PUSH_STYLES_BY_CATEGORY.get(content.category, PushStyle.ORDINARY)
+    announce_notifications([notification.id], user_ids, style)
     return notification.id
 
 
@@ -109,20 +123,40 @@ def notify_houses(town_id: UUID, contents_by_house_id: dict[UUID, NotificationCo
     announce_notifications(
         [notification.id for notification in notifications.values()],
         [user_id for user_id, _house_id in members],
+        PushStyle.ORDINARY,
     )
 
 
-def announce_notifications(notification_ids: list[UUID], user_ids: Sequence[UUID]) -> None:
+def announce_notifications(
+    notification_ids: list[UUID], user_ids: Sequence[UUID], style: PushStyle
+) -> None:
     if user_ids:
         publish_event("notification:new", map(get_user_room, user_ids))
-        enqueue_push(notification_ids)
+        enqueue_push(notification_ids, style)
 
 
-def enqueue_push(notification_ids: list[UUID]) -> None:
-    """Push stored notifications. Calling it again repeats the push without a new inbox entry."""
-    if get_settings().push_gateway_url:
-        arguments = {"notification_ids": [str(value) for value in notification_ids]}
-        enqueue_job(PUSH_NOTIFICATIONS_JOB, arguments, max_age=PUSH_MAX_AGE)
+def send_test_alarm(actor: Actor) -> None:
+    if not get_settings().push_gateway_url:
+        message = _("The server isn't set up to send notifications. Tell the manager.")
+        raise ConflictError("push_gateway_missing", message)
+    if not has_push_token(actor):
+        message = _("This phone isn't registered for notifications. Allow them in Settings.")
+        raise ConflictError("push_token_missing", message)
+    content = NotificationContent(
+        NotificationCategory.SECURITY,
+        "/siren-test",
+        lambda: _("Test alarm"),
+        lambda: _("A real alarm will sound like this."),
+    )
+    notification = build_notification(actor.town_id, content)
+    create_inbox_entries(notification, match_users([actor.id]))
+    enqueue_push(
+        [notification.id],
+        PushStyle.SIREN,
+        lifetime=TEST_ALARM_LIFETIME,
+        delay=TEST_ALARM_DELAY,
+        delivery_ids=[build_delivery_id(actor.session_id, notification.id)],
+    )
 
 
 def delete_notifications(path: str) -> None:

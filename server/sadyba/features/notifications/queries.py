@@ -1,11 +1,18 @@
 from sqlalchemy import ColumnElement, func, select
 
-from sadyba.core.access import Actor
+from sadyba import config
+from sadyba.core.access import Actor, Role
 from sadyba.core.db.database import db
 from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
 from sadyba.core.db.queries import select_translation
+from sadyba.features.accounts.models import User, UserSession
+from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.notifications.models import InboxEntry, MutedCategory, Notification
-from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
+from sadyba.features.notifications.schemas import (
+    NotificationResponse,
+    NotificationSettings,
+    PushStatusResponse,
+)
 
 # The badge shows "99+" beyond this.
 MAX_UNREAD_COUNT = 100
@@ -41,3 +48,28 @@ def list_notifications(actor: Actor, query: PageQuery) -> Page[NotificationRespo
 def get_settings(actor: Actor) -> NotificationSettings:
     statement = select(MutedCategory.category).where(MutedCategory.user_id == actor.id)
     return NotificationSettings(muted_categories=sorted(db.session.scalars(statement)))
+
+
+def has_push_token(actor: Actor) -> bool:
+    statement = select(UserSession.push_token).where(UserSession.id == actor.session_id)
+    return db.session.scalar(statement) is not None
+
+
+def list_unreachable_guard_names(actor: Actor) -> list[str]:
+    devices = select(UserSession.id).where(
+        UserSession.user_id == User.id, UserSession.push_token.is_not(None)
+    )
+    statement = (
+        select(User.display_name)
+        .where(User.town_id == actor.town_id, User.role == Role.GUARD, IS_MEMBER, ~devices.exists())
+        .order_by(User.display_name)
+    )
+    return list(db.session.scalars(statement))
+
+
+def get_push_status(actor: Actor) -> PushStatusResponse:
+    return PushStatusResponse(
+        has_gateway=config.get_settings().push_gateway_url is not None,
+        has_token=has_push_token(actor),
+        unreachable_guard_names=list_unreachable_guard_names(actor) if actor.is_manager else [],
+    )

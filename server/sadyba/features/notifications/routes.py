@@ -1,10 +1,14 @@
 from uuid import UUID
 
-from sadyba.core.access import ALL_ROLES, Actor
+from sadyba.core.access import ALL_ROLES, GUARDS, Actor
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.notifications import operations, queries
-from sadyba.features.notifications.schemas import NotificationResponse, NotificationSettings
+from sadyba.features.notifications.schemas import (
+    NotificationResponse,
+    NotificationSettings,
+    PushStatusResponse,
+)
 
 routes = Router("notifications")
 
@@ -34,3 +38,14 @@ def update_notification_settings(actor: Actor, json: NotificationSettings) -> No
     """A muted category sends no push; its notifications still appear in the inbox."""
     operations.update_settings(actor, json)
     return queries.get_settings(actor)
+
+
+@routes.get("/me/push-status", access=ALL_ROLES)
+def get_push_status(actor: Actor) -> PushStatusResponse:
+    return queries.get_push_status(actor)
+
+
+@routes.post("/me/test-alarm", access=GUARDS)
+def send_test_alarm(actor: Actor) -> None:
+    """Pushes the siren to the calling session's phone, 5 to 10 seconds later."""
+    operations.send_test_alarm(actor)

@@ -22,3 +22,11 @@ class NotificationSettings(Schema):
     muted_categories: Annotated[
         list[NotificationCategory], Field(max_length=len(NotificationCategory))
     ]
+
+
+class PushStatusResponse(Schema):
+    has_gateway: Annotated[bool, Field(description="The server has a push gateway.")]
+    has_token: Annotated[bool, Field(description="The calling session has a device token.")]
+    unreachable_guard_names: Annotated[
+        list[str], Field(description="For a manager: the guards with no device token.")
+    ]

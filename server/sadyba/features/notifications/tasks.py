@@ -1,11 +1,21 @@
-from datetime import timedelta
-from uuid import UUID
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import NAMESPACE_URL, UUID, uuid5
 
-from sqlalchemy import delete, select, tuple_, update
+from sqlalchemy import Row, delete, select, tuple_, update
 
 from sadyba.config import get_settings
 from sadyba.core.db.database import db
-from sadyba.core.messaging.jobs import enqueue_job, handle_job, run_periodically
+from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.logs import log_error
+from sadyba.core.messaging.jobs import (
+    IncompleteJobError,
+    JobQueue,
+    PermanentJobError,
+    enqueue_job,
+    handle_job,
+    run_periodically,
+)
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User, UserSession
 from sadyba.features.notifications.models import (
@@ -13,36 +23,41 @@ from sadyba.features.notifications.models import (
     InboxEntry,
     MutedCategory,
     Notification,
-    NotificationCategory,
+    SilencedUser,
 )
-from sadyba.features.notifications.operations import PUSH_MAX_AGE, PUSH_NOTIFICATIONS_JOB
+from sadyba.features.notifications.pushes import (
+    PUSH_LIFETIMES,
+    PUSH_NOTIFICATIONS_JOB,
+    PUSH_URGENT_NOTIFICATIONS_JOB,
+    build_delivery_id,
+    get_push_job_name,
+    parse_delivery_id,
+)
 from sadyba.integrations.push_gateway import (
     MAX_MESSAGES_PER_REQUEST,
+    FailureKind,
+    PushFailure,
     PushMessage,
     PushPlatform,
+    PushStyle,
     send_push_messages,
 )
 
 NOTIFICATION_LIFETIME = timedelta(days=180)
 
-IS_MUTED = (
-    select(MutedCategory)
-    .where(MutedCategory.user_id == User.id, MutedCategory.category == Notification.category)
-    .exists()
-)
-DELIVERIES = (
-    select(Notification, User, UserSession)
-    .join_from(Notification, InboxEntry)
-    .join(User, User.id == InboxEntry.user_id)
-    .join(UserSession, UserSession.user_id == User.id)
-    .where(UserSession.push_token.is_not(None), ~IS_MUTED)
-    .order_by(UserSession.id, Notification.id)
-    .limit(MAX_MESSAGES_PER_REQUEST)
-)
+
+def get_collapse_id(notification: Notification) -> str:
+    """A later word on an incident or a visitor replaces the earlier one on the phone."""
+    if notification.category in URGENT_CATEGORIES:
+        return str(uuid5(NAMESPACE_URL, notification.path))
+    return str(notification.id)
 
 
-def build_push_message(notification: Notification, user: User, session: UserSession) -> PushMessage:
+def build_push_message(
+    notification: Notification, user: User, session: UserSession, style: PushStyle, expiry: datetime
+) -> PushMessage:
     return PushMessage(
+        id=build_delivery_id(session.id, notification.id),
         token=str(session.push_token),
         platform=PushPlatform(str(session.push_platform)),
         title=notification.title[user.language],
@@ -52,39 +67,97 @@ def build_push_message(notification: Notification, user: User, session: UserSess
             "userId": str(user.id),
             "path": notification.path,
         },
-        is_urgent=notification.category in URGENT_CATEGORIES,
-        is_alarm=notification.category is NotificationCategory.SECURITY,
+        style=style,
+        collapse_id=get_collapse_id(notification),
+        expires_at=expiry,
     )
+
+
+def list_deliveries(
+    notification_ids: list[str], cursor: list[str] | None, delivery_ids: list[str] | None
+) -> Sequence[Row[Notification, User, UserSession, bool]]:
+    """Return the next batch. The last value of a row tells whether the user is silenced."""
+    is_muted = select(MutedCategory).where(
+        MutedCategory.user_id == User.id, MutedCategory.category == Notification.category
+    )
+    is_silenced = select(SilencedUser).where(
+        SilencedUser.user_id == User.id, SilencedUser.ends_at > Notification.created_at
+    )
+    statement = (
+        select(Notification, User, UserSession, is_silenced.exists())
+        .join_from(Notification, InboxEntry)
+        .join(User, User.id == InboxEntry.user_id)
+        .join(UserSession, UserSession.user_id == User.id)
+        .where(Notification.id.in_(map(UUID, notification_ids)))
+        .where(UserSession.push_token.is_not(None), ~is_muted.exists())
+        .order_by(UserSession.id, Notification.id)
+        .limit(MAX_MESSAGES_PER_REQUEST)
+    )
+    delivery_key = tuple_(UserSession.id, Notification.id)
+    if cursor:
+        statement = statement.where(delivery_key > tuple(map(UUID, cursor)))
+    if delivery_ids:
+        statement = statement.where(delivery_key.in_(map(parse_delivery_id, delivery_ids)))
+    return db.session.execute(statement).all()
+
+
+def list_failed_messages(failures: list[PushFailure], kind: FailureKind) -> list[PushMessage]:
+    return [message for failure in failures if failure.kind is kind for message in failure.messages]
+
+
+def record_failures(failures: list[PushFailure]) -> None:
+    for kind, reason in {(failure.kind, failure.reason) for failure in failures}:
+        log_error(f"The push gateway reported a failure of kind {kind.name}: {reason}")
+    if messages := list_failed_messages(failures, FailureKind.INVALID_TOKEN):
+        is_invalid = UserSession.push_token.in_(message.token for message in messages)
+        db.session.execute(update(UserSession).where(is_invalid).values(push_token=None))
 
 
 @handle_job(PUSH_NOTIFICATIONS_JOB)
-def push_notifications(notification_ids: list[str], cursor: list[str] | None = None) -> None:
-    """Send one gateway request and enqueue the next, so a retry repeats no earlier request.
+@handle_job(PUSH_URGENT_NOTIFICATIONS_JOB, JobQueue.EMERGENCY)
+def push_notifications(
+    notification_ids: list[str],
+    style: str = PushStyle.ORDINARY,
+    expires_at: str | None = None,
+    cursor: list[str] | None = None,
+    delivery_ids: list[str] | None = None,
+) -> None:
+    """Send one gateway request and enqueue the next, so a retry repeats no push that was sent.
 
-    `cursor` holds the session id and the notification id of the last push sent.
+    `cursor` holds the session id and the notification id of the last push sent. A job stored by
+    release 0.2.0 has neither `style` nor `expires_at`.
     """
-    statement = DELIVERIES.where(Notification.id.in_(map(UUID, notification_ids)))
-    if cursor:
-        statement = statement.where(
-            tuple_(UserSession.id, Notification.id) > tuple(map(UUID, cursor))
+    style = PushStyle(style)
+    expiry = datetime.fromisoformat(expires_at) if expires_at else get_now() + PUSH_LIFETIMES[style]
+    messages = [
+        build_push_message(
+            notification, user, session, PushStyle.SILENT if is_silenced else style, expiry
         )
-    deliveries = db.session.execute(statement).all()
+        for notification, user, session, is_silenced in list_deliveries(
+            notification_ids, cursor, delivery_ids
+        )
+    ]
     gateway_url = get_settings().push_gateway_url
-    if not deliveries or not gateway_url:
+    if not messages or not gateway_url:
         return
+    # Releases the database connection for the wait.
+    commit_transaction()
+    failures = send_push_messages(gateway_url, messages)
+    record_failures(failures)
 
-    messages = [build_push_message(*delivery) for delivery in deliveries]
-    invalid_tokens = send_push_messages(gateway_url, messages)
-    db.session.execute(
-        update(UserSession)
-        .where(UserSession.push_token.in_(invalid_tokens))
-        .values(push_token=None)
-    )
-    if len(deliveries) == MAX_MESSAGES_PER_REQUEST:
-        notification, _user, session = deliveries[-1]
-        next_cursor = [str(session.id), str(notification.id)]
-        arguments = {"notification_ids": notification_ids, "cursor": next_cursor}
-        enqueue_job(PUSH_NOTIFICATIONS_JOB, arguments, max_age=PUSH_MAX_AGE)
+    arguments = {
+        "notification_ids": notification_ids,
+        "style": style,
+        "expires_at": expiry.isoformat(),
+    }
+    if len(messages) == MAX_MESSAGES_PER_REQUEST and not delivery_ids:
+        next_cursor = [str(value) for value in parse_delivery_id(messages[-1].id)]
+        next_arguments = {**arguments, "cursor": next_cursor}
+        enqueue_job(get_push_job_name(style), next_arguments, max_age=expiry - get_now())
+    if retries := list_failed_messages(failures, FailureKind.TRANSIENT):
+        raise IncompleteJobError({**arguments, "delivery_ids": [message.id for message in retries]})
+    if any(failure.kind is FailureKind.PERMANENT for failure in failures):
+        raise PermanentJobError("the push gateway refused a message")
 
 
 @run_periodically(timedelta(hours=1))

@@ -50,6 +50,12 @@ def test_wrong_phone_clock_does_not_refuse_a_panic(owner, time_machine, pressed_
     assert panic["at"] == panic["receivedAt"]
 
 
+def test_server_clock_behind_the_sessions_start_does_not_refuse_a_panic(owner, time_machine):
+    time_machine.move_to(get_now() - timedelta(seconds=60))
+
+    assert press_panic(owner).status_code == 201
+
+
 def test_panic_is_exempt_from_the_rate_limit(owner, settings):
     settings.user_requests_per_minute = 1
     owner.get("/alarm")
@@ -138,7 +144,7 @@ def test_forwarding_repeats_until_the_company_accepts(security_company, owner, t
 
 
 def test_panic_during_a_broker_outage_is_forwarded_afterwards(security_company, owner, monkeypatch):
-    def fail_dispatch(_job_id):
+    def fail_dispatch(_job_id, _queue):
         raise ConnectionError
 
     monkeypatch.setattr(jobs, "dispatch_job", fail_dispatch)

@@ -1,4 +1,5 @@
-from tests.features.notifications.factories import send_notification
+from sadyba.config import get_settings
+from tests.features.notifications.factories import register_token, send_notification
 from tests.support.access import EVERYONE, AccessCase
 
 
@@ -6,7 +7,15 @@ def notify_owner(community):
     return send_notification(community.owner.user)
 
 
+def register_guard_phone(community):
+    # The job is stored but never run, so nothing is sent to this address.
+    get_settings().push_gateway_url = "https://push.sadyba.test"
+    register_token(community.guard)
+
+
 CASES = [
+    AccessCase("getPushStatus", EVERYONE),
+    AccessCase("sendTestAlarm", ("guard",), register_guard_phone),
     AccessCase("listNotifications", ("owner",), notify_owner),
     AccessCase("markNotificationRead", ("owner",), notify_owner),
     AccessCase("markAllNotificationsRead", EVERYONE),

@@ -21,3 +21,8 @@ def send_notification(*users, category=NotificationCategory.NEWS):
 
 def list_notification_titles(client):
     return [notification["title"] for notification in client.list_items("/notifications")]
+
+
+def register_token(client, token="token", platform="android"):
+    response = client.patch("/me", {"pushToken": token, "pushPlatform": platform})
+    assert response.status_code == 200, response.json
