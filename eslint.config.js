@@ -1,6 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const listFeatureCycleZones = require('./eslint.featureCycles');
+
 // Each layer of src/ may import only the layers that come after it.
 const LAYERS = [
   ['app'],
@@ -87,6 +89,7 @@ module.exports = defineConfig([
           basePath: __dirname,
           zones: [
             ...layerZones,
+            ...listFeatureCycleZones(),
             { target: './src/components/ui', from: './src/components', except: ['./ui'] },
             { target: ['./src', './index.ts'], from: ['./dev', './e2e', './src/testing'] },
           ],

@@ -11,7 +11,7 @@ import type { Services } from '@/services/types';
 
 const routes = require.context('./app');
 
-/** Returns the root component. Each entry point hands in its own `services`. */
+/** Returns the root component. Each entry point passes its own `services`. */
 export function createApp(services: Services): ComponentType {
   startCrashReports();
   services.background.defineTask(() => SessionManager.flushQueueInBackground(services));

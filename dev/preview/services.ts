@@ -12,7 +12,7 @@ import { QrScanner } from './QrScanner';
 /** Set this key in local storage to act as a phone with no biometrics and no passcode. */
 const NO_PASSCODE_KEY = 'dev.noPasscode';
 
-/** End-to-end tests read these lines to see what the app asked of the device. */
+/** Logs a device service call to the console, where end-to-end tests read it. */
 function logCall(name: string, detail = ''): void {
   console.info(`[device] ${name} ${detail}`.trim());
 }

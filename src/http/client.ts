@@ -41,7 +41,7 @@ export function getApiUrl(path: string, params?: object): string {
   return httpClient.getUri({ url: path, params });
 }
 
-/** Android reports its call timeout as a plain network error, so `elapsedMs` decides there. */
+/** Android reports a timeout as a network error, so this also compares `elapsedMs`. */
 function isTimeout({ code, config }: AxiosError, elapsedMs: number): boolean {
   return code === 'ETIMEDOUT' || elapsedMs >= (config?.timeout ?? REQUEST_TIMEOUT_MS);
 }
@@ -79,7 +79,7 @@ export async function sendRequest<Result>(
       headers: { ...getRequestHeaders(), ...config.headers, ...options?.headers },
     }),
   ]);
-  // An answer meant for one user must not reach the next user's cache, or continue their work.
+  // Discards the response if the session changed while the request was in flight.
   if (token !== getToken()) {
     throw new NetworkError('session_changed');
   }

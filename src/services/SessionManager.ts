@@ -76,13 +76,13 @@ export class SessionManager {
     await this.startSession(credentials);
   }
 
-  /** Signs out on this phone even if the server cannot be told. */
+  /** Ends the local session even if the sign-out request fails. */
   async signOut(): Promise<void> {
     await signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
     await this.endSession();
   }
 
-  /** Forgets the user. Their unsent items stay in SQLite until they sign in again. */
+  /** Deletes the local session and cache. The user's queue items stay in SQLite until they sign in again. */
   async endSession(): Promise<void> {
     this.stopSession();
     useSessionStore.setState({ session: null, isRejected: false });

@@ -11,7 +11,7 @@ import { UnsentPanicCard } from './UnsentPanicCard';
 
 interface ActiveIncidentBannerProps {
   incident: ActiveIncidentResponse | null | undefined;
-  /** For a polled `incident`. By default it counts as outdated while HTTP or the socket is down. */
+  /** Set it for a polled `incident`. The default is outdated while HTTP or the socket is down. */
   isOutdated?: boolean;
 }
 

@@ -7,7 +7,7 @@ import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 
 import { ResolutionSheet } from './ResolutionSheet';
 
-/** The guard's next step, Responding and then Resolve. Place it in a row. */
+/** Acknowledges an open incident, or resolves an acknowledged one. Render it in a flex row. */
 export function GuardActionButton({ incident }: { incident: SecurityEventResponse }) {
   const { t } = useTranslation();
   const acknowledgement = useAcknowledgeIncident(incident.id);

@@ -4,7 +4,7 @@ import { useGuardWatcher } from '@/hooks/alarms/useGuardWatcher';
 import { IncidentBar } from './IncidentBar';
 import { IncidentOverlay } from './IncidentOverlay';
 
-/** Mounted once for a guard. It covers any screen while a panic or alarm is unanswered. */
+/** Mounted once for a guard. It covers any screen while a panic or alarm is unacknowledged. */
 export function GuardWatcher() {
   const { incidents, isMinimized, restoreOverlay, silenceIncidents, silenceOpenedIncident } =
     useGuardWatcher();

@@ -21,7 +21,7 @@ import type { EntryRequestResponse } from '@/http/generated/api.schemas';
 import { DecisionButtons } from './DecisionButtons';
 
 const SCREEN_MARGIN = 8;
-// The card appears unprompted, so a tap meant for the screen or the previous visitor can land on it.
+// Approval is enabled after this delay, to ignore a tap aimed at what the card has just covered.
 const APPROVAL_DELAY_MS = 1000;
 
 interface EntryRequestPromptProps {

@@ -14,7 +14,7 @@ function getAlertKey({ id, repeatedAt }: SecurityEventResponse): string {
   return `${id}:${repeatedAt}`;
 }
 
-/** Keeps the screen awake, and sounds the siren while an emergency is unanswered and unsilenced. */
+/** Keeps the screen awake, and sounds the siren while an emergency is unacknowledged and not silenced. */
 export function useGuardWatcher() {
   const { deviceControl } = useServices();
   const pathname = usePathname();

@@ -38,7 +38,7 @@ export function canReportFalseAlarm(incident: SecurityEventResponse): boolean {
   return !incident.resolved && !incident.falseAlarmAt && incident.type !== 'offline';
 }
 
-/** Loads every page, since an unanswered alarm may be sorted after any number of panics. */
+/** Loads every page, since an unacknowledged alarm may be sorted after any number of panics. */
 async function fetchOpenIncidents(): Promise<Omit<OpenIncidentsResponse, 'nextCursor'>> {
   let offlineHubs: OpenIncidentsResponse['offlineHubs'] = null;
   const items = await fetchAllItems(async (params) => {
