@@ -11,6 +11,7 @@ from sadyba.config import Settings, load_settings
 from sadyba.core.db.database import init_database
 from sadyba.core.db.idempotency import REPLAY_HEADER
 from sadyba.core.http import health
+from sadyba.core.http.app_version import UPDATE_HEADER, init_app_version_check
 from sadyba.core.http.error_handlers import init_error_handlers
 from sadyba.core.http.rate_limits import init_rate_limits
 from sadyba.core.http.read_concurrency import init_read_concurrency
@@ -43,6 +44,7 @@ def create_app(
     init_read_concurrency(app)
     init_i18n(app)
     init_error_handlers(app)
+    init_app_version_check(app)
     init_sessions(app)
     init_rate_limits(app, settings)
     init_mail(app, settings)
@@ -50,7 +52,12 @@ def create_app(
     init_realtime(app, settings, socket_async_mode)
 
     if settings.cors_origin_list:
-        CORS(app, origins=settings.cors_origin_list, expose_headers=[REPLAY_HEADER], max_age=3600)
+        CORS(
+            app,
+            origins=settings.cors_origin_list,
+            expose_headers=[REPLAY_HEADER, UPDATE_HEADER],
+            max_age=3600,
+        )
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 

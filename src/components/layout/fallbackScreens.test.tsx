@@ -98,12 +98,12 @@ describe('a crashed screen', () => {
 
   test('drops its own cached data and no other', async () => {
     await renderApp('owner');
-    queryClient.setQueryData(['home'], {});
+    queryClient.setQueryData(['home', 'summary'], {});
     queryClient.setQueryData(['polls'], []);
 
     await openScreen('/notifications');
 
-    expect(queryClient.getQueryData(['home'])).toBeUndefined();
+    expect(queryClient.getQueryData(['home', 'summary'])).toBeUndefined();
     expect(queryClient.getQueryData(['polls'])).toEqual([]);
   });
 

@@ -10,7 +10,8 @@ def press_panic(client, client_id):
 
 
 @pytest.fixture
-def panic_path(owner):
+def panic_path(owner, guard):
+    """Requests `guard`, who must exist before the press in order to be notified of it."""
     return f"/security/events/{press_panic(owner, 'press-1')['id']}"
 
 
