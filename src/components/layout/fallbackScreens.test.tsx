@@ -16,8 +16,8 @@ import { useSessionStore } from '@/stores/useSessionStore';
 import { createFakeServices } from '@/testing/fakeServices';
 import { pressButton } from '@/testing/interactions';
 import { createPage, listCalls, mockApi } from '@/testing/mockApi';
-import { registerCleanup } from '@/testing/resetApp';
 import { advanceTime } from '@/testing/renderScreen';
+import { registerCleanup } from '@/testing/resetApp';
 import { createIncident } from '@/testing/securityEvents';
 import { launchApp } from '@/testing/session';
 
