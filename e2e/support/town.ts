@@ -32,6 +32,7 @@ export async function readSignInCode(request: APIRequestContext, email: string):
 
 export async function createTown(request: APIRequestContext, options: TownOptions) {
   await expect(async () => expect(await request.get(`${API_URL}/health`)).toBeOK()).toPass();
+  await expect(() => request.get(STAND_IN_URL)).toPass();
   const seedResponse = await request.post(`${STAND_IN_URL}/console/towns`, {
     data: options,
     timeout: 60_000,
