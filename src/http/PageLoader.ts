@@ -92,8 +92,7 @@ export class PageLoader {
       // A refetch that ended meanwhile may have followed a change that `page` predates.
       const isStale = state.dataUpdatedAt !== updatedAt;
       const data = storePage(state.data, cursor, { ...page, isStale });
-      // Unlike setQueryData, this keeps the age of the list and whether it is invalidated.
-      queryClient.getQueryCache().find({ queryKey: source.queryKey })?.setState({ data });
+      queryClient.setQueryData(source.queryKey, data, { updatedAt: state.dataUpdatedAt });
     }
   }
 }

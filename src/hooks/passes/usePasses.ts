@@ -7,18 +7,21 @@ import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useIsManager } from '@/hooks/useSession';
 import { getPass, listPasses, revokePass } from '@/http/generated/api';
 import type { PassResponse } from '@/http/generated/api.schemas';
-import { fetchAllItems } from '@/http/pagination';
 import { cacheDetail, getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
+import { mergePasses, type SyncedPasses, syncPasses } from '@/services/passSync';
+
+const ACTIVE_PASSES_KEY = ['passes', 'active'] as const;
+
+function getSyncedPasses(): SyncedPasses | undefined {
+  return queryClient.getQueryData(ACTIVE_PASSES_KEY);
+}
 
 const ACTIVE_PASSES_QUERY = queryOptions({
-  queryKey: ['passes', 'active'],
-  queryFn: ({ signal }) =>
-    fetchAllItems((page) =>
-      // A refetch that a newer one has replaced requests no further pages.
-      signal.aborted
-        ? Promise.reject(new Error('The active passes query was cancelled'))
-        : listPasses({ ...page, state: 'active' }),
-    ),
+  queryKey: ACTIVE_PASSES_KEY,
+  queryFn: () => syncPasses(getSyncedPasses()),
+  select: ({ items }) => items,
+  // It would compare thousands of passes by position after each insertion.
+  structuralSharing: false,
   meta: PERSISTED,
 });
 
@@ -35,7 +38,7 @@ export function useActivePassSync(): void {
 export function cacheCreatedPass(pass: PassResponse): void {
   queryClient.setQueryData(
     ACTIVE_PASSES_QUERY.queryKey,
-    (passes) => passes && [pass, ...passes.filter(({ id }) => id !== pass.id)],
+    (passes) => passes && { ...passes, items: mergePasses(passes.items, [pass]) },
   );
 }
 
@@ -49,8 +52,7 @@ export function usePastPasses() {
 
 export function usePass(passId: string) {
   const findPastPass = getInitialItemOptions<PassResponse>('passes', passId).initialData;
-  const findActivePass = () =>
-    queryClient.getQueryData(ACTIVE_PASSES_QUERY.queryKey)?.find(({ id }) => id === passId);
+  const findActivePass = () => getSyncedPasses()?.items.find(({ id }) => id === passId);
   return useScreenQuery({
     queryKey: ['passes', 'detail', passId],
     queryFn: () => getPass(passId),

@@ -132,6 +132,7 @@ def update_attendance(actor: Actor, event_id: UUID, is_going: bool) -> None:
     elif attendance and not is_going:
         db.session.delete(attendance)
         event.going_count -= 1
+    publish_event("attendance:changed", [get_town_room(event.town_id)], eventId=event.id)
     publish_event("event:changed", [get_user_room(actor.id)], eventId=event.id)
 
 

@@ -8,6 +8,7 @@ from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from sadyba.core.messaging.realtime import get_town_room, publish_event
 from sadyba.features.faq.models import FaqItem
 from sadyba.features.faq.schemas import (
     MAX_FAQ_ITEM_COUNT,
@@ -23,6 +24,10 @@ def load_faq_item(actor: Actor, item_id: UUID) -> FaqItem:
 
 def lock_faq(actor: Actor) -> None:
     acquire_lock(f"faq:{actor.town_id}")
+
+
+def publish_faq_change(actor: Actor) -> None:
+    publish_event("faq:changed", [get_town_room(actor.town_id)])
 
 
 def set_translations(item: FaqItem, fields: FaqItemUpdate) -> None:
@@ -54,6 +59,7 @@ def create_faq_item(actor: Actor, fields: FaqItemCreate) -> UUID:
     item = FaqItem(id=claim.record_id, town_id=actor.town_id, position=next_position)
     set_translations(item, fields)
     db.session.add(item)
+    publish_faq_change(actor)
     return item.id
 
 
@@ -70,11 +76,13 @@ def patch_faq_item(actor: Actor, item_id: UUID, changes: FaqItemChanges) -> None
         "answer": item.answer | changes.answer.model_dump(exclude_unset=True),
     }
     update_faq_item(actor, item_id, FaqItemUpdate.model_validate(fields))
+    publish_faq_change(actor)
 
 
 def delete_faq_item(actor: Actor, item_id: UUID) -> None:
     lock_faq(actor)
     db.session.delete(load_faq_item(actor, item_id))
+    publish_faq_change(actor)
 
 
 def update_faq_order(actor: Actor, item_ids: list[UUID]) -> None:
@@ -86,3 +94,4 @@ def update_faq_order(actor: Actor, item_ids: list[UUID]) -> None:
         raise NotFoundError
     for position, item_id in enumerate(dict.fromkeys([*item_ids, *items])):
         items[item_id].position = position
+    publish_faq_change(actor)

@@ -9,7 +9,11 @@ from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.updates import apply_changes
 from sadyba.features.households.house_rows import HouseRow, parse_table, recognize_heading
-from sadyba.features.households.houses import lock_house_list, reset_alarm_states
+from sadyba.features.households.houses import (
+    lock_house_list,
+    publish_house_changes,
+    reset_alarm_states,
+)
 from sadyba.features.households.schemas import (
     HouseColumnMeaning,
     HouseFields,
@@ -101,6 +105,7 @@ def apply_plan(plan: HouseImportPlan, town_id: UUID) -> None:
     db.session.add_all(
         House(town_id=town_id, **fields.model_dump(by_alias=False)) for fields in plan.new_houses
     )
+    publish_house_changes(town_id, list(plan.updates))
 
 
 def import_houses(actor: Actor, form: HouseImportForm) -> HouseImportResponse:

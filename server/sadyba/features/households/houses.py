@@ -5,16 +5,17 @@ from uuid import UUID
 from flask_babel import gettext as _
 from sqlalchemy import delete, select
 
-from sadyba.core.access import Actor, Role
+from sadyba.core.access import HOUSEHOLD, Actor, Role
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError
-from sadyba.core.messaging.realtime import get_household_room, publish_event
+from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
 from sadyba.features.accounts.invites import build_invite
 from sadyba.features.alarms.models import AlarmState
 from sadyba.features.households.queries import HAS_OWNER, select_has_owner_invite
 from sadyba.features.households.schemas import HouseCreate, HouseUpdate
+from sadyba.features.passes.operations import mark_house_passes_changed
 from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
 
@@ -48,6 +49,14 @@ def reset_alarm_states(houses: list[House]) -> None:
         publish_event("alarm:state", [get_household_room(house.household_id)], houseId=house.id)
 
 
+def publish_house_changes(town_id: UUID, edited_houses: list[House]) -> None:
+    """Tell the staff that the register changed, and each household that its house did."""
+    mark_house_passes_changed([house.id for house in edited_houses])
+    rooms = [get_role_room(town_id, role) for role in Role if role not in HOUSEHOLD]
+    rooms += [get_household_room(house.household_id) for house in edited_houses]
+    publish_event("house:changed", rooms)
+
+
 def create_house(actor: Actor, fields: HouseCreate) -> UUID:
     claim = claim_record_id(House, actor, fields.client_id)
     if claim.is_retry:
@@ -62,6 +71,7 @@ def create_house(actor: Actor, fields: HouseCreate) -> UUID:
     )
     check_unique_fields(house)
     db.session.add(house)
+    publish_house_changes(actor.town_id, [])
     return house.id
 
 
@@ -73,6 +83,7 @@ def update_house(actor: Actor, house_id: UUID, changes: HouseUpdate) -> None:
     check_unique_fields(house)
     if house.alarm_hub_id != previous_hub_id:
         reset_alarm_states([house])
+    publish_house_changes(actor.town_id, [house])
 
 
 def invite_owners(actor: Actor) -> None:

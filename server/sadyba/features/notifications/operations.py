@@ -161,7 +161,10 @@ def send_test_alarm(actor: Actor) -> None:
 
 def delete_notifications(path: str) -> None:
     """Remove the notifications that quote the record at `path`, once it is hidden or deleted."""
-    db.session.execute(delete(Notification).where(Notification.path == path))
+    has_path = Notification.path == path
+    recipients = select(InboxEntry.user_id).join(Notification).where(has_path).distinct()
+    publish_event("notification:removed", map(get_user_room, db.session.scalars(recipients)))
+    db.session.execute(delete(Notification).where(has_path))
 
 
 def mark_entries_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:

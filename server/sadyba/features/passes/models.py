@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, and_, case, text
+from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Index, and_, case, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
+from sadyba.core.db.change_tracking import CURRENT_TRANSACTION_ID
 from sadyba.core.db.database import HouseholdRecord
 from sadyba.core.time.clock import get_now
 
@@ -42,6 +43,7 @@ class Pass(HouseholdRecord):
             postgresql_where=ACTIVE_ROWS,
         ),
         Index(None, "town_id", "code"),
+        Index(None, "town_id", "transaction_id"),
         Index(None, "household_id", "created_at", "id"),
         Index(
             "ix_passes_active_by_household",
@@ -73,6 +75,10 @@ class Pass(HouseholdRecord):
     status: Mapped[PassStatus] = mapped_column(default=PassStatus.ACTIVE)
     used_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]
+    # The last transaction that changed the pass.
+    transaction_id: Mapped[int] = mapped_column(
+        BigInteger, server_default=CURRENT_TRANSACTION_ID, onupdate=CURRENT_TRANSACTION_ID
+    )
 
     @hybrid_property
     def has_lapsed(self) -> bool:

@@ -10,6 +10,7 @@ from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.access import Actor, Role
+from sadyba.core.db.change_tracking import CURRENT_TRANSACTION_ID
 from sadyba.core.db.database import HouseholdRecord, acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record, select_count
@@ -144,6 +145,12 @@ def revoke_pass(actor: Actor, pass_id: UUID) -> None:
         mark_pass_revoked(guest_pass)
     elif status is not PassStatus.REVOKED:
         raise ConflictError("pass_not_active", _("This pass has already been used or has expired."))
+
+
+def mark_house_passes_changed(house_ids: list[UUID]) -> None:
+    """Include the active passes in the next sync, because each has its house's address."""
+    statement = update(Pass).where(Pass.house_id.in_(house_ids), match_active_passes())
+    db.session.execute(statement.values(transaction_id=CURRENT_TRANSACTION_ID))
 
 
 def end_member_passes(user_ids: list[UUID]) -> None:

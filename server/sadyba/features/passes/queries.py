@@ -10,6 +10,7 @@ from sqlalchemy import (
 )
 
 from sadyba.core.access import Actor, Role
+from sadyba.core.db.change_tracking import take_snapshot
 from sadyba.core.db.database import HouseholdRecord
 from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import (
@@ -25,6 +26,7 @@ from sadyba.features.passes.schemas import (
     PassListQuery,
     PassListState,
     PassLookupResponse,
+    PassPage,
     PassResponse,
 )
 from sadyba.features.towns.models import House
@@ -66,13 +68,26 @@ def select_passes(actor: Actor) -> AnySelect:
     )
 
 
-def list_passes(actor: Actor, query: PassListQuery) -> Page[PassResponse]:
+def list_passes(actor: Actor, query: PassListQuery) -> PassPage:
+    snapshot = take_snapshot()
     statement = select_passes(actor)
-    if actor.role is Role.GUARD or query.state is PassListState.ACTIVE:
+    is_delta = False
+    if query.changed_since is not None and snapshot.is_valid_token(query.changed_since):
+        is_delta = True
+        statement = statement.where(
+            snapshot.match_changes(Pass.transaction_id, query.changed_since)
+        )
+    elif actor.role is Role.GUARD or query.state is PassListState.ACTIVE:
         statement = statement.where(match_active_passes())
     elif query.state is PassListState.PAST:
         statement = statement.where(~match_active_passes())
-    return fetch_page(Page[PassResponse], statement, [Pass.created_at, Pass.id], query)
+    page = fetch_page(Page[PassResponse], statement, [Pass.created_at, Pass.id], query)
+    return PassPage(
+        items=page.items,
+        next_cursor=page.next_cursor,
+        sync_token=None if query.cursor else snapshot.sync_token,
+        is_delta=is_delta,
+    )
 
 
 def get_pass(actor: Actor, pass_id: UUID) -> PassResponse:

@@ -13,6 +13,7 @@ from sadyba.features.passes.schemas import (
     PassListQuery,
     PassLookup,
     PassLookupResponse,
+    PassPage,
     PassResponse,
 )
 
@@ -22,8 +23,8 @@ routes = Router("passes")
 
 
 @routes.get("/passes", access=READERS)
-def list_passes(actor: Actor, query: PassListQuery) -> Page[PassResponse]:
-    """Newest first. A guard always gets the town's active passes, including future ones."""
+def list_passes(actor: Actor, query: PassListQuery) -> PassPage:
+    """Newest first. A guard gets the town's active passes, including future ones."""
     return queries.list_passes(actor, query)
 
 

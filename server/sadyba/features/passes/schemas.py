@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.db.pagination import PageQuery
+from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.schemas import BlankAsNone, CreateSchema, Day, Instant, Name, Schema, limit_text
 from sadyba.features.passes.models import PassRefusalReason, PassStatus, PassType
 
@@ -19,6 +19,10 @@ class PassListState(StrEnum):
 
 class PassListQuery(PageQuery):
     state: PassListState | None = None
+    changed_since: Annotated[int, Field(ge=0, lt=2**53)] | None = Field(
+        default=None,
+        description="An earlier `syncToken`. Lists the passes changed since, in any status.",
+    )
 
 
 class PassCreate(CreateSchema):
@@ -56,6 +60,15 @@ class PassResponse(Schema):
     used_at: datetime | None
     revoked_at: datetime | None
     created_at: datetime
+
+
+class PassPage(Page[PassResponse]):
+    sync_token: int | None = Field(
+        default=None, description="On the first page. Send it as `changedSince` next time."
+    )
+    is_delta: bool = Field(
+        default=False, description="False if `changedSince` was missing or could not be used."
+    )
 
 
 class PassLookupResponse(PassResponse):

@@ -10,7 +10,6 @@ from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
-from sadyba.core.messaging.realtime import get_household_room, publish_event
 from sadyba.core.time.clock import get_now
 from sadyba.features.polls.announcements import notify_opening, notify_result, publish_poll_change
 from sadyba.features.polls.models import Poll, PollOption, PollStatus, Vote
@@ -178,11 +177,7 @@ def cast_vote(actor: Actor, poll_id: UUID, option_id: UUID) -> None:
     vote.user_id, vote.option_id = actor.id, option_id
     db.session.add(vote)
     adjust_vote_counts(poll, option_id, 1)
-
-    if poll.live_results:
-        publish_poll_change(poll)
-    elif actor.household_id:
-        publish_event("poll:changed", [get_household_room(actor.household_id)], pollId=poll.id)
+    publish_poll_change(poll)
 
 
 def end_member_votes(user_ids: list[UUID]) -> None:

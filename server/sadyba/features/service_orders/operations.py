@@ -10,6 +10,7 @@ from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import build_household_scope, load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from sadyba.core.messaging.realtime import get_town_room, publish_event
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
@@ -32,16 +33,22 @@ def load_service_item(actor: Actor, item_id: UUID) -> ServiceItem:
     return load_record(ServiceItem, ServiceItem.id == item_id, in_town)
 
 
+def publish_service_change(actor: Actor, item_id: UUID) -> None:
+    publish_event("service:changed", [get_town_room(actor.town_id)], serviceId=item_id)
+
+
 def create_service_item(actor: Actor, fields: ServiceItemCreate) -> UUID:
     claim = claim_record_id(ServiceItem, actor, fields.client_id)
     if not claim.is_retry:
         columns = fields.model_dump(by_alias=False, exclude={"client_id"})
         db.session.add(ServiceItem(id=claim.record_id, town_id=actor.town_id, **columns))
+        publish_service_change(actor, claim.record_id)
     return claim.record_id
 
 
 def update_service_item(actor: Actor, item_id: UUID, changes: ServiceItemUpdate) -> None:
     apply_changes(load_service_item(actor, item_id), changes)
+    publish_service_change(actor, item_id)
 
 
 def check_slot_start(slot_start: datetime) -> None:

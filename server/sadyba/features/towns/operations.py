@@ -7,6 +7,7 @@ from sadyba.core.db.database import db
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError
+from sadyba.core.messaging.realtime import get_town_room, publish_event
 from sadyba.features.towns.models import House, Town
 from sadyba.features.towns.schemas import TownConfiguration, TownUpdate
 
@@ -18,12 +19,18 @@ def create_town(configuration: TownConfiguration) -> Town:
     return town
 
 
+def publish_town_change(town_id: UUID) -> None:
+    publish_event("town:changed", [get_town_room(town_id)])
+
+
 def configure_town(town: Town, configuration: TownConfiguration) -> None:
     apply_changes(town, configuration)
+    publish_town_change(town.id)
 
 
 def update_town(actor: Actor, changes: TownUpdate) -> None:
     apply_changes(db.session.get_one(Town, actor.town_id), changes)
+    publish_town_change(actor.town_id)
 
 
 def load_house(actor: Actor, house_id: UUID, *, lock: bool = False) -> House:
