@@ -12,3 +12,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. Phones apply it in both states. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -6,6 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBadge } from '@/components/alarms/ConnectionBadge';
 import { UrgentIncidentCards } from '@/components/alarms/UrgentIncidentCards';
 import { RecentEntryRequests } from '@/components/entryRequests/RecentEntryRequests';
+import { GateSearch } from '@/components/passes/GateSearch';
+import { QueuedEntries } from '@/components/passes/QueuedEntries';
+import { RecentEntries } from '@/components/passes/RecentEntries';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
@@ -13,9 +16,6 @@ import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useActivePasses } from '@/hooks/passes/usePasses';
 import { invalidateResources } from '@/http/queryClient';
 
-import { GateSearch } from '@/components/passes/GateSearch';
-import { QueuedEntries } from '@/components/passes/QueuedEntries';
-import { RecentEntries } from '@/components/passes/RecentEntries';
 
 export function GateScreen() {
   const { t } = useTranslation();

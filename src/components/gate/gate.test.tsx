@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ScannerScreen } from '@/components/passes/ScannerScreen';
 import type { PassResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
 import {
@@ -13,7 +14,6 @@ import { buildPass } from '@/testing/passes';
 import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 
 import { GateScreen } from './GateScreen';
-import { ScannerScreen } from '@/components/passes/ScannerScreen';
 
 const PASS = buildPass();
 const ENTRY_ROUTE = 'POST /passes/pass-1/entries';

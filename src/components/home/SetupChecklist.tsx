@@ -23,7 +23,7 @@ const STEPS: { name: keyof Setup; path: string; isOptional?: boolean }[] = [
   { name: 'hasFaq', path: '/faq', isOptional: true },
 ];
 
-/** A town may never have guards, cameras or facilities, so those steps do not keep the list open. */
+/** Guards, cameras and facilities are optional steps: a town is set up without them. */
 export function isTownSetUp(setup: Setup): boolean {
   return STEPS.every((step) => step.isOptional || setup[step.name]);
 }

@@ -7,9 +7,9 @@ import type { RequestDetailResponse } from '@/http/generated/api.schemas';
 
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
+import { RequestHeaderCard } from './RequestHeaderCard';
 import { RequestHistorySheet } from './RequestHistorySheet';
 import { RequestMenuButton } from './RequestMenuButton';
-import { RequestHeaderCard } from './RequestHeaderCard';
 
 export function RequestDetail({ request }: { request: RequestDetailResponse }) {
   const { t } = useTranslation();
