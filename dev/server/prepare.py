@@ -14,6 +14,8 @@ from sadyba.config import Settings, load_settings
 from sadyba.core.db.database import db
 from sadyba.features.towns.models import Town
 
+DATABASE_COMMENT = "Created by the Sadyba development stack"
+
 
 def check_redis(settings: Settings) -> None:
     try:
@@ -34,14 +36,27 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
 
 
 def create_database(database_url: str, *, reset: bool) -> None:
+    """Create the database unless it exists. `reset` first drops it, if this function created it."""
     name = str(make_url(database_url).database)
+    identifier = sql.Identifier(name)
     with connect_to_server(database_url) as connection:
-        if reset:
-            statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-            connection.execute(statement.format(sql.Identifier(name)))
-        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(statement.format(sql.Identifier(name)))
+        row = connection.execute(
+            "SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = %s",
+            [name],
+        ).fetchone()
+        if row and not reset:
+            return
+        if row and row[0] != DATABASE_COMMENT:
+            raise SystemExit(
+                f"The development stack did not create the database {name}, so it is not reset. "
+                "Name another one in DATABASE_URL, or drop it yourself with dropdb."
+            )
+        for statement in (
+            "DROP DATABASE IF EXISTS {name} WITH (FORCE)",
+            "CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'",
+            "COMMENT ON DATABASE {name} IS {comment}",
+        ):
+            connection.execute(sql.SQL(statement).format(name=identifier, comment=DATABASE_COMMENT))
 
 
 def main() -> None:

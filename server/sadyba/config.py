@@ -43,7 +43,7 @@ class Settings(BaseSettings):
     sentry_dsn: Url | None = None
     minimum_app_version: Annotated[str, Field(pattern=r"^\d+\.\d+\.\d+$")] | None = None
     cors_origins: str = ""
-    trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
+    trusted_proxy_count: Annotated[int, Field(ge=0)] | None = None
     user_requests_per_minute: Annotated[int, Field(gt=0)] = 1200
     redis_key_prefix: str = "sadyba"
 

@@ -21,3 +21,14 @@ def write_file(path: Path, content: bytes) -> None:
         file.write(content)
         file.flush()
         os.fsync(file.fileno())
+
+
+def write_files(contents_by_path: dict[Path, bytes]) -> None:
+    """Write every file, or leave none of them, as when the disk is full."""
+    try:
+        for path, content in contents_by_path.items():
+            write_file(path, content)
+    except OSError:
+        for path in contents_by_path:
+            path.unlink(missing_ok=True)
+        raise

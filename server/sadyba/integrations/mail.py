@@ -9,6 +9,19 @@ from flask_mail import Connection, Mail, Message
 from sadyba.config import Settings, get_settings
 
 SMTP_TIMEOUT_SECONDS = 10
+# On this port TLS starts before SMTP does (RFC 8314); on any other it starts with STARTTLS.
+IMPLICIT_TLS_PORT = 465
+
+
+def connect_to_server(settings: Settings) -> smtplib.SMTP:
+    server, port = settings.mail_server, settings.mail_port
+    context = ssl.create_default_context()
+    if port == IMPLICIT_TLS_PORT:
+        return smtplib.SMTP_SSL(server, port, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+    host = smtplib.SMTP(server, port, timeout=SMTP_TIMEOUT_SECONDS)
+    if settings.mail_use_tls:
+        host.starttls(context=context)
+    return host
 
 
 class VerifiedConnection(Connection):
@@ -16,9 +29,7 @@ class VerifiedConnection(Connection):
 
     def configure_host(self) -> smtplib.SMTP:
         settings = get_settings()
-        host = smtplib.SMTP(settings.mail_server, settings.mail_port, timeout=SMTP_TIMEOUT_SECONDS)
-        if settings.mail_use_tls:
-            host.starttls(context=ssl.create_default_context())
+        host = connect_to_server(settings)
         if settings.mail_username and settings.mail_password:
             host.login(settings.mail_username, settings.mail_password)
         return host

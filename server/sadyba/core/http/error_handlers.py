@@ -1,5 +1,7 @@
 """Turns every exception into the one error shape."""
 
+import errno
+
 from flask import Flask, Response, current_app, request
 from flask_babel import format_decimal
 from flask_babel import gettext as _
@@ -76,9 +78,18 @@ def handle_unexpected_error(error: Exception) -> Response:
     return build_error_response(ApiError("internal_error", message), 500)
 
 
+def handle_system_error(error: OSError) -> Response:
+    if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+        return handle_unexpected_error(error)
+    log_exception(f"Endpoint {request.endpoint}", error)
+    message = _("The server has run out of storage. Tell the management and try again later.")
+    return build_error_response(ApiError("storage_full", message), 507)
+
+
 def init_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(OperationalError, handle_database_error)
     app.register_error_handler(PoolTimeoutError, handle_database_error)
+    app.register_error_handler(OSError, handle_system_error)
     app.register_error_handler(Exception, handle_unexpected_error)

@@ -1,5 +1,7 @@
 """The spectree instance that validates requests and describes them in OpenAPI."""
 
+import tomllib
+from pathlib import Path
 from typing import Any
 
 from flask import Request
@@ -11,6 +13,7 @@ from sadyba.core.http.validation import convert_validation_error
 from sadyba.core.schemas import ErrorResponse
 
 BEARER_SCHEME = "sessionToken"
+PROJECT_FILE = Path(__file__).parents[3] / "pyproject.toml"
 
 
 class InputOmittingAdapter(PydanticModelAdapter):
@@ -36,6 +39,7 @@ def get_schema_name(model: type) -> str:
 spec = SpecTree(
     "flask",
     title="Sadyba API",
+    version=tomllib.loads(PROJECT_FILE.read_text())["project"]["version"],
     # spectree's own adapter does not satisfy the annotation of this parameter either.
     model_adapter=InputOmittingAdapter(),  # type: ignore[arg-type]
     before=raise_validation_error,

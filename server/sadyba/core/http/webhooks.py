@@ -1,21 +1,24 @@
 """Verifies incoming Standard Webhooks deliveries and detects repeats."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask import request
 from flask_babel import gettext as _
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 from standardwebhooks.webhooks import Webhook, WebhookVerificationError
 
 from sadyba.core.db.database import Base, db
 from sadyba.core.errors import ApiError, InvalidFieldError
+from sadyba.core.messaging.jobs import run_periodically
 from sadyba.core.time.clock import get_now
 
 # The id is part of an index key, which PostgreSQL limits to about 2,700 bytes.
 MAX_WEBHOOK_ID_LENGTH = 500
+# Standard Webhooks senders stop retrying after about three days.
+DELIVERY_RETENTION = timedelta(days=30)
 
 
 class WebhookDelivery(Base):
@@ -51,3 +54,9 @@ def accept_delivery(town_id: UUID, source: str, secret: str) -> bool:
         .returning(WebhookDelivery.webhook_id)
     )
     return db.session.scalar(statement) is not None
+
+
+@run_periodically(timedelta(hours=1))
+def delete_old_deliveries() -> None:
+    is_old = WebhookDelivery.received_at < get_now() - DELIVERY_RETENTION
+    db.session.execute(delete(WebhookDelivery).where(is_old))

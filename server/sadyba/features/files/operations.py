@@ -24,7 +24,7 @@ from sadyba.features.files.content import (
 )
 from sadyba.features.files.models import File
 from sadyba.features.files.schemas import FileUpload
-from sadyba.integrations.file_storage import get_file_path, write_file
+from sadyba.integrations.file_storage import get_file_path, write_files
 
 MAX_BYTES_PER_DAY = 2**30
 # Per process. An image at the pixel limit takes about 500 MB to decode.
@@ -73,10 +73,13 @@ def store_file(file: File, processed: ProcessedContent) -> None:
     file.name = build_display_name(file.name, processed.extension)
     file.size = len(processed.content)
     file.width, file.height = processed.width, processed.height
-    run_in_thread(write_file, get_file_path(file.stored_name), processed.content)
-    if processed.thumbnail:
-        run_in_thread(write_file, get_file_path(file.thumbnail_name), processed.thumbnail)
     db.session.add(file)
+    # A row that the database refuses then leaves nothing in storage.
+    db.session.flush()
+    contents_by_path = {get_file_path(file.stored_name): processed.content}
+    if processed.thumbnail:
+        contents_by_path[get_file_path(file.thumbnail_name)] = processed.thumbnail
+    run_in_thread(write_files, contents_by_path)
 
 
 def create_file(actor: Actor, upload: FileUpload) -> UUID:
