@@ -9,6 +9,14 @@ export const HOUSE: HouseDetailResponse = {
   id: 'house-12',
   townId: 'town',
   number: '12',
+  street: null,
+  address: '12',
+  archivedAt: null,
+  plotArea: 1200,
+  floorArea: 180.5,
+  residentCount: 2,
+  contactName: null,
+  contactPhone: null,
   accountNumber: '100012',
   alarmHubId: 'hub-12',
   ownerId: 'owner',
@@ -18,6 +26,7 @@ export const HOUSE: HouseDetailResponse = {
   debtAmount: 324_050,
   overdueAmount: 40_000,
   openRequestCount: 1,
+  isDeletable: false,
 };
 
 export const INVITE: InviteResponse = {

@@ -18,6 +18,7 @@ class AuditEntryResponse(Schema):
     action: str
     record_id: UUID | None
     house_id: UUID | None
+    member_id: UUID | None
     text: str
     before: dict[str, Any]
     after: dict[str, Any]

@@ -25,11 +25,11 @@ routes = Router("households")
 
 @routes.get("/houses", access=HOUSE_READERS)
 def list_houses(actor: Actor, query: HouseListQuery) -> Page[HouseResponse]:
-    """In natural order: 2, 12, 12А, 12/1, 100. A household member gets their own house only."""
+    """By street, then 2, 12, 12А, 12/1, 100. A household member gets their own house only."""
     return queries.list_houses(actor, query)
 
 
-@routes.post("/houses", access=MANAGERS, status=201)
+@routes.post("/houses", access=OFFICE, status=201)
 def create_house(actor: Actor, json: HouseCreate) -> HouseDetailResponse:
     return queries.get_house(actor, houses.create_house(actor, json))
 
@@ -52,9 +52,28 @@ def get_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
     return queries.get_house(actor, house_id)
 
 
-@routes.patch("/houses/<uuid:house_id>", access=MANAGERS, scope=load_house)
+@routes.patch("/houses/<uuid:house_id>", access=OFFICE, scope=load_house)
 def update_house(actor: Actor, house_id: UUID, json: HouseUpdate) -> HouseDetailResponse:
     houses.update_house(actor, house_id, json)
+    return queries.get_house(actor, house_id)
+
+
+@routes.delete("/houses/<uuid:house_id>", access=OFFICE, scope=load_house)
+def delete_house(actor: Actor, house_id: UUID) -> None:
+    """Answers 409 `house_has_history` if the house has ever had a member, a bill or a record."""
+    houses.delete_house(actor, house_id)
+
+
+@routes.post("/houses/<uuid:house_id>/archive", access=OFFICE, scope=load_house)
+def archive_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
+    """Stops billing and offering the house. Answers 409 `house_has_members` unless it is empty."""
+    houses.archive_house(actor, house_id)
+    return queries.get_house(actor, house_id)
+
+
+@routes.post("/houses/<uuid:house_id>/restore", access=OFFICE, scope=load_house)
+def restore_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
+    houses.restore_house(actor, house_id)
     return queries.get_house(actor, house_id)
 
 

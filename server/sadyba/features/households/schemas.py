@@ -1,26 +1,33 @@
+import re
 from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
 from flask_babel import gettext as _
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, BeforeValidator, Field, WithJsonSchema
 
 from sadyba.core.access import Role
 from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import (
     BlankAsNone,
     CreateSchema,
+    OptionalName,
+    OptionalPhone,
     Schema,
     SearchText,
     build_value_error,
     limit_text,
 )
-from sadyba.features.towns.house_numbers import normalize_house_number
+from sadyba.features.towns.house_numbers import normalize_house_number, normalize_street
 from sadyba.spreadsheets.previews import ImportColumn, ImportForm, ImportPreview
 
 MAX_HOUSE_NUMBER_LENGTH = 60
 MAX_IDENTIFIER_LENGTH = 100
+MAX_STREET_LENGTH = 100
+MAX_RESIDENT_COUNT = 999
+AREA_PATTERN = r"^[0-9]( ?[0-9]){0,7}([.,][0-9]{1,2})?$"
 
 
 def check_house_number(number: str) -> str:
@@ -29,41 +36,77 @@ def check_house_number(number: str) -> str:
     return number
 
 
+def check_street(street: str) -> str:
+    if not any(map(str.isalnum, normalize_street(street))):
+        raise build_value_error(_("Enter the street's name."))
+    return street
+
+
+def parse_area(value: object) -> Decimal:
+    """Parse a JSON number, or text with a decimal comma or point and any spaces."""
+    text = "".join(str(value).split())
+    if not re.fullmatch(AREA_PATTERN, text):
+        raise build_value_error(_("Enter a number with up to 8 digits and 2 decimal places."))
+    return Decimal(text.replace(",", "."))
+
+
 HouseNumber = Annotated[
     str, limit_text(MAX_HOUSE_NUMBER_LENGTH), AfterValidator(check_house_number)
 ]
 OptionalIdentifier = Annotated[
     Annotated[str, limit_text(MAX_IDENTIFIER_LENGTH)] | None, BlankAsNone
 ]
+Street = Annotated[str, limit_text(MAX_STREET_LENGTH), AfterValidator(check_street)]
+Area = Annotated[
+    Decimal,
+    BeforeValidator(parse_area),
+    WithJsonSchema({"type": "string", "pattern": AREA_PATTERN, "description": "Square metres."}),
+]
 
 
-class HouseFields(Schema):
-    number: HouseNumber
+class OptionalHouseFields(Schema):
+    street: Annotated[Street | None, BlankAsNone] = None
+    plot_area: Annotated[Area | None, BlankAsNone] = None
+    floor_area: Annotated[Area | None, BlankAsNone] = None
+    resident_count: Annotated[int, Field(ge=0, le=MAX_RESIDENT_COUNT)] | None = None
+    contact_name: OptionalName = None
+    contact_phone: OptionalPhone = None
     account_number: OptionalIdentifier = None
     alarm_hub_id: OptionalIdentifier = None
+
+
+class HouseFields(OptionalHouseFields):
+    number: HouseNumber
 
 
 class HouseCreate(HouseFields, CreateSchema):
     pass
 
 
-class HouseUpdate(Schema):
+class HouseUpdate(OptionalHouseFields):
     number: HouseNumber | None = None
-    account_number: OptionalIdentifier = None
-    alarm_hub_id: OptionalIdentifier = None
 
 
 class HouseListQuery(PageQuery):
     search: SearchText = ""
     has_owner: bool | None = None
+    is_archived: bool = False
 
 
 class HouseResponse(Schema):
-    """For a guard, every field after `number` is null."""
+    """A field that the caller's role may not see is null."""
 
     id: UUID
     town_id: UUID
     number: str
+    street: str | None
+    address: Annotated[str, Field(description="The number, followed by the street if it has one.")]
+    archived_at: datetime | None
+    plot_area: float | None = None
+    floor_area: float | None = None
+    resident_count: int | None = None
+    contact_name: str | None = None
+    contact_phone: str | None = None
     account_number: str | None = None
     alarm_hub_id: str | None = None
     owner_id: UUID | None = None
@@ -76,6 +119,7 @@ class HouseDetailResponse(HouseResponse):
     debt_amount: Annotated[int | None, Field(description="All bills not yet paid.")] = None
     overdue_amount: int | None = None
     open_request_count: int | None = None
+    is_deletable: Annotated[bool | None, Field(description="The house has no history.")] = None
 
 
 class HouseColumnMeaning(StrEnum):

@@ -31,10 +31,14 @@ def normalize_street(street: str) -> str:
     return " ".join(STREET_WORD.sub(" ", text).split())
 
 
+def list_address_words(address: str) -> list[str]:
+    """Split `вул. Липова, буд. 12` into `липова` and `12`."""
+    return normalize_street(NUMBER_LABEL.sub(" ", normalize_search_text(address))).split()
+
+
 def normalize_address(address: str) -> str:
     """Map `вул. Липова, буд. 12-а` and `Липова 12А` to one value. The word order counts."""
-    text = NUMBER_LABEL.sub(" ", normalize_search_text(address))
-    return normalize_house_number(normalize_street(text))
+    return normalize_house_number(" ".join(list_address_words(address)))
 
 
 def build_address_keys(number: str, street: str | None) -> set[str]:

@@ -9,6 +9,7 @@ from sqlalchemy import Computed, Index, Numeric, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from sadyba.core.db.database import Record, TownRecord
+from sadyba.core.text.normalization import normalize_search_text
 from sadyba.features.towns.house_numbers import (
     build_sort_key,
     normalize_house_number,
@@ -60,6 +61,7 @@ class House(TownRecord):
     resident_count: Mapped[int | None]
     # For an owner who does not use the app.
     contact_name: Mapped[str | None]
+    contact_search_name: Mapped[str] = mapped_column(default="", server_default="")
     contact_phone: Mapped[str | None]
     archived_at: Mapped[datetime | None]
     account_number: Mapped[str | None]
@@ -79,3 +81,8 @@ class House(TownRecord):
         # The constructor may set `street` before `number`.
         self.sort_key = build_sort_key(self.normalized_number or "", self.normalized_street)
         return street
+
+    @validates("contact_name")
+    def derive_contact_search_name(self, _key: str, contact_name: str | None) -> str | None:
+        self.contact_search_name = normalize_search_text(contact_name or "")
+        return contact_name

@@ -8,6 +8,7 @@ from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError
 from sadyba.core.messaging.realtime import get_town_room, publish_event
+from sadyba.features.towns.audit import get_audited_settings, record_town_change
 from sadyba.features.towns.models import House, Town
 from sadyba.features.towns.schemas import TownConfiguration, TownUpdate
 
@@ -16,6 +17,7 @@ def create_town(configuration: TownConfiguration) -> Town:
     town = Town(**configuration.model_dump())
     db.session.add(town)
     db.session.flush()
+    record_town_change(town, None, before={})
     return town
 
 
@@ -24,13 +26,18 @@ def publish_town_change(town_id: UUID) -> None:
 
 
 def configure_town(town: Town, configuration: TownConfiguration) -> None:
+    before = get_audited_settings(town)
     apply_changes(town, configuration)
+    record_town_change(town, None, before)
     publish_town_change(town.id)
 
 
 def update_town(actor: Actor, changes: TownUpdate) -> None:
-    apply_changes(db.session.get_one(Town, actor.town_id), changes)
-    publish_town_change(actor.town_id)
+    town = load_record(Town, Town.id == actor.town_id, lock=True)
+    before = get_audited_settings(town)
+    apply_changes(town, changes)
+    record_town_change(town, actor.id, before)
+    publish_town_change(town.id)
 
 
 def load_house(actor: Actor, house_id: UUID, *, lock: bool = False) -> House:

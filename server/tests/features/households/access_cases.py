@@ -2,15 +2,20 @@ from io import BytesIO
 
 from sadyba.core.access import Role
 from tests.support.access import EVERYONE, HOUSE_12, AccessCase
-from tests.support.factories import UserFactory
+from tests.support.factories import HouseFactory, UserFactory
 
 MANAGER = ("manager",)
+OFFICE = ("accountant", "manager")
 HOUSE_READERS = (*HOUSE_12, "manager", "guard", "accountant")
 MEMBER_EDITORS = ("owner", "manager")
 
 
 def get_house(community):
     return community.house
+
+
+def create_empty_house(community):
+    return HouseFactory(town=community.town)
 
 
 def create_member(community):
@@ -24,8 +29,11 @@ def build_import_request(_record):
 CASES = [
     AccessCase("listHouses", HOUSE_READERS, get_house),
     AccessCase("getHouse", HOUSE_READERS, get_house),
-    AccessCase("createHouse", MANAGER, build_request=lambda _record: {"json": {"number": "7"}}),
-    AccessCase("updateHouse", MANAGER, get_house, build_request=lambda _house: {"json": {}}),
+    AccessCase("createHouse", OFFICE, build_request=lambda _record: {"json": {"number": "7"}}),
+    AccessCase("updateHouse", OFFICE, get_house, build_request=lambda _house: {"json": {}}),
+    AccessCase("deleteHouse", OFFICE, create_empty_house),
+    AccessCase("archiveHouse", OFFICE, create_empty_house),
+    AccessCase("restoreHouse", OFFICE, create_empty_house),
     AccessCase("importHouses", MANAGER, build_request=build_import_request),
     AccessCase("transferHouse", MANAGER, get_house),
     AccessCase("inviteOwners", MANAGER, get_house),

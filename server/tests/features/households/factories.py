@@ -12,3 +12,12 @@ def join_house(manager, house, email="buyer@sadyba.test", role="owner"):
 
 def list_numbers(client, **query):
     return [house["number"] for house in client.list_items("/houses", **query)]
+
+
+def list_addresses(client, **query):
+    return [house["address"] for house in client.list_items("/houses", **query)]
+
+
+def sell_house(manager, house):
+    response = manager.post(f"/houses/{house.id}/transfer")
+    assert response.status_code == 200, response.json

@@ -141,11 +141,12 @@ def test_resident_lists_only_their_own_house(numbered_houses, resident):
     assert list_numbers(resident) == ["12"]
 
 
-def test_guard_gets_only_the_number(house, owner, manager, guard):
+def test_guard_gets_only_the_address(house, owner, manager, guard):
     manager.patch(f"/houses/{house.id}", {"accountNumber": "77", "alarmHubId": "hub"})
 
     for item in (guard.list_items("/houses")[0], guard.get(f"/houses/{house.id}").json):
-        assert {name for name in item if item[name] is not None} == {"id", "townId", "number"}
+        visible_fields = {name for name in item if item[name] is not None}
+        assert visible_fields == {"id", "townId", "number", "address"}
 
 
 def test_guard_cannot_search_by_name(house, guard):

@@ -1,0 +1,68 @@
+"""Describes a change of a town's settings for the audit log."""
+
+from collections.abc import Mapping
+from urllib.parse import urlsplit
+from uuid import UUID
+
+from flask_babel import gettext as _
+
+from sadyba.core.db.audit import (
+    AuditChange,
+    describe_differences,
+    record_changes,
+    select_differences,
+)
+from sadyba.features.towns.models import Town
+
+URL_FIELDS = {"paymentUrlTemplate", "hubGatewayUrl", "cameraGatewayUrl", "securityCompanyUrl"}
+
+
+def get_audited_settings(town: Town) -> dict[str, object]:
+    return {
+        "name": town.name,
+        "timezone": town.timezone,
+        "officePhone": town.office_phone,
+        "guardPhone": town.guard_phone,
+        "paymentUrlTemplate": town.payment_url_template,
+        "hubGatewayUrl": town.hub_gateway_url,
+        "cameraGatewayUrl": town.camera_gateway_url,
+        "securityCompanyUrl": town.security_company_url,
+    }
+
+
+def get_setting_labels() -> dict[str, str]:
+    return {
+        "name": _("town name"),
+        "timezone": _("time zone"),
+        "officePhone": _("management's phone"),
+        "guardPhone": _("guard desk's phone"),
+        "paymentUrlTemplate": _("payment page"),
+        "hubGatewayUrl": _("alarm hub gateway"),
+        "cameraGatewayUrl": _("camera gateway"),
+        "securityCompanyUrl": _("security company"),
+    }
+
+
+def redact_urls(settings: Mapping[str, object]) -> dict[str, object]:
+    """Keep only the host of each URL, because the rest can hold a password or a token."""
+    return {
+        name: f"{urlsplit(str(value)).hostname}/…" if value and name in URL_FIELDS else value
+        for name, value in settings.items()
+    }
+
+
+def record_town_change(town: Town, actor_id: UUID | None, before: Mapping[str, object]) -> None:
+    """Record how `town` differs from `before`, which is empty for a new town."""
+    is_new = not before
+    before, after = map(redact_urls, select_differences(before, get_audited_settings(town)))
+
+    def render_text() -> str:
+        if is_new:
+            return _("The town was created")
+        changes = describe_differences(get_setting_labels(), before, after)
+        return _("The town's settings were changed — %(changes)s", changes=changes)
+
+    if after:
+        action = "town.created" if is_new else "town.updated"
+        change = AuditChange(action, render_text, town.id, before=before, after=after)
+        record_changes(town.id, actor_id, [change])
