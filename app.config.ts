@@ -1,9 +1,35 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppBuildGradle } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import palettes from './src/constants/palettes.json';
 
 const APPLICATION_ID = 'ua.sadyba.app';
+// Apple grants the entitlement on request, and signing fails without the grant.
+const hasCriticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
+
+const FIREBASE_ERROR = 'An Android release gets no push without GOOGLE_SERVICES_FILE.';
+const RELEASE_CHECK = `
+tasks.matching { it.name == 'preReleaseBuild' }.configureEach {
+    doFirst {
+        if (!file('google-services.json').exists()) throw new GradleException('${FIREBASE_ERROR}')
+    }
+}
+`;
+
+/** Fails an Android release without the Firebase file. A development build needs none. */
+function withFirebaseCheck(baseConfig: ExpoConfig): ExpoConfig {
+  return withAppBuildGradle(baseConfig, (gradleConfig) => {
+    // Only a release sets the API's address, so this one can fail before Gradle starts.
+    if (process.env.EXPO_PUBLIC_API_URL && !process.env.GOOGLE_SERVICES_FILE) {
+      throw new Error(FIREBASE_ERROR);
+    }
+    if (!gradleConfig.modResults.contents.includes(RELEASE_CHECK)) {
+      gradleConfig.modResults.contents += RELEASE_CHECK;
+    }
+    return gradleConfig;
+  });
+}
 
 const PERMISSION_TEXTS = {
   en: {
@@ -37,13 +63,17 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: PERMISSION_TEXTS.en }, uk: { ios: PERMISSION_TEXTS.uk } },
+  extra: { hasCriticalAlerts },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSPhotoLibraryAddUsageDescription: defaultTexts.NSPhotoLibraryAddUsageDescription,
     },
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      ...(hasCriticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -64,6 +94,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    'expo-background-task',
     'expo-router',
     'expo-sqlite',
     'expo-video',
@@ -118,4 +149,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withFirebaseCheck(config);

@@ -39,6 +39,11 @@ export class FakePushService implements PushService {
     return (await AsyncStorage.getItem(REFUSAL_KEY)) !== null;
   }
 
+  /** The fake token never rotates. */
+  onTokenChange(): () => void {
+    return () => undefined;
+  }
+
   onReceive(handler: (message: PushMessage) => void): () => void {
     const timer = setInterval(async () => {
       for (const { title, data } of await this.fetchMessages().catch(() => [])) {

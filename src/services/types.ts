@@ -31,6 +31,8 @@ export interface PushService {
   register(): Promise<string | null>;
   unregister(): Promise<void>;
   isPermissionRefused(): Promise<boolean>;
+  /** Reports that the system has replaced the token. Returns a function that unsubscribes. */
+  onTokenChange(handler: () => void): () => void;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
   onReceive(handler: (message: PushMessage) => void): () => void;
 }

@@ -42,6 +42,7 @@ export function createFakeServices() {
       register: jest.fn().mockResolvedValue('push-token'),
       unregister: jest.fn().mockResolvedValue(undefined),
       isPermissionRefused: jest.fn().mockResolvedValue(false),
+      onTokenChange: jest.fn().mockReturnValue(jest.fn()),
       onReceive: jest.fn().mockReturnValue(jest.fn()),
     },
     background: {

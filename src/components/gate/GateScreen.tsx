@@ -9,6 +9,7 @@ import { RecentEntryRequests } from '@/components/entryRequests/RecentEntryReque
 import { GateSearch } from '@/components/passes/GateSearch';
 import { QueuedEntries } from '@/components/passes/QueuedEntries';
 import { RecentEntries } from '@/components/passes/RecentEntries';
+import { PushNotice } from '@/components/notifications/PushNotice';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
@@ -26,6 +27,7 @@ export function GateScreen() {
       action={<ConnectionBadge />}
       offlineMessage={t('passes.offline.gate')}
     >
+      <PushNotice className="px-4 pb-3" />
       <ScrollContent
         onRefresh={() => invalidateResources(['passes', 'entryRequests', 'incidents'])}
       >

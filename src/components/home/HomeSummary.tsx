@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 
 import { EventCard } from '@/components/events/EventCard';
+import { PushNotice } from '@/components/notifications/PushNotice';
+import { UnreachableGuardsNotice } from '@/components/notifications/UnreachableGuardsNotice';
 import { OutageNotices } from '@/components/outages/OutageNotices';
 import type { HomeResponse } from '@/http/generated/api.schemas';
 
@@ -17,6 +19,9 @@ export function HomeSummary({ home }: { home: HomeResponse }) {
     <>
       <OutageNotices outages={outages} />
       {showsQueues && <ManagerQueues home={home} />}
+      {/* Part of a manager's checklist, but shown after the town is set up too. */}
+      {setup && <PushNotice />}
+      {setup && <UnreachableGuardsNotice />}
       {isSettingUp && <SetupChecklist setup={setup} />}
       {bills && requests && (
         <View className="flex-row gap-2">

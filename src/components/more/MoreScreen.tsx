@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
-import { PushRefusedNotice } from '@/components/notifications/PushRefusedNotice';
+import { PushNotice } from '@/components/notifications/PushNotice';
 import { Text } from '@/components/ui/content/Text';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
@@ -26,7 +26,7 @@ export function MoreScreen() {
   return (
     <TabScreen title={t('common.tabs.more')}>
       <ScrollContent>
-        <PushRefusedNotice />
+        <PushNotice />
         <ProfileCard />
         <TownRows />
         <SettingsRows />

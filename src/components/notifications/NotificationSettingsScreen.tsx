@@ -17,7 +17,7 @@ import { NotificationCategory, type NotificationSettings } from '@/http/generate
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { CATEGORY_ICONS } from './categoryIcons';
-import { PushRefusedNotice } from './PushRefusedNotice';
+import { PushNotice } from './PushNotice';
 
 const URGENT_CATEGORIES: NotificationCategory[] = ['security', 'entry_requests'];
 const MEMBER_CATEGORIES = Object.values(NotificationCategory).filter(
@@ -65,7 +65,7 @@ export function NotificationSettingsScreen() {
   return (
     <StackScreen title={t('notifications.title')}>
       <ScrollContent onRefresh={settings.refetch}>
-        <PushRefusedNotice />
+        <PushNotice />
         <Text color="muted">{t('notifications.settingsHint')}</Text>
         <QueryView query={settings} skeleton={<RowsSkeleton rowCount={8} />}>
           {renderSwitches}

@@ -90,6 +90,7 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/sharing/[id]/index': HOUSEHOLD_AND_MANAGERS,
   '(stack)/sharing/index': HOUSEHOLD_AND_MANAGERS,
   '(stack)/sharing/new': MANAGERS,
+  '(stack)/siren-test': GUARDS,
   '(stack)/staff': MANAGERS,
   '(stack)/town': MANAGERS,
   '(stack)/viewer/[id]': HOUSEHOLD_AND_MANAGERS,

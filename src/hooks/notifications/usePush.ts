@@ -1,26 +1,22 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useApiMutation } from '@/hooks/useApiMutation';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useSession';
-import { updateProfile } from '@/http/generated/api';
 import { scheduleRefresh } from '@/services/freshness';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { useIsPushRefused, useMarkNotificationRead } from './useNotifications';
+import { useRegisterPushToken } from './usePushStatus';
+
+const REGISTRATION_RETRY_DELAY_MS = 30_000;
 
 /** Keeps this phone's push token registered to the session. */
 export function usePushRegistration(): void {
   const { push } = useServices();
   const isOffline = useIsOffline();
   const isRefused = useIsPushRefused();
-  const { mutate: registerToken } = useApiMutation({
-    mutationFn: async () =>
-      updateProfile({ pushToken: await push.register(), pushPlatform: push.platform }),
-    invalidates: ['notificationSettings'],
-    isSilent: true,
-  });
+  const { mutate: registerToken, error } = useRegisterPushToken();
 
   // `isRefused` is a dependency so that allowing notifications in Settings registers the token.
   useEffect(() => {
@@ -28,6 +24,16 @@ export function usePushRegistration(): void {
       registerToken();
     }
   }, [isOffline, isRefused, registerToken]);
+
+  useEffect(() => push.onTokenChange(() => registerToken()), [push, registerToken]);
+
+  useEffect(() => {
+    if (!error || isOffline) {
+      return undefined;
+    }
+    const timer = setTimeout(() => registerToken(), REGISTRATION_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [error, isOffline, registerToken]);
 }
 
 /** Opens the record of a tapped push, and refreshes the screens when one arrives. */

@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
   getLastNotificationResponse: jest.fn(),
@@ -48,6 +49,21 @@ test('allowing notifications in Settings after a refusal gives the token', async
   mockPermission({ granted: true });
 
   expect(await push.register()).toBe('device-token');
+});
+
+test.each([
+  ['device-token', 0],
+  ['rotated-token', 1],
+])('a token event with %s reports %i changes', async (data, expectedCount) => {
+  mockPermission({ granted: true });
+  const push = createPushService();
+  const handler = jest.fn();
+  push.onTokenChange(handler);
+  await push.register();
+
+  (Notifications.addPushTokenListener as jest.Mock).mock.calls[0][0]({ data });
+
+  expect(handler).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('the tap that launched the app is reported and cleared', () => {

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -5,6 +6,8 @@ import { useSessionStore } from '@/stores/useSessionStore';
 
 import { i18n } from '../i18n';
 import type { PushMessage, PushService } from '../types';
+
+const TOKEN_TIMEOUT_MS = 20_000;
 
 function parseMessage(notification: Notifications.Notification, isTapped: boolean): PushMessage {
   const { title, data } = notification.request.content;
@@ -43,6 +46,35 @@ async function createAndroidChannels(): Promise<void> {
     vibrationPattern: [0, 600, 400, 600, 400, 600],
     audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
   });
+  await Notifications.setNotificationChannelAsync('visitors', {
+    name: i18n.t('notifications.channels.visitors'),
+    importance: Notifications.AndroidImportance.HIGH,
+    vibrationPattern: [0, 400, 200, 400],
+  });
+  await Notifications.setNotificationChannelAsync('silent', {
+    name: i18n.t('notifications.channels.silent'),
+    importance: Notifications.AndroidImportance.LOW,
+    sound: null,
+    enableVibrate: false,
+  });
+}
+
+function requestPermission(): Promise<unknown> {
+  const allowCriticalAlerts = Constants.expoConfig?.extra?.hasCriticalAlerts === true;
+  return Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowBadge: true, allowSound: true, allowCriticalAlerts },
+  });
+}
+
+/** iOS neither gives a token nor fails while it cannot reach APNs. */
+function fetchDeviceToken(): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const error = new Error(`No device push token after ${TOKEN_TIMEOUT_MS} ms`);
+    const timer = setTimeout(() => reject(error), TOKEN_TIMEOUT_MS);
+    void Notifications.getDevicePushTokenAsync()
+      .then(({ data }) => resolve(String(data)), reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 async function isPermissionGranted(): Promise<boolean> {
@@ -52,6 +84,7 @@ async function isPermissionGranted(): Promise<boolean> {
 export function createPushService(): PushService {
   // One prompt a launch: Android queues a second request and shows it right after a refusal.
   let permissionPrompt: Promise<unknown> | undefined;
+  let knownToken: string | null = null;
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
@@ -63,12 +96,11 @@ export function createPushService(): PushService {
       }
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
       if (!granted && canAskAgain) {
-        permissionPrompt ??= Notifications.requestPermissionsAsync();
+        permissionPrompt ??= requestPermission();
         await permissionPrompt;
       }
-      return (await isPermissionGranted())
-        ? String((await Notifications.getDevicePushTokenAsync()).data)
-        : null;
+      knownToken = (await isPermissionGranted()) ? await fetchDeviceToken() : null;
+      return knownToken;
     },
 
     async unregister() {
@@ -78,6 +110,18 @@ export function createPushService(): PushService {
 
     async isPermissionRefused() {
       return !(await isPermissionGranted());
+    },
+
+    onTokenChange(handler) {
+      // The event also follows each `getDevicePushTokenAsync`, so only a different token counts.
+      const subscription = Notifications.addPushTokenListener(({ data }) => {
+        const hasChanged = knownToken !== null && knownToken !== data;
+        knownToken = String(data);
+        if (hasChanged) {
+          handler();
+        }
+      });
+      return () => subscription.remove();
     },
 
     onReceive(handler) {

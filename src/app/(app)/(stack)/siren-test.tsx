@@ -1,0 +1,1 @@
+export { SirenTestScreen as default } from '@/components/notifications/SirenTestScreen';
