@@ -17,7 +17,6 @@ import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useActivePasses } from '@/hooks/passes/usePasses';
 import { invalidateResources } from '@/http/queryClient';
 
-
 export function GateScreen() {
   const { t } = useTranslation();
   const passCount = useActivePasses().data?.length;
