@@ -75,7 +75,7 @@ export interface SharingService {
 
 export type AuthenticationResult = 'success' | 'cancelled' | 'unavailable';
 
-/** Each function returns another that undoes it. */
+/** Each function returns its cleanup function. */
 export interface DeviceControlService {
   keepScreenAwake(): () => void;
   allowRotation(): () => void;

@@ -25,7 +25,7 @@ async function createDatabase(): Promise<SqlDatabase> {
   };
 }
 
-/** One phone. Its storage lasts as long as the object, so a second start from it is a restart. */
+/** Fake device services. Passing the same object to launchApp again simulates a restart. */
 export function createFakeServices() {
   const secureItems = new Map<string, string>();
   const database = createDatabase();
