@@ -40,13 +40,6 @@ const MIGRATIONS = [
      FROM cached_queries
      WHERE json_valid(data);
    DROP TABLE cached_queries;`,
-  // The active passes were an array, and are now the `items` of SyncedPasses.
-  `UPDATE cache_entries
-   SET value = json_set(value, '$.state.data', json_object(
-     'items', json(json_extract(value, '$.state.data')),
-     'loadedAt', 0
-   ))
-   WHERE key = 'tanstack-query-["passes","active"]';`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

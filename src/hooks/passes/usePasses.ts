@@ -10,7 +10,7 @@ import type { PassResponse } from '@/http/generated/api.schemas';
 import { cacheDetail, getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
 import { mergePasses, type SyncedPasses, syncPasses } from '@/services/passSync';
 
-const ACTIVE_PASSES_KEY = ['passes', 'active'] as const;
+const ACTIVE_PASSES_KEY = ['passes', 'synced'] as const;
 
 function getSyncedPasses(): SyncedPasses | undefined {
   return queryClient.getQueryData(ACTIVE_PASSES_KEY);
