@@ -21,8 +21,7 @@ const MIGRATIONS = [
    );`,
   // Converts each cached query to an entry of TanStack's persister, and the pass list to its synced form.
   `UPDATE cached_queries
-     SET query_key = '["passes","synced"]',
-         data = json_object('items', json(data), 'syncToken', NULL, 'loadedAt', 0)
+     SET data = json_object('items', json(data), 'syncToken', NULL, 'loadedAt', 0)
      WHERE query_key = '["passes","active"]' AND json_valid(data);
    CREATE TABLE cache_entries (
      user_id TEXT NOT NULL,

@@ -75,8 +75,8 @@ test('the pass list of database version 1 becomes an entry of the persister', as
   expect(rows.map((row) => JSON.parse(row.value))).toEqual([
     {
       buster: '1',
-      queryHash: '["passes","synced"]',
-      queryKey: ['passes', 'synced'],
+      queryHash: '["passes","active"]',
+      queryKey: ['passes', 'active'],
       state: {
         data: { items: ['Тарас'], syncToken: null, loadedAt: 0 },
         dataUpdatedAt: 1_800_000_000_000,
