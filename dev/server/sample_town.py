@@ -12,7 +12,7 @@ from sadyba.core.access import Role
 from sadyba.core.db.database import Base, db
 from sadyba.core.text.i18n import Language
 from sadyba.core.time.clock import get_now, get_today
-from sadyba.features.accounts.models import User
+from sadyba.features.accounts.models import Account, User
 from sadyba.features.files.content import process_content
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.files.operations import store_file
@@ -131,11 +131,13 @@ def create_sample_town(language: Language, email_domain: str) -> SampleTown:
             User(
                 town_id=sample.town.id,
                 house_id=sample.houses[house_number].id if house_number else None,
-                email=f"{login}@{email_domain}",
-                display_name=sample.choose_text(*names),
-                phone=f"+380 67 000 00 {index + 10}",
+                account=Account(
+                    email=f"{login}@{email_domain}",
+                    display_name=sample.choose_text(*names),
+                    phone=f"+380 67 000 00 {index + 10}",
+                    language=language,
+                ),
                 role=role,
-                language=language,
                 created_at=get_past_instant(days=300 - index),
             )
         )

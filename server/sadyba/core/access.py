@@ -28,6 +28,8 @@ class Anonymous(Enum):
     SIGNED = "signed"
 
 
+MEMBERSHIP_HEADER = "Membership-Id"
+
 Roles = frozenset[Role]
 
 OWNERS: Roles = frozenset({Role.OWNER})
@@ -44,9 +46,10 @@ ALL_ROLES: Roles = frozenset(Role)
 
 @dataclass(frozen=True, slots=True)
 class Actor:
-    """The authenticated caller, loaded from the database on every request."""
+    """The caller in one of their memberships, loaded from the database on every request."""
 
     id: UUID
+    account_id: UUID
     session_id: UUID
     role: Role
     language: Language

@@ -1,12 +1,12 @@
 """Factories of the records that every feature needs. A feature keeps its own beside its tests."""
 
-from factory import LazyAttribute, Sequence
+from factory import LazyAttribute, SelfAttribute, Sequence, SubFactory
 from factory.alchemy import SQLAlchemyModelFactory
 
 from sadyba.core.access import Role
 from sadyba.core.db.database import db
 from sadyba.core.text.i18n import Language
-from sadyba.features.accounts.models import User
+from sadyba.features.accounts.models import Account, User
 from sadyba.features.towns.models import House, Town
 
 
@@ -52,8 +52,18 @@ class HouseholdRecordFactory(RecordFactory):
     household_id = LazyAttribute(lambda record: record.house.household_id)
 
 
+class AccountFactory(RecordFactory):
+    class Meta:
+        model = Account
+        sqlalchemy_session_persistence = "flush"
+
+
 class UserFactory(RecordFactory):
-    """Takes `house` for a household member, or `town` for staff."""
+    """Takes `house` for a household member, or `town` for staff.
+
+    `account` adds a membership to an existing account. Otherwise the new account gets `email`,
+    `display_name`, `phone` and `language`.
+    """
 
     class Meta:
         model = User
@@ -61,10 +71,18 @@ class UserFactory(RecordFactory):
     class Params:
         town = None
         house = None
+        email = Sequence(lambda index: f"user{index}@sadyba.test")
+        display_name = Sequence(lambda index: f"User {index}")
+        phone = None
+        language = Language.EN
 
     town_id = LazyAttribute(lambda user: user.house.town_id if user.house else user.town.id)
     house_id = LazyAttribute(lambda user: user.house and user.house.id)
-    email = Sequence(lambda index: f"user{index}@sadyba.test")
-    display_name = Sequence(lambda index: f"User {index}")
     role = Role.RESIDENT
-    language = Language.EN
+    account = SubFactory(
+        AccountFactory,
+        email=SelfAttribute("..email"),
+        display_name=SelfAttribute("..display_name"),
+        phone=SelfAttribute("..phone"),
+        language=SelfAttribute("..language"),
+    )

@@ -6,7 +6,7 @@ from flask_jwt_extended import decode_token
 from sqlalchemy import select
 
 from sadyba.core.db.queries import require_row
-from sadyba.features.accounts.sessions import load_actor
+from sadyba.features.accounts.authentication import load_actor
 
 
 def fetch_summary(client, select_column):

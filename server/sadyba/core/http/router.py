@@ -40,6 +40,9 @@ class RouteOptions(TypedDict):
     # Called as `scope(actor, *path_parameters)` when `access` refuses the role. It raises
     # NotFoundError for a record that the actor cannot see; otherwise the answer is 403.
     scope: NotRequired[Callable[..., object]]
+    # True for a route about the whole account. It still answers a request without
+    # MEMBERSHIP_HEADER after the membership that the session signed in with has ended.
+    is_account_route: NotRequired[bool]
     status: NotRequired[int]
     is_rate_limited: NotRequired[bool]
     timeout_seconds: NotRequired[int]
@@ -141,6 +144,7 @@ def authorize_request(options: RouteOptions, path_parameters: dict[str, Any]) ->
     access = options["access"]
     if isinstance(access, Anonymous):
         return None
+    g.is_account_route = options.get("is_account_route", False)
     verify_jwt_in_request()
     actor: Actor = get_current_user()
     g.language = actor.language

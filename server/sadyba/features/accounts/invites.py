@@ -1,20 +1,18 @@
-"""Issues, revokes and redeems invites."""
+"""Issues and revokes invites."""
 
 import secrets
-from datetime import timedelta
+from datetime import date, timedelta
 from uuid import UUID, uuid4
 
 from flask_babel import gettext as _
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, update
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, Role, require_role
 from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError
-from sadyba.core.text.i18n import Language
-from sadyba.core.time.clock import get_now
-from sadyba.features.accounts.events import publish_member_change
+from sadyba.core.time.clock import get_day_bounds, get_now
 from sadyba.features.accounts.models import Invite, User
 from sadyba.features.accounts.queries import IS_MEMBER, build_invite_scope
 from sadyba.features.accounts.schemas import InviteCreate
@@ -58,6 +56,15 @@ def check_member_limits(house_id: UUID, role: Role) -> None:
         raise ConflictError("house_full", message)
 
 
+def set_end_date(actor: Actor, invite: Invite, end_date: date) -> None:
+    if invite.role is not Role.RESIDENT:
+        raise InvalidFieldError("endDate", _("Only a resident's invite can have an end date."))
+    if end_date < actor.today:
+        raise InvalidFieldError("endDate", _("This date has already passed."))
+    invite.end_date = end_date
+    invite.expires_at = min(invite.expires_at, get_day_bounds(end_date, actor.timezone)[1])
+
+
 def create_invite(actor: Actor, fields: InviteCreate) -> UUID:
     claim = claim_record_id(Invite, actor, fields.client_id)
     if claim.is_retry:
@@ -77,6 +84,8 @@ def create_invite(actor: Actor, fields: InviteCreate) -> UUID:
 
     invite = build_invite(actor.town_id, fields.role, house, actor.id)
     invite.id = claim.record_id
+    if fields.end_date:
+        set_end_date(actor, invite, fields.end_date)
     db.session.add(invite)
     return invite.id
 
@@ -89,38 +98,9 @@ def revoke_invite(actor: Actor, invite_id: UUID) -> None:
     invite.revoked_at = invite.revoked_at or get_now()
 
 
-def find_invite(code: str) -> Invite | None:
-    return db.session.scalar(select(Invite).where(Invite.code == code))
-
-
-def redeem_invite(invite: Invite, *, email: str, display_name: str, language: Language) -> User:
-    # Every change of a household locks its house first, then its invites.
-    household_id = db.session.scalar(
-        select(House.household_id)
-        .where(House.id == invite.house_id)
-        .with_for_update(key_share=True)
+def revoke_invites(*conditions: ColumnElement[bool]) -> None:
+    db.session.execute(
+        update(Invite)
+        .where(Invite.used_by.is_(None), Invite.revoked_at.is_(None), *conditions)
+        .values(revoked_at=get_now())
     )
-    db.session.refresh(invite, with_for_update=True)
-    if invite.used_by:
-        raise ConflictError("invite_used", _("This invite has already been used."))
-    is_house_sold = invite.household_id != household_id
-    if invite.revoked_at or invite.expires_at <= get_now() or is_house_sold:
-        raise ConflictError(
-            "invite_expired", _("This invite is no longer valid. Ask for a new one.")
-        )
-    if invite.house_id:
-        check_member_limits(invite.house_id, invite.role)
-
-    user = User(
-        town_id=invite.town_id,
-        house_id=invite.house_id,
-        role=invite.role,
-        email=email,
-        display_name=display_name,
-        language=language,
-    )
-    db.session.add(user)
-    db.session.flush()
-    invite.used_by = user.id
-    publish_member_change(invite.town_id, household_id)
-    return user

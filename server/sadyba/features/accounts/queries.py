@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 
 from sadyba.core.access import Actor, Role
 from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
@@ -8,6 +8,7 @@ from sadyba.core.db.queries import (
     AnySelect,
     fetch_one,
 )
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import Invite, InviteStatus, User, UserSession
 from sadyba.features.accounts.schemas import (
     InviteListQuery,
@@ -19,6 +20,16 @@ from sadyba.features.towns.models import House
 IS_MEMBER = User.removed_at.is_(None)
 
 
+def match_active_memberships() -> ColumnElement[bool]:
+    """Like IS_MEMBER, but false from `ends_at` on, before a periodic task records the end."""
+    return and_(IS_MEMBER, or_(User.ends_at.is_(None), User.ends_at > get_now()))
+
+
+def select_account_user_ids(actor: Actor) -> AnySelect:
+    """Select the ids of all memberships of the actor's account, for a rule that counts a person."""
+    return select(User.id).where(User.account_id == actor.account_id).correlate(None)
+
+
 def list_sessions(actor: Actor, query: PageQuery) -> Page[SessionResponse]:
     statement = select(
         UserSession.id,
@@ -26,7 +37,7 @@ def list_sessions(actor: Actor, query: PageQuery) -> Page[SessionResponse]:
         (UserSession.id == actor.session_id).label("is_current"),
         UserSession.created_at,
         UserSession.last_used_at,
-    ).where(UserSession.user_id == actor.id)
+    ).where(UserSession.account_id == actor.account_id)
     sort_keys: SortKeys = [UserSession.created_at, UserSession.id]
     return fetch_page(Page[SessionResponse], statement, sort_keys, query)
 
@@ -52,6 +63,7 @@ def select_invites(actor: Actor) -> AnySelect:
             House.address.label("house_number"),
             Invite.status,
             Invite.expires_at,
+            Invite.end_date,
             Invite.used_by,
             User.display_name.label("used_by_name"),
             Invite.created_at,

@@ -1,16 +1,17 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
 from flask_babel import gettext as _
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from sadyba.core.access import Role
 from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import (
     BlankAsNone,
     CreateSchema,
+    Day,
     Name,
     OptionalName,
     OptionalPhone,
@@ -54,8 +55,13 @@ class SignInVerification(Schema):
     device_name: OptionalName = None
 
 
+class EmailChange(Schema):
+    email: Email
+    code: Code
+
+
 class UserResponse(Schema):
-    id: UUID
+    id: Annotated[UUID, Field(description="The id of the selected membership.")]
     email: str
     display_name: str
     phone: str | None
@@ -92,6 +98,9 @@ class SessionResponse(Schema):
 class InviteCreate(CreateSchema):
     role: Role
     house_id: UUID | None = None
+    end_date: Annotated[
+        Day | None, Field(description="A tenant's last day. The membership ends with it.")
+    ] = None
 
 
 class InviteListQuery(PageQuery):
@@ -109,6 +118,7 @@ class InviteResponse(Schema):
     house_number: str | None
     status: InviteStatus
     expires_at: datetime
+    end_date: date | None
     used_by: UUID | None
     used_by_name: str | None
     created_at: datetime

@@ -1,146 +1,58 @@
-"""Sign-in by e-mail code, with an invite on the first sign-in."""
-
-import hmac
-from datetime import timedelta
-from uuid import UUID, uuid4
+"""Sign-in by e-mail code. An invite creates the account or adds a membership to it."""
 
 from flask_babel import get_locale
 from flask_babel import gettext as _
-from sqlalchemy import func, select, update
+from sqlalchemy import select
 
-from sadyba.config import get_settings
-from sadyba.core.db.database import acquire_lock, db
-from sadyba.core.db.transaction import commit_transaction
-from sadyba.core.errors import ConflictError, InvalidFieldError, RateLimitError
-from sadyba.core.messaging.jobs import enqueue_job
+from sadyba.core.db.database import db
+from sadyba.core.errors import ConflictError
 from sadyba.core.text.i18n import Language
-from sadyba.core.time.clock import get_now
-from sadyba.features.accounts.invites import find_invite, redeem_invite
-from sadyba.features.accounts.models import (
-    FailureKind,
-    SignInCode,
-    SignInFailure,
-    User,
-    UserSession,
-)
+from sadyba.features.accounts.codes import check_code, lock_email
+from sadyba.features.accounts.joining import load_invite, redeem_invite
+from sadyba.features.accounts.memberships import lock_accounts
+from sadyba.features.accounts.models import Account, User, UserSession
+from sadyba.features.accounts.queries import match_active_memberships
 from sadyba.features.accounts.schemas import SignInVerification
 from sadyba.features.accounts.sessions import create_session
 
-SEND_SIGN_IN_MAIL_JOB = "send_sign_in_mail"
-CODE_LIFETIME = timedelta(minutes=10)
-MAX_ATTEMPTS_PER_CODE = 5
-MAX_CODES_PER_HOUR = 10
-MAX_CODE_FAILURES_PER_DAY = 20
-MAX_INVITE_FAILURES_PER_HOUR = 10
 
-
-def compute_hmac(message: str) -> str:
-    return hmac.new(get_settings().secret_key.encode(), message.encode(), "sha256").hexdigest()
-
-
-def derive_code(code_id: UUID) -> str:
-    """Compute the six digits from a SignInCode's random id, so that no table holds them."""
-    number = int(compute_hmac(f"sign_in_code:{code_id}"), 16)
-    return f"{number % 1_000_000:06}"
-
-
-def hash_code(email: str, code: str) -> str:
-    return compute_hmac(f"{email}:{code}")
-
-
-def request_code(email: str) -> None:
-    """Mail a new code, which replaces earlier ones. It does not look at whether a user exists."""
-    acquire_lock(f"sign_in:{email}")
-    recent_code_count = db.session.execute(
-        select(func.count()).where(
-            SignInCode.email == email, SignInCode.created_at > get_now() - timedelta(hours=1)
-        )
-    ).scalar_one()
-    if recent_code_count >= MAX_CODES_PER_HOUR:
-        message = _("You can ask for %(count)s codes an hour. Try later.", count=MAX_CODES_PER_HOUR)
-        raise RateLimitError("too_many_codes", message)
-
-    db.session.execute(update(SignInCode).where(SignInCode.email == email).values(is_valid=False))
-    code_id = uuid4()
-    code_hash = hash_code(email, derive_code(code_id))
-    db.session.add(SignInCode(id=code_id, email=email, code_hash=code_hash))
-    arguments = {"code_id": str(code_id), "language": get_locale().language}
-    enqueue_job(SEND_SIGN_IN_MAIL_JOB, arguments, max_age=CODE_LIFETIME)
-
-
-def count_failures(email: str, kind: FailureKind, period: timedelta) -> int:
-    statement = select(func.count()).where(
-        SignInFailure.email == email,
-        SignInFailure.kind == kind,
-        SignInFailure.created_at > get_now() - period,
-    )
-    return db.session.execute(statement).scalar_one()
-
-
-def record_failure(email: str, kind: FailureKind) -> None:
-    """Commit the failure now, because the error response that follows rolls back."""
-    db.session.add(SignInFailure(email=email, kind=kind))
-    commit_transaction()
-
-
-def check_code(email: str, code: str) -> SignInCode:
-    if count_failures(email, FailureKind.CODE, timedelta(days=1)) >= MAX_CODE_FAILURES_PER_DAY:
-        message = _(
-            "%(count)s wrong codes in a day. Try again tomorrow.", count=MAX_CODE_FAILURES_PER_DAY
-        )
-        raise RateLimitError("too_many_failures", message)
-
-    sign_in_code = db.session.scalar(
-        select(SignInCode).where(
-            SignInCode.email == email,
-            SignInCode.is_valid,
-            SignInCode.created_at > get_now() - CODE_LIFETIME,
-        )
-    )
-    if sign_in_code is None:
-        raise InvalidFieldError(
-            "code", _("This code has expired. Ask for a new one."), "code_expired"
-        )
-    if sign_in_code.attempt_count >= MAX_ATTEMPTS_PER_CODE:
-        message = _("%(count)s wrong attempts. Ask for a new code.", count=MAX_ATTEMPTS_PER_CODE)
-        raise RateLimitError("too_many_attempts", message)
-    if not hmac.compare_digest(sign_in_code.code_hash, hash_code(email, code)):
-        sign_in_code.attempt_count += 1
-        record_failure(email, FailureKind.CODE)
-        raise InvalidFieldError("code", _("Wrong code. Check the latest e-mail."), "code_invalid")
-    return sign_in_code
-
-
-def join_town(verification: SignInVerification) -> User:
-    email = verification.email
-    if verification.invite_code is None:
-        raise ConflictError("invite_required", _("Enter your invite code to join your town."))
-    failure_count = count_failures(email, FailureKind.INVITE, timedelta(hours=1))
-    if failure_count >= MAX_INVITE_FAILURES_PER_HOUR:
-        message = _(
-            "%(count)s wrong invite codes. Try again in an hour.",
-            count=MAX_INVITE_FAILURES_PER_HOUR,
-        )
-        raise RateLimitError("too_many_invite_failures", message)
-
-    invite = find_invite(verification.invite_code)
-    if invite is None:
-        record_failure(email, FailureKind.INVITE)
-        message = _("We don't know this invite code. Check it and try again.")
-        raise InvalidFieldError("inviteCode", message, "invite_invalid")
-    return redeem_invite(
-        invite,
-        email=email,
+def create_account(verification: SignInVerification) -> Account:
+    account = Account(
+        email=verification.email,
         display_name=verification.display_name or _("Neighbour"),
         language=Language(get_locale().language),
     )
+    db.session.add(account)
+    db.session.flush()
+    return account
+
+
+def join_town(verification: SignInVerification, invite_code: str) -> User:
+    invite = load_invite(verification.email, invite_code)
+    accounts = lock_accounts(Account.email == verification.email)
+    return redeem_invite(invite, accounts[0] if accounts else create_account(verification))
+
+
+def load_oldest_membership(email: str) -> User:
+    account_ids = [account.id for account in lock_accounts(Account.email == email)]
+    user = db.session.scalar(
+        select(User)
+        .where(User.account_id.in_(account_ids), match_active_memberships())
+        .order_by(User.created_at, User.id)
+        .limit(1)
+    )
+    if user is None:
+        raise ConflictError("invite_required", _("Enter your invite code to join your town."))
+    return user
 
 
 def verify_code(verification: SignInVerification) -> UserSession:
     """Start a session. The code is spent only on success, so a wrong invite can be corrected."""
-    acquire_lock(f"sign_in:{verification.email}")
+    lock_email(verification.email)
     sign_in_code = check_code(verification.email, verification.code)
-    user = db.session.scalar(select(User).where(User.email == verification.email))
-    user = user or join_town(verification)
+    if verification.invite_code:
+        user = join_town(verification, verification.invite_code)
+    else:
+        user = load_oldest_membership(verification.email)
     sign_in_code.is_valid = False
     return create_session(user, verification.device_name)

@@ -23,35 +23,37 @@ from sadyba.core.messaging.realtime import (
     room_scopes,
     socketio,
 )
+from sadyba.features.accounts.authentication import list_actors
 from sadyba.features.accounts.models import SocketConnection
-from sadyba.features.accounts.sessions import load_actor
 
 
 def get_socket_id() -> str:
     return cast(str, vars(request)["sid"])
 
 
-def authenticate_socket(auth: object) -> Actor | None:
+def authenticate_socket(auth: object) -> list[Actor]:
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
         claims = decode_token(str(token))
     except (PyJWTError, JWTExtendedException):
-        return None
-    return load_actor(UUID(claims["sub"]), lock=True)
+        return []
+    return list_actors(UUID(claims["sub"]), lock=True)
 
 
 @socketio.on("connect")
 def handle_connect(auth: object = None) -> None:
-    actor = authenticate_socket(auth)
-    if actor is None:
+    """Join the rooms of every membership, so that an alarm arrives whichever one is selected."""
+    actors = authenticate_socket(auth)
+    if not actors:
         raise SocketRefusedError("unauthorized")
-    db.session.add(SocketConnection(socket_id=get_socket_id(), session_id=actor.session_id))
+    db.session.add(SocketConnection(socket_id=get_socket_id(), session_id=actors[0].session_id))
     commit_transaction()
-    join_room(get_user_room(actor.id))
-    join_room(get_town_room(actor.town_id))
-    join_room(get_role_room(actor.town_id, actor.role))
-    if actor.household_id:
-        join_room(get_household_room(actor.household_id))
+    for actor in actors:
+        join_room(get_user_room(actor.id))
+        join_room(get_town_room(actor.town_id))
+        join_room(get_role_room(actor.town_id, actor.role))
+        if actor.household_id:
+            join_room(get_household_room(actor.household_id))
 
 
 @socketio.on("disconnect")
@@ -61,11 +63,9 @@ def handle_disconnect(_reason: object = None) -> None:
     commit_transaction()
 
 
-def can_join_room(room: str) -> bool:
-    connection = db.session.get(SocketConnection, get_socket_id())
-    actor = load_actor(connection.session_id) if connection else None
+def can_read_record(actor: Actor, room: str) -> bool:
     prefix, _separator, suffix = room.partition(":")
-    if actor is None or prefix not in room_scopes:
+    if prefix not in room_scopes:
         return False
     try:
         record_id = UUID(suffix)
@@ -74,6 +74,12 @@ def can_join_room(room: str) -> bool:
         return False
     # Events go to the canonical spelling of the id, so any other room would receive none.
     return suffix == str(record_id)
+
+
+def can_join_room(room: str) -> bool:
+    connection = db.session.get(SocketConnection, get_socket_id())
+    actors = list_actors(connection.session_id) if connection else []
+    return any(can_read_record(actor, room) for actor in actors)
 
 
 @socketio.on("join")

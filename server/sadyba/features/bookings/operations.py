@@ -12,6 +12,7 @@ from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from sadyba.core.time.clock import get_now
+from sadyba.features.accounts.queries import select_account_user_ids
 from sadyba.features.bookings.announcements import (
     notify_cancellation,
     publish_booking_change,
@@ -112,7 +113,8 @@ def check_quota(actor: Actor, facility: Facility) -> None:
     future_count = db.session.execute(
         select(func.count()).where(
             match_facility_bookings(facility),
-            Booking.user_id == actor.id,
+            Booking.user_id.in_(select_account_user_ids(actor)),
+            Booking.kind != BookingKind.MAINTENANCE,
             Booking.start > get_now(),
         )
     ).scalar_one()

@@ -27,7 +27,7 @@ class CameraSource(NamedTuple):
 
 def build_camera_response(actor: Actor, camera: CameraRow) -> CameraResponse:
     public_url = get_settings().public_url
-    grant = StreamGrant(actor.session_id, camera.id, get_next_expiry())
+    grant = StreamGrant(actor.session_id, actor.id, camera.id, get_next_expiry())
     return CameraResponse(
         id=camera.id,
         zone=camera.zone,

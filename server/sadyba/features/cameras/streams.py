@@ -9,7 +9,7 @@ from flask_babel import gettext as _
 from sadyba.core.access import Actor
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import NotFoundError, UnauthorizedError, UpstreamError
-from sadyba.features.accounts.sessions import load_actor
+from sadyba.features.accounts.authentication import load_actor
 from sadyba.features.cameras.expiring_cache import ExpiringCache
 from sadyba.features.cameras.liveness import fetch_live_playlist
 from sadyba.features.cameras.queries import get_source, list_sources
@@ -58,7 +58,7 @@ def fetch_snapshot(actor: Actor, camera_id: UUID) -> bytes:
 
 def fetch_stream_file(token: str, file_name: str) -> bytes:
     grant = decode_stream_token(token)
-    if grant is None or (actor := load_actor(grant.session_id)) is None:
+    if grant is None or (actor := load_actor(grant.session_id, grant.membership_id)) is None:
         raise UnauthorizedError
     if get_mime_type(file_name) is None:
         raise NotFoundError

@@ -15,12 +15,13 @@ SECONDS_PER_HOUR = 3600
 
 class StreamGrant(NamedTuple):
     session_id: UUID
+    membership_id: UUID
     camera_id: UUID
     expires_at: datetime
 
 
 def build_signer() -> Signer:
-    return Signer(get_settings().secret_key, salt="camera-stream", digest_method=sha256)
+    return Signer(get_settings().secret_key, salt="camera-stream-grant", digest_method=sha256)
 
 
 def get_next_expiry() -> datetime:
@@ -30,17 +31,19 @@ def get_next_expiry() -> datetime:
 
 
 def encode_stream_token(grant: StreamGrant) -> str:
-    payload = f"{grant.session_id.hex}.{grant.camera_id.hex}.{int(grant.expires_at.timestamp())}"
+    ids = (grant.session_id, grant.membership_id, grant.camera_id)
+    payload = ".".join([*(value.hex for value in ids), str(int(grant.expires_at.timestamp()))])
     return build_signer().sign(payload).decode()
 
 
 def decode_stream_token(token: str) -> StreamGrant | None:
     """Return None if `token` has an invalid signature or has expired."""
     try:
-        session_id, camera_id, timestamp = build_signer().unsign(token).decode().split(".")
+        *ids, timestamp = build_signer().unsign(token).decode().split(".")
     except BadSignature:
         return None
     expires_at = datetime.fromtimestamp(int(timestamp), UTC)
     if expires_at <= get_now():
         return None
-    return StreamGrant(UUID(session_id), UUID(camera_id), expires_at)
+    session_id, membership_id, camera_id = map(UUID, ids)
+    return StreamGrant(session_id, membership_id, camera_id, expires_at)

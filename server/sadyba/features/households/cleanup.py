@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from flask_babel import gettext as _
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from sadyba.core.db.database import db
-from sadyba.features.accounts.models import SignInCode, SignInFailure, User
+from sadyba.features.accounts.models import User
 from sadyba.features.bookings.operations import end_member_bookings
 from sadyba.features.entry_requests.operations import erase_member_entry_requests
 from sadyba.features.events.operations import end_member_attendances
@@ -35,11 +34,9 @@ def end_member_records(user_ids: list[UUID]) -> None:
     db.session.execute(delete(MutedCategory).where(MutedCategory.user_id.in_(user_ids)))
 
 
-def erase_member_data(user: User, email: str) -> None:
-    """Erase the personal data of `user`, whose address was `email` until the membership ended."""
-    user.display_name = _("Deleted account")
-    db.session.execute(delete(SignInCode).where(SignInCode.email == email))
-    db.session.execute(delete(SignInFailure).where(SignInFailure.email == email))
+def erase_member_data(user: User) -> None:
+    """Erase the personal data that the ended membership `user` left in its town."""
+    db.session.execute(update(User).where(User.id == user.id).values(former_name=None))
     erase_member_posts(user.id)
     erase_member_reports(user.id)
     erase_member_orders(user.id)

@@ -1,25 +1,37 @@
-"""Removes members, changes a house's owner, transfers a house and deletes an account."""
+"""Ends memberships, changes a house's owner and transfers a house."""
 
-from dataclasses import replace
 from uuid import UUID, uuid4
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 
-from sadyba.core.access import MANAGERS, OWNERS, Actor, Role, require_role
-from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.access import HOUSEHOLD, MANAGERS, OFFICE, OWNERS, Actor, Role, require_role
+from sadyba.core.db.database import db
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.transaction import commit_transaction
-from sadyba.core.errors import ConflictError, UnauthorizedError
-from sadyba.core.time.clock import get_now
+from sadyba.core.errors import ConflictError
+from sadyba.features.accounts.authentication import build_refusal, require_actor
 from sadyba.features.accounts.events import publish_member_change
-from sadyba.features.accounts.models import Invite, User, UserSession
+from sadyba.features.accounts.invites import revoke_invites
+from sadyba.features.accounts.memberships import (
+    close_memberships,
+    lock_accounts,
+    lock_town_memberships,
+    match_member_accounts,
+)
+from sadyba.features.accounts.models import (
+    Account,
+    EndReason,
+    Invite,
+    SignInCode,
+    SignInFailure,
+    User,
+)
 from sadyba.features.accounts.queries import IS_MEMBER
-from sadyba.features.accounts.sessions import end_sessions
-from sadyba.features.bills.operations import transfer_unpaid_bills
+from sadyba.features.bills.operations import lock_bills, transfer_unpaid_bills
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
 from sadyba.features.households.queries import build_member_scope
-from sadyba.features.towns.models import House
+from sadyba.features.towns.models import House, Town
 from sadyba.features.towns.operations import load_house
 
 
@@ -27,23 +39,17 @@ def lock_memberships(actor: Actor) -> Actor:
     """Serialize the town's membership changes, and return `actor` as the previous one left it.
 
     Call it before any write. It first releases the lock that authentication took on the actor's
-    session, because the current holder may be waiting to delete that session.
+    account, because the current holder may be waiting for that account.
     """
     commit_transaction()
-    acquire_lock(f"memberships:{actor.town_id}")
-    role = db.session.scalar(select(User.role).where(User.id == actor.id, IS_MEMBER))
-    if role is None:
-        raise UnauthorizedError
-    return replace(actor, role=role)
+    lock_town_memberships(actor.town_id)
+    return require_actor(actor.session_id, actor.id)
 
 
-def lock_sessions(condition: ColumnElement[bool]) -> None:
-    """Wait for the running writes of the users who match `condition`, and block their next ones.
-
-    Every write locks its session and then its house, so the reverse order would deadlock.
-    """
-    statement = select(UserSession.id).join(User).where(condition)
-    db.session.execute(statement.with_for_update(of=UserSession))
+def lock_departure(town_id: UUID, condition: ColumnElement[bool]) -> None:
+    """Lock the accounts of the members who match `condition`, then the ledger. Houses follow."""
+    lock_accounts(match_member_accounts(condition))
+    lock_bills(town_id)
 
 
 def load_member(actor: Actor, user_id: UUID) -> User:
@@ -54,34 +60,25 @@ def list_member_ids(*conditions: ColumnElement[bool]) -> list[UUID]:
     return list(db.session.scalars(select(User.id).where(IS_MEMBER, *conditions)))
 
 
-def revoke_invites(*conditions: ColumnElement[bool]) -> None:
-    db.session.execute(
-        update(Invite)
-        .where(Invite.used_by.is_(None), Invite.revoked_at.is_(None), *conditions)
-        .values(revoked_at=get_now())
-    )
-
-
-def end_memberships(user_ids: list[UUID]) -> None:
-    revoke_invites(Invite.created_by.in_(user_ids))
+def end_memberships(user_ids: list[UUID], reason: EndReason) -> None:
+    # The invites that staff issued are the town's and stay, except those that would let a removed
+    # manager back into the office.
+    household_user_ids = select(User.id).where(User.id.in_(user_ids), User.role.in_(HOUSEHOLD))
+    revoke_invites(Invite.created_by.in_(household_user_ids))
+    if reason is EndReason.REMOVED:
+        revoke_invites(Invite.created_by.in_(user_ids), Invite.role.in_(OFFICE))
     end_member_records(user_ids)
-    # A statement, because a loaded User may predate a write that this removal waited for.
-    db.session.execute(
-        update(User)
-        .where(User.id.in_(user_ids))
-        .values(removed_at=get_now(), email=None, phone=None)
-    )
-    end_sessions(UserSession.user_id.in_(user_ids))
+    close_memberships(user_ids, reason)
 
 
-def check_removal(actor: Actor, member: User) -> None:
+def check_departure(member: User, reason: EndReason) -> None:
     is_other_user = User.id != member.id
     if member.role is Role.MANAGER and not list_member_ids(
         User.town_id == member.town_id, User.role == Role.MANAGER, is_other_user
     ):
         message = _("The town needs at least one manager. Invite another one first.")
         raise ConflictError("last_manager", message)
-    is_owner_leaving = member.id == actor.id and member.role is Role.OWNER
+    is_owner_leaving = member.role is Role.OWNER and reason is not EndReason.REMOVED
     if is_owner_leaving and list_member_ids(User.house_id == member.house_id, is_other_user):
         message = _("First make another member of your household the owner.")
         raise ConflictError("owner_has_members", message)
@@ -89,31 +86,27 @@ def check_removal(actor: Actor, member: User) -> None:
 
 def replace_household(house: House) -> None:
     """Hide the vacated house's records, except its unpaid bills, from whoever joins next."""
+    revoke_invites(Invite.house_id == house.id)
     house.household_id = uuid4()
     transfer_unpaid_bills(house)
 
 
-def end_membership(actor: Actor, member: User) -> None:
-    lock_sessions(User.id == member.id)
-    house = load_house(actor, member.house_id, lock=True) if member.house_id else None
-    check_removal(actor, member)
-    end_memberships([member.id])
+def end_membership(member: User, reason: EndReason) -> None:
+    """End one membership. The caller has locked the memberships of its town."""
+    lock_departure(member.town_id, User.id == member.id)
+    house = load_record(House, House.id == member.house_id, lock=True) if member.house_id else None
+    check_departure(member, reason)
+    end_memberships([member.id], reason)
     if house and not list_member_ids(User.house_id == house.id):
         replace_household(house)
-    publish_member_change(actor.town_id, house.household_id if house else None)
+    publish_member_change(member.town_id, house.household_id if house else None)
 
 
 def remove_member(actor: Actor, user_id: UUID) -> None:
     actor = lock_memberships(actor)
     require_role(actor, OWNERS | MANAGERS)
-    end_membership(actor, load_member(actor, user_id))
-
-
-def delete_account(actor: Actor) -> None:
-    actor = lock_memberships(actor)
-    user = load_member(actor, actor.id)
-    end_membership(actor, user)
-    erase_member_data(user, actor.email)
+    reason = EndReason.LEFT if user_id == actor.id else EndReason.REMOVED
+    end_membership(load_member(actor, user_id), reason)
 
 
 def assign_owner(actor: Actor, user_id: UUID) -> None:
@@ -134,7 +127,7 @@ def assign_owner(actor: Actor, user_id: UUID) -> None:
         .where(User.house_id == house.id, User.role == Role.OWNER, IS_MEMBER)
         .values(role=Role.RESIDENT)
     )
-    member.role = Role.OWNER
+    member.role, member.end_date, member.ends_at = Role.OWNER, None, None
     revoke_invites(Invite.house_id == house.id, Invite.role == Role.OWNER)
     publish_member_change(actor.town_id, house.household_id)
 
@@ -143,9 +136,47 @@ def transfer_house(actor: Actor, house_id: UUID) -> None:
     """Remove the whole household and start a new one, which sees none of its records."""
     actor = lock_memberships(actor)
     house = load_house(actor, house_id)
-    lock_sessions(User.house_id == house.id)
+    lock_departure(house.town_id, User.house_id == house.id)
     house = load_house(actor, house.id, lock=True)
-    revoke_invites(Invite.house_id == house.id)
-    end_memberships(list_member_ids(User.house_id == house.id))
+    end_memberships(list_member_ids(User.house_id == house.id), EndReason.HOUSE_SOLD)
     replace_household(house)
     publish_member_change(actor.town_id, house.household_id)
+
+
+def list_town_ids(account_id: UUID) -> list[UUID]:
+    statement = select(User.town_id).where(User.account_id == account_id).distinct()
+    return sorted(db.session.scalars(statement))
+
+
+def lock_account_and_towns(actor: Actor) -> Account:
+    """Start over if the account joined another town before its lock was taken."""
+    while True:
+        commit_transaction()
+        town_ids = list_town_ids(actor.account_id)
+        for town_id in town_ids:
+            lock_town_memberships(town_id)
+        accounts = lock_accounts(Account.id == actor.account_id)
+        if not accounts:
+            raise build_refusal(actor.session_id)
+        if list_town_ids(actor.account_id) == town_ids:
+            return accounts[0]
+
+
+def delete_account(actor: Actor) -> None:
+    """End every membership, and erase the person's data in those that had ended before, too."""
+    account = lock_account_and_towns(actor)
+    email = account.email
+    is_own = User.account_id == account.id
+    users = db.session.scalars(select(User).where(is_own)).all()
+    members = db.session.scalars(select(User).where(is_own, IS_MEMBER)).all()
+    for member in members:
+        try:
+            end_membership(member, EndReason.ACCOUNT_DELETED)
+        except ConflictError as error:
+            if len(members) > 1:
+                error.message = f"{db.session.get_one(Town, member.town_id).name}. {error.message}"
+            raise
+    for user in users:
+        erase_member_data(user)
+    for model in (SignInCode, SignInFailure):
+        db.session.execute(delete(model).where(model.email == email))

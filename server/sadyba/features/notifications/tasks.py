@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 from uuid import NAMESPACE_URL, UUID, uuid5
 
 from sqlalchemy import Row, delete, select, tuple_, update
+from sqlalchemy.orm import contains_eager
 
 from sadyba.config import get_settings
 from sadyba.core.db.database import db
@@ -17,7 +18,7 @@ from sadyba.core.messaging.jobs import (
     run_periodically,
 )
 from sadyba.core.time.clock import get_now
-from sadyba.features.accounts.models import User, UserSession
+from sadyba.features.accounts.models import Account, User, UserSession
 from sadyba.features.notifications.models import (
     URGENT_CATEGORIES,
     InboxEntry,
@@ -56,12 +57,13 @@ def get_collapse_id(notification: Notification) -> str:
 def build_push_message(
     notification: Notification, user: User, session: UserSession, style: PushStyle, expiry: datetime
 ) -> PushMessage:
+    language = db.session.get_one(Account, user.account_id).language
     return PushMessage(
         id=build_delivery_id(session.id, notification.id),
         token=str(session.push_token),
         platform=PushPlatform(str(session.push_platform)),
-        title=notification.title[user.language],
-        body=notification.body[user.language],
+        title=notification.title[language],
+        body=notification.body[language],
         data={
             "notificationId": str(notification.id),
             "userId": str(user.id),
@@ -87,7 +89,9 @@ def list_deliveries(
         select(Notification, User, UserSession, is_silenced.exists())
         .join_from(Notification, InboxEntry)
         .join(User, User.id == InboxEntry.user_id)
-        .join(UserSession, UserSession.user_id == User.id)
+        .join(User.account)
+        .options(contains_eager(User.account))
+        .join(UserSession, UserSession.account_id == User.account_id)
         .where(Notification.id.in_(map(UUID, notification_ids)))
         .where(UserSession.push_token.is_not(None), ~is_muted.exists())
         .order_by(UserSession.id, Notification.id)

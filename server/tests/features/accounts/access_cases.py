@@ -20,6 +20,17 @@ CASES = [
     AccessCase("signOut", EVERYONE),
     AccessCase("getProfile", ("owner",), lambda community: community.owner),
     AccessCase("updateProfile", EVERYONE, build_request=lambda _record: {"json": {}}),
+    AccessCase(
+        "requestEmailChange",
+        EVERYONE,
+        build_request=lambda _record: {"json": {"email": "new@sadyba.test"}},
+    ),
+    AccessCase(
+        "verifyEmailChange",
+        ("owner",),
+        lambda community: community.owner,
+        build_request=lambda owner: {"json": {"email": owner.user.email, "code": "123456"}},
+    ),
     AccessCase("listSessions", ("owner",), create_owner_session),
     AccessCase("signOutSession", ("owner",), create_owner_session),
     AccessCase("signOutOtherSessions", EVERYONE),

@@ -1,8 +1,8 @@
 from sadyba.core.access import Role
 from sadyba.core.db.database import db
+from sadyba.features.accounts.codes import hash_code
 from sadyba.features.accounts.invites import build_invite
 from sadyba.features.accounts.models import SignInCode
-from sadyba.features.accounts.sign_in import hash_code
 
 
 def create_invite(house, role=Role.RESIDENT):

@@ -121,11 +121,16 @@ def test_house_holds_30_members(invite, house, start_sign_in, member_count, expe
     assert start_sign_in()(invite.code).status_code == expected_status
 
 
-def test_member_does_not_spend_an_invite(invite, neighbour, manager, start_sign_in):
+def test_member_signs_in_with_the_membership_that_the_invite_adds(invite, neighbour, start_sign_in):
     user = start_sign_in(neighbour.user.email)(invite.code).json["user"]
 
-    assert user["houseNumber"] == "14"
-    assert manager.get(f"/invites/{invite.id}").json["status"] == "active"
+    assert (user["houseNumber"], user["displayName"]) == ("12", neighbour.user.display_name)
+
+
+def test_member_signs_in_again_with_their_own_used_invite(invite, start_sign_in):
+    first, second = (start_sign_in()(invite.code).json["user"] for _index in range(2))
+
+    assert first == second
 
 
 def test_joining_is_published_to_the_household_and_managers(

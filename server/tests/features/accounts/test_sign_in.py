@@ -6,12 +6,17 @@ import pytest
 from sqlalchemy import func, select
 
 from sadyba.core.db.database import db
-from sadyba.core.messaging.jobs import Job, enqueue_job
+from sadyba.core.messaging.jobs import (
+    FAILED_JOB_RETENTION,
+    Job,
+    delete_old_failed_jobs,
+    enqueue_job,
+)
 from sadyba.core.time.clock import get_now
+from sadyba.features.accounts.codes import CODE_LIFETIME, SEND_SIGN_IN_MAIL_JOB, derive_code
 from sadyba.features.accounts.models import SignInCode
-from sadyba.features.accounts.sign_in import CODE_LIFETIME, SEND_SIGN_IN_MAIL_JOB, derive_code
 from tests.support.client import ApiClient, run_concurrently
-from tests.support.recorders import run_due_jobs
+from tests.support.recorders import run_due_jobs, run_periodic_task
 
 WRONG_CODE = "1234567"
 
@@ -120,6 +125,8 @@ def test_mail_job_of_version_0_1_is_deleted_when_it_expires(email, time_machine)
 
     time_machine.move_to(get_now() + CODE_LIFETIME)
     run_due_jobs()
+    time_machine.move_to(get_now() + FAILED_JOB_RETENTION + timedelta(seconds=1))
+    run_periodic_task(delete_old_failed_jobs)
 
     assert db.session.scalar(select(func.count(Job.id))) == 0
 
@@ -201,7 +208,7 @@ def test_code_request_limit_ends_after_an_hour(anonymous, email, time_machine):
 
 
 def test_ip_address_gets_600_codes_an_hour(anonymous, monkeypatch):
-    monkeypatch.setattr("sadyba.features.accounts.sign_in.request_code", lambda _email: None)
+    monkeypatch.setattr("sadyba.features.accounts.codes.request_code", lambda _email: None)
     options = {"environ_base": {"REMOTE_ADDR": "192.0.2.1"}}
 
     statuses = [

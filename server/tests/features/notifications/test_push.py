@@ -16,7 +16,12 @@ from tests.support.stub_servers import build_json_response, list_pushes
 
 def add_devices(user, device_count):
     db.session.add_all(
-        UserSession(user_id=user.id, push_token=f"token-{index}", push_platform="ios")
+        UserSession(
+            account_id=user.account_id,
+            user_id=user.id,
+            push_token=f"token-{index}",
+            push_platform="ios",
+        )
         for index in range(device_count)
     )
     db.session.commit()
