@@ -15,6 +15,7 @@ from sadyba.core.http.app_version import UPDATE_HEADER, init_app_version_check
 from sadyba.core.http.error_handlers import init_error_handlers
 from sadyba.core.http.rate_limits import init_rate_limits
 from sadyba.core.http.read_concurrency import init_read_concurrency
+from sadyba.core.http.requests import NormalizedRequest
 from sadyba.core.http.router import MAX_JSON_BYTES, check_access_rules
 from sadyba.core.logs import init_error_reports
 from sadyba.core.messaging.celery import init_celery
@@ -32,6 +33,7 @@ def create_app(
     settings = settings or load_settings()
     init_error_reports(settings.sentry_dsn)
     app = Flask("sadyba", static_folder=None)
+    app.request_class = NormalizedRequest
     app.config.update(
         SETTINGS=settings, SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_JSON_BYTES
     )

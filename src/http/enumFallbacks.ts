@@ -11,7 +11,7 @@ type EnumFallbacks = {
  */
 export const ENUM_FALLBACKS = {
   AlarmMode: 'unknown',
-  BillColumnMeaning: 'ignored',
+  BillColumnType: 'ignored',
   BillStatus: 'unpaid',
   BookingKind: 'slot',
   BookingStatus: 'booked',

@@ -4,7 +4,7 @@ import re
 from decimal import ROUND_HALF_UP, Decimal
 from math import isfinite
 
-from sadyba.spreadsheets.sheet_files import Cell
+from sadyba.spreadsheets.cells import Cell
 
 MAX_AMOUNT_TEXT_LENGTH = 40
 CURRENCY = r"(?:грн|гривень|гривні|гривня|uah|₴)\.?"
@@ -28,16 +28,19 @@ class InvalidAmountError(ValueError):
 
 
 class AmbiguousAmountError(InvalidAmountError):
-    pass
+    def __init__(self, text: str) -> None:
+        super().__init__(f"The text {text!r} has more than one reading")
+        # The value if the separator is a decimal one.
+        self.fractional_value = Decimal(text.replace(",", "."))
 
 
 def parse_unsigned_number(text: str) -> Decimal:
     if AMBIGUOUS_NUMBER.fullmatch(text):
-        raise AmbiguousAmountError
+        raise AmbiguousAmountError(text)
     if match := SCIENTIFIC_NUMBER.fullmatch(text):
         # 1.38240E+03 has its kopecks; 1.38E+03 lost them when the file was saved.
         if len(match["fraction"]) < int(match["exponent"]) + 2:
-            raise AmbiguousAmountError
+            raise AmbiguousAmountError(text)
         return Decimal(text.replace(",", "."))
     match = NUMBER.fullmatch(text)
     if not text or not match:

@@ -4,14 +4,13 @@ import csv
 import fnmatch
 import re
 import zlib
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
-from datetime import date
 from io import BytesIO, StringIO
 from itertools import islice
-from typing import NamedTuple
+from math import inf
+from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
+import xlrd
 from charset_normalizer import from_bytes
 from python_calamine import (
     CalamineError,
@@ -23,89 +22,60 @@ from python_calamine import (
 )
 from xlsxwriter.utility import xl_cell_to_rowcol
 
-MAX_ROW_COUNT = 50_000
-# Leaves room for titles, totals and an empty row after each data row.
-MAX_SHEET_HEIGHT = 2 * MAX_ROW_COUNT + 100
-MAX_COLUMN_COUNT = 256
-MAX_CELL_COUNT = 2_500_000
+from sadyba.spreadsheets.cells import (
+    Row,
+    Sheet,
+    SheetMarkup,
+    SheetTooLargeError,
+    build_rows,
+    check_sheet_size,
+)
+from sadyba.spreadsheets.markup import is_ods, read_archive_markup
+
 MAX_UNPACKED_BYTES = 100 * 2**20
+LEGACY_ENCODING = "cp1251"
 # In order of preference: UTF-8 bytes also decode as Windows-1251, but almost never the reverse.
-ENCODINGS = ["utf_8", "utf_16", "cp1251"]
+ENCODINGS = ["utf_8", "utf_16", LEGACY_ENCODING]
 DELIMITERS = ";\t,"
 ZIP_SIGNATURE = b"PK\x03\x04"
+XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # A cell with a value, not only a style, from row 100,000 or column AAA onwards.
 DISTANT_VALUE_PATTERN = re.compile(rb'<c r="([A-Z]{1,3}\d{6,7}|[A-Z]{3}\d{1,5})"[^<>]*><(?:v|is)>')
-XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# Accounting programs save HTML and XML under the extension `.xls`.
+DOCUMENT_SIGNATURES = {
+    "HTML": re.compile(r"\s*(<(!doctype|!--|html|head|meta|body|style|table|div)|MIME-V)", re.I),
+    "XML": re.compile(r"\s*<\?xml"),
+    "PDF": re.compile(r"%PDF-"),
+}
 
 # zipfile raises RuntimeError for an encrypted member or an unknown compression method.
 ARCHIVE_ERRORS = (
     BadZipFile,
     CalamineError,
     EOFError,
+    KeyError,
     OSError,
+    ParseError,
     RuntimeError,
     ValueError,
     zlib.error,
 )
-
-# Text is trimmed, and an empty cell is "". Only workbooks have numbers and dates.
-Cell = str | float | date
-
-
-class Row(NamedTuple):
-    # As the spreadsheet program shows it, starting at 1.
-    number: int
-    cells: list[Cell]
-
-
-@dataclass(frozen=True)
-class Sheet:
-    name: str | None
-    # Without empty rows.
-    rows: list[Row]
 
 
 class UnreadableFileError(Exception):
     pass
 
 
-class SheetTooLargeError(Exception):
-    pass
+class UnsupportedFormatError(Exception):
+    def __init__(self, format_name: str) -> None:
+        super().__init__(f"The file is in the format {format_name}")
+        self.format_name = format_name
 
 
 class UnbalancedQuoteError(Exception):
     def __init__(self, row_number: int) -> None:
         super().__init__(f"Row {row_number} has an unbalanced quotation mark")
         self.row_number = row_number
-
-
-def convert_cell(value: object) -> Cell:
-    if isinstance(value, str):
-        return " ".join(value.replace("\x00", "").replace("\u200b", "").split())
-    if isinstance(value, CellError):
-        return value.value
-    if isinstance(value, int | float) and not isinstance(value, bool):
-        return float(value)
-    return value if isinstance(value, date) else str(value)
-
-
-def check_sheet_size(height: int, width: int) -> None:
-    if height > MAX_SHEET_HEIGHT or width > MAX_COLUMN_COUNT or height * width > MAX_CELL_COUNT:
-        raise SheetTooLargeError(f"The sheet has height={height} and width={width}")
-
-
-def build_rows(records: Iterable[Sequence[object]]) -> list[Row]:
-    rows = []
-    for number, values in enumerate(records, start=1):
-        check_sheet_size(number, len(values))
-        cells = [convert_cell(value) for value in values]
-        if any(cell != "" for cell in cells):
-            rows.append(Row(number, cells))
-    return rows
-
-
-def is_workbook(content: bytes) -> bool:
-    return content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE))
 
 
 def check_archive_size(archive: ZipFile) -> None:
@@ -119,35 +89,98 @@ def check_archive_size(archive: ZipFile) -> None:
             check_sheet_size(row_index + 1, column_index + 1)
 
 
-def convert_worksheet(worksheet: CalamineSheet) -> Sheet:
+def convert_worksheet(worksheet: CalamineSheet, markup: SheetMarkup) -> Sheet:
     last_row_index, last_column_index = worksheet.end or (0, 0)
     check_sheet_size(last_row_index + 1, last_column_index + 1)
-    records = worksheet.to_python(skip_empty_area=False, preserve_errors=True)
-    return Sheet(worksheet.name, build_rows(records))
+    records = (
+        [value.value if isinstance(value, CellError) else value for value in values]
+        for values in worksheet.to_python(skip_empty_area=False, preserve_errors=True)
+    )
+    return Sheet(worksheet.name, build_rows(records), markup)
 
 
-def read_workbook(content: bytes) -> list[Sheet]:
-    """Return the visible worksheets of an XLSX or XLS file."""
+def read_zipped_workbook(content: bytes) -> list[Sheet]:
+    """Return the visible worksheets of an XLSX, XLSB or ODS file."""
     try:
-        if content.startswith(ZIP_SIGNATURE):
-            check_archive_size(ZipFile(BytesIO(content)))
+        archive = ZipFile(BytesIO(content))
+        check_archive_size(archive)
         workbook = CalamineWorkbook.from_filelike(BytesIO(content))
-        return [
-            convert_worksheet(workbook.get_sheet_by_name(sheet.name, load_merged_cells=False))
-            for sheet in workbook.sheets_metadata
-            if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible
-        ]
+        markups = read_archive_markup(archive)
+        # calamine reads no merged cells from an ODS file, so its markup has them.
+        is_excel = not is_ods(archive)
+        sheets = []
+        for sheet in workbook.sheets_metadata:
+            if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible:
+                worksheet = workbook.get_sheet_by_name(sheet.name, load_merged_cells=is_excel)
+                markup = markups.get(sheet.name, SheetMarkup())
+                if is_excel:
+                    markup.merged_ranges = worksheet.merged_cell_ranges
+                sheets.append(convert_worksheet(worksheet, markup))
+        return sheets
     except ARCHIVE_ERRORS as error:
         raise UnreadableFileError from error
 
 
+def convert_xls_cell(cell: xlrd.sheet.Cell, date_mode: int) -> object:
+    match cell.ctype:
+        case xlrd.XL_CELL_DATE:
+            moment = xlrd.xldate_as_datetime(cell.value, date_mode)
+            return moment.time() if cell.value < 1 else moment
+        case xlrd.XL_CELL_ERROR:
+            return xlrd.error_text_from_code[cell.value]
+        case xlrd.XL_CELL_BOOLEAN:
+            return bool(cell.value)
+        case _:
+            return cell.value
+
+
+def convert_xls_sheet(sheet: xlrd.sheet.Sheet) -> Sheet:
+    records = (
+        [convert_xls_cell(cell, sheet.book.datemode) for cell in cells]
+        for cells in sheet.get_rows()
+    )
+    markup = SheetMarkup(
+        hidden_row_indexes={index for index, row in sheet.rowinfo_map.items() if row.hidden},
+        hidden_column_indexes={index for index, item in sheet.colinfo_map.items() if item.hidden},
+        merged_ranges=[
+            ((top, left), (bottom - 1, right - 1))
+            for top, bottom, left, right in sheet.merged_cells
+        ],
+    )
+    return Sheet(sheet.name, build_rows(records), markup)
+
+
+def read_xls_workbook(content: bytes) -> list[Sheet]:
+    """Return the visible worksheets. Unlike calamine, xlrd takes an encoding for Excel 95 files."""
+    try:
+        workbook = xlrd.open_workbook(
+            file_contents=content,
+            encoding_override=LEGACY_ENCODING,
+            formatting_info=True,
+            ragged_rows=True,
+            logfile=StringIO(),
+        )
+        return [convert_xls_sheet(sheet) for sheet in workbook.sheets() if not sheet.visibility]
+    except SheetTooLargeError:
+        raise
+    # For a damaged file, xlrd raises anything from AssertionError to struct.error.
+    except Exception as error:
+        raise UnreadableFileError from error
+
+
 def decode_text(content: bytes) -> str:
-    # The default `threshold` rejects text that is mostly digits and separators.
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    # A finite `threshold` rejects valid text that is mostly digits and separators.
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=inf)
     match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None:
         raise UnreadableFileError
     return str(match).rstrip(f"{DELIMITERS} \r\n\x1a")
+
+
+def check_text_format(text: str) -> None:
+    for format_name, signature in DOCUMENT_SIGNATURES.items():
+        if signature.match(text):
+            raise UnsupportedFormatError(format_name)
 
 
 def split_first_rows(text: str, delimiter: str, row_count: int) -> list[Row]:

@@ -15,7 +15,7 @@ import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useBillImport } from '@/hooks/billImports/useBillImport';
 import { useCalendar } from '@/hooks/useCalendar';
-import { BillColumnMeaning, type BillImportResponse } from '@/http/generated/api.schemas';
+import { BillColumnType, type BillImportResponse } from '@/http/generated/api.schemas';
 
 import { BillImportSummary } from './BillImportSummary';
 
@@ -25,7 +25,7 @@ export function BillImportScreen() {
   const { spreadsheetImport, dates, setDates } = useBillImport();
   const [isChangingSource, setIsChangingSource] = useState(false);
   const { file, pickFile } = spreadsheetImport;
-  const columnTypes = Object.values(BillColumnMeaning).map((value) => ({
+  const columnTypes = Object.values(BillColumnType).map((value) => ({
     value,
     label: t(`bills.import.columnTypes.${value}`),
   }));

@@ -18,7 +18,8 @@ const PREVIEW: BillImportResponse = {
   errorCount: 0,
   noticeCount: 0,
   problems: [],
-  columns: [{ index: 3, heading: 'Security', sample: '200', meaning: null }],
+  columns: [{ index: 3, heading: 'Security', sample: '200', meaning: null, isRemembered: false }],
+  ignoredColumns: [],
   totalAmount: 60000,
   newAmount: 60000,
   newBillCount: 3,
@@ -51,6 +52,15 @@ test('an error blocks publishing', async () => {
   await renderPreview({ ...PREVIEW, errorCount: 1, problems: [problem] });
 
   expect(await screen.findByRole('button', { name: 'Fix 1 error to publish' })).toBeDisabled();
+});
+
+test('an ignored column of numbers is named with its sum', async () => {
+  await renderPreview({
+    ...PREVIEW,
+    ignoredColumns: [{ index: 4, heading: 'Debt', total: 900.5 }],
+  });
+
+  expect(await screen.findByText('“Debt”, adding up to 900,5')).toBeOnTheScreen();
 });
 
 test('a file without changes cannot be published', async () => {

@@ -159,6 +159,7 @@ test('the import counts new and updated houses on its button', async () => {
       noticeCount: 0,
       problems: [],
       columns: [],
+      ignoredColumns: [],
       newCount: 3,
       updatedCount: 2,
       unchangedCount: 7,

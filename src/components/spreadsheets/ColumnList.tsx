@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/lists/RowGroup';
 import type { Option } from '@/components/ui/types';
 import type { ImportColumn } from '@/hooks/spreadsheets/useSpreadsheetImport';
 import { showMenu } from '@/stores/useDialogStore';
+import { joinMeta } from '@/utils/text';
 
 interface ColumnListProps {
   columns: ImportColumn[];
@@ -39,7 +40,7 @@ export function ColumnList({ columns, columnTypes, onChange }: ColumnListProps) 
           key={column.index}
           title={getHeading(column)}
           titleColor={column.meaning ? 'foreground' : 'warning'}
-          meta={column.sample}
+          meta={joinMeta(column.isRemembered && t('spreadsheets.remembered'), column.sample)}
           metaLines={1}
           value={
             columnTypes.find(({ value }) => value === column.meaning)?.label ??

@@ -10,6 +10,7 @@ import { isTemporaryError } from '@/http/errors';
 import { getErrorMessage } from '@/services/i18n';
 
 import { ColumnList } from './ColumnList';
+import { IgnoredColumnsNotice } from './IgnoredColumnsNotice';
 import { ProblemList } from './ProblemList';
 import { SheetChoice } from './SheetChoice';
 
@@ -43,6 +44,7 @@ export function ImportPreviewView<Preview extends ImportPreview>({
       {(preview) => (
         <>
           <SheetChoice preview={preview} onChange={selectSheet} />
+          <IgnoredColumnsNotice columns={preview.ignoredColumns} />
           {renderSummary(preview)}
           <ProblemList preview={preview} severity="error" />
           <ProblemList preview={preview} severity="notice" />

@@ -5,7 +5,7 @@ import { UPLOAD_TIMEOUT_MS } from '@/constants/limits';
 import type { Resource } from '@/constants/resources';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useServices } from '@/hooks/useServices';
-import type { ImportProblem } from '@/http/generated/api.schemas';
+import type { IgnoredColumn, ImportProblem } from '@/http/generated/api.schemas';
 import type { LocalAttachment } from '@/services/attachments';
 
 import { useSpreadsheetPicker } from './useSpreadsheetPicker';
@@ -15,6 +15,7 @@ export interface ImportColumn {
   heading: string;
   sample: string;
   meaning: string | null;
+  isRemembered: boolean;
 }
 
 /** The fields that the response of every import has. */
@@ -25,6 +26,7 @@ export interface ImportPreview {
   noticeCount: number;
   problems: ImportProblem[];
   columns: ImportColumn[];
+  ignoredColumns: IgnoredColumn[];
 }
 
 interface ImportForm {

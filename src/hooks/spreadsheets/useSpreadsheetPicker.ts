@@ -11,6 +11,8 @@ import { showToast } from '@/stores/useToastStore';
 const MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   'application/vnd.ms-excel',
+  'application/vnd.ms-excel.sheet.binary.macroenabled.12',
+  'application/vnd.oasis.opendocument.spreadsheet',
   'text/tab-separated-values',
   'text/csv',
   'text/comma-separated-values',

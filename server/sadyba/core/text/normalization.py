@@ -1,5 +1,6 @@
 """Normalizes text as people type it, independently of the database's locale."""
 
+import re
 import unicodedata
 
 CYRILLIC_HOMOGLYPHS = "АВЕІКМНОРСТХУ"
@@ -7,12 +8,25 @@ LATIN_HOMOGLYPHS = "ABEIKMHOPCTXY"
 CYRILLIC_TO_LATIN = str.maketrans(CYRILLIC_HOMOGLYPHS, LATIN_HOMOGLYPHS)
 LATIN_TO_CYRILLIC = str.maketrans(LATIN_HOMOGLYPHS, CYRILLIC_HOMOGLYPHS)
 APOSTROPHES = str.maketrans("’ʼ‘`´", "'''''")
+# Soft hyphens, zero-width characters, direction marks and byte-order marks, which arrive with
+# pasted text. U+200D stays between two symbols, where it joins them into one emoji.
+INVISIBLE_CHARACTER = re.compile(
+    r"[\u00ad\u061c\u180e\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff\ufff9-\ufffb]"
+    r"|(?<![^\w\x00-\u200f])\u200d|\u200d(?![^\w\x00-\u200f])"
+)
+
+
+def normalize_input_text(text: str) -> str:
+    """Drop invisible format characters and compose letters, so that equal-looking text is equal."""
+    if text.isascii():
+        return text
+    return unicodedata.normalize("NFC", INVISIBLE_CHARACTER.sub("", text))
 
 
 def normalize_search_text(text: str) -> str:
     """Fold letter case, apostrophe style and whitespace."""
-    folded_text = unicodedata.normalize("NFKC", text.translate(APOSTROPHES)).casefold()
-    return " ".join(folded_text.split())
+    visible_text = normalize_input_text(text).translate(APOSTROPHES)
+    return " ".join(unicodedata.normalize("NFKC", visible_text).casefold().split())
 
 
 def normalize_code(code: str) -> str:

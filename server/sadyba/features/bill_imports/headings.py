@@ -1,86 +1,96 @@
-"""Recognizes column headings and utility names, in Ukrainian and English."""
+"""The column headings and service names that are certain, in Ukrainian, Russian and English."""
 
 import re
 from functools import lru_cache
 
 from sadyba.core.schemas import MAX_NAME_LENGTH
-from sadyba.core.text.normalization import normalize_search_text, truncate_text
-from sadyba.features.bill_imports.schemas import BillColumnMeaning as Meaning
+from sadyba.core.text.normalization import truncate_text
+from sadyba.features.bill_imports.schemas import BillColumnType
 from sadyba.features.bills.models import Utility
-from sadyba.spreadsheets.tables import TOTAL_WORD
+from sadyba.spreadsheets import headings
+from sadyba.spreadsheets.columns import TableFormat
+from sadyba.spreadsheets.dates import MONTH_WORD
 
-
-def compile_stems(*stems: str) -> re.Pattern[str]:
-    """Match any of the regular expressions `stems` at the start of a word."""
-    return re.compile(rf"(?<!\w)(?:{'|'.join(stems)})")
-
-
-BALANCE = compile_stems(
-    "борг|заборг|до [со]плат|сальдо|залиш|переплат|[со]плачено|аванс|баланс",
-    r"balance|debt|due\b|paid\b|arrears|outstanding|overdue|owed|to pay|payable",
-)
-MEASUREMENT = compile_stems(
-    "показ|лічильник|тариф|обсяг|кількіст|площ",
-    r"reading|meter|tariff|rate\b|usage|quantity|area\b",
-)
-# "no" is what `normalize_search_text` makes of "№".
-DESCRIPTION = compile_stems(
-    r"[зп][/.]п\b|^(no|n|#|id|код)\.?$|піб\b|п\. ?і\. ?б|прізвищ|власник|платник|телефон|приміт",
-    r"коментар|^(дата|період|місяць|рік|термін|date|period|month|year|(full )?name$)",
-    r"owner|payer|phone|e-?mail|notes?\b|comment",
-)
-# Such a column holds a quantity or a tariff, whichever utility it names.
-PHYSICAL_UNIT = compile_stems(r"квт|kwh|[мm] ?[23]\b|куб|кв\. ?м|гкал")
-# Such a column may or may not be the month's charge.
-UNCERTAIN_AMOUNT = compile_stems(
-    r"[со]плата|пільг|субсид|перерах|коригув|пен[яі]\b|без пдв|^пдв|попередн|минул|payment|previous"
-)
-UTILITY_STEMS = {
-    Meaning.WATER: compile_stems(r"вод[аиу]\b|водопост|[хг]вп\b|water"),
-    Meaning.POWER: compile_stems(
-        r"електро(енерг|пост)|електрика|ел[./-]? ?ен|е/е\b|світло\b|electricity|power"
+UTILITY_NAMES = {
+    BillColumnType.WATER: (
+        r"((холодн|гаряч|горяч)\w+ )?(вод[аиуы]|водопостачання|водоснабжение)"
+        r"( (та |і |и )?(водовідведення|водоотведение))?|[хг]в[пс]|water( supply)?"
     ),
-    Meaning.GAS: compile_stems(r"газ[у]?\b|газопост|gas\b"),
-    Meaning.WASTE: compile_stems(r"сміт|тпв\b|відход|waste(?! ?water)|garbage|trash|rubbish"),
-    Meaning.MAINTENANCE: compile_stems("утриман|обслуговув|експлуатац|maintenance|upkeep"),
-    Meaning.OTHER: compile_stems(r"^(інше|інші|other)\b"),
+    BillColumnType.POWER: (
+        r"[еэ]лектро ?([еэ]нерг[іи][яюїи]|постачання|снабжение)|електрик[аиу]|электричество"
+        r"|[еэ]л ?[еэ]н(ерг[іи]я)?|[еэ] [еэ]|світло|свет|electricity|power"
+    ),
+    BillColumnType.GAS: (
+        r"(природн\w+ )?газ[уа]?( природн\w+)?|газопостачання|газоснабжение|(natural )?gas"
+    ),
+    BillColumnType.WASTE: (
+        r"((вивезення|вивіз|вывоз) )?(сміття|тпв|(побутов\w+ )?відход(и|ів)|мусора?|т[бк]о)"
+        r"|(waste|garbage|trash|rubbish)( removal| collection)?"
+    ),
+    BillColumnType.MAINTENANCE: (
+        r"(утримання|обслуговування|експлуатація|содержание|обслуживание|эксплуатация)"
+        r"( будинк(у|ів)| дома| містечка| городка)?( та| і| и)?( прибудинкової)?"
+        r"( території| территории)?|експлуатаційні( витрати| послуги)?|maintenance|upkeep"
+    ),
+    BillColumnType.OTHER: r"(інші|прочие)( послуги| услуги)?|(інше|прочее|other)( .+)?",
 }
-# The first match wins: "Вид нарахування" names a utility, and "Вартість послуги" is an amount.
-GENERAL_STEMS = [
-    (Meaning.UTILITY, compile_stems(r"вид\b|тип\b|назва послуг|стаття|type\b")),
-    (Meaning.AMOUNT, compile_stems(r"нарах|сума\b|вартіст|amount|charge|sum\b|cost\b")),
-    (Meaning.UTILITY, compile_stems("послуг|utility|service")),
-    (Meaning.ACCOUNT, compile_stems(r"особов|рахун|о[/.]? ?р\b|account")),
-    (Meaning.HOUSE, compile_stems(r"будин|буд\b|ділянк|котедж|house|plot|cottage")),
-]
-OTHER_PREFIX = re.compile(r"^(інше|other)\s*[:–—-]\s*(?=\S)", re.IGNORECASE)
-# Latin look-alikes inside a Cyrillic word, typed on the wrong keyboard layout.
-MIXED_SCRIPT_LETTER = re.compile(r"(?<=[а-яіїєґ])[aceiopxy]|[aceiopxy](?=[а-яіїєґ])")
-LATIN_TO_CYRILLIC = str.maketrans("aceiopxy", "асеіорху")
+ANY_UTILITY = "|".join(UTILITY_NAMES.values())
+AMOUNT = (
+    r"нарах(овано|ування|ована|увань)?|сумм?а|вартість|начисл(ено|ени[еяй])|стоимость"
+    r"|amount|charged?s?|sum|cost"
+)
+# The words that leave a heading's type as it is: "Нараховано за газ за квітень, грн" is gas.
+FILLER = rf"{AMOUNT}|грн|гривень|uah|за|for|з пдв|с ндс|місяць|месяц|{MONTH_WORD}|20\d\d( р| г)?"
+BALANCE = (
+    r"борг|заборгованість|сальдо|залишок|переплата|аванс|баланс|[со]плачено|долг|задолженность"
+    r"|остаток|balance|debt|arrears|overdue|paid"
+)
+MEASUREMENT = (
+    r"((попередн|поточн|предыдущ|текущ)\w+ )?(показник|показники|показання|показания)|тариф|обсяг"
+    r"|кількість|площа|объ[её]м|количество|площадь|((previous|current) )?reading|tariff|rate"
+    r"|usage|quantity|area"
+)
+UNIT = r"квт( год| ч)?|kwh|[мm] ?[23]|куб( м)?|кв м|гкал"
+NOT_A_CHARGE = rf"({BALANCE})( на (початок|кінець|начало|конец)( \w+)?)?|{MEASUREMENT}|{UNIT}"
+DESCRIPTION = (
+    r"п ?і ?б|ф ?и ?о|прізвище|фамилия|власник|владелец|собственник|платник|плательщик|примітк[аи]"
+    r"|примечание|коментар|комментарий|(full )?name|owner|payer|e ?mail|notes?|comment"
+)
+IGNORED_HEADING = (
+    rf"({NOT_A_CHARGE})( ({ANY_UTILITY}))?( ({UNIT}))?|({ANY_UTILITY}) ({NOT_A_CHARGE})"
+    rf"|{headings.TOTAL_WORD}|({headings.TOTAL_WORD} )?(до [со]плати|к оплате|due|to pay|payable)"
+    rf"|{DESCRIPTION}"
+)
+OTHER_PREFIX = re.compile(r"^(інше|прочее|other)\s*[:–—-]\s*(?=\S)", re.IGNORECASE)
 
+recognize_heading = headings.build_recognizer(
+    {
+        BillColumnType.HOUSE: headings.HOUSE_HEADING,
+        BillColumnType.STREET: headings.STREET_HEADING,
+        BillColumnType.ACCOUNT: headings.ACCOUNT_HEADING,
+        BillColumnType.AMOUNT: (rf"({AMOUNT})( ({FILLER}|послуги|услуги))*"),
+        BillColumnType.UTILITY: (
+            r"((вид|тип|назва|найменування|наименование) )?(послуг[аи]|услуг[аи])|стаття|статья"
+            r"|(вид|тип)( нарахування| начисления| платежу)?|(utility|service)( type| name)?|type"
+        ),
+        **UTILITY_NAMES,
+        BillColumnType.IGNORED: IGNORED_HEADING,
+    },
+    FILLER,
+)
 
-def clean_heading(heading: str) -> str:
-    text = heading.replace("_", " ")
-    return MIXED_SCRIPT_LETTER.sub(lambda match: match[0].translate(LATIN_TO_CYRILLIC), text)
-
-
-def is_quantity_heading(heading: str) -> bool:
-    return bool(PHYSICAL_UNIT.search(normalize_search_text(heading)))
-
-
-def recognize_heading(heading: str) -> Meaning | None:
-    """Return the meaning of a `heading` folded by `normalize_search_text`, if it is certain."""
-    text = clean_heading(heading)
-    if BALANCE.search(text) or MEASUREMENT.search(text) or DESCRIPTION.search(text):
-        return Meaning.IGNORED
-    if PHYSICAL_UNIT.search(text) or UNCERTAIN_AMOUNT.search(text):
-        return None
-    utilities = [meaning for meaning, stems in UTILITY_STEMS.items() if stems.search(text)]
-    if utilities:
-        return utilities[0] if len(utilities) == 1 else None
-    if re.match(TOTAL_WORD, text):
-        return Meaning.IGNORED
-    return next((meaning for meaning, stems in GENERAL_STEMS if stems.search(text)), None)
+BILL_FORMAT = TableFormat(
+    name="bills",
+    column_types=BillColumnType,
+    recognize=recognize_heading,
+    merged_types=(
+        BillColumnType.HOUSE,
+        BillColumnType.STREET,
+        BillColumnType.ACCOUNT,
+        BillColumnType.UTILITY,
+    ),
+    repeatable_types=(BillColumnType.OTHER,),
+)
 
 
 def build_label(name: str) -> str:
@@ -90,7 +100,7 @@ def build_label(name: str) -> str:
 @lru_cache(maxsize=256)
 def recognize_utility(name: str) -> tuple[Utility, str | None] | None:
     """Return the utility and the label that a cell names. `Інше: охорона` is a labelled `other`."""
-    meaning = recognize_heading(normalize_search_text(name))
-    if OTHER_PREFIX.match(name) or meaning is Meaning.OTHER:
+    column_type = recognize_heading(headings.normalize_heading(name))
+    if OTHER_PREFIX.match(name) or column_type is BillColumnType.OTHER:
         return Utility.OTHER, build_label(name)
-    return (Utility(meaning), None) if meaning and meaning in UTILITY_STEMS else None
+    return (Utility(column_type), None) if column_type and column_type in UTILITY_NAMES else None

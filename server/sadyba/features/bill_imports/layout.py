@@ -1,24 +1,23 @@
-"""Decides from the columns' meanings how a table lists its bills."""
+"""Decides from the columns' types how a table lists its bills."""
 
-from collections import Counter
 from dataclasses import dataclass
 
 from flask_babel import gettext as _
 
-from sadyba.features.bill_imports.headings import UTILITY_STEMS, is_quantity_heading
-from sadyba.features.bill_imports.schemas import BillColumnMeaning as Meaning
-from sadyba.spreadsheets.amounts import AmbiguousAmountError, InvalidAmountError, parse_hryvnias
-from sadyba.spreadsheets.previews import ImportProblem, build_error, build_notice
-from sadyba.spreadsheets.sheet_files import Cell
-from sadyba.spreadsheets.tables import Column, Table
+from sadyba.features.bill_imports.headings import UTILITY_NAMES
+from sadyba.features.bill_imports.schemas import BillColumnType
+from sadyba.spreadsheets.columns import Column, sum_column
+from sadyba.spreadsheets.problems import ImportProblem, build_error
+from sadyba.spreadsheets.tables import Table
 
-BillTable = Table[Meaning]
-BillColumn = Column[Meaning]
+BillTable = Table[BillColumnType]
+BillColumn = Column[BillColumnType]
 
 
 @dataclass(frozen=True)
 class Layout:
     house: BillColumn | None
+    street: BillColumn | None
     account: BillColumn | None
     # Set if the table has one row a bill.
     utility: BillColumn | None
@@ -28,27 +27,16 @@ class Layout:
     row_total: BillColumn | None
 
 
-def find_column(table: BillTable, meaning: Meaning) -> BillColumn | None:
-    return next(iter(table.list_columns(meaning)), None)
-
-
-def get_column_name(column: BillColumn) -> str:
-    return column.heading or f"№ {column.index + 1}"
-
-
 def build_layout(table: BillTable) -> Layout:
-    house, account = find_column(table, Meaning.HOUSE), find_column(table, Meaning.ACCOUNT)
-    if utility := find_column(table, Meaning.UTILITY):
-        return Layout(house, account, utility, table.list_columns(Meaning.AMOUNT), None)
-    charges = table.list_columns(*UTILITY_STEMS)
-    return Layout(house, account, None, charges, find_column(table, Meaning.AMOUNT))
-
-
-def is_nonzero_amount(cell: Cell) -> bool:
-    try:
-        return parse_hryvnias(cell) != 0
-    except InvalidAmountError as error:
-        return isinstance(error, AmbiguousAmountError)
+    utility = table.find_column(BillColumnType.UTILITY)
+    return Layout(
+        house=table.find_column(BillColumnType.HOUSE),
+        street=table.find_column(BillColumnType.STREET),
+        account=table.find_column(BillColumnType.ACCOUNT),
+        utility=utility,
+        charges=table.list_columns(*([BillColumnType.AMOUNT] if utility else UTILITY_NAMES)),
+        row_total=None if utility else table.find_column(BillColumnType.AMOUNT),
+    )
 
 
 def check_layout(table: BillTable, layout: Layout) -> list[ImportProblem]:
@@ -62,29 +50,8 @@ def check_layout(table: BillTable, layout: Layout) -> list[ImportProblem]:
     if not layout.charges:
         message = _("No column with a utility's charge")
         problems.append(build_error(row, "charge_column_missing", message, hint))
-    meaning_counts = Counter(column.meaning for column in table.columns)
-    for meaning, count in meaning_counts.items():
-        if count > 1 and meaning not in (None, Meaning.OTHER, Meaning.IGNORED):
-            first, second = map(get_column_name, table.list_columns(meaning)[:2])
-            message = _("“%(first)s” and “%(second)s” mean the same", first=first, second=second)
-            problems.append(build_error(row, "duplicate_column", message, hint))
-    return problems
-
-
-def check_unread_columns(table: BillTable, layout: Layout) -> list[ImportProblem]:
-    """Report each column that holds amounts, makes no bills and is not marked as ignored."""
-    row = table.header_row_number
-    problems = []
-    for column in table.list_columns(None, *UTILITY_STEMS):
-        cells = (data_row.cells[column.index] for data_row in table.rows)
-        if column in layout.charges or not any(map(is_nonzero_amount, cells)):
-            continue
-        name = get_column_name(column)
-        if is_quantity_heading(column.heading):
-            message = _("The column “%(name)s” isn't in hryvnias", name=name)
-            problems.append(build_notice(row, "quantity_column", message, _("It makes no bill")))
-        else:
-            message = _("The column “%(name)s” isn't recognized", name=name)
-            hint = _("Choose what it means, or ignore it")
-            problems.append(build_error(row, "unknown_column", message, hint))
+    for column in table.list_columns(*UTILITY_NAMES) if layout.utility else []:
+        if sum_column(table.rows, column.index) is not None:
+            message = _("“%(name)s” can't be read beside a column of utilities", name=column.name)
+            problems.append(build_error(row, "mixed_layout", message, hint))
     return problems

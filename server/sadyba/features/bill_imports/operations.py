@@ -13,19 +13,16 @@ from sqlalchemy import ARRAY, Integer, Text, Uuid, func, insert, literal, select
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.queries import fetch_rows
-from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.text.formatting import format_money
 from sadyba.core.time.clock import get_now
-from sadyba.features.bill_imports.headings import recognize_heading
+from sadyba.features.bill_imports.headings import BILL_FORMAT
 from sadyba.features.bill_imports.layout import (
     BillTable,
     build_layout,
     check_layout,
-    check_unread_columns,
 )
 from sadyba.features.bill_imports.rows import Charge, ChargeKey, ChargeReader, build_charge_key
 from sadyba.features.bill_imports.schemas import (
-    BillColumnMeaning,
     BillCorrection,
     BillImportForm,
     BillImportResponse,
@@ -42,14 +39,13 @@ from sadyba.features.bills.status import BillStatus, select_bill_status
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_houses
 from sadyba.features.towns.models import House
-from sadyba.spreadsheets.previews import (
+from sadyba.spreadsheets.previews import accept_import, build_preview_fields, read_form_table
+from sadyba.spreadsheets.problems import (
     MAX_LISTED_PROBLEMS,
     ImportProblem,
     build_error,
     build_notice,
-    build_preview_fields,
-    read_form_table,
-    require_no_errors,
+    check_duplicate_columns,
 )
 
 
@@ -69,9 +65,8 @@ class ImportPlan:
 
 def read_charges(town_id: UUID, table: BillTable) -> tuple[list[Charge], list[ImportProblem]]:
     layout = build_layout(table)
-    layout_errors = check_layout(table, layout)
-    problems = layout_errors + check_unread_columns(table, layout)
-    if layout_errors:
+    problems = check_layout(table, layout)
+    if problems or check_duplicate_columns(table):
         return [], problems
     reader = ChargeReader(
         layout, db.session.scalars(select(House).where(House.town_id == town_id)).all()
@@ -199,15 +194,13 @@ def describe_correction(charge: Charge, bill: ExistingBill) -> BillCorrection:
 
 
 def import_bills(actor: Actor, form: BillImportForm) -> BillImportResponse:
-    # Reading a large file takes seconds, so the connection is released first.
-    commit_transaction()
-    table = read_form_table(form, BillColumnMeaning, recognize_heading)
+    table = read_form_table(actor, form, BILL_FORMAT)
     if not form.dry_run:
         lock_bills(actor.town_id)
     charges, problems = read_charges(actor.town_id, table)
     plan = plan_import(charges, load_existing_bills(actor, form.period))
     if not form.dry_run:
-        require_no_errors(problems)
+        accept_import(actor, table, problems)
         publish_plan(actor.town_id, plan, form)
     return BillImportResponse(
         **build_preview_fields(form, table, problems + plan.notices),

@@ -11,22 +11,24 @@ from sadyba.core.schemas import MAX_AMOUNT_KOPECKS
 from sadyba.core.text.formatting import format_money
 from sadyba.core.text.normalization import normalize_code, normalize_search_text
 from sadyba.features.bill_imports.headings import build_label, recognize_utility
-from sadyba.features.bill_imports.layout import BillColumn, Layout, get_column_name
+from sadyba.features.bill_imports.layout import BillColumn, Layout
 from sadyba.features.bills.announcements import get_charge_name
 from sadyba.features.bills.models import Utility
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
 from sadyba.spreadsheets import amounts
-from sadyba.spreadsheets.previews import ImportProblem, build_date_error, build_error, build_notice
-from sadyba.spreadsheets.sheet_files import Cell, Row
-from sadyba.spreadsheets.tables import (
-    TOTAL_LABEL,
-    TOTAL_WORD,
+from sadyba.spreadsheets.cells import (
+    Row,
     format_cell,
+    has_digit,
     is_date_cell,
     list_texts,
     quote_cell,
 )
+from sadyba.spreadsheets.columns import describe_cell, get_cell
+from sadyba.spreadsheets.headers import TOTAL_LABEL
+from sadyba.spreadsheets.headings import TOTAL_WORD
+from sadyba.spreadsheets.problems import ImportProblem, build_date_error, build_error, build_notice
 
 # Identifies a bill within a period.
 ChargeKey = tuple[UUID, Utility, str]
@@ -47,14 +49,6 @@ class Charge(NamedTuple):
 
 def build_charge_key(house_id: UUID, utility: Utility, label: str | None) -> ChargeKey:
     return house_id, utility, normalize_search_text(label) if label else ""
-
-
-def get_cell(row: Row, column: BillColumn | None) -> Cell:
-    return row.cells[column.index] if column else ""
-
-
-def has_digit(cell: Cell) -> bool:
-    return any(map(str.isdigit, format_cell(cell)))
 
 
 def index_by_account(houses: Sequence[House]) -> dict[str, list[House]]:
@@ -189,8 +183,8 @@ class ChargeReader:
     def find_utility(self, row: Row, column: BillColumn) -> tuple[Utility, str | None] | None:
         if self.layout.utility:
             return recognize_utility(quote_cell(get_cell(row, self.layout.utility)))
-        utility = Utility(str(column.meaning))
-        return utility, build_label(get_column_name(column)) if utility is Utility.OTHER else None
+        utility = Utility(str(column.type))
+        return utility, build_label(column.name) if utility is Utility.OTHER else None
 
     def add_charge(self, row: Row, house: House, column: BillColumn, amount: int) -> None:
         utility = self.find_utility(row, column)
@@ -218,7 +212,3 @@ class ChargeReader:
         )
         hint = _("Correct the name, or write “Other: …” for a one-off charge")
         self.add_error(row, "unknown_utility", message, hint)
-
-
-def describe_cell(column: BillColumn, cell: Cell) -> str:
-    return _("%(column)s is “%(value)s”", column=get_column_name(column), value=quote_cell(cell))

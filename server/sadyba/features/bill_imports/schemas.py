@@ -9,8 +9,9 @@ from sadyba.features.bills.models import Utility
 from sadyba.spreadsheets.previews import ImportColumn, ImportForm, ImportPreview
 
 
-class BillColumnMeaning(StrEnum):
+class BillColumnType(StrEnum):
     HOUSE = "house"
+    STREET = "street"
     ACCOUNT = "account"
     # One row a bill: the utility's name, and its charge.
     UTILITY = "utility"
@@ -31,7 +32,7 @@ class BillImportForm(ImportForm):
 
 
 class BillImportColumn(ImportColumn):
-    meaning: BillColumnMeaning | None
+    meaning: BillColumnType | None
 
 
 class BillCorrection(Schema):

@@ -8,14 +8,13 @@ from sqlalchemy import select
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.updates import apply_changes
-from sadyba.features.households.house_rows import HouseRow, parse_table, recognize_heading
+from sadyba.features.households.house_rows import HOUSE_FORMAT, HouseRow, parse_table
 from sadyba.features.households.houses import (
     lock_house_list,
     publish_house_changes,
     reset_alarm_states,
 )
 from sadyba.features.households.schemas import (
-    HouseColumnMeaning,
     HouseFields,
     HouseImportForm,
     HouseImportResponse,
@@ -23,14 +22,8 @@ from sadyba.features.households.schemas import (
 )
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
-from sadyba.spreadsheets.previews import (
-    ImportProblem,
-    build_error,
-    build_notice,
-    build_preview_fields,
-    read_form_table,
-    require_no_errors,
-)
+from sadyba.spreadsheets.previews import accept_import, build_preview_fields, read_form_table
+from sadyba.spreadsheets.problems import ImportProblem, build_error, build_notice
 
 IDENTIFIER_NAMES = ("account_number", "alarm_hub_id")
 
@@ -109,9 +102,7 @@ def apply_plan(plan: HouseImportPlan, town_id: UUID) -> None:
 
 
 def import_houses(actor: Actor, form: HouseImportForm) -> HouseImportResponse:
-    # Reading a large workbook takes seconds, so the database connection is released first.
-    db.session.close()
-    table = read_form_table(form, HouseColumnMeaning, recognize_heading)
+    table = read_form_table(actor, form, HOUSE_FORMAT)
     rows, problems = parse_table(table)
 
     lock_house_list(actor.town_id)
@@ -122,7 +113,7 @@ def import_houses(actor: Actor, form: HouseImportForm) -> HouseImportResponse:
     problems += plan.problems
 
     if not form.dry_run:
-        require_no_errors(problems)
+        accept_import(actor, table, problems)
         apply_plan(plan, actor.town_id)
     return HouseImportResponse(
         **build_preview_fields(form, table, problems),

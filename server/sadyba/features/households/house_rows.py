@@ -1,6 +1,5 @@
 """Reads houses from the rows of a spreadsheet, without the database."""
 
-import re
 from typing import NamedTuple
 
 from flask_babel import gettext as _
@@ -8,20 +7,25 @@ from pydantic import ValidationError
 
 from sadyba.core.http.validation import describe_problem
 from sadyba.features.households.schemas import HouseColumnMeaning, HouseFields
-from sadyba.spreadsheets.previews import ImportProblem, build_date_error, build_error
-from sadyba.spreadsheets.sheet_files import Row
-from sadyba.spreadsheets.tables import Table, format_cell, is_date_cell, quote_cell
+from sadyba.spreadsheets.cells import Row, format_cell, is_date_cell, quote_cell
+from sadyba.spreadsheets.columns import TableFormat
+from sadyba.spreadsheets.headings import ACCOUNT_HEADING, HOUSE_HEADING, build_recognizer
+from sadyba.spreadsheets.problems import ImportProblem, build_date_error, build_error
+from sadyba.spreadsheets.tables import Table
 
-NUMBER_WORD = r"(номер|no|number|#)"
-HOUSE_WORD = r"(буд(инок|инку)?|котеджу?|ділянк[аи]|house|cottage|plot)"
-# Headings arrive folded by `normalize_search_text`, which turns № into `no`.
-HEADING_PATTERNS = {
-    HouseColumnMeaning.HUB: re.compile(r"хаб|сигналізац|hub"),
-    HouseColumnMeaning.ACCOUNT: re.compile(r"рахун(ок|ку)|\bо/р\b|account"),
-    HouseColumnMeaning.HOUSE: re.compile(
-        rf"^(({NUMBER_WORD}\W*)?{HOUSE_WORD}\W*({NUMBER_WORD}\W*)?|номер|number)$"
+HOUSE_FORMAT = TableFormat(
+    name="houses",
+    column_types=HouseColumnMeaning,
+    recognize=build_recognizer(
+        {
+            HouseColumnMeaning.HOUSE: rf"{HOUSE_HEADING}|номер|number",
+            HouseColumnMeaning.ACCOUNT: ACCOUNT_HEADING,
+            HouseColumnMeaning.HUB: r"((id|no|номер|код) )?хаб[ау]?( id| сигналізації)?"
+            r"|(alarm ?)?hub( ?id)?",
+        }
     ),
-}
+    list_type=HouseColumnMeaning.HOUSE,
+)
 FIELD_NAMES = {
     HouseColumnMeaning.HOUSE: "number",
     HouseColumnMeaning.ACCOUNT: "accountNumber",
@@ -34,27 +38,11 @@ class HouseRow(NamedTuple):
     fields: HouseFields
 
 
-def recognize_heading(heading: str) -> HouseColumnMeaning | None:
-    return next(
-        (meaning for meaning, pattern in HEADING_PATTERNS.items() if pattern.search(heading)), None
-    )
-
-
 def list_column_errors(table: Table[HouseColumnMeaning]) -> list[ImportProblem]:
     errors = []
     if not table.list_columns(HouseColumnMeaning.HOUSE):
         message, hint = _("No column has the house numbers"), _("Choose that column below")
         errors.append(build_error(table.header_row_number, "house_column_missing", message, hint))
-    for meaning in FIELD_NAMES:
-        columns = table.list_columns(meaning)
-        if len(columns) > 1:
-            message = _(
-                "The columns “%(first)s” and “%(second)s” mean the same",
-                first=columns[0].heading,
-                second=columns[1].heading,
-            )
-            hint = _("Mark one of them as ignored")
-            errors.append(build_error(table.header_row_number, "duplicate_column", message, hint))
     return errors
 
 

@@ -1,26 +1,16 @@
 """One period's readings as an XLSX workbook, with a row for each zone of each meter."""
 
-from decimal import Decimal
-from io import BytesIO
 from typing import Any
 
 from flask_babel import gettext as _
-from xlsxwriter import Workbook
-from xlsxwriter.worksheet import Worksheet
 
 from sadyba.core.access import Actor
-from sadyba.core.concurrency import run_in_thread
-from sadyba.core.db.database import db
 from sadyba.core.db.queries import AnySelect, fetch_rows
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
 from sadyba.features.meters.plausibility import get_unit_name
 from sadyba.features.meters.reports import select_reported_meters
 from sadyba.features.towns.models import House
-
-XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
-COLUMN_WIDTH = 18
-
-Cell = str | Decimal | None
+from sadyba.spreadsheets.workbooks import ExportCell, build_workbook
 
 
 def select_export_rows(actor: Actor, period: str) -> AnySelect:
@@ -28,7 +18,7 @@ def select_export_rows(actor: Actor, period: str) -> AnySelect:
         select_reported_meters(
             actor,
             period,
-            House.number,
+            House.address,
             House.account_number,
             Meter.utility,
             Meter.name,
@@ -48,7 +38,7 @@ def select_export_rows(actor: Actor, period: str) -> AnySelect:
     )
 
 
-def build_header() -> list[Cell]:
+def build_header() -> list[ExportCell]:
     return [
         _("House number"),
         _("Personal account"),
@@ -83,9 +73,9 @@ def build_remark(row: dict[str, Any]) -> str:
     return "; ".join(text for is_applicable, text in remarks if is_applicable)
 
 
-def build_zone_rows(row: dict[str, Any]) -> list[list[Cell]]:
+def build_zone_rows(row: dict[str, Any]) -> list[list[ExportCell]]:
     meter_cells = [
-        row["number"],
+        row["address"],
         row["account_number"],
         get_meter_type_name(row["utility"]),
         row["name"],
@@ -103,30 +93,7 @@ def build_zone_rows(row: dict[str, Any]) -> list[list[Cell]]:
     ]
 
 
-def write_cell(sheet: Worksheet, row_index: int, column_index: int, cell: Cell) -> None:
-    """Write by type, because `Worksheet.write` would turn text such as `=1+1` into a formula."""
-    if isinstance(cell, Decimal):
-        sheet.write_number(row_index, column_index, float(cell))
-    elif cell:
-        sheet.write_string(row_index, column_index, cell)
-
-
-def encode_workbook(sheet_name: str, rows: list[list[Cell]]) -> bytes:
-    output = BytesIO()
-    with Workbook(output, {"in_memory": True}) as workbook:
-        sheet = workbook.add_worksheet(sheet_name)
-        sheet.set_row(0, cell_format=workbook.add_format({"bold": True}))
-        sheet.set_column(0, len(rows[0]) - 1, COLUMN_WIDTH)
-        sheet.freeze_panes(1, 0)
-        for row_index, cells in enumerate(rows):
-            for column_index, cell in enumerate(cells):
-                write_cell(sheet, row_index, column_index, cell)
-    return output.getvalue()
-
-
 def export_readings(actor: Actor, period: str) -> bytes:
     meter_rows = fetch_rows(select_export_rows(actor, period))
-    # Encoding a large town takes seconds, so the database connection is released first.
-    db.session.close()
     zone_rows = [cells for row in meter_rows for cells in build_zone_rows(row)]
-    return run_in_thread(encode_workbook, period, [build_header(), *zone_rows])
+    return build_workbook(period, [build_header(), *zone_rows])

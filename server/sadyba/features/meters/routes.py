@@ -1,7 +1,6 @@
-from io import BytesIO
 from uuid import UUID
 
-from flask import Response, send_file
+from flask import Response
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, OWNERS, Actor
 from sadyba.core.db.pagination import Page, PageQuery
@@ -23,6 +22,7 @@ from sadyba.features.meters.schemas import (
     MeterSubmissionResponse,
     MeterUpdate,
 )
+from sadyba.spreadsheets.workbooks import send_workbook
 
 READERS = HOUSEHOLD | MANAGERS
 EDITORS = OWNERS | MANAGERS
@@ -109,14 +109,8 @@ def list_meter_submissions(
 def export_meter_readings(actor: Actor, query: MeterPeriodQuery) -> Response:
     """An XLSX workbook in the manager's language."""
     period = reports.resolve_period(actor, query)
-    response = send_file(
-        BytesIO(export.export_readings(actor, period)),
-        mimetype=export.XLSX_MIME,
-        as_attachment=True,
-        download_name=f"meter-readings-{period}.xlsx",
-    )
-    response.headers["Cache-Control"] = "no-store"
-    return response
+    content = export.export_readings(actor, period)
+    return send_workbook(content, f"meter-readings-{period}.xlsx")
 
 
 @routes.get("/meter-settings", access=READERS)

@@ -54,6 +54,8 @@ EQUIVALENT_TABLES = {
     "groups over utilities": (
         "Будинок;Борг;;Нараховано;\n;Газ;Вода;Газ;Вода\n12;5;5;1358,10;\n14А;5;5;;20"
     ),
+    "Russian headings": "Дом;Лицевой счет;Газ;Вода;Долг\n12;120;1358,10;;9\n14А;140;;20;",
+    "month in a heading": "Будинок;Нараховано за газ за квітень 2027 р.;Вода\n12;1358,10;\n14А;;20",
     "Latin letters in a heading": "Будинoк;Гaз;Вoдa\n12;1358,10;\n14А;;20",
 }
 
@@ -144,3 +146,56 @@ def test_second_sheet_is_reported(manager):
     problems = list_problems(manager, build_xlsx({"March": rows, "April": rows}))
 
     assert problems == [(1, "notice", "several_sheets")]
+
+
+@pytest.mark.parametrize(
+    "heading", ["Спожито газу", "Недоплата за газ", "Вода по лічильнику", "Утримання (за площею)"]
+)
+def test_qualified_heading_blocks_publishing(manager, heading):
+    content = f"Будинок;Світло;{heading}\n12;5;75"
+
+    assert list_problems(manager, content) == [(1, "error", "unknown_column")]
+    assert import_file(manager, content).status_code == 422
+
+
+def test_ignored_column_is_named_with_its_sum(manager):
+    preview = preview_file(manager, "№ з/п;Будинок;Газ;Борг за газ\n1;12;5;2 400,50\n2;14А;5;100")
+
+    assert preview["ignoredColumns"] == [{"index": 3, "heading": "Борг за газ", "total": 2500.5}]
+
+
+def test_published_column_choice_is_remembered_by_heading(manager):
+    import_file(manager, "Будинок;Вода по лічильнику\n12;5", columnMapping='{"1": "water"}')
+
+    [column, _house] = preview_file(manager, "ВОДА ПО ЛІЧИЛЬНИКУ;Будинок\n5;12")["columns"]
+
+    assert (column["meaning"], column["isRemembered"]) == ("water", True)
+
+
+def test_previewed_column_choice_is_not_remembered(manager):
+    content = "Будинок;Газ;Спожито\n12;5;5"
+    import_file(manager, content, columnMapping='{"2": "water"}', dryRun="true")
+
+    assert list_problems(manager, content) == [(1, "error", "unknown_column")]
+
+
+def test_later_column_choice_replaces_the_earlier_one(manager):
+    content = "Будинок;Газ;Спожито\n12;5;5"
+    import_file(manager, content, columnMapping='{"2": "water"}')
+    import_file(manager, content, columnMapping='{"2": "ignored"}')
+
+    assert preview_file(manager, content)["columns"][2]["meaning"] == "ignored"
+
+
+def test_hidden_row_makes_no_bill(manager):
+    content = build_xlsx({"April": [["house", "gas"], [12, 5], ["14А", 7]]}, hidden_rows=[3])
+
+    assert list_problems(manager, content) == [(3, "notice", "hidden_row")]
+    assert import_charges(manager, content) == {("12", "gas", 5_00)}
+
+
+def test_formula_without_a_saved_value_blocks_publishing(manager):
+    content = build_xlsx({"April": [["house", "water", "gas"], [12, 5, "=B2*8"]]})
+
+    assert list_problems(manager, content) == [(2, "error", "formula_without_value")]
+    assert import_file(manager, content).status_code == 422

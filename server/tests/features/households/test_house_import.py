@@ -48,8 +48,9 @@ def test_workbook_with_a_title_and_a_total_is_imported(manager):
         ("Номер особового рахунку", "account"),
         ("alarmHubId", "hub"),
         ("Площа будинку", None),
-        ("Номер телефону", None),
-        ("№", None),
+        ("Номер телефону", "ignored"),
+        ("№", "ignored"),
+        ("Сигналізація", None),
     ],
 )
 def test_heading_is_recognized(heading, expected_meaning, manager):

@@ -5,7 +5,8 @@ import pytest
 from xlsxwriter import Workbook
 
 from sadyba.spreadsheets import sheet_files
-from sadyba.spreadsheets.sheet_files import SheetTooLargeError, read_workbook
+from sadyba.spreadsheets.cells import SheetTooLargeError
+from sadyba.spreadsheets.sheet_files import read_zipped_workbook
 
 
 def build_workbook(address, value):
@@ -22,12 +23,12 @@ def test_distant_value_is_refused_before_the_sheet_is_allocated(address, monkeyp
     monkeypatch.setattr(sheet_files, "CalamineWorkbook", Mock())
 
     with pytest.raises(SheetTooLargeError):
-        read_workbook(build_workbook(address, "note"))
+        read_zipped_workbook(build_workbook(address, "note"))
 
     assert not sheet_files.CalamineWorkbook.from_filelike.called
 
 
 def test_distant_style_without_a_value_is_ignored():
-    [sheet] = read_workbook(build_workbook("XFD1048576", None))
+    [sheet] = read_zipped_workbook(build_workbook("XFD1048576", None))
 
     assert [row.cells for row in sheet.rows] == [["House"]]

@@ -1,37 +1,16 @@
-from enum import StrEnum
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
 from sadyba.core.errors import InvalidFieldError
-from sadyba.spreadsheets.sheet_files import MAX_ROW_COUNT, MAX_UNPACKED_BYTES
-from sadyba.spreadsheets.tables import format_cell, read_table
-from tests.support.workbooks import build_xls, build_xlsx
-
-
-class Meaning(StrEnum):
-    HOUSE = "будинок"
-    GAS = "газ"
-    OWNER = "власник"
-
+from sadyba.spreadsheets.cells import MAX_ROW_COUNT
+from sadyba.spreadsheets.sheet_files import MAX_UNPACKED_BYTES
+from tests.spreadsheets.formats import ColumnType, list_values, read_content
+from tests.support.workbooks import build_excel95, build_ods, build_xls, build_xlsx
 
 ROWS = [["Будинок", "Газ", "Власник"], ["12А", "5", "Ївга Коваль"], ["14", "7", "Мар’яна"]]
 TEXT = "".join(";".join(row) + "\n" for row in ROWS)
-
-
-def recognize_heading(heading):
-    return Meaning(heading) if heading in list(Meaning) else None
-
-
-def read_content(content, sheet_name=None):
-    content = content.encode() if isinstance(content, str) else content
-    return read_table(content, recognize_heading, {}, sheet_name)
-
-
-def list_values(table):
-    columns = table.list_columns(*Meaning)
-    return [[format_cell(row.cells[column.index]) for column in columns] for row in table.rows]
 
 
 def get_error_code(content):
@@ -55,6 +34,10 @@ EQUIVALENT_FILES = {
     "repeated header": TEXT.replace("14;", "Будинок;Газ;Власник\n14;"),
     "XLSX": build_xlsx({"April": [*ROWS[:2], [14, 7, "Мар’яна"]]}),
     "XLS": build_xls({"April": [*ROWS[:2], [14, 7, "Мар’яна"]]}),
+    "ODS": build_ods({"April": ROWS}),
+    "Excel 95 without a code page": build_excel95(ROWS),
+    "direction marks": TEXT.replace("12А", "\u200e12А").replace("Газ", "\u202dГаз\u202c"),
+    "a note beside one row": TEXT.replace("Мар’яна", "Мар’яна;продається"),
     "cover sheet": build_xlsx({"Cover": [["Звіт", "за", "квітень"]], "April": ROWS}),
 }
 
@@ -74,12 +57,13 @@ def test_row_numbers_count_empty_rows(content):
 def test_sheet_name_selects_the_sheet():
     content = build_xlsx({"March": ROWS, "April": ROWS[:2]})
 
-    assert list_values(read_content(content, "April")) == ROWS[1:2]
+    assert list_values(read_content(content, sheet_name="April")) == ROWS[1:2]
 
 
 REFUSED_FILES = {
     "no content": (b"", "empty_file"),
     "no header": ("12;5\n14;7", "header_missing"),
+    "HTML": ("<html><table><tr><td>Будинок</td></tr></table></html>", "unreadable_file"),
     "unclosed quote": (TEXT.replace("Ївга", '"Ївга'), "unreadable_file"),
     "truncated XLSX": (build_xlsx({"April": ROWS})[:2000], "unreadable_file"),
     "truncated XLS": (build_xls({"April": ROWS})[:1000], "unreadable_file"),
@@ -99,3 +83,28 @@ def test_workbook_that_unpacks_past_the_limit_is_refused():
         archive.writestr("xl/sharedStrings.xml", bytes(MAX_UNPACKED_BYTES + 1))
 
     assert get_error_code(buffer.getvalue()) == "table_too_large"
+
+
+def test_html_file_is_refused_with_the_cause_and_the_remedy():
+    with pytest.raises(InvalidFieldError) as error:
+        read_content("<!DOCTYPE html><table><tr><td>Будинок</td></tr></table>")
+
+    assert "HTML" in error.value.message
+    assert "XLSX" in error.value.message
+
+
+def test_titles_are_kept():
+    assert read_content("Відомість;за грудень\n" + TEXT).titles == ["Відомість за грудень"]
+
+
+def test_row_with_a_note_is_not_taken_for_an_unknown_header():
+    table = read_content("Адреса;Хто\nЛісова 1;Коваль\nЛісова 2;Бондар;продається\nЛісова 3;Мороз")
+
+    assert [row.number for row in table.rows] == [2, 3, 4]
+
+
+@pytest.mark.parametrize("values", [["1", "2"], ["Лісова 1", "Лісова 2"], ["7", "Гостьовий"]])
+def test_list_without_a_header_keeps_its_first_row(values):
+    table = read_content("\n".join(values), list_type=ColumnType.HOUSE)
+
+    assert list_values(table) == [[value] for value in values]
