@@ -10,6 +10,7 @@ type EnumFallbacks = {
  * `npm run api:generate`, which adds it to the enum's type in responses.
  */
 export const ENUM_FALLBACKS = {
+  AdjustmentReason: 'other',
   AlarmMode: 'unknown',
   BillColumnType: 'ignored',
   BillStatus: 'unpaid',
@@ -19,6 +20,7 @@ export const ENUM_FALLBACKS = {
   CameraZone: 'public',
   // A guard must not admit anyone on a status that the app cannot read.
   EntryRequestStatus: 'expired',
+  EntryType: 'adjustment',
   EventCategory: 'other',
   EventStatus: 'scheduled',
   HouseColumnMeaning: 'ignored',

@@ -4,18 +4,17 @@ from uuid import uuid4
 from dev.server.sample_town import TIMEZONE, SampleTown, get_day, get_past_instant
 from sadyba.core.db.database import db
 from sadyba.core.time.months import get_period, shift_period
-from sadyba.features.bills.models import (
+from sadyba.features.ledger.allocation import allocate_credit
+from sadyba.features.ledger.models import (
     Bill,
     Payment,
-    PaymentConfirmation,
-    PaymentEventType,
     PaymentItem,
     PaymentMethod,
     PaymentStatus,
-    ReviewReason,
     Utility,
 )
-from sadyba.features.bills.status import PENDING_DURATION
+from sadyba.features.ledger.status import PENDING_DURATION
+from sadyba.features.payments.models import PaymentConfirmation, PaymentEventType, ReviewReason
 from sadyba.features.towns.models import House
 
 POWER, WATER, GAS, MAINTENANCE = Utility.POWER, Utility.WATER, Utility.GAS, Utility.MAINTENANCE
@@ -91,7 +90,6 @@ class BillSeed:
             self.items.append(
                 PaymentItem(payment_id=payment.id, bill_id=bill.id, amount=bill.amount)
             )
-            bill.pending_payment_id = payment.id
             bill.pending_until = started_at + PENDING_DURATION
         return payment
 
@@ -100,10 +98,9 @@ class BillSeed:
         payment.status = PaymentStatus.SUCCEEDED
         payment.transaction_id = str(480_215_000 + 137 * len(self.payments))
         payment.paid_at = payment.created_at + timedelta(minutes=2)
+        payment.paid_on = payment.paid_at.astimezone(TIMEZONE).date()
         for bill in bills:
-            bill.clear_pending_payment()
-            bill.payment_id = payment.id
-            bill.paid_at = payment.paid_at
+            bill.pending_until = None
         return payment
 
     def convert_to_cash(self, payment: Payment) -> None:
@@ -116,9 +113,10 @@ class BillSeed:
         for records in (self.payments, self.bills, self.items):
             db.session.add_all(records)
             db.session.flush()
+        allocate_credit(self.bills[0].town_id, {bill.household_id for bill in self.bills})
 
 
-def add_second_payment_review(payment: Payment) -> None:
+def add_currency_review(payment: Payment) -> None:
     db.session.add(
         PaymentConfirmation(
             town_id=payment.town_id,
@@ -126,9 +124,9 @@ def add_second_payment_review(payment: Payment) -> None:
             reported_payment_id=str(payment.id),
             payment_id=payment.id,
             transaction_id="480219904",
-            amount=payment.amount,
-            currency="UAH",
-            review_reason=ReviewReason.ALREADY_PAID,
+            amount=85_00,
+            currency="USD",
+            review_reason=ReviewReason.WRONG_CURRENCY,
             created_at=get_past_instant(hours=20),
         )
     )
@@ -151,4 +149,4 @@ def seed_feature(sample: SampleTown) -> None:
                 payments[login, month_index] = seed.pay_bills(login, bills)
     seed.convert_to_cash(payments["oksana", 0])
     seed.save_records()
-    add_second_payment_review(payments["dmytro", 0])
+    add_currency_review(payments["dmytro", 0])

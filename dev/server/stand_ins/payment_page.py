@@ -13,7 +13,8 @@ from dev.server.stand_ins import StandIn
 from sadyba.core.db.database import db, get_one
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.text.formatting import format_money
-from sadyba.features.bills.models import Payment, PaymentEventType, PaymentMethod
+from sadyba.features.ledger.models import Payment, PaymentMethod
+from sadyba.features.payments.models import PaymentEventType
 from sadyba.features.towns.models import House, Town
 from sadyba.integrations.webhooks import send_webhook
 

@@ -15,7 +15,7 @@ from sadyba.core.schemas import Schema
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.invites import create_manager_invite
 from sadyba.features.alarms.schemas import HubEventType, HubReport
-from sadyba.features.bills.payment_schemas import PaymentEvent
+from sadyba.features.payments.schemas import PaymentEvent
 from tests.contract.generation import SCHEMA, check_response, run_cases, send_generated_bodies
 from tests.features.accounts.factories import build_verification
 from tests.features.bills.factories import BillFactory, enable_payments, start_payment

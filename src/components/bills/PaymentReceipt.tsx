@@ -23,6 +23,7 @@ const STATUS_ICONS: Record<PaymentStatus, LucideIcon> = {
   expired: Clock,
   succeeded: CircleCheck,
   failed: CircleX,
+  cancelled: CircleX,
   undone: Undo2,
 };
 

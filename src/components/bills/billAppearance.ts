@@ -37,6 +37,7 @@ export const PAYMENT_STATUS_TONES: Record<PaymentStatus, Tone> = {
   expired: 'neutral',
   succeeded: 'success',
   failed: 'danger',
+  cancelled: 'neutral',
   undone: 'neutral',
 };
 

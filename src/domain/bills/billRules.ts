@@ -1,4 +1,4 @@
-import type { BillResponse, PaymentRecord } from '@/http/generated/api.schemas';
+import type { BillResponse, PaymentResponse } from '@/http/generated/api.schemas';
 import { MONTH_FORMAT, type TownCalendar } from '@/utils/dates';
 
 const DEFAULT_DUE_DAY_OF_MONTH = 20;
@@ -12,7 +12,10 @@ export function isBillOpen(bill: BillResponse): boolean {
   return isBillDue(bill) || bill.status === 'pending';
 }
 
-export function canUndoPayment({ method, status }: PaymentRecord): boolean {
+export function canUndoPayment({
+  method,
+  status,
+}: Pick<PaymentResponse, 'method' | 'status'>): boolean {
   return method !== 'online' && status === 'succeeded';
 }
 

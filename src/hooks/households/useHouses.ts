@@ -57,7 +57,7 @@ export function useHouseForm(house?: HouseDetailResponse) {
 export function useTransferHouse(houseId: string) {
   const { t } = useTranslation();
   return useApiMutation({
-    mutationFn: () => transferHouse(houseId),
+    mutationFn: () => transferHouse(houseId, {}),
     invalidates: ['houses', 'members', 'invites', 'home'],
     successMessage: t('households.transfer.done'),
   });

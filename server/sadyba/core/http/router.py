@@ -166,7 +166,7 @@ def read_json_body() -> None:
 
 def check_json_body() -> None:
     """Refuse the bodies that spectree would otherwise treat as an empty object."""
-    if request.is_json and not request.data:
+    if not request.get_data():
         return
     try:
         body = request.get_json()

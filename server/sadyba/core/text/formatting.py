@@ -21,3 +21,8 @@ def format_day(day: date) -> str:
 
 def format_instant(instant: datetime, timezone: ZoneInfo) -> str:
     return dates.format_datetime(instant, "d MMMM, HH:mm", tzinfo=timezone, locale=get_locale())
+
+
+def format_period(period: str) -> str:
+    """Format `YYYY-MM` as the month's name and the year."""
+    return dates.format_date(date.fromisoformat(f"{period}-01"), "LLLL y", locale=get_locale())

@@ -15,7 +15,7 @@ from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.time.clock import get_day_bounds, get_now
 from sadyba.features.accounts.models import Invite, User
 from sadyba.features.accounts.queries import IS_MEMBER, build_invite_scope
-from sadyba.features.accounts.schemas import InviteCreate
+from sadyba.features.accounts.schemas import InviteFields
 from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
 
@@ -65,7 +65,7 @@ def set_end_date(actor: Actor, invite: Invite, end_date: date) -> None:
     invite.expires_at = min(invite.expires_at, get_day_bounds(end_date, actor.timezone)[1])
 
 
-def create_invite(actor: Actor, fields: InviteCreate) -> UUID:
+def create_invite(actor: Actor, fields: InviteFields) -> UUID:
     claim = claim_record_id(Invite, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id

@@ -103,7 +103,8 @@ class User(TownRecord):
         name = func.coalesce(
             cls.select_current(Account.display_name), cls.former_name, deleted_name
         )
-        return name.label("display_name")
+        # Null where an outer join found no user.
+        return case((cls.id.is_not(None), name)).label("display_name")
 
     @hybrid_property
     def search_name(self) -> str | None:

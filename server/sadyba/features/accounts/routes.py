@@ -18,7 +18,6 @@ from sadyba.features.accounts import (
 from sadyba.features.accounts.authentication import require_actor
 from sadyba.features.accounts.schemas import (
     EmailChange,
-    InviteCreate,
     InviteListQuery,
     InviteResponse,
     ProfileUpdate,
@@ -106,11 +105,6 @@ def sign_out_session(actor: Actor, session_id: UUID) -> None:
 @routes.get("/invites", access=OWNERS | MANAGERS)
 def list_invites(actor: Actor, query: InviteListQuery) -> Page[InviteResponse]:
     return queries.list_invites(actor, query)
-
-
-@routes.post("/invites", access=OWNERS | MANAGERS, status=201)
-def create_invite(actor: Actor, json: InviteCreate) -> InviteResponse:
-    return queries.get_invite(actor, invites.create_invite(actor, json))
 
 
 @routes.get("/invites/<uuid:invite_id>", access=OWNERS | MANAGERS)

@@ -95,7 +95,7 @@ class SessionResponse(Schema):
     last_used_at: datetime
 
 
-class InviteCreate(CreateSchema):
+class InviteFields(CreateSchema):
     role: Role
     house_id: UUID | None = None
     end_date: Annotated[

@@ -6,7 +6,7 @@ from functools import lru_cache
 from sadyba.core.schemas import MAX_NAME_LENGTH
 from sadyba.core.text.normalization import truncate_text
 from sadyba.features.bill_imports.schemas import BillColumnType
-from sadyba.features.bills.models import Utility
+from sadyba.features.ledger.models import Utility
 from sadyba.spreadsheets import headings
 from sadyba.spreadsheets.columns import TableFormat
 from sadyba.spreadsheets.dates import MONTH_WORD

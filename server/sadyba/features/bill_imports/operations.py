@@ -1,20 +1,17 @@
 """Compares a spreadsheet's charges with the period's bills, and publishes the difference."""
 
-from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass, field
-from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ARRAY, Integer, Text, Uuid, func, insert, literal, select, update
+from sqlalchemy import select
 
 from sadyba.core.access import Actor
 from sadyba.core.db.database import db
 from sadyba.core.db.queries import fetch_rows
 from sadyba.core.text.formatting import format_money
-from sadyba.core.time.clock import get_now
 from sadyba.features.bill_imports.headings import BILL_FORMAT
 from sadyba.features.bill_imports.layout import (
     BillTable,
@@ -27,15 +24,15 @@ from sadyba.features.bill_imports.schemas import (
     BillImportForm,
     BillImportResponse,
 )
-from sadyba.features.bills.announcements import (
+from sadyba.features.ledger.announcements import (
     BILLS_PATH,
-    build_due_content,
+    build_new_bill_contents,
     get_charge_name,
-    publish_bill_change,
 )
-from sadyba.features.bills.models import Bill
-from sadyba.features.bills.operations import lock_bills
-from sadyba.features.bills.status import BillStatus, select_bill_status
+from sadyba.features.ledger.charges import NewCharge, correct_charges, create_charges
+from sadyba.features.ledger.locks import lock_ledger
+from sadyba.features.ledger.models import Bill
+from sadyba.features.ledger.status import BillStatus, select_bill_status
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_houses
 from sadyba.features.towns.models import House
@@ -133,7 +130,7 @@ def plan_import(charges: Iterable[Charge], bills: dict[ChargeKey, ExistingBill])
     return plan
 
 
-def announce_import(town_id: UUID, plan: ImportPlan, due_date: date) -> None:
+def announce_import(town_id: UUID, plan: ImportPlan, charges: list[NewCharge]) -> None:
     corrected_houses = {charge.house for charge, _bill in plan.corrections}
     correction_content = NotificationContent(
         NotificationCategory.BILLS,
@@ -142,44 +139,26 @@ def announce_import(town_id: UUID, plan: ImportPlan, due_date: date) -> None:
         lambda: _("The management has changed an amount. Check it before you pay."),
     )
     contents = {house.id: correction_content for house in corrected_houses}
-    new_amounts: Counter[House] = Counter()
-    for charge in plan.new_charges:
-        new_amounts[charge.house] += charge.amount
-    for house, amount in new_amounts.items():
-        contents[house.id] = build_due_content(lambda: _("New bills"), amount, due_date)
-    if contents:
-        notify_houses(town_id, contents)
-        houses = corrected_houses.union(new_amounts)
-        publish_bill_change(town_id, [house.household_id for house in houses])
+    notify_houses(town_id, contents | build_new_bill_contents(charge.id for charge in charges))
 
 
-def insert_bills(town_id: UUID, charges: list[Charge], form: BillImportForm) -> None:
-    """Insert one array a column, which costs a fraction of one parameter a value."""
-    rows = func.unnest(
-        literal([charge.house.id for charge in charges], ARRAY(Uuid)),
-        literal([charge.house.household_id for charge in charges], ARRAY(Uuid)),
-        literal([charge.house.sort_key for charge in charges], ARRAY(Text)),
-        literal([charge.utility.value for charge in charges], ARRAY(Text)),
-        literal([charge.label for charge in charges], ARRAY(Text)),
-        literal([charge.amount for charge in charges], ARRAY(Integer)),
-    ).table_valued("house_id", "household_id", "house_sort_key", "utility", "label", "amount")
-    bills = select(
-        rows.render_derived(),
-        func.gen_random_uuid().label("id"),
-        literal(town_id).label("town_id"),
-        literal(form.period).label("period"),
-        literal(form.due_date).label("due_date"),
-        literal(get_now()).label("created_at"),
+def publish_plan(actor: Actor, plan: ImportPlan, form: BillImportForm) -> None:
+    charges = [
+        NewCharge(
+            house=charge.house,
+            utility=charge.utility,
+            label=charge.label,
+            period=form.period,
+            amount=charge.amount,
+            due_date=form.due_date,
+        )
+        for charge in plan.new_charges
+    ]
+    create_charges(actor, charges)
+    correct_charges(
+        actor, {bill.id: {"amount": charge.amount} for charge, bill in plan.corrections}
     )
-    db.session.execute(insert(Bill).from_select(bills.selected_columns.keys(), bills))
-
-
-def publish_plan(town_id: UUID, plan: ImportPlan, form: BillImportForm) -> None:
-    insert_bills(town_id, plan.new_charges, form)
-    if plan.corrections:
-        changes = [{"id": bill.id, "amount": charge.amount} for charge, bill in plan.corrections]
-        db.session.execute(update(Bill), changes)
-    announce_import(town_id, plan, form.due_date)
+    announce_import(actor.town_id, plan, charges)
 
 
 def describe_correction(charge: Charge, bill: ExistingBill) -> BillCorrection:
@@ -196,12 +175,12 @@ def describe_correction(charge: Charge, bill: ExistingBill) -> BillCorrection:
 def import_bills(actor: Actor, form: BillImportForm) -> BillImportResponse:
     table = read_form_table(actor, form, BILL_FORMAT)
     if not form.dry_run:
-        lock_bills(actor.town_id)
+        lock_ledger(actor.town_id)
     charges, problems = read_charges(actor.town_id, table)
     plan = plan_import(charges, load_existing_bills(actor, form.period))
     if not form.dry_run:
         accept_import(actor, table, problems)
-        publish_plan(actor.town_id, plan, form)
+        publish_plan(actor, plan, form)
     return BillImportResponse(
         **build_preview_fields(form, table, problems + plan.notices),
         total_amount=sum(charge.amount for charge in charges),

@@ -12,8 +12,8 @@ from sadyba.core.text.formatting import format_money
 from sadyba.core.text.normalization import normalize_code, normalize_search_text
 from sadyba.features.bill_imports.headings import build_label, recognize_utility
 from sadyba.features.bill_imports.layout import BillColumn, Layout
-from sadyba.features.bills.announcements import get_charge_name
-from sadyba.features.bills.models import Utility
+from sadyba.features.ledger.announcements import get_charge_name
+from sadyba.features.ledger.models import Utility
 from sadyba.features.towns.house_numbers import normalize_house_number
 from sadyba.features.towns.models import House
 from sadyba.spreadsheets import amounts

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from sadyba.core.schemas import Day, Schema
 from sadyba.core.time.months import Period
-from sadyba.features.bills.models import Utility
+from sadyba.features.ledger.models import Utility
 from sadyba.spreadsheets.previews import ImportColumn, ImportForm, ImportPreview
 
 

@@ -1,34 +1,29 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, select
+from sqlalchemy import and_, case, func, select, union
 
 from sadyba.core.access import Actor
 from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import (
     AnySelect,
-    build_household_scope,
     build_json_array,
     fetch_one,
 )
 from sadyba.features.accounts.models import User
-from sadyba.features.bills.models import Bill, Payment, PaymentItem
-from sadyba.features.bills.payment_queries import select_payment_records
 from sadyba.features.bills.schemas import BillDetailResponse, BillListQuery, BillResponse
-from sadyba.features.bills.status import (
+from sadyba.features.ledger.models import Allocation, Bill, Payment, PaymentItem
+from sadyba.features.ledger.queries import build_bill_scope
+from sadyba.features.ledger.status import (
     IS_OPEN,
     IS_VOID,
     match_bill_status,
     match_pending_bills,
     select_bill_status,
 )
+from sadyba.features.payments.queries import select_payment_records
 from sadyba.features.towns.models import House
 
 MAX_LISTED_PAYMENTS = 20
-
-
-def build_bill_scope(actor: Actor) -> ColumnElement[bool]:
-    scope = build_household_scope(Bill, actor)
-    return scope if actor.is_manager else and_(scope, ~IS_VOID)
 
 
 def select_bills(actor: Actor) -> AnySelect:
@@ -41,8 +36,10 @@ def select_bills(actor: Actor) -> AnySelect:
             Bill.label,
             Bill.period,
             Bill.amount,
+            Bill.paid_amount,
             Bill.due_date,
             select_bill_status(actor.today).label("status"),
+            and_(IS_OPEN, Bill.due_date < actor.today).label("is_past_due"),
             Bill.paid_at,
             Bill.payment_id,
             case((match_pending_bills(), Bill.pending_until)).label("pending_until"),
@@ -60,6 +57,8 @@ def list_bills(actor: Actor, query: BillListQuery) -> Page[BillResponse]:
         statement = statement.where(IS_OPEN)
     if query.house_id:
         statement = statement.where(Bill.house_id == query.house_id)
+    if query.household_id:
+        statement = statement.where(Bill.household_id == query.household_id)
     sort_keys: SortKeys = [Bill.house_sort_key, Bill.created_at, Bill.id]
     if query.period:
         statement = statement.where(Bill.period == query.period)
@@ -68,10 +67,16 @@ def list_bills(actor: Actor, query: BillListQuery) -> Page[BillResponse]:
 
 
 def get_bill(actor: Actor, bill_id: UUID) -> BillDetailResponse:
+    pays_bill = Allocation.debit_id == bill_id
+    payment_ids = union(
+        select(PaymentItem.payment_id).where(PaymentItem.bill_id == bill_id),
+        select(Allocation.credit_id).where(pays_bill).correlate(None),
+    )
     payments = (
         select_payment_records(actor)
-        .join(PaymentItem, PaymentItem.payment_id == Payment.id)
-        .where(PaymentItem.bill_id == bill_id)
+        .add_columns(func.coalesce(Allocation.amount, 0).label("applied_amount"))
+        .outerjoin(Allocation, and_(Allocation.credit_id == Payment.id, pays_bill))
+        .where(Payment.id.in_(payment_ids))
         .order_by(Payment.created_at.desc())
         .limit(MAX_LISTED_PAYMENTS)
     )
@@ -79,6 +84,8 @@ def get_bill(actor: Actor, bill_id: UUID) -> BillDetailResponse:
         select_bills(actor)
         .add_columns(
             House.account_number,
+            Bill.calculation,
+            Bill.order_id,
             Bill.voided_at,
             User.display_name.label("voided_by_name"),
             build_json_array(payments).label("payments"),

@@ -7,14 +7,16 @@ from pydantic import Field
 from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Day, Kopecks, OptionalName, Schema
 from sadyba.core.time.months import Period
-from sadyba.features.bills.models import Utility
-from sadyba.features.bills.payment_schemas import PaymentRecord
-from sadyba.features.bills.status import BillStatus
 from sadyba.features.bills.summary import BillSummary
+from sadyba.features.ledger.models import Utility
+from sadyba.features.ledger.schemas import CalculationTerm, CheckoutSummary
+from sadyba.features.ledger.status import BillStatus
+from sadyba.features.payments.schemas import PaymentRecord
 
 
 class BillListQuery(PageQuery):
     house_id: UUID | None = None
+    household_id: Annotated[UUID | None, Field(description="One account of the house.")] = None
     period: Period | None = None
     status: BillStatus | None = None
     is_open: Annotated[bool, Field(description="Only unpaid, overdue and pending bills.")] = False
@@ -45,19 +47,27 @@ class BillResponse(Schema):
     label: str | None
     period: str
     amount: int
+    paid_amount: int
     due_date: date
     status: BillStatus
+    is_past_due: Annotated[bool, Field(description="Overdue, or pending after its due date.")]
     paid_at: datetime | None
-    payment_id: Annotated[UUID | None, Field(description="The payment that paid the bill.")]
+    payment_id: Annotated[UUID | None, Field(description="The last payment of a paid bill.")]
     pending_until: datetime | None
     created_at: datetime
 
 
+class BillPayment(PaymentRecord):
+    applied_amount: Annotated[int, Field(description="The part that pays this bill.")]
+
+
 class BillDetailResponse(BillResponse):
+    calculation: list[CalculationTerm] | None
+    order_id: UUID | None
     account_number: str | None
     voided_at: datetime | None
     voided_by_name: str | None
-    payments: Annotated[list[PaymentRecord], Field(description="The latest 20, newest first.")]
+    payments: Annotated[list[BillPayment], Field(description="The latest 20, newest first.")]
 
 
 class MonthAmount(Schema):
@@ -66,6 +76,13 @@ class MonthAmount(Schema):
 
 
 class BillOverviewResponse(BillSummary):
+    balance: Annotated[int, Field(description="Positive means that the household owes.")]
+    debt: Annotated[int, Field(description="The part that is past due.")]
+    adjustment_amount: Annotated[
+        int,
+        Field(description="The part of `dueAmount` that is not a bill, such as an opening debt."),
+    ]
+    pending_payments: list[CheckoutSummary]
     due_bill_ids: Annotated[
         list[UUID], Field(description="The bills behind `dueAmount`, as many as one payment takes.")
     ]
@@ -88,12 +105,3 @@ class BillTotalsResponse(Schema):
     pending_amount: int
     overdue_amount: int
     review_count: Annotated[int, Field(description="Payments to review, of any period.")]
-
-
-class DebtorResponse(Schema):
-    house_id: UUID
-    house_number: str
-    debt: Annotated[int, Field(description="All open bills, overdue or not.")]
-    overdue_amount: int
-    overdue_count: int
-    oldest_due_date: date

@@ -16,11 +16,7 @@ from sadyba.core.db.queries import (
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.alarms.summary import select_alarm_summary
-from sadyba.features.bills.models import Bill
-from sadyba.features.bills.summary import (
-    select_bill_summary,
-    select_payment_review_count,
-)
+from sadyba.features.bills.summary import select_bill_summary
 from sadyba.features.bookings.models import Facility
 from sadyba.features.cameras.models import Camera
 from sadyba.features.events.summary import select_next_event_summary
@@ -30,12 +26,14 @@ from sadyba.features.home.schemas import (
     SecurityOverviewResponse,
     ServicesOverviewResponse,
 )
+from sadyba.features.ledger.models import Bill
 from sadyba.features.moderation.summary import select_open_report_count
 from sadyba.features.notifications.queries import (
     select_unread_notification_count,
 )
 from sadyba.features.outages.summary import select_outage_summary
 from sadyba.features.passes.summary import select_pass_summary
+from sadyba.features.payments.summary import select_payment_review_count
 from sadyba.features.polls.summary import select_pending_poll_count
 from sadyba.features.posts.summary import select_unread_post_count
 from sadyba.features.service_orders.models import ServiceItem

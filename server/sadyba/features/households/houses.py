@@ -16,7 +16,6 @@ from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.invites import build_invite
 from sadyba.features.accounts.models import Invite
 from sadyba.features.alarms.models import AlarmState
-from sadyba.features.bills.operations import lock_bills
 from sadyba.features.households import house_audit
 from sadyba.features.households.members import revoke_invites
 from sadyba.features.households.queries import (
@@ -27,6 +26,8 @@ from sadyba.features.households.queries import (
     select_has_owner_invite,
 )
 from sadyba.features.households.schemas import HouseCreate, HouseUpdate
+from sadyba.features.households.vacancies import start_new_households
+from sadyba.features.ledger.locks import lock_ledger
 from sadyba.features.passes.operations import mark_house_passes_changed
 from sadyba.features.towns.house_numbers import build_address_keys
 from sadyba.features.towns.models import House
@@ -35,7 +36,7 @@ from sadyba.features.towns.operations import load_house
 
 def lock_house_list(town_id: UUID) -> None:
     """Serialize the changes that depend on the town's other houses, also with its billing."""
-    lock_bills(town_id)
+    lock_ledger(town_id)
     acquire_lock(f"houses:{town_id}")
 
 
@@ -169,6 +170,7 @@ def delete_house(actor: Actor, house_id: UUID) -> None:
 def invite_owners(actor: Actor) -> None:
     """Issue an owner invite for each house that has neither an owner nor an active one."""
     lock_house_list(actor.town_id)
+    start_new_households(actor, IS_ACTIVE)
     statement = (
         select(House)
         .where(House.town_id == actor.town_id, IS_ACTIVE, ~HAS_OWNER, ~select_has_owner_invite())

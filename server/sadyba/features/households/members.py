@@ -1,6 +1,6 @@
 """Ends memberships, changes a house's owner and transfers a house."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, delete, select, update
@@ -10,6 +10,7 @@ from sadyba.core.db.database import db
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import ConflictError
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.authentication import build_refusal, require_actor
 from sadyba.features.accounts.events import publish_member_change
 from sadyba.features.accounts.invites import revoke_invites
@@ -28,9 +29,11 @@ from sadyba.features.accounts.models import (
     User,
 )
 from sadyba.features.accounts.queries import IS_MEMBER
-from sadyba.features.bills.operations import lock_bills, transfer_unpaid_bills
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
 from sadyba.features.households.queries import build_member_scope
+from sadyba.features.households.schemas import HouseTransfer
+from sadyba.features.ledger.closing import close_account
+from sadyba.features.ledger.locks import lock_ledger
 from sadyba.features.towns.models import House, Town
 from sadyba.features.towns.operations import load_house
 
@@ -49,7 +52,7 @@ def lock_memberships(actor: Actor) -> Actor:
 def lock_departure(town_id: UUID, condition: ColumnElement[bool]) -> None:
     """Lock the accounts of the members who match `condition`, then the ledger. Houses follow."""
     lock_accounts(match_member_accounts(condition))
-    lock_bills(town_id)
+    lock_ledger(town_id)
 
 
 def load_member(actor: Actor, user_id: UUID) -> User:
@@ -84,11 +87,10 @@ def check_departure(member: User, reason: EndReason) -> None:
         raise ConflictError("owner_has_members", message)
 
 
-def replace_household(house: House) -> None:
-    """Hide the vacated house's records, except its unpaid bills, from whoever joins next."""
+def vacate_house(house: House) -> None:
+    """Keep the household and its balance until the next invite says who comes; see vacancies.py."""
     revoke_invites(Invite.house_id == house.id)
-    house.household_id = uuid4()
-    transfer_unpaid_bills(house)
+    house.vacated_at = get_now()
 
 
 def end_membership(member: User, reason: EndReason) -> None:
@@ -98,7 +100,7 @@ def end_membership(member: User, reason: EndReason) -> None:
     check_departure(member, reason)
     end_memberships([member.id], reason)
     if house and not list_member_ids(User.house_id == house.id):
-        replace_household(house)
+        vacate_house(house)
     publish_member_change(member.town_id, house.household_id if house else None)
 
 
@@ -132,14 +134,15 @@ def assign_owner(actor: Actor, user_id: UUID) -> None:
     publish_member_change(actor.town_id, house.household_id)
 
 
-def transfer_house(actor: Actor, house_id: UUID) -> None:
+def transfer_house(actor: Actor, house_id: UUID, fields: HouseTransfer) -> None:
     """Remove the whole household and start a new one, which sees none of its records."""
     actor = lock_memberships(actor)
     house = load_house(actor, house_id)
     lock_departure(house.town_id, User.house_id == house.id)
     house = load_house(actor, house.id, lock=True)
+    close_account(actor, house, fields.balance_holder)
     end_memberships(list_member_ids(User.house_id == house.id), EndReason.HOUSE_SOLD)
-    replace_household(house)
+    revoke_invites(Invite.house_id == house.id)
     publish_member_change(actor.town_id, house.household_id)
 
 

@@ -25,7 +25,6 @@ from sadyba.core.text.normalization import normalize_search_text
 from sadyba.features.accounts.models import Invite, InviteStatus, User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.alarms.models import AlarmState
-from sadyba.features.bills.summary import select_house_debt
 from sadyba.features.households.schemas import (
     HouseDetailResponse,
     HouseListQuery,
@@ -34,6 +33,7 @@ from sadyba.features.households.schemas import (
     MemberListQuery,
     MemberResponse,
 )
+from sadyba.features.ledger.balances import select_balance, select_debt
 from sadyba.features.service_requests.models import ServiceRequest
 from sadyba.features.towns.house_numbers import list_address_words, normalize_house_number
 from sadyba.features.towns.models import House
@@ -43,6 +43,15 @@ IS_HOUSE_MEMBER = and_(User.house_id == House.id, IS_MEMBER)
 IS_HOUSE_OWNER = and_(IS_HOUSE_MEMBER, User.role == Role.OWNER)
 HAS_OWNER = select(User.id).where(IS_HOUSE_OWNER).correlate(House).exists()
 MEMBER_COUNT = select(func.count(User.id)).where(IS_HOUSE_MEMBER).correlate(House).scalar_subquery()
+IS_LEFT_EMPTY = and_(House.vacated_at.is_not(None), MEMBER_COUNT == 0)
+
+
+def match_vacated_houses() -> ColumnElement[bool]:
+    """Match the houses whose members have all left, and to which nobody is invited yet."""
+    invites = select(Invite.id).where(
+        Invite.house_id == House.id, Invite.status == InviteStatus.ACTIVE
+    )
+    return and_(IS_LEFT_EMPTY, ~invites.correlate(House).exists())
 
 
 def match_owner_invites() -> ColumnElement[bool]:
@@ -147,8 +156,10 @@ def get_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
     statement = select_houses(actor).where(House.id == house_id)
     if actor.role is not Role.GUARD:
         statement = statement.add_columns(
-            select_house_debt(actor, house_id).label("debt_amount"),
-            select_house_debt(actor, house_id, overdue_only=True).label("overdue_amount"),
+            select_balance(House.household_id).label("balance"),
+            select_debt(House.household_id, actor.today).label("debt_amount"),
+            select_debt(House.household_id, actor.today).label("overdue_amount"),
+            match_vacated_houses().label("is_vacated"),
         )
     if actor.role in COMMUNITY:
         open_request_count = select_count(

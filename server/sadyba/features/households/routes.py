@@ -3,7 +3,9 @@ from uuid import UUID
 from sadyba.core.access import ALL_ROLES, GUARDS, HOUSEHOLD, MANAGERS, OFFICE, OWNERS, Actor
 from sadyba.core.db.pagination import Page
 from sadyba.core.http.router import Router
-from sadyba.features.households import house_import, houses, members, queries
+from sadyba.features.accounts.queries import get_invite
+from sadyba.features.accounts.schemas import InviteResponse
+from sadyba.features.households import house_import, houses, members, queries, vacancies
 from sadyba.features.households.schemas import (
     HouseCreate,
     HouseDetailResponse,
@@ -11,7 +13,9 @@ from sadyba.features.households.schemas import (
     HouseImportResponse,
     HouseListQuery,
     HouseResponse,
+    HouseTransfer,
     HouseUpdate,
+    InviteCreate,
     InviteSheetResponse,
     MemberListQuery,
     MemberResponse,
@@ -78,10 +82,18 @@ def restore_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
 
 
 @routes.post("/houses/<uuid:house_id>/transfer", access=MANAGERS, scope=load_house)
-def transfer_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
-    """Removes the whole household after a sale. The next one sees none of its records."""
-    members.transfer_house(actor, house_id)
+def transfer_house(actor: Actor, house_id: UUID, json: HouseTransfer) -> HouseDetailResponse:
+    """Removes the whole household after a sale. The next one sees none of its records.
+
+    Answers 409 `balance_not_settled` if the balance is not zero and `balanceHolder` is missing.
+    """
+    members.transfer_house(actor, house_id, json)
     return queries.get_house(actor, house_id)
+
+
+@routes.post("/invites", access=OWNERS | MANAGERS, status=201)
+def create_invite(actor: Actor, json: InviteCreate) -> InviteResponse:
+    return get_invite(actor, vacancies.create_invite(actor, json))
 
 
 @routes.get("/members", access=ALL_ROLES)

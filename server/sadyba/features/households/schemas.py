@@ -20,6 +20,8 @@ from sadyba.core.schemas import (
     build_value_error,
     limit_text,
 )
+from sadyba.features.accounts.schemas import InviteFields
+from sadyba.features.ledger.schemas import BalanceHolder
 from sadyba.features.towns.house_numbers import normalize_house_number, normalize_street
 from sadyba.spreadsheets.previews import ImportColumn, ImportForm, ImportPreview
 
@@ -116,10 +118,30 @@ class HouseResponse(Schema):
 
 
 class HouseDetailResponse(HouseResponse):
-    debt_amount: Annotated[int | None, Field(description="All bills not yet paid.")] = None
-    overdue_amount: int | None = None
+    balance: Annotated[int | None, Field(description="Positive means that it owes.")] = None
+    debt_amount: Annotated[int | None, Field(description="What is past due.")] = None
+    overdue_amount: Annotated[int | None, Field(description="The same as `debtAmount`.")] = None
+    is_vacated: Annotated[
+        bool, Field(description="The next invite should say `isSameHousehold`.")
+    ] = False
     open_request_count: int | None = None
     is_deletable: Annotated[bool | None, Field(description="The house has no history.")] = None
+
+
+class HouseTransfer(Schema):
+    balance_holder: Annotated[
+        BalanceHolder | None, Field(description="Required unless the balance is zero.")
+    ] = None
+
+
+class InviteCreate(InviteFields, HouseTransfer):
+    is_same_household: Annotated[
+        bool | None,
+        Field(
+            description="For a house whose members have all left. True keeps their records, and "
+            "false is a sale. Without it a new household starts, which takes over the balance."
+        ),
+    ] = None
 
 
 class HouseColumnMeaning(StrEnum):

@@ -31,6 +31,8 @@ class Town(Record):
     office_phone: Mapped[str | None]
     guard_phone: Mapped[str | None]
     payment_url_template: Mapped[str | None]
+    # When a bank statement was last imported.
+    statement_imported_at: Mapped[datetime | None]
     hub_gateway_url: Mapped[str | None]
     camera_gateway_url: Mapped[str | None]
     security_company_url: Mapped[str | None]
@@ -68,6 +70,8 @@ class House(TownRecord):
     alarm_hub_id: Mapped[str | None]
     # Identifies the family that lives here now; see HouseholdRecord.
     household_id: Mapped[UUID] = mapped_column(default=uuid4)
+    # When that family last left the house without members.
+    vacated_at: Mapped[datetime | None]
 
     @validates("number")
     def derive_number_keys(self, _key: str, number: str) -> str:

@@ -3,7 +3,7 @@
 import pytest
 
 from sadyba.core.db.database import db
-from sadyba.features.bills.models import Bill
+from sadyba.features.ledger.models import Bill
 from tests.features.bill_imports.factories import import_file, preview_file
 from tests.features.bills.factories import enable_payments, record_payment, start_payment
 from tests.features.notifications.factories import list_notification_titles

@@ -4,13 +4,8 @@ from uuid import uuid4
 from factory import LazyAttribute, Sequence
 
 from sadyba.core.db.database import db
-from sadyba.features.bills.models import (
-    Bill,
-    PaymentConfirmation,
-    PaymentEventType,
-    ReviewReason,
-    Utility,
-)
+from sadyba.features.ledger.models import Bill, Utility
+from sadyba.features.payments.models import PaymentConfirmation, PaymentEventType, ReviewReason
 from tests.support.factories import HouseholdRecordFactory, RecordFactory
 from tests.support.webhooks import post_webhook
 
@@ -83,3 +78,28 @@ def report_payment(town, payment, outcome="succeeded", *, webhook_id=None, times
         webhook_id=webhook_id or str(uuid4()),
         timestamp=timestamp,
     )
+
+
+def pay_house(manager, house, amount, **fields):
+    body = {"houseId": str(house.id), "amount": amount, "method": "bank", **fields}
+    return manager.post("/payments/manual", body)
+
+
+def issue_bill(manager, house, amount=358_10, **fields):
+    defaults = {"utility": "gas", "period": "2027-04", "dueDate": "2099-05-20"}
+    return manager.post(
+        "/bills", {"houseId": str(house.id), "amount": amount, **defaults, **fields}
+    )
+
+
+def add_adjustment(manager, house, reason, amount, **fields):
+    body = {"houseId": str(house.id), "reason": reason, "amount": amount, **fields}
+    return manager.post("/adjustments", body)
+
+
+def get_statement(client, house, **query):
+    return client.get(f"/houses/{house.id}/statement", query_string=query).json
+
+
+def get_house_balance(client, house, **query):
+    return get_statement(client, house, **query)["closingBalance"]

@@ -9,6 +9,8 @@ from sadyba.core.time.clock import get_now
 from tests.features.bill_imports.factories import import_file
 from tests.features.bills.factories import (
     BillFactory,
+    add_adjustment,
+    pay_house,
     record_payment,
     report_payment,
     start_payment,
@@ -60,6 +62,21 @@ def test_confirmed_payment_is_collected(manager, town, payment):
     assert get_total(manager, "collectedAmount") == 500
 
 
+def test_partial_payment_is_collected(manager, house, bill):
+    pay_house(manager, house, 200)
+
+    assert (get_total(manager, "collectedAmount"), get_total(manager, "overdueAmount")) == (
+        200,
+        300,
+    )
+
+
+def test_write_off_is_not_collected(manager, house, bill):
+    add_adjustment(manager, house, "write_off", -500)
+
+    assert (get_total(manager, "collectedAmount"), get_total(manager, "overdueAmount")) == (0, 0)
+
+
 def test_undone_payment_is_not_collected(manager, bill):
     payment = record_payment(manager, bill).json
 
@@ -68,10 +85,10 @@ def test_undone_payment_is_not_collected(manager, bill):
     assert get_total(manager, "collectedAmount") == 0
 
 
-def test_pending_bill_is_not_overdue(manager, owner, bill):
+def test_pending_bill_is_still_overdue(manager, owner, bill):
     start_payment(owner, bill)
 
-    assert (get_total(manager, "pendingAmount"), get_total(manager, "overdueAmount")) == (500, 0)
+    assert (get_total(manager, "pendingAmount"), get_total(manager, "overdueAmount")) == (500, 500)
 
 
 def test_expired_payment_makes_the_bill_overdue_without_a_write(manager, payment, time_machine):

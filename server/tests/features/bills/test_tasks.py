@@ -3,7 +3,8 @@ from datetime import date, datetime, timedelta
 import pytest
 
 from sadyba.core.time.clock import get_now
-from sadyba.features.bills.tasks import release_unconfirmed_bills, send_due_reminders
+from sadyba.features.bills.tasks import send_due_reminders
+from sadyba.features.payments.tasks import expire_checkouts
 from tests.features.bills.factories import (
     BillFactory,
     record_payment,
@@ -75,14 +76,14 @@ def test_moved_due_date_gets_its_own_reminder(due_bill, owner, manager):
 def test_unconfirmed_payment_is_announced_once(owner, time_machine):
     time_machine.move_to(get_now() + timedelta(hours=48))
 
-    run_periodic_task(release_unconfirmed_bills)
-    run_periodic_task(release_unconfirmed_bills)
+    run_periodic_task(expire_checkouts)
+    run_periodic_task(expire_checkouts)
 
     assert list_notification_titles(owner) == ["Payment not confirmed"]
 
 
 @pytest.mark.usefixtures("payment")
 def test_recent_payment_is_not_released(owner):
-    run_periodic_task(release_unconfirmed_bills)
+    run_periodic_task(expire_checkouts)
 
     assert list_notification_titles(owner) == []

@@ -26,7 +26,7 @@ def test_detail_sums_the_bills_that_are_not_paid(house, manager):
 
     detail = manager.get(f"/houses/{house.id}").json
 
-    assert (detail["debtAmount"], detail["overdueAmount"]) == (120, 20)
+    assert (detail["balance"], detail["debtAmount"], detail["overdueAmount"]) == (120, 20, 20)
 
 
 def test_detail_counts_the_open_requests_of_the_house(house, owner, neighbour, manager):

@@ -76,14 +76,6 @@ def test_manager_keeps_the_history(path, household_records, house, manager):
     assert len(manager.list_items(path)) == 1
 
 
-def test_unpaid_bill_stays_with_the_house(house, owner, manager):
-    bill = BillFactory(house=house)
-
-    buyer = sell_house(manager, house)
-
-    assert [item["id"] for item in buyer.list_items("/bills")] == [str(bill.id)]
-
-
 def test_house_vote_stands_but_is_hidden_from_the_next_owner(house, owner, manager):
     poll = create_poll(manager, perHouse=True)
     cast_vote(owner, poll)

@@ -1,30 +1,51 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
 from sadyba.core.db.pagination import PageQuery
-from sadyba.core.schemas import CreateSchema, LenientInstant, OptionalName, Schema, limit_text
-from sadyba.features.bills.models import (
-    PaymentEventType,
-    PaymentMethod,
-    PaymentStatus,
-    ReviewReason,
-    Utility,
+from sadyba.core.schemas import (
+    CreateSchema,
+    Day,
+    Kopecks,
+    LenientInstant,
+    OptionalName,
+    Schema,
+    limit_text,
 )
+from sadyba.features.ledger.models import PaymentMethod, PaymentStatus, Utility
+from sadyba.features.ledger.schemas import AccountQuery
+from sadyba.features.payments.models import PaymentEventType, ReviewReason
 
 MAX_BILLS_PER_PAYMENT = 500
 
 ExternalText = Annotated[str, limit_text(500, min_length=0)]
 
 
-class PaymentCreate(CreateSchema):
-    bill_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_BILLS_PER_PAYMENT)]
+class PaymentFields(CreateSchema):
+    bill_ids: Annotated[
+        list[UUID],
+        Field(
+            max_length=MAX_BILLS_PER_PAYMENT,
+            description="Paid first; the rest goes to the oldest debt.",
+        ),
+    ] = Field(default_factory=list)
+    amount: Annotated[
+        Kopecks | None, Field(description="By default, what is left to pay on `billIds`.")
+    ] = None
 
 
-class ManualPaymentCreate(PaymentCreate):
+class PaymentCreate(PaymentFields):
+    is_confirmed: Annotated[
+        bool, Field(description="Start it although an earlier attempt awaits its confirmation.")
+    ] = False
+
+
+class ManualPaymentCreate(PaymentFields, AccountQuery):
+    house_id: Annotated[UUID | None, Field(description="Required without `billIds`.")] = None
     method: Literal[PaymentMethod.CASH, PaymentMethod.BANK]
+    paid_on: Annotated[Day | None, Field(description="By default, today.")] = None
     note: OptionalName = None
 
 
@@ -41,6 +62,7 @@ class PaymentRecord(Schema):
     note: str | None
     created_by_name: str
     created_at: datetime
+    paid_on: date | None
     paid_at: datetime | None
     undone_by_name: str | None
     undone_at: datetime | None
@@ -57,7 +79,11 @@ class PaymentBill(Schema):
 class PaymentResponse(PaymentRecord):
     house_id: UUID
     house_number: str
-    bills: list[PaymentBill]
+    bills: Annotated[
+        list[PaymentBill],
+        Field(description="What it paid, or until it succeeds, what the payer chose."),
+    ]
+    credit_amount: Annotated[int, Field(description="The part that waits for the next bill.")]
 
 
 class CheckoutResponse(PaymentResponse):
@@ -68,7 +94,13 @@ class PaymentReviewListQuery(PageQuery):
     is_resolved: bool = False
 
 
+class ReviewCredit(Schema):
+    house_id: UUID
+    amount: Kopecks
+
+
 class PaymentReviewResolution(Schema):
+    credit: Annotated[ReviewCredit | None, Field(description="Also post the money.")] = None
     note: OptionalName = None
 
 

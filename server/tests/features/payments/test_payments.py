@@ -7,7 +7,9 @@ from sadyba.core.time.clock import get_now
 from tests.features.bills.factories import (
     BillFactory,
     get_bill,
+    get_house_balance,
     get_status,
+    pay_house,
     record_payment,
     report_payment,
     start_payment,
@@ -44,8 +46,74 @@ def test_repeated_client_id_returns_the_first_payment(owner, bill):
 
 
 @pytest.mark.usefixtures("payment")
-def test_pending_bill_can_be_paid_again(owner, bill):
-    assert start_payment(owner, bill).status_code == 201
+def test_second_checkout_of_a_bill_returns_409(resident, bill):
+    response = start_payment(resident, bill)
+
+    assert (response.status_code, response.json["code"]) == (409, "payment_pending")
+
+
+@pytest.mark.usefixtures("payment")
+def test_confirmed_second_checkout_is_started(owner, bill):
+    assert start_payment(owner, bill, isConfirmed=True).status_code == 201
+
+
+def test_concurrent_checkouts_start_one(owner, bill):
+    body = {"billIds": [str(bill.id)]}
+
+    responses = run_concurrently([lambda: owner.post("/payments", body)] * 3)
+
+    assert sorted(response.status_code for response in responses) == [201, 409, 409]
+
+
+def test_second_checkout_without_bills_returns_409(owner):
+    start_payment(owner, amount=100)
+
+    assert start_payment(owner, amount=100).json["code"] == "payment_pending"
+
+
+def test_checkout_asks_for_the_rest_of_a_partly_paid_bill(owner, manager, house, bill):
+    pay_house(manager, house, 382_40)
+
+    assert start_payment(owner, bill).json["amount"] == 1000_00
+
+
+def test_pending_bill_is_still_owed(owner, payment):
+    overview = owner.get("/bills/overview").json
+
+    assert (overview["dueAmount"], overview["balance"]) == (1382_40, 1382_40)
+    assert [attempt["id"] for attempt in overview["pendingPayments"]] == [payment["id"]]
+
+
+@pytest.mark.parametrize("role", ["resident", "manager", "accountant"])
+def test_cancelled_checkout_makes_the_bill_unpaid(request, role, owner, bill, payment):
+    response = request.getfixturevalue(role).post(f"/payments/{payment['id']}/cancel")
+
+    assert (response.json["status"], get_status(owner, bill)) == ("cancelled", "unpaid")
+
+
+def test_received_payment_cannot_be_cancelled(town, owner, payment):
+    report_payment(town, payment)
+
+    assert owner.post(f"/payments/{payment['id']}/cancel").json["code"] == "payment_received"
+
+
+def test_manual_payment_keeps_its_day(manager, house):
+    assert pay_house(manager, house, 100, paidOn="2026-03-04").json["paidOn"] == "2026-03-04"
+
+
+def test_manual_payment_on_a_future_day_returns_422(manager, house):
+    assert "paidOn" in pay_house(manager, house, 100, paidOn="2099-01-01").json["fields"]
+
+
+def test_manual_payment_without_bills_or_amount_returns_422(manager, house):
+    assert "amount" in pay_house(manager, house, None).json["fields"]
+
+
+def test_repeated_manual_payment_is_credited_once(manager, house):
+    pay_house(manager, house, 100, clientId="form")
+    pay_house(manager, house, 100, clientId="form")
+
+    assert get_house_balance(manager, house) == -100
 
 
 def test_paid_bill_cannot_be_paid_again(owner, manager, bill):

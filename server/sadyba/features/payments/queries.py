@@ -1,9 +1,10 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, select
 from sqlalchemy.orm import aliased
 
-from sadyba.core.access import Actor
+from sadyba.core.access import OFFICE, Actor
 from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import (
     AnySelect,
@@ -12,26 +13,38 @@ from sadyba.core.db.queries import (
     fetch_one,
 )
 from sadyba.features.accounts.models import User
-from sadyba.features.bills.models import Bill, Payment, PaymentConfirmation, PaymentItem
-from sadyba.features.bills.payment_schemas import (
+from sadyba.features.ledger.balances import IS_RECEIVED
+from sadyba.features.ledger.models import Allocation, Bill, Payment, PaymentItem
+from sadyba.features.ledger.status import select_payment_status
+from sadyba.features.payments.models import PaymentConfirmation
+from sadyba.features.payments.schemas import (
     PaymentListQuery,
     PaymentResponse,
     PaymentReviewListQuery,
     PaymentReviewResponse,
 )
-from sadyba.features.bills.status import IS_OPEN_REVIEW, select_payment_status
 from sadyba.features.towns.models import House
 
 Creator = aliased(User)
 Undoer = aliased(User)
 
-PAYMENT_BILLS = build_json_array(
-    select(Bill.id, Bill.utility, Bill.label, Bill.period, PaymentItem.amount)
-    .join_from(PaymentItem, Bill)
-    .where(PaymentItem.payment_id == Payment.id)
-    .order_by(Bill.period.desc(), Bill.utility)
-    .correlate(Payment)
-).label("bills")
+
+def select_linked_bills(
+    payment_id: SQLColumnExpression[UUID],
+    bill_id: SQLColumnExpression[UUID],
+    amount: SQLColumnExpression[int],
+) -> ColumnElement[Any]:
+    """Select a list of PaymentBill through the table that has these three columns."""
+    return build_json_array(
+        select(Bill.id, Bill.utility, Bill.label, Bill.period, amount)
+        .where(payment_id == Payment.id, bill_id == Bill.id)
+        .order_by(Bill.period.desc(), Bill.utility)
+        .correlate(Payment)
+    )
+
+
+CHOSEN_BILLS = select_linked_bills(PaymentItem.payment_id, PaymentItem.bill_id, PaymentItem.amount)
+PAID_BILLS = select_linked_bills(Allocation.credit_id, Allocation.debit_id, Allocation.amount)
 
 
 def select_payment_records(actor: Actor) -> AnySelect:
@@ -45,20 +58,28 @@ def select_payment_records(actor: Actor) -> AnySelect:
             Payment.note,
             Creator.display_name.label("created_by_name"),
             Payment.created_at,
+            Payment.paid_on,
             Payment.paid_at,
             Undoer.display_name.label("undone_by_name"),
             Payment.undone_at,
         )
         .join_from(Payment, Creator, Creator.id == Payment.created_by)
         .outerjoin(Undoer, Undoer.id == Payment.undone_by)
-        .where(build_household_scope(Payment, actor))
+        .where(build_household_scope(Payment, actor, OFFICE))
     )
 
 
 def select_payments(actor: Actor) -> AnySelect:
     return (
         select_payment_records(actor)
-        .add_columns(Payment.house_id, House.address.label("house_number"), PAYMENT_BILLS)
+        .add_columns(
+            Payment.house_id,
+            House.address.label("house_number"),
+            case((IS_RECEIVED, PAID_BILLS), else_=CHOSEN_BILLS).label("bills"),
+            case((IS_RECEIVED, Payment.amount - Payment.allocated_amount), else_=0).label(
+                "credit_amount"
+            ),
+        )
         .join(House, House.id == Payment.house_id)
     )
 
@@ -87,7 +108,7 @@ def select_reviews(actor: Actor) -> AnySelect:
             Payment.amount.label("expected_amount"),
             Payment.house_id,
             House.address.label("house_number"),
-            PAYMENT_BILLS,
+            CHOSEN_BILLS.label("bills"),
             PaymentConfirmation.created_at,
             User.display_name.label("resolved_by_name"),
             PaymentConfirmation.resolved_at,
@@ -102,7 +123,9 @@ def select_reviews(actor: Actor) -> AnySelect:
 
 def list_reviews(actor: Actor, query: PaymentReviewListQuery) -> Page[PaymentReviewResponse]:
     is_resolved = PaymentConfirmation.resolved_at.is_not(None)
-    statement = select_reviews(actor).where(is_resolved if query.is_resolved else IS_OPEN_REVIEW)
+    statement = select_reviews(actor).where(
+        is_resolved if query.is_resolved else PaymentConfirmation.match_open_reviews()
+    )
     sort_keys: SortKeys = [PaymentConfirmation.created_at, PaymentConfirmation.id]
     return fetch_page(Page[PaymentReviewResponse], statement, sort_keys, query)
 

@@ -3,10 +3,10 @@
 from datetime import date, timedelta
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, and_, case, func, or_
+from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, and_, case, cast, func, or_
 
 from sadyba.core.time.clock import get_now
-from sadyba.features.bills.models import Bill, Payment, PaymentConfirmation, PaymentStatus
+from sadyba.features.ledger.models import Bill, Payment, PaymentStatus
 
 PENDING_DURATION = timedelta(hours=48)
 
@@ -22,17 +22,15 @@ class BillStatus(StrEnum):
 IS_VOID = Bill.voided_at.is_not(None)
 IS_PAID = Bill.paid_at.is_not(None)
 IS_OPEN = and_(Bill.paid_at.is_(None), Bill.voided_at.is_(None))
-IS_OPEN_REVIEW = and_(
-    PaymentConfirmation.review_reason.is_not(None), PaymentConfirmation.resolved_at.is_(None)
-)
+UNPAID_AMOUNT = Bill.amount - Bill.paid_amount
 
 
 def match_pending_bills() -> ColumnElement[bool]:
     return and_(IS_OPEN, Bill.pending_until > get_now())
 
 
-def match_due_bills() -> ColumnElement[bool]:
-    """Match the unpaid and the overdue bills."""
+def match_payable_bills() -> ColumnElement[bool]:
+    """Match the open bills that have no open checkout."""
     return and_(IS_OPEN, or_(Bill.pending_until.is_(None), Bill.pending_until <= get_now()))
 
 
@@ -41,8 +39,8 @@ def match_bill_status(status: BillStatus, today: date) -> ColumnElement[bool]:
         BillStatus.VOID: IS_VOID,
         BillStatus.PAID: IS_PAID,
         BillStatus.PENDING: match_pending_bills(),
-        BillStatus.OVERDUE: and_(match_due_bills(), Bill.due_date < today),
-        BillStatus.UNPAID: and_(match_due_bills(), Bill.due_date >= today),
+        BillStatus.OVERDUE: and_(match_payable_bills(), Bill.due_date < today),
+        BillStatus.UNPAID: and_(match_payable_bills(), Bill.due_date >= today),
     }[status]
 
 
@@ -63,6 +61,14 @@ def select_payment_status() -> ColumnElement[str]:
     return case((is_expired, PaymentStatus.EXPIRED.value), else_=Payment.status)
 
 
-def sum_amounts(condition: ColumnElement[bool]) -> ColumnElement[int]:
-    """Sum the bills that match `condition`, in kopecks."""
-    return func.coalesce(func.sum(Bill.amount).filter(condition), 0)
+def match_open_checkouts() -> ColumnElement[bool]:
+    return and_(
+        Payment.status == PaymentStatus.PENDING, Payment.created_at > get_now() - PENDING_DURATION
+    )
+
+
+def sum_kopecks(
+    amount: SQLColumnExpression[int], *conditions: ColumnElement[bool]
+) -> ColumnElement[int]:
+    """Sum `amount` over the rows that match `conditions`. The sum of no rows is 0."""
+    return cast(func.coalesce(func.sum(amount).filter(*conditions), 0), BigInteger)
