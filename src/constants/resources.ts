@@ -1,6 +1,7 @@
 /** The first element of every query key. Writes and socket events invalidate by it. */
 export type Resource =
   | 'alarm'
+  | 'audit'
   | 'bills'
   | 'bookings'
   | 'cameras'
@@ -59,7 +60,7 @@ export interface EventRule {
 export const EVENT_RULES: Record<string, EventRule> = {
   'alarm:state': { priority: 'immediate', related: ['alarm', 'incidents', 'home'] },
   'attendance:changed': { priority: 'town', counters: ['events', 'home'] },
-  'bill:status': { priority: 'town', related: ['bills', 'houses', 'home'] },
+  'bill:status': { priority: 'town', related: ['bills', 'houses', 'home', 'audit'] },
   'booking:changed': { priority: 'town', records: ['bookings'] },
   'borrow:changed': { priority: 'town', related: ['sharing', 'home'] },
   'camera:changed': { priority: 'town', records: ['cameras'], related: ['home'] },
@@ -76,11 +77,11 @@ export const EVENT_RULES: Record<string, EventRule> = {
   },
   'event:changed': { priority: 'town', records: ['events'], related: ['home'] },
   'faq:changed': { priority: 'town', related: ['faq'] },
-  'house:changed': { priority: 'town', related: ['houses', 'profile', 'passes', 'home'] },
+  'house:changed': { priority: 'town', related: ['houses', 'profile', 'passes', 'home', 'audit'] },
   'incident:changed': { priority: 'immediate', records: ['incidents'], related: ['alarm', 'home'] },
   'member:changed': {
     priority: 'direct',
-    related: ['members', 'invites', 'houses', 'profile', 'home'],
+    related: ['members', 'invites', 'houses', 'profile', 'home', 'audit'],
   },
   'message:new': { priority: 'immediate', records: ['messages'] },
   'meter:changed': { priority: 'direct', records: ['meters'] },
@@ -95,7 +96,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'report:changed': { priority: 'direct', related: ['moderation', 'home'] },
   'request:status': { priority: 'direct', records: ['requests'], related: ['home'] },
   'service:changed': { priority: 'town', records: ['serviceItems'], related: ['home'] },
-  'town:changed': { priority: 'town', related: ['town', 'profile', 'home'] },
+  'town:changed': { priority: 'town', related: ['town', 'profile', 'home', 'audit'] },
 };
 
 /** Refetched without delay whenever events may have been missed. */

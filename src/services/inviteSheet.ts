@@ -8,7 +8,9 @@ import { buildInviteLink, formatInviteCode } from '@/utils/inviteCodes';
 
 const SLIPS_PER_PAGE = 8;
 const PAGES_PER_BATCH = 20;
-const LONG_HOUSE_NUMBER_LENGTH = 10;
+// The longest addresses that fit on one line, and on two lines in the medium size.
+const MAX_SHORT_ADDRESS_LENGTH = 16;
+const MAX_MEDIUM_ADDRESS_LENGTH = 45;
 // A fixed mask skips scoring all eight masks, which is most of the encoding time.
 const QR_OPTIONS = { type: 'svg', margin: 0, maskPattern: 2 } as const;
 
@@ -22,6 +24,7 @@ const STYLES = `
   article { display: flex; flex-direction: column; justify-content: space-between; width: 50%;
     height: 64mm; padding: 5mm; border: 0.2mm dashed ${muted}; overflow-wrap: anywhere; }
   h1 { font-size: 17pt; line-height: 1.15; }
+  h1.medium { font-size: 12pt; }
   h1.long { font-size: 9pt; }
   svg { flex: none; width: 23mm; height: 23mm; margin-right: 5mm; }
   .town { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; font-weight: 600;
@@ -33,6 +36,13 @@ const STYLES = `
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function getTitleClass({ length }: string): string {
+  if (length <= MAX_SHORT_ADDRESS_LENGTH) {
+    return '';
+  }
+  return length <= MAX_MEDIUM_ADDRESS_LENGTH ? 'medium' : 'long';
 }
 
 function yieldToEventLoop(): Promise<void> {
@@ -51,7 +61,7 @@ export async function buildInviteSheetHtml(
 
   async function buildSlip({ houseNumber, code, expiresAt }: OwnerInviteResponse): Promise<string> {
     const title = t('common.house', { number: houseNumber });
-    const titleClass = houseNumber.length > LONG_HOUSE_NUMBER_LENGTH ? 'long' : '';
+    const titleClass = getTitleClass(houseNumber);
     const expiry = t('households.invites.validUntil', { date: calendar.formatDate(expiresAt) });
     return `<article>
       <header><p class="town">${townName}</p><h1 class="${titleClass}">${escapeHtml(title)}</h1></header>

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import {
   createCameraBodyStreamNameRegExp,
+  createHouseBodyPlotAreaRegExpOne,
   updateProfileBodyPhoneRegExpOne,
 } from '@/http/generated/validation';
 
@@ -12,7 +13,8 @@ import { i18n } from './i18n';
 export type FormSchema = z.ZodObject;
 
 /** The message of each pattern that typed text can violate. Pickers cannot violate theirs. */
-const PATTERN_MESSAGE_KEYS = new Map<string, 'phone' | 'streamName'>([
+const PATTERN_MESSAGE_KEYS = new Map<string, 'notNumber' | 'phone' | 'streamName'>([
+  [String(createHouseBodyPlotAreaRegExpOne), 'notNumber'],
   [String(updateProfileBodyPhoneRegExpOne), 'phone'],
   [String(createCameraBodyStreamNameRegExp), 'streamName'],
 ]);

@@ -28,7 +28,7 @@ export function HouseField<Values extends FieldValues>({
     <Field label={label} hint={hint} error={error?.message}>
       <SelectBox
         label={label}
-        text={house && t('common.house', { number: house.number })}
+        text={house && t('common.house', { number: house.address })}
         hasError={!!error}
         onPress={() => setIsOpen(true)}
       />

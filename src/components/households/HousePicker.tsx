@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/states/EmptyState';
 import { QueryView } from '@/components/ui/states/QueryView';
 import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { useHouses } from '@/hooks/households/useHouses';
-import { useIsManager } from '@/hooks/useSession';
+import { useUser } from '@/hooks/useSession';
 import type { HouseResponse } from '@/http/generated/api.schemas';
 
 interface HousePickerProps {
@@ -23,7 +23,7 @@ interface HousePickerProps {
 /** Holds the search text inside the sheet's portal, so that typing renders in one pass. */
 export function HousePicker({ selectedId, onSelect }: HousePickerProps) {
   const { t } = useTranslation();
-  const isManager = useIsManager();
+  const isGuard = useUser().role === 'guard';
   const { height } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const query = useHouses(search);
@@ -45,7 +45,7 @@ export function HousePicker({ selectedId, onSelect }: HousePickerProps) {
   return (
     <>
       <SearchInput
-        label={t(isManager ? 'households.houses.search' : 'households.houses.searchByNumber')}
+        label={t(isGuard ? 'households.houses.searchByNumber' : 'households.houses.search')}
         value={search}
         onChange={setSearch}
       />
@@ -61,8 +61,8 @@ export function HousePicker({ selectedId, onSelect }: HousePickerProps) {
                   <Row
                     key={house.id}
                     icon={House}
-                    title={t('common.house', { number: house.number })}
-                    meta={house.ownerName}
+                    title={t('common.house', { number: house.address })}
+                    meta={house.ownerName ?? house.contactName}
                     isSelected={house.id === selectedId}
                     onPress={() => onSelect(house)}
                   />

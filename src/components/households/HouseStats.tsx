@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatCard } from '@/components/ui/content/StatCard';
+import { useIsManager } from '@/hooks/useSession';
 import type { HouseDetailResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
 
@@ -13,6 +14,7 @@ const MISSING_VALUE = '—';
 
 export function HouseStats({ house }: { house: HouseDetailResponse }) {
   const { t } = useTranslation();
+  const isManager = useIsManager();
   const { id, debtAmount, overdueAmount, openRequestCount } = house;
   return (
     <View className="flex-row gap-2">
@@ -28,13 +30,15 @@ export function HouseStats({ house }: { house: HouseDetailResponse }) {
         noteColor={overdueAmount ? 'danger' : 'muted'}
         onPress={() => router.push(`/bills?houseId=${id}`)}
       />
-      <StatCard
-        icon={MessageSquare}
-        label={t('households.house.requests')}
-        value={String(openRequestCount ?? MISSING_VALUE)}
-        note={t('households.house.openRequests')}
-        onPress={() => router.push(`/requests?houseId=${id}`)}
-      />
+      {isManager && (
+        <StatCard
+          icon={MessageSquare}
+          label={t('households.house.requests')}
+          value={String(openRequestCount ?? MISSING_VALUE)}
+          note={t('households.house.openRequests')}
+          onPress={() => router.push(`/requests?houseId=${id}`)}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,16 +16,24 @@ import { SearchInput } from '@/components/ui/fields/SearchInput';
 import { PagedList } from '@/components/ui/lists/PagedList';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
-import { useHouses } from '@/hooks/households/useHouses';
+import { type HouseFilter, useHouses } from '@/hooks/households/useHouses';
+import { useIsManager } from '@/hooks/useSession';
 
 import { HouseRow } from './HouseRow';
+
+const FILTERS = {
+  all: {},
+  withOwner: { hasOwner: true },
+  withoutOwner: { hasOwner: false },
+  archive: { isArchived: true },
+} satisfies Record<string, HouseFilter>;
 
 export function HousesScreen() {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const [hasOwner, setHasOwner] = useState<boolean>();
-  const query = useHouses(search, hasOwner);
-  const isFiltered = !!search || hasOwner !== undefined;
+  const [filterName, setFilterName] = useState<keyof typeof FILTERS>('all');
+  const isManager = useIsManager();
+  const query = useHouses(search, FILTERS[filterName]);
 
   const header = (
     <>
@@ -37,27 +46,63 @@ export function HousesScreen() {
           onPress={() => router.push('/houses/import')}
           className="grow"
         />
-        <Button
-          isCompact
-          variant="outline"
-          icon={Printer}
-          label={t('households.houses.inviteSheet')}
-          onPress={() => router.push('/houses/invites')}
-          className="grow"
-        />
+        {isManager && (
+          <Button
+            isCompact
+            variant="outline"
+            icon={Printer}
+            label={t('households.houses.inviteSheet')}
+            onPress={() => router.push('/houses/invites')}
+            className="grow"
+          />
+        )}
       </View>
       <SearchInput label={t('households.houses.search')} value={search} onChange={setSearch} />
       <ChipBar
-        value={hasOwner}
-        onChange={setHasOwner}
+        value={filterName}
+        onChange={setFilterName}
         options={[
-          { value: undefined, label: t('common.all') },
-          { value: true, label: t('households.houses.withOwner') },
-          { value: false, label: t('households.houses.withoutOwner') },
+          { value: 'all', label: t('common.all') },
+          { value: 'withOwner', label: t('households.houses.withOwner') },
+          { value: 'withoutOwner', label: t('households.houses.withoutOwner') },
+          { value: 'archive', label: t('households.houses.archive') },
         ]}
       />
     </>
   );
+
+  function renderEmptyState() {
+    if (!search && filterName === 'archive') {
+      return (
+        <EmptyState
+          icon={Archive}
+          title={t('households.archive.emptyTitle')}
+          message={t('households.archive.emptyMessage')}
+        />
+      );
+    }
+    if (search || filterName !== 'all') {
+      return (
+        <EmptyState
+          icon={SearchX}
+          title={t('households.houses.noMatchTitle')}
+          message={t('households.houses.noMatchMessage')}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon={House}
+        title={t('households.houses.emptyTitle')}
+        message={t('households.houses.emptyMessage')}
+        action={{
+          label: t('households.houses.importFromFile'),
+          icon: FileSpreadsheet,
+          onPress: () => router.push('/houses/import'),
+        }}
+      />
+    );
+  }
 
   return (
     <StackScreen
@@ -75,26 +120,7 @@ export function HousesScreen() {
         query={query}
         header={header}
         renderItem={(house) => <HouseRow house={house} />}
-        empty={
-          isFiltered ? (
-            <EmptyState
-              icon={SearchX}
-              title={t('households.houses.noMatchTitle')}
-              message={t('households.houses.noMatchMessage')}
-            />
-          ) : (
-            <EmptyState
-              icon={House}
-              title={t('households.houses.emptyTitle')}
-              message={t('households.houses.emptyMessage')}
-              action={{
-                label: t('households.houses.importFromFile'),
-                icon: FileSpreadsheet,
-                onPress: () => router.push('/houses/import'),
-              }}
-            />
-          )
-        }
+        empty={renderEmptyState()}
       />
     </StackScreen>
   );

@@ -26,7 +26,7 @@ const STEPS = [
 
 export function InviteSheetScreen() {
   const { t } = useTranslation();
-  const query = useHouses('', false);
+  const query = useHouses('', { hasOwner: false });
   const sharing = useShareInviteSheet();
   const hasHouses = !!query.data?.length;
 

@@ -1,75 +1,44 @@
 import { router } from 'expo-router';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Cctv from 'lucide-react-native/icons/cctv';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
-import Drill from 'lucide-react-native/icons/drill';
-import Flag from 'lucide-react-native/icons/flag';
-import Gauge from 'lucide-react-native/icons/gauge';
-import House from 'lucide-react-native/icons/house';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Users from 'lucide-react-native/icons/users';
-import ZapOff from 'lucide-react-native/icons/zap-off';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/lists/Row';
-import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { Touchable } from '@/components/ui/actions/Touchable';
+import { Card } from '@/components/ui/content/Card';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { Text } from '@/components/ui/content/Text';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { mergeClasses } from '@/utils/classNames';
 
-const SECTIONS = [
-  {
-    name: 'people',
-    links: [
-      { name: 'houses', path: '/houses', icon: House },
-      { name: 'staff', path: '/staff', icon: Users },
-    ],
-  },
-  {
-    name: 'utilities',
-    links: [
-      { name: 'bills', path: '/bills', icon: ReceiptText },
-      { name: 'meters', path: '/meters', icon: Gauge },
-      { name: 'outages', path: '/outages', icon: ZapOff },
-    ],
-  },
-  {
-    name: 'amenities',
-    links: [
-      { name: 'catalogue', path: '/catalogue', icon: ConciergeBell },
-      { name: 'facilities', path: '/facilities', icon: CalendarCheck },
-      { name: 'sharing', path: '/sharing', icon: Drill },
-      { name: 'cameras', path: '/cameras', icon: Cctv },
-    ],
-  },
-  {
-    name: 'town',
-    links: [
-      { name: 'faq', path: '/faq', icon: CircleQuestionMark },
-      { name: 'reports', path: '/reports', icon: Flag },
-      { name: 'town', path: '/town', icon: MapPin },
-    ],
-  },
-] as const;
+import { MANAGE_SECTIONS } from './manageSections';
 
 export function ManageScreen() {
   const { t } = useTranslation();
+  const tileWidth = useIsNarrow() ? 'w-1/2' : 'w-1/3';
   return (
     <StackScreen title={t('more.manage')}>
       <ScrollContent>
-        {SECTIONS.map((section) => (
-          <RowGroup key={section.name} label={t(`households.manage.sections.${section.name}`)}>
-            {section.links.map(({ name, path, icon }) => (
-              <Row
-                key={name}
-                icon={icon}
-                title={t(`households.manage.${name}.title`)}
-                meta={t(`households.manage.${name}.hint`)}
-                onPress={() => router.push(path)}
-              />
-            ))}
-          </RowGroup>
+        {MANAGE_SECTIONS.map((section) => (
+          <Fragment key={section.name}>
+            <SectionLabel label={t(`households.manage.sections.${section.name}`)} />
+            <Card className="flex-row flex-wrap px-1 py-1.5">
+              {section.links.map(({ name, path, icon }) => (
+                <Touchable
+                  key={name}
+                  accessibilityHint={t(`households.manage.${name}.hint`)}
+                  onPress={() => router.push(path)}
+                  className={mergeClasses('items-center gap-1.5 px-1 py-2', tileWidth)}
+                >
+                  <IconTile icon={icon} tone={section.tone} />
+                  <Text variant="meta" className="text-center font-medium">
+                    {t(`households.manage.${name}.title`)}
+                  </Text>
+                </Touchable>
+              ))}
+            </Card>
+          </Fragment>
         ))}
       </ScrollContent>
     </StackScreen>

@@ -14,7 +14,12 @@ export function StaffScreen() {
   return (
     <StackScreen
       title={t('households.manage.staff.title')}
-      footer={<InviteButton label={t('households.staff.invite')} roles={['guard', 'manager']} />}
+      footer={
+        <InviteButton
+          label={t('households.staff.invite')}
+          roles={['guard', 'technician', 'accountant', 'manager']}
+        />
+      }
     >
       <ScrollContent onRefresh={refreshMembership}>
         <MemberList label={t('households.manage.staff.hint')} filter={{ isStaff: true }} />

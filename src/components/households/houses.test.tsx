@@ -28,6 +28,7 @@ beforeEach(() => {
     'GET /houses/house-12': HOUSE,
     'GET /members': createPage([]),
     'GET /invites': createPage([]),
+    'GET /audit-entries': createPage([]),
   });
 });
 
@@ -74,7 +75,7 @@ describe('house list', () => {
     await renderScreen(HousesScreen, OPTIONS);
 
     await pressButton('Not joined');
-    await typeText('Number, name or account', ' 12 ');
+    await typeText('Address, name or account', ' 12 ');
     await advanceTime(300);
 
     expect(listCalls('GET /houses').at(-1)?.params).toMatchObject({

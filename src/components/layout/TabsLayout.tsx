@@ -3,13 +3,18 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Cctv from 'lucide-react-native/icons/cctv';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Fence from 'lucide-react-native/icons/fence';
+import Gauge from 'lucide-react-native/icons/gauge';
+import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Shield from 'lucide-react-native/icons/shield';
 import Siren from 'lucide-react-native/icons/siren';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
 import { type Tab, TabBar } from '@/components/ui/screens/TabBar';
+import { IsTabContext } from '@/components/ui/screens/TabScreen';
 import { canOpenScreen } from '@/domain/accounts/screenAccess';
 import { useUser } from '@/hooks/useSession';
 
@@ -26,6 +31,10 @@ export function TabsLayout() {
     { name: 'gate', label: t('common.tabs.gate'), icon: Fence },
     { name: 'alarms', label: t('common.tabs.alarms'), icon: Siren },
     { name: 'surveillance', label: t('common.tabs.cameras'), icon: Cctv },
+    { name: 'money', label: t('common.tabs.bills'), icon: ReceiptText },
+    { name: 'readings', label: t('common.tabs.meters'), icon: Gauge },
+    { name: 'register', label: t('common.tabs.houses'), icon: House },
+    { name: 'work', label: t('common.tabs.work'), icon: Wrench },
     { name: 'more', label: t('common.tabs.more'), icon: Ellipsis },
   ];
   const tabs = allTabs.filter(({ name }) => canOpenScreen(role, `(tabs)/${name}`));
@@ -34,7 +43,9 @@ export function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
-        <RoleGuard routeName={`(tabs)/${route.name}`}>{children}</RoleGuard>
+        <RoleGuard routeName={`(tabs)/${route.name}`}>
+          <IsTabContext value>{children}</IsTabContext>
+        </RoleGuard>
       )}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { canOpenScreen } from '@/domain/accounts/screenAccess';
 import { useTown } from '@/hooks/towns/useTown';
 import { useUser } from '@/hooks/useSession';
 import { callPhone } from '@/services/phone';
@@ -36,12 +37,16 @@ export function TownRows() {
           onPress={() => router.push('/household')}
         />
       )}
-      {/* Other roles open the inbox from Home, which a guard does not have. */}
-      {role === 'guard' && (
+      {/* A role that has Home opens the inbox from there. */}
+      {!canOpenScreen(role, '(tabs)/index') && (
         <Row icon={Inbox} title={t('more.inbox')} onPress={() => router.push('/notifications')} />
       )}
-      <Row icon={CircleHelp} title={t('more.faq')} onPress={() => router.push('/faq')} />
-      <Row icon={ZapOff} title={t('more.outages')} onPress={() => router.push('/outages')} />
+      {canOpenScreen(role, '(stack)/faq/index') && (
+        <Row icon={CircleHelp} title={t('more.faq')} onPress={() => router.push('/faq')} />
+      )}
+      {canOpenScreen(role, '(stack)/outages/index') && (
+        <Row icon={ZapOff} title={t('more.outages')} onPress={() => router.push('/outages')} />
+      )}
       {!!officePhone && role !== 'manager' && (
         <Row
           icon={Phone}

@@ -13,22 +13,33 @@ import {
   useUpdateMutedCategories,
 } from '@/hooks/notifications/useNotifications';
 import { useUser } from '@/hooks/useSession';
-import { NotificationCategory, type NotificationSettings } from '@/http/generated/api.schemas';
+import {
+  NotificationCategory,
+  type NotificationSettings,
+  type Role,
+} from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { PushNotice } from './PushNotice';
 
 const URGENT_CATEGORIES: NotificationCategory[] = ['security', 'entry_requests'];
-const MEMBER_CATEGORIES = Object.values(NotificationCategory).filter(
-  (category) => !URGENT_CATEGORIES.includes(category),
-);
-const GUARD_CATEGORIES: NotificationCategory[] = ['guests'];
+/** The categories that the server sends to each role. */
+const CATEGORIES_BY_ROLE: Record<Role, NotificationCategory[]> = {
+  owner: Object.values(NotificationCategory),
+  resident: Object.values(NotificationCategory),
+  manager: ['news', 'requests', 'bills', 'orders', 'events', 'polls', 'reservations'],
+  guard: ['security', 'entry_requests', 'guests'],
+  accountant: ['bills'],
+  technician: ['requests', 'orders'],
+};
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const categories = useUser().role === 'guard' ? GUARD_CATEGORIES : MEMBER_CATEGORIES;
+  const categories = CATEGORIES_BY_ROLE[useUser().role];
+  const urgentCategories = URGENT_CATEGORIES.filter((category) => categories.includes(category));
+  const optionalCategories = categories.filter((category) => !URGENT_CATEGORIES.includes(category));
   const settings = useNotificationSettings();
   const update = useUpdateMutedCategories();
 
@@ -36,7 +47,7 @@ export function NotificationSettingsScreen() {
     const muted = update.isPending ? update.variables : mutedCategories;
     return (
       <RowGroup>
-        {URGENT_CATEGORIES.map((category) => (
+        {urgentCategories.map((category) => (
           <Row
             key={category}
             icon={CATEGORY_ICONS[category]}
@@ -44,7 +55,7 @@ export function NotificationSettingsScreen() {
             value={t('notifications.alwaysOn')}
           />
         ))}
-        {categories.map((category) => (
+        {optionalCategories.map((category) => (
           <SwitchRow
             key={category}
             icon={CATEGORY_ICONS[category]}
@@ -67,7 +78,7 @@ export function NotificationSettingsScreen() {
       <ScrollContent onRefresh={settings.refetch}>
         <PushNotice />
         <Text color="muted">{t('notifications.settingsHint')}</Text>
-        <QueryView query={settings} skeleton={<RowsSkeleton rowCount={8} />}>
+        <QueryView query={settings} skeleton={<RowsSkeleton rowCount={categories.length} />}>
           {renderSwitches}
         </QueryView>
       </ScrollContent>

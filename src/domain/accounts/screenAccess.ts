@@ -3,6 +3,9 @@ import { Role } from '@/http/generated/api.schemas';
 const HOUSEHOLD: Role[] = ['owner', 'resident'];
 const MANAGERS: Role[] = ['manager'];
 const GUARDS: Role[] = ['guard'];
+const ACCOUNTANTS: Role[] = ['accountant'];
+const TECHNICIANS: Role[] = ['technician'];
+const OFFICE = [...MANAGERS, ...ACCOUNTANTS];
 const HOUSEHOLD_AND_MANAGERS = [...HOUSEHOLD, ...MANAGERS];
 const HOUSEHOLD_AND_GUARDS = [...HOUSEHOLD, ...GUARDS];
 const HOUSEHOLD_MANAGERS_AND_GUARDS = [...HOUSEHOLD, ...MANAGERS, ...GUARDS];
@@ -11,6 +14,7 @@ const EVERY_ROLE = Object.values(Role);
 
 /** The roles that may open each route, by the path of its file in `src/app/(app)/`. */
 export const SCREEN_ROLES: Record<string, Role[]> = {
+  '(stack)/audit-log': MANAGERS,
   '(stack)/bills/[id]/edit': MANAGERS,
   '(stack)/bills/[id]/index': HOUSEHOLD_AND_MANAGERS,
   '(stack)/bills/debtors': MANAGERS,
@@ -44,12 +48,12 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/faq/new': MANAGERS,
   '(stack)/faq/order': MANAGERS,
   '(stack)/household': HOUSEHOLD,
-  '(stack)/houses/[id]/edit': MANAGERS,
-  '(stack)/houses/[id]/index': MANAGERS,
-  '(stack)/houses/import': MANAGERS,
-  '(stack)/houses/index': MANAGERS,
+  '(stack)/houses/[id]/edit': OFFICE,
+  '(stack)/houses/[id]/index': OFFICE,
+  '(stack)/houses/import': OFFICE,
+  '(stack)/houses/index': OFFICE,
   '(stack)/houses/invites': MANAGERS,
-  '(stack)/houses/new': MANAGERS,
+  '(stack)/houses/new': OFFICE,
   '(stack)/incidents/[id]': HOUSEHOLD_MANAGERS_AND_GUARDS,
   '(stack)/incidents/offline-hubs': ['manager', 'guard'],
   '(stack)/maintenance-blocks/new': MANAGERS,
@@ -99,10 +103,14 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(tabs)/bookings': HOUSEHOLD_AND_MANAGERS,
   '(tabs)/gate': GUARDS,
   '(tabs)/index': HOUSEHOLD_AND_MANAGERS,
+  '(tabs)/money': ACCOUNTANTS,
   '(tabs)/more': EVERY_ROLE,
+  '(tabs)/readings': ACCOUNTANTS,
+  '(tabs)/register': ACCOUNTANTS,
   '(tabs)/security': HOUSEHOLD_AND_MANAGERS,
   '(tabs)/services': HOUSEHOLD_AND_MANAGERS,
   '(tabs)/surveillance': GUARDS,
+  '(tabs)/work': TECHNICIANS,
 };
 
 /** False for a `routeName` that SCREEN_ROLES does not list. */

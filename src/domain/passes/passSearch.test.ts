@@ -40,3 +40,15 @@ test.each([
 ])('parses "%s" as the code %s', (text, expectedCode) => {
   expect(parsePassCode(text)).toBe(expectedCode);
 });
+
+test.each(['липова 12', '12, лип', 'липова'])('finds a pass by its street with "%s"', (text) => {
+  const passes = ['12, Соснова', '12, Липова'].map((houseNumber) => buildPass({ houseNumber }));
+
+  expect(searchPasses(buildPassIndex(passes), text)).toEqual([passes[1]]);
+});
+
+test('ranks an exact number on a street before partial matches', () => {
+  const passes = ['121, Липова', '12, Липова'].map((houseNumber) => buildPass({ houseNumber }));
+
+  expect(searchPasses(buildPassIndex(passes), '12')[0]).toBe(passes[1]);
+});

@@ -7,7 +7,8 @@ const HOMOGLYPH_PATTERN = new RegExp(`[${CYRILLIC_HOMOGLYPHS}]`, 'g');
 
 interface SearchRecord {
   pass: PassResponse;
-  guestName: string;
+  /** The guest's name and the house's address, whose words match in any order. */
+  phrase: string;
   houseNumber: string;
   plate: string;
 }
@@ -37,8 +38,8 @@ export function buildPassIndex(passes: PassResponse[]): PassIndex {
   return {
     records: passes.map((pass) => ({
       pass,
-      guestName: normalizeSearchText(pass.guestName),
-      houseNumber: normalizeIdentifier(pass.houseNumber),
+      phrase: normalizeSearchText(`${pass.guestName} ${pass.houseNumber}`),
+      houseNumber: normalizeIdentifier(pass.houseNumber.replace(/, .*/, '')),
       plate: normalizeIdentifier(pass.plate ?? ''),
     })),
     passesByToken: new Map(passes.map((pass) => [pass.token, pass])),
@@ -51,17 +52,20 @@ export function searchPasses(index: PassIndex, text: string): PassResponse[] {
   if (!identifier) {
     return [];
   }
-  const words = normalizeSearchText(text).split(' ');
+  const words = normalizeSearchText(text)
+    .split(/[ ,]+/)
+    // A number matches only at the start of a word, so that `2` does not find house 12.
+    .map((word) => word.replace(/^(?=\d)/, ' '));
   const exactMatches: PassResponse[] = [];
   const partialMatches: PassResponse[] = [];
-  for (const { pass, guestName, houseNumber, plate } of index.records) {
+  for (const { pass, phrase, houseNumber, plate } of index.records) {
     if (pass.code === identifier || houseNumber === identifier) {
       exactMatches.push(pass);
     } else if (
       pass.code.startsWith(identifier) ||
       houseNumber.startsWith(identifier) ||
       plate.includes(identifier) ||
-      words.every((word) => guestName.includes(word))
+      words.every((word) => phrase.includes(word))
     ) {
       partialMatches.push(pass);
     }

@@ -1,28 +1,34 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { formatAreaInput } from '@/domain/households/areas';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useSearchTerm } from '@/hooks/useSearchTerm';
 import {
+  archiveHouse,
   createHouse,
+  deleteHouse,
   getHouse,
   listHouses,
+  restoreHouse,
   transferHouse,
   updateHouse,
 } from '@/http/generated/api';
-import type { HouseDetailResponse } from '@/http/generated/api.schemas';
+import type { HouseDetailResponse, ListHousesParams } from '@/http/generated/api.schemas';
 import { createHouseBody } from '@/http/generated/validation';
 import { getInitialItemOptions } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 
-export function useHouses(searchText: string, hasOwner?: boolean) {
+export type HouseFilter = Pick<ListHousesParams, 'hasOwner' | 'isArchived'>;
+
+export function useHouses(searchText: string, filter: HouseFilter = {}) {
   const search = useSearchTerm(searchText);
   return usePagedQuery({
-    queryKey: ['houses', 'list', { search, hasOwner }],
-    fetchPage: (page) => listHouses({ ...page, search, hasOwner }),
+    queryKey: ['houses', 'list', { search, ...filter }],
+    fetchPage: (page) => listHouses({ ...page, search, ...filter }),
     isSearch: true,
   });
 }
@@ -37,6 +43,10 @@ export function useHouse(houseId: string) {
   });
 }
 
+function getAreaInput(area: number | null | undefined): string | null {
+  return typeof area === 'number' ? formatAreaInput(area) : null;
+}
+
 /** Adds a house and opens it, or edits `house`. */
 export function useHouseForm(house?: HouseDetailResponse) {
   const { t } = useTranslation();
@@ -44,11 +54,17 @@ export function useHouseForm(house?: HouseDetailResponse) {
     schema: createHouseBody,
     defaultValues: {
       number: house?.number ?? '',
+      street: house?.street ?? null,
+      plotArea: getAreaInput(house?.plotArea),
+      floorArea: getAreaInput(house?.floorArea),
+      residentCount: house?.residentCount ?? null,
+      contactName: house?.contactName ?? null,
+      contactPhone: house?.contactPhone ?? null,
       accountNumber: house?.accountNumber ?? null,
       alarmHubId: house?.alarmHubId ?? null,
     },
     submit: (values, changes) => (house ? updateHouse(house.id, changes) : createHouse(values)),
-    invalidates: ['houses', 'home'],
+    invalidates: ['houses', 'home', 'audit'],
     successMessage: t(house ? 'common.saved' : 'households.houseForm.added'),
     onSuccess: ({ id }) => (house ? goBack() : router.replace(`/houses/${id}`)),
   });
@@ -58,7 +74,35 @@ export function useTransferHouse(houseId: string) {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: () => transferHouse(houseId, {}),
-    invalidates: ['houses', 'members', 'invites', 'home'],
+    invalidates: ['houses', 'members', 'invites', 'home', 'audit'],
     successMessage: t('households.transfer.done'),
+  });
+}
+
+export function useArchiveHouse(houseId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => archiveHouse(houseId),
+    invalidates: ['houses', 'invites', 'home', 'audit'],
+    successMessage: t('households.archive.done'),
+  });
+}
+
+export function useRestoreHouse(houseId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => restoreHouse(houseId),
+    invalidates: ['houses', 'home', 'audit'],
+    successMessage: t('households.archive.restored'),
+  });
+}
+
+export function useDeleteHouse(houseId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => deleteHouse(houseId),
+    invalidates: ['houses', 'invites', 'home', 'audit'],
+    successMessage: t('households.delete.done'),
+    onSuccess: goBack,
   });
 }

@@ -44,7 +44,7 @@ export function useCreateInvite(houseId: string | undefined) {
         send: (clientId) => createInvite({ role, houseId, clientId }),
         isActive: ({ status }) => status === 'active',
       }),
-    invalidates: ['invites', 'houses', 'home'],
+    invalidates: ['invites', 'houses', 'home', 'audit'],
   });
 }
 
@@ -52,7 +52,7 @@ export function useRevokeInvite(inviteId: string) {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: () => revokeInvite(inviteId),
-    invalidates: ['invites', 'houses', 'home'],
+    invalidates: ['invites', 'houses', 'home', 'audit'],
     successMessage: t('households.invites.revoked'),
   });
 }
@@ -87,6 +87,6 @@ export function useShareInviteSheet() {
         await sharing.shareHtmlAsPdf(await buildInviteSheetHtml(sheet, t, calendar));
       }
     },
-    invalidates: ['invites', 'houses', 'home'],
+    invalidates: ['invites', 'houses', 'home', 'audit'],
   });
 }

@@ -17,7 +17,7 @@ export function useMembers(filter: MemberFilter) {
 }
 
 export function refreshMembership(): Promise<void> {
-  return invalidateResources(['members', 'invites', 'houses']);
+  return invalidateResources(['members', 'invites', 'houses', 'audit']);
 }
 
 export function useRemoveMember() {

@@ -1,5 +1,6 @@
 import accounts from './accounts.json';
 import alarms from './alarms.json';
+import audit from './audit.json';
 import bills from './bills.json';
 import bookings from './bookings.json';
 import cameras from './cameras.json';
@@ -23,10 +24,12 @@ import serviceOrders from './serviceOrders.json';
 import serviceRequests from './serviceRequests.json';
 import sharing from './sharing.json';
 import spreadsheets from './spreadsheets.json';
+import work from './work.json';
 
 export const uk = {
   accounts,
   alarms,
+  audit,
   bills,
   bookings,
   cameras,
@@ -50,4 +53,5 @@ export const uk = {
   serviceRequests,
   sharing,
   spreadsheets,
+  work,
 };

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import { BottomInsetContext } from '@/hooks/useBottomInset';
 import { goBack } from '@/services/navigation';
 
 import { Footer } from './Footer';
+import { IsTabContext, TabScreen } from './TabScreen';
 
 interface StackScreenProps {
   title: string;
@@ -38,6 +39,14 @@ export function StackScreen({
 }: StackScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+
+  if (use(IsTabContext)) {
+    return (
+      <TabScreen title={title} action={action} footer={footer} offlineMessage={offlineMessage}>
+        {children}
+      </TabScreen>
+    );
+  }
 
   return (
     <View

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,16 +9,22 @@ import { BottomInsetContext } from '@/hooks/useBottomInset';
 
 import { getTabBarOffset } from './TabBar';
 
+/** True inside a tab, where a StackScreen has nothing to go back to and renders as a TabScreen. */
+export const IsTabContext = createContext(false);
+
 interface TabScreenProps {
   title: ReactNode;
   action?: ReactNode;
+  /** Stays above the tab bar. */
+  footer?: ReactNode;
   offlineMessage?: string;
   /** A ScrollContent or a PagedList. */
   children: ReactNode;
 }
 
-export function TabScreen({ title, action, offlineMessage, children }: TabScreenProps) {
+export function TabScreen({ title, action, footer, offlineMessage, children }: TabScreenProps) {
   const insets = useSafeAreaInsets();
+  const tabBarInset = getTabBarOffset(insets.bottom) + TAB_BAR_HEIGHT;
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="min-h-16 flex-row items-center gap-3 px-4 pb-3 pt-2">
@@ -34,9 +40,17 @@ export function TabScreen({ title, action, offlineMessage, children }: TabScreen
         {action}
       </View>
       <OfflineBanner message={offlineMessage} />
-      <BottomInsetContext value={getTabBarOffset(insets.bottom) + TAB_BAR_HEIGHT}>
+      <BottomInsetContext value={footer ? 0 : tabBarInset}>
         <View className="flex-1">{children}</View>
       </BottomInsetContext>
+      {!!footer && (
+        <View
+          className="gap-2 border-t border-border px-4 py-3"
+          style={{ marginBottom: tabBarInset }}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { TownBillsScreen as default } from '@/components/bills/TownBillsScreen';

@@ -1,0 +1,1 @@
+export { MeterReportScreen as default } from '@/components/meters/MeterReportScreen';

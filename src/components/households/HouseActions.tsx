@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { useArchiveHouse, useDeleteHouse, useTransferHouse } from '@/hooks/households/useHouses';
+import { useIsManager } from '@/hooks/useSession';
+import type { HouseDetailResponse } from '@/http/generated/api.schemas';
+
+import { HouseActionRow } from './HouseActionRow';
+
+export function HouseActions({ house }: { house: HouseDetailResponse }) {
+  const { t } = useTranslation();
+  const { id, address, archivedAt, memberCount, isDeletable } = house;
+  const isManager = useIsManager();
+  const transfer = useTransferHouse(id);
+  const archiving = useArchiveHouse(id);
+  const deletion = useDeleteHouse(id);
+  return (
+    <RowGroup>
+      <Row
+        icon={Gauge}
+        title={t('households.manage.meters.title')}
+        onPress={() => router.push(`/meters?houseId=${id}`)}
+      />
+      {isManager && !archivedAt && (
+        <HouseActionRow action="transfer" address={address} mutation={transfer} />
+      )}
+      {!memberCount && !archivedAt && (
+        <HouseActionRow action="archive" address={address} mutation={archiving} />
+      )}
+      {isDeletable && <HouseActionRow action="delete" address={address} mutation={deletion} />}
+    </RowGroup>
+  );
+}
