@@ -42,7 +42,7 @@ test('the buyer of a house sees none of the previous household', async ({ openAp
   const seller = await openApp('owner', '/requests');
   await expect(seller.getText('The gate sticks')).toBeVisible();
   const manager = await openApp('manager', '/houses');
-  await manager.getInput('Number, name or account').fill('koval');
+  await manager.getInput('Address, name or account').fill('koval');
   await manager.pressButton(/House 12.*Olena Koval/);
 
   await manager.pressButton(/Transfer to a new owner/);

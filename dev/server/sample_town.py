@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, time, timedelta
+from decimal import Decimal
 from functools import cache
 from typing import TypeVar
 from uuid import UUID, uuid4
@@ -20,7 +21,7 @@ from sadyba.features.towns.models import House, Town
 
 TIMEZONE = ZoneInfo("Europe/Kyiv")
 HOUSE_NUMBERS = [*map(str, range(1, 25)), "12А", "12/1", "31", "47"]
-TEST_LOGINS = ("owner", "resident", "neighbour", "manager", "guard")
+TEST_LOGINS = ("owner", "resident", "neighbour", "manager", "guard", "accountant", "technician")
 # Login, role, house number, Ukrainian name, English name.
 PEOPLE = [
     ("owner", Role.OWNER, "12", "Олена Коваль", "Olena Koval"),
@@ -33,6 +34,8 @@ PEOPLE = [
     ("bohdan", Role.OWNER, "21", "Богдан Кравець", "Bohdan Kravets"),
     ("oksana", Role.OWNER, "31", "Оксана Мороз", "Oksana Moroz"),
     ("viktor", Role.OWNER, "47", "Віктор Поліщук", "Viktor Polishchuk"),
+    ("accountant", Role.ACCOUNTANT, None, "Людмила Бойко", "Liudmyla Boiko"),
+    ("technician", Role.TECHNICIAN, None, "Василь Мельник", "Vasyl Melnyk"),
 ]
 
 ModelT = TypeVar("ModelT", bound=Base)
@@ -121,6 +124,9 @@ def create_sample_town(language: Language, email_domain: str) -> SampleTown:
             town_id=sample.town.id,
             number=number,
             account_number=str(100_001 + index),
+            plot_area=Decimal(800 + index % 6 * 100),
+            floor_area=Decimal(120 + index % 5 * 25),
+            resident_count=2 + index % 3,
             # The neighbour's house has no alarm hub.
             alarm_hub_id=None if number == "14" else f"hub-{index + 1}",
         )

@@ -2,7 +2,8 @@ import { type APIRequestContext, expect } from '@playwright/test';
 
 import { API_URL, STAND_IN_URL } from './stack';
 
-export type Login = 'owner' | 'resident' | 'neighbour' | 'manager' | 'guard';
+export type Login =
+  'owner' | 'resident' | 'neighbour' | 'manager' | 'guard' | 'accountant' | 'technician';
 
 export interface TownOptions {
   language: 'uk' | 'en';

@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
 
+import { canOpenScreen } from '@/domain/accounts/screenAccess';
+import type { Role } from '@/http/generated/api.schemas';
 import { queryClient } from '@/http/queryClient';
 import { scheduleRefresh } from '@/services/freshness';
 
@@ -14,10 +16,12 @@ import { useUser } from './useSession';
 const COPY_CHECK_INTERVAL_MS = 20_000;
 
 /** With `staleTime: 'static'` it fetches what is missing; with `Infinity`, also what is invalid. */
-function prefetchOfflineCopies(hasHouse: boolean, staleTime: 'static' | number): void {
+function prefetchOfflineCopies(role: Role, staleTime: 'static' | number): void {
   void queryClient.prefetchQuery({ ...TOWN_QUERY, staleTime });
-  void queryClient.prefetchQuery({ ...FAQ_QUERY, staleTime });
-  if (hasHouse) {
+  if (canOpenScreen(role, '(stack)/faq/index')) {
+    void queryClient.prefetchQuery({ ...FAQ_QUERY, staleTime });
+  }
+  if (role === 'owner' || role === 'resident') {
     void queryClient.prefetchQuery({ ...BILL_OVERVIEW_QUERY, staleTime });
     void queryClient.prefetchQuery({ ...getPagedQueryOptions(HOUSEHOLD_BILLS_QUERY), staleTime });
   }
@@ -25,15 +29,12 @@ function prefetchOfflineCopies(hasHouse: boolean, staleTime: 'static' | number):
 
 /** Keeps what must open offline without a first visit, and updates it after the start is over. */
 export function useOfflineCopies(): void {
-  const hasHouse = !!useUser().houseId;
+  const { role } = useUser();
   useEffect(() => {
-    prefetchOfflineCopies(hasHouse, 'static');
-    const timer = setInterval(
-      () => prefetchOfflineCopies(hasHouse, Infinity),
-      COPY_CHECK_INTERVAL_MS,
-    );
+    prefetchOfflineCopies(role, 'static');
+    const timer = setInterval(() => prefetchOfflineCopies(role, Infinity), COPY_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [hasHouse]);
+  }, [role]);
 }
 
 /** Refreshes everything at the town's midnight, when bills become overdue and months change. */

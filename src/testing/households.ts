@@ -53,6 +53,7 @@ export function createMember(role: Role, displayName: string): MemberResponse {
     email: `${role}@sadyba.test`,
     phone: null,
     role,
+    endDate: null,
     houseId: 'house-12',
     houseNumber: '12',
     createdAt: '2027-01-10T09:00:00Z',

@@ -13,12 +13,16 @@ import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useHouseImport } from '@/hooks/households/useHouseImport';
+import { useIsManager } from '@/hooks/useSession';
 import { HouseColumnMeaning, type HouseImportResponse } from '@/http/generated/api.schemas';
 
 import { ScreenIntro } from './ScreenIntro';
 
+const OPTIONAL_COLUMNS = ['address', 'areas', 'people'] as const;
+
 export function HouseImportScreen() {
   const { t } = useTranslation();
+  const isManager = useIsManager();
   const houseImport = useHouseImport();
   const columnTypes = Object.values(HouseColumnMeaning).map((value) => ({
     value,
@@ -69,14 +73,19 @@ export function HouseImportScreen() {
             />
             <RowGroup label={t('spreadsheets.columns')}>
               <Row title={t('households.house.number')} value={t('households.import.required')} />
-              <Row
-                title={t('households.house.accountNumber')}
-                value={t('households.import.optional')}
-              />
-              <Row
-                title={t('households.house.alarmHubId')}
-                value={t('households.import.optional')}
-              />
+              {OPTIONAL_COLUMNS.map((name) => (
+                <Row
+                  key={name}
+                  title={t(`households.import.columns.${name}`)}
+                  value={t('households.import.optional')}
+                />
+              ))}
+              {isManager && (
+                <Row
+                  title={t('households.house.alarmHubId')}
+                  value={t('households.import.optional')}
+                />
+              )}
             </RowGroup>
           </>
         )}

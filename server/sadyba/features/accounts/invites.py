@@ -8,16 +8,18 @@ from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, select, update
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor, Role, require_role
+from sadyba.core.db.audit import record_change, record_changes
 from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.time.clock import get_day_bounds, get_now
+from sadyba.features.accounts.audit import describe_invite, describe_revocation
 from sadyba.features.accounts.models import Invite, User
 from sadyba.features.accounts.queries import IS_MEMBER, build_invite_scope
 from sadyba.features.accounts.schemas import InviteFields
 from sadyba.features.towns.models import House
-from sadyba.features.towns.operations import load_house
+from sadyba.features.towns.operations import load_active_house
 
 # Omits 0, O, 1, I and L, which are easily confused.
 INVITE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -44,6 +46,7 @@ def build_invite(
 def create_manager_invite(town_id: UUID) -> Invite:
     invite = build_invite(town_id, Role.MANAGER)
     db.session.add(invite)
+    record_changes(town_id, None, [describe_invite(invite)])
     return invite
 
 
@@ -77,7 +80,7 @@ def create_invite(actor: Actor, fields: InviteFields) -> UUID:
         house_id = fields.house_id or actor.house_id
         if house_id is None:
             raise InvalidFieldError("houseId", _("Choose a house."))
-        house = load_house(actor, house_id, lock=True)
+        house = load_active_house(actor, house_id, lock=True)
         check_member_limits(house.id, fields.role)
     elif fields.house_id:
         raise InvalidFieldError("houseId", _("Staff don't belong to a house."))
@@ -87,6 +90,7 @@ def create_invite(actor: Actor, fields: InviteFields) -> UUID:
     if fields.end_date:
         set_end_date(actor, invite, fields.end_date)
     db.session.add(invite)
+    record_change(actor, describe_invite(invite))
     return invite.id
 
 
@@ -95,7 +99,9 @@ def revoke_invite(actor: Actor, invite_id: UUID) -> None:
     invite = load_record(Invite, Invite.id == invite_id, scope, lock=True)
     if invite.used_by:
         raise ConflictError("invite_used", _("This invite has already been used."))
-    invite.revoked_at = invite.revoked_at or get_now()
+    if invite.revoked_at is None:
+        invite.revoked_at = get_now()
+        record_change(actor, describe_revocation(invite))
 
 
 def revoke_invites(*conditions: ColumnElement[bool]) -> None:

@@ -7,10 +7,12 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 
 from sadyba.core.access import Actor, Role
+from sadyba.core.db.audit import record_changes
 from sadyba.core.db.database import db
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import ConflictError, InvalidFieldError, RateLimitError
 from sadyba.core.time.clock import get_day_bounds, get_now
+from sadyba.features.accounts.audit import describe_joining
 from sadyba.features.accounts.authentication import build_refusal
 from sadyba.features.accounts.codes import count_failures, lock_email, record_failure
 from sadyba.features.accounts.events import publish_member_change
@@ -88,6 +90,7 @@ def redeem_invite(invite: Invite, account: Account) -> User:
 
     user = create_membership(invite, account)
     invite.used_by = user.id
+    record_changes(user.town_id, user.id, [describe_joining(user)])
     if invite.role is Role.OWNER:
         revoke_invites(Invite.house_id == invite.house_id, Invite.role == Role.OWNER)
     close_sockets(UserSession.account_id == account.id)

@@ -52,7 +52,7 @@ def build_content(incident: SecurityEvent, render_body: Callable[[], str]) -> No
     return NotificationContent(
         NotificationCategory.SECURITY,
         f"/incidents/{incident.id}",
-        lambda: render_title(incident.type, house.number),
+        lambda: render_title(incident.type, house.address),
         render_body,
     )
 

@@ -30,7 +30,7 @@ def forward_emergency(incident_id: str) -> None:
         return
     # Releases the database connection for the wait.
     commit_transaction()
-    report = EmergencyReport(incident.id, incident.type, house.number, incident.at)
+    report = EmergencyReport(incident.id, incident.type, house.address, incident.at)
     send_emergency_report(town.security_company_url, town.security_company_webhook_secret, report)
     incident.forwarded_at = get_now()
     publish_incident_change(incident)

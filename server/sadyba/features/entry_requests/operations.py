@@ -28,7 +28,7 @@ from sadyba.features.passes.models import PassEntry
 from sadyba.features.passes.operations import get_gate_rooms
 from sadyba.features.passes.queries import build_gate_scope
 from sadyba.features.towns.models import House
-from sadyba.features.towns.operations import load_house
+from sadyba.features.towns.operations import load_active_house
 
 
 def get_request_path(request_id: UUID) -> str:
@@ -54,7 +54,7 @@ def create_entry_request(actor: Actor, fields: EntryRequestCreate) -> UUID:
     claim = claim_record_id(EntryRequest, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
-    house = load_house(actor, fields.house_id)
+    house = load_active_house(actor, fields.house_id)
     require_members(house)
     request = EntryRequest(
         id=claim.record_id,

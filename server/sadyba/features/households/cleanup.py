@@ -2,8 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
+from sadyba.core.db.audit import AuditEntry, erase_personal_values
 from sadyba.core.db.database import db
 from sadyba.features.accounts.models import User
 from sadyba.features.bookings.operations import end_member_bookings
@@ -34,9 +35,18 @@ def end_member_records(user_ids: list[UUID]) -> None:
     db.session.execute(delete(MutedCategory).where(MutedCategory.user_id.in_(user_ids)))
 
 
+def erase_member_audit_values(user: User) -> None:
+    """Erase the contacts and payers that the member's house had until the membership ended."""
+    if user.house_id:
+        removed_at = select(User.removed_at).where(User.id == user.id).scalar_subquery()
+        is_before_removal = AuditEntry.created_at <= removed_at
+        erase_personal_values((AuditEntry.house_id == user.house_id) & is_before_removal)
+
+
 def erase_member_data(user: User) -> None:
     """Erase the personal data that the ended membership `user` left in its town."""
     db.session.execute(update(User).where(User.id == user.id).values(former_name=None))
+    erase_member_audit_values(user)
     erase_member_posts(user.id)
     erase_member_reports(user.id)
     erase_member_orders(user.id)

@@ -83,6 +83,41 @@ def describe_restoration(house: House) -> AuditChange:
     )
 
 
+def describe_transfer(house: House) -> AuditChange:
+    """Call it while `house` still has the previous owner's contact."""
+    before, after = select_differences(
+        get_audited_values(house), {"contactName": None, "contactPhone": None}
+    )
+    return AuditChange(
+        "house.transferred",
+        lambda: _("House %(number)s was transferred to a new owner", number=house.address),
+        house.id,
+        house.id,
+        before=before,
+        after=after,
+    )
+
+
+def describe_import(new_count: int, updated_count: int) -> AuditChange:
+    return AuditChange(
+        "house.imported",
+        lambda: _(
+            "Houses were imported. Added: %(new)s, changed: %(updated)s",
+            new=new_count,
+            updated=updated_count,
+        ),
+        after={"newCount": new_count, "updatedCount": updated_count},
+    )
+
+
+def describe_invite_sheet(invite_count: int) -> AuditChange:
+    return AuditChange(
+        "invite.sheet_created",
+        lambda: _("Owners' invites were issued for the sheet: %(count)s", count=invite_count),
+        after={"inviteCount": invite_count},
+    )
+
+
 def describe_deletion(house: House) -> AuditChange:
     return AuditChange(
         "house.deleted",

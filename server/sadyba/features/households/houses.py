@@ -13,11 +13,10 @@ from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError
 from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
 from sadyba.core.time.clock import get_now
-from sadyba.features.accounts.invites import build_invite
+from sadyba.features.accounts.invites import build_invite, revoke_invites
 from sadyba.features.accounts.models import Invite
 from sadyba.features.alarms.models import AlarmState
 from sadyba.features.households import house_audit
-from sadyba.features.households.members import revoke_invites
 from sadyba.features.households.queries import (
     HAS_OWNER,
     IS_ACTIVE,
@@ -179,3 +178,5 @@ def invite_owners(actor: Actor) -> None:
     )
     houses = db.session.scalars(statement).all()
     db.session.add_all(build_invite(actor.town_id, Role.OWNER, house, actor.id) for house in houses)
+    if houses:
+        record_change(actor, house_audit.describe_invite_sheet(len(houses)))

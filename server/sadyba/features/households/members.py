@@ -3,14 +3,16 @@
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, select
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, OFFICE, OWNERS, Actor, Role, require_role
+from sadyba.core.db.audit import record_change, record_changes
 from sadyba.core.db.database import db
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import ConflictError
 from sadyba.core.time.clock import get_now
+from sadyba.features.accounts.audit import describe_departure, describe_role_change
 from sadyba.features.accounts.authentication import build_refusal, require_actor
 from sadyba.features.accounts.events import publish_member_change
 from sadyba.features.accounts.invites import revoke_invites
@@ -30,6 +32,7 @@ from sadyba.features.accounts.models import (
 )
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
+from sadyba.features.households.house_audit import describe_transfer
 from sadyba.features.households.queries import build_member_scope
 from sadyba.features.households.schemas import HouseTransfer
 from sadyba.features.ledger.closing import close_account
@@ -63,6 +66,10 @@ def list_member_ids(*conditions: ColumnElement[bool]) -> list[UUID]:
     return list(db.session.scalars(select(User.id).where(IS_MEMBER, *conditions)))
 
 
+def list_members(*conditions: ColumnElement[bool]) -> list[User]:
+    return list(db.session.scalars(select(User).where(IS_MEMBER, *conditions)))
+
+
 def end_memberships(user_ids: list[UUID], reason: EndReason) -> None:
     # The invites that staff issued are the town's and stay, except those that would let a removed
     # manager back into the office.
@@ -93,11 +100,12 @@ def vacate_house(house: House) -> None:
     house.vacated_at = get_now()
 
 
-def end_membership(member: User, reason: EndReason) -> None:
+def end_membership(member: User, reason: EndReason, actor_id: UUID | None = None) -> None:
     """End one membership. The caller has locked the memberships of its town."""
     lock_departure(member.town_id, User.id == member.id)
     house = load_record(House, House.id == member.house_id, lock=True) if member.house_id else None
     check_departure(member, reason)
+    record_changes(member.town_id, actor_id, [describe_departure(member, reason)])
     end_memberships([member.id], reason)
     if house and not list_member_ids(User.house_id == house.id):
         vacate_house(house)
@@ -108,7 +116,7 @@ def remove_member(actor: Actor, user_id: UUID) -> None:
     actor = lock_memberships(actor)
     require_role(actor, OWNERS | MANAGERS)
     reason = EndReason.LEFT if user_id == actor.id else EndReason.REMOVED
-    end_membership(load_member(actor, user_id), reason)
+    end_membership(load_member(actor, user_id), reason, actor.id)
 
 
 def assign_owner(actor: Actor, user_id: UUID) -> None:
@@ -124,11 +132,14 @@ def assign_owner(actor: Actor, user_id: UUID) -> None:
     if member.house_id is None:
         raise ConflictError("not_in_household", _("Staff don't belong to a house."))
     house = load_house(actor, member.house_id, lock=True)
-    db.session.execute(
-        update(User)
-        .where(User.house_id == house.id, User.role == Role.OWNER, IS_MEMBER)
-        .values(role=Role.RESIDENT)
-    )
+    if member.role is Role.OWNER:
+        return
+    for owner in list_members(User.house_id == house.id, User.role == Role.OWNER):
+        record_change(actor, describe_role_change(owner, Role.RESIDENT))
+        owner.role = Role.RESIDENT
+    # A house has one owner at a time, so the previous one is written first.
+    db.session.flush()
+    record_change(actor, describe_role_change(member, Role.OWNER))
     member.role, member.end_date, member.ends_at = Role.OWNER, None, None
     revoke_invites(Invite.house_id == house.id, Invite.role == Role.OWNER)
     publish_member_change(actor.town_id, house.household_id)
@@ -141,7 +152,11 @@ def transfer_house(actor: Actor, house_id: UUID, fields: HouseTransfer) -> None:
     lock_departure(house.town_id, User.house_id == house.id)
     house = load_house(actor, house.id, lock=True)
     close_account(actor, house, fields.balance_holder)
-    end_memberships(list_member_ids(User.house_id == house.id), EndReason.HOUSE_SOLD)
+    members = list_members(User.house_id == house.id)
+    departures = [describe_departure(member, EndReason.HOUSE_SOLD) for member in members]
+    record_changes(actor.town_id, actor.id, [*departures, describe_transfer(house)])
+    house.contact_name = house.contact_phone = None
+    end_memberships([member.id for member in members], EndReason.HOUSE_SOLD)
     revoke_invites(Invite.house_id == house.id)
     publish_member_change(actor.town_id, house.household_id)
 
@@ -174,7 +189,7 @@ def delete_account(actor: Actor) -> None:
     members = db.session.scalars(select(User).where(is_own, IS_MEMBER)).all()
     for member in members:
         try:
-            end_membership(member, EndReason.ACCOUNT_DELETED)
+            end_membership(member, EndReason.ACCOUNT_DELETED, member.id)
         except ConflictError as error:
             if len(members) > 1:
                 error.message = f"{db.session.get_one(Town, member.town_id).name}. {error.message}"

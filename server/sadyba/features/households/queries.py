@@ -209,6 +209,7 @@ def select_members(actor: Actor) -> AnySelect:
             User.email,
             User.phone,
             User.role,
+            User.end_date,
             User.house_id,
             House.address.label("house_number"),
             User.created_at,

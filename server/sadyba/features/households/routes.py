@@ -38,7 +38,7 @@ def create_house(actor: Actor, json: HouseCreate) -> HouseDetailResponse:
     return queries.get_house(actor, houses.create_house(actor, json))
 
 
-@routes.post("/houses/import", access=MANAGERS)
+@routes.post("/houses/import", access=OFFICE)
 def import_houses(actor: Actor, form: HouseImportForm) -> HouseImportResponse:
     """Adds and updates houses from a spreadsheet, all or nothing. `dryRun` only previews."""
     return house_import.import_houses(actor, form)

@@ -1,5 +1,5 @@
 import re
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated
@@ -148,6 +148,14 @@ class HouseColumnMeaning(StrEnum):
     HOUSE = "house"
     ACCOUNT = "account"
     HUB = "hub"
+    STREET = "street"
+    PLOT_AREA = "plot_area"
+    PLOT_SOTKAS = "plot_sotkas"
+    PLOT_HECTARES = "plot_hectares"
+    FLOOR_AREA = "floor_area"
+    RESIDENT_COUNT = "resident_count"
+    CONTACT_NAME = "contact_name"
+    CONTACT_PHONE = "contact_phone"
     IGNORED = "ignored"
 
 
@@ -189,6 +197,7 @@ class MemberResponse(Schema):
     email: str
     phone: str | None
     role: Role
+    end_date: Annotated[date | None, Field(description="A tenant's last day.")]
     house_id: UUID | None
     house_number: str | None
     created_at: datetime

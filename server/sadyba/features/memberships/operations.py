@@ -17,4 +17,4 @@ def leave_membership(actor: Actor, membership_id: UUID) -> None:
     lock_town_memberships(town_id)
     member = load_record(User, is_target)
     if member.removed_at is None:
-        end_membership(member, EndReason.LEFT)
+        end_membership(member, EndReason.LEFT, member.id)

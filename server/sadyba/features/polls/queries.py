@@ -54,7 +54,7 @@ def select_options() -> ColumnElement[Any]:
 
 
 def select_eligible_count(town_id: UUID) -> ColumnElement[int]:
-    house_count = select_count(House.town_id == town_id)
+    house_count = select_count(House.town_id == town_id, House.archived_at.is_(None))
     resident_count = select_count(
         User.town_id == town_id, User.role.in_(sorted(HOUSEHOLD)), IS_MEMBER
     )

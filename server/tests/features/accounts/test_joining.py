@@ -1,6 +1,5 @@
 from datetime import timedelta
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
@@ -96,9 +95,8 @@ def test_revoked_invite_returns_409(invite, owner, start_sign_in):
     assert start_sign_in()(invite.code).status_code == 409
 
 
-def test_invite_of_a_previous_household_returns_409(invite, house, start_sign_in):
-    house.household_id = uuid4()
-    db.session.commit()
+def test_invite_of_a_previous_household_returns_409(invite, house, manager, start_sign_in):
+    manager.post(f"/houses/{house.id}/transfer")
 
     assert start_sign_in()(invite.code).status_code == 409
 

@@ -1,12 +1,11 @@
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
 from sadyba.core.access import Role
-from sadyba.core.db.database import db
 from sadyba.features.alarms.models import SecurityEventType
 from tests.features.alarms.factories import IncidentFactory, send_hub_report
+from tests.features.households.factories import sell_house
 from tests.support.client import run_concurrently, sign_in
 from tests.support.factories import HouseFactory, UserFactory
 
@@ -21,13 +20,6 @@ def incident_path(house):
 def create_offline_incidents(town, count):
     for _index in range(count):
         IncidentFactory(house=HouseFactory(town=town), type=SecurityEventType.OFFLINE)
-
-
-def sell_house(house, seller):
-    seller.user.removed_at = seller.user.created_at
-    house.household_id = uuid4()
-    db.session.commit()
-    return sign_in(UserFactory(house=house, role=Role.OWNER, phone="+380 67 000 00 09"))
 
 
 def test_open_list_has_panics_then_alarms_then_tampering(house, guard):
@@ -154,16 +146,16 @@ def test_staff_see_no_mode_changes(community, house, owner, login):
     assert client.get(f"/security/events/{event['id']}").status_code == 404
 
 
-def test_next_household_sees_no_earlier_events(incident_path, house, owner):
-    buyer = sell_house(house, owner)
+def test_next_household_sees_no_earlier_events(incident_path, house, manager):
+    buyer = sell_house(manager, house)
 
     assert buyer.list_items("/security/events") == []
     assert buyer.get("/alarm").json["activeIncident"] is None
 
 
 def test_earlier_incident_does_not_reveal_the_next_households_phones(
-    incident_path, house, owner, guard
+    incident_path, house, manager, guard
 ):
-    sell_house(house, owner)
+    sell_house(manager, house, phone="+380 67 000 00 09")
 
     assert guard.get(incident_path).json["contacts"] == []

@@ -34,7 +34,7 @@ CASES = [
     AccessCase("deleteHouse", OFFICE, create_empty_house),
     AccessCase("archiveHouse", OFFICE, create_empty_house),
     AccessCase("restoreHouse", OFFICE, create_empty_house),
-    AccessCase("importHouses", MANAGER, build_request=build_import_request),
+    AccessCase("importHouses", OFFICE, build_request=build_import_request),
     AccessCase("transferHouse", MANAGER, get_house),
     AccessCase("inviteOwners", MANAGER, get_house),
     AccessCase("listMembers", MEMBER_EDITORS, create_member),

@@ -1,5 +1,7 @@
+from sadyba.core.access import Role
 from tests.features.accounts.factories import build_verification
-from tests.support.client import ApiClient
+from tests.support.client import ApiClient, sign_in
+from tests.support.factories import UserFactory
 
 
 def join_house(manager, house, email="buyer@sadyba.test", role="owner"):
@@ -18,6 +20,8 @@ def list_addresses(client, **query):
     return [house["address"] for house in client.list_items("/houses", **query)]
 
 
-def sell_house(manager, house):
+def sell_house(manager, house, **buyer_fields):
+    """Transfer `house` and return the client of its next owner."""
     response = manager.post(f"/houses/{house.id}/transfer")
     assert response.status_code == 200, response.json
+    return sign_in(UserFactory(house=house, role=Role.OWNER, **buyer_fields))

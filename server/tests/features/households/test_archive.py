@@ -73,3 +73,9 @@ def test_restored_house_is_listed_again(archived_house, manager):
     manager.post(f"/houses/{archived_house.id}/restore")
 
     assert list_numbers(manager) == ["12"]
+
+
+def test_archived_house_gets_no_invite(archived_house, manager):
+    response = manager.post("/invites", {"role": "owner", "houseId": archived_house.id})
+
+    assert response.json["code"] == "house_archived"

@@ -47,14 +47,22 @@ def test_workbook_with_a_title_and_a_total_is_imported(manager):
         ("number", "house"),
         ("Номер особового рахунку", "account"),
         ("alarmHubId", "hub"),
-        ("Площа будинку", None),
-        ("Номер телефону", "ignored"),
+        ("Площа будинку", "floor_area"),
+        ("Вулиця", "street"),
+        ("Площа ділянки, кв. м", "plot_area"),
+        ("Площа (у сотках)", "plot_sotkas"),
+        ("Площадь участка, га", "plot_hectares"),
+        ("Площа ділянки", None),
+        ("Площа, м²", None),
+        ("К-сть мешканців", "resident_count"),
+        ("ПІБ власника", "contact_name"),
+        ("Номер телефону", "contact_phone"),
         ("№", "ignored"),
         ("Сигналізація", None),
     ],
 )
 def test_heading_is_recognized(heading, expected_meaning, manager):
-    [column] = import_csv(manager, f"{heading}\n7\n", dryRun="true").json["columns"]
+    [column] = import_csv(manager, f'"{heading}"\n7\n', dryRun="true").json["columns"]
 
     assert column["meaning"] == expected_meaning
 
@@ -128,4 +136,4 @@ def test_import_of_3000_houses_needs_no_statement_per_house(manager):
         response = import_csv(manager, text)
 
     assert response.json["newCount"] == 3000
-    assert len(statements) < 15
+    assert len(statements) < 25

@@ -126,3 +126,11 @@ def test_accountant_cannot_change_the_hub(hub_id, house, accountant):
 
 def test_accountant_cannot_add_a_house_with_a_hub(accountant):
     assert accountant.post("/houses", {"number": "7", "alarmHubId": "hub-7"}).status_code == 403
+
+
+def test_panic_tells_the_guard_the_street(house, owner, manager, guard):
+    manager.patch(f"/houses/{house.id}", {"street": "Липова"})
+
+    owner.post("/security/panic", {})
+
+    assert guard.list_items("/notifications")[0]["title"] == "Panic · House 12, Липова"

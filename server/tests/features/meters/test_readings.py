@@ -1,13 +1,12 @@
 from datetime import datetime, timedelta
-from uuid import uuid4
 
 import pytest
 
-from sadyba.core.db.database import db
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.meters.models import MeterUtility
 from sadyba.features.meters.readings import erase_member_meter_photos
 from tests.features.files.factories import upload_photo
+from tests.features.households.factories import sell_house
 from tests.features.meters.factories import MeterFactory, submit_reading
 from tests.support.client import run_concurrently
 
@@ -156,13 +155,12 @@ def test_erasure_detaches_the_members_photos(owner, resident, meter):
     assert owner.get(f"/meters/{meter.id}").json["lastReading"]["photos"] == []
 
 
-def test_next_household_sees_the_last_value_but_no_history(owner, house, meter, may_reading):
-    house.household_id = uuid4()
-    db.session.commit()
+def test_next_household_sees_the_last_value_but_no_history(manager, house, meter, may_reading):
+    buyer = sell_house(manager, house)
 
-    [item] = owner.list_items("/meters")
+    [item] = buyer.list_items("/meters")
     assert (item["lastValue"], item["lastReading"]) == (110, None)
-    assert owner.list_items(f"/meters/{meter.id}/readings") == []
+    assert buyer.list_items(f"/meters/{meter.id}/readings") == []
 
 
 def test_household_edits_its_latest_reading(owner, meter, may_reading):

@@ -1,17 +1,16 @@
 from datetime import datetime, timedelta
 from unittest.mock import Mock
-from uuid import uuid4
 
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from sadyba.core.db.database import db
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.time.clock import get_now
 from sadyba.features.passes import operations
 from sadyba.features.passes.models import PassStatus, PassType
 from sadyba.features.passes.summary import PassSummary, select_pass_summary
 from sadyba.features.passes.tasks import record_expired_passes
+from tests.features.households.factories import sell_house
 from tests.features.passes.factories import PassEntryFactory, PassFactory
 from tests.support.client import run_concurrently
 from tests.support.recorders import run_periodic_task
@@ -174,15 +173,14 @@ def test_pass_event_reaches_only_the_household_and_guards(owner, house, socket_e
     assert socket_events == [("pass:changed", {"passId": pass_id}, rooms)]
 
 
-def test_next_household_sees_no_passes_or_entries(owner, guard, house):
+def test_next_household_sees_no_passes_or_entries(owner, manager, guard, house):
     PassFactory(issuer=owner.user)
     PassEntryFactory(house=house, guard_id=guard.id)
 
-    house.household_id = uuid4()
-    db.session.commit()
+    buyer = sell_house(manager, house)
 
-    assert owner.list_items("/passes") == []
-    assert owner.list_items("/pass-entries") == []
+    assert buyer.list_items("/passes") == []
+    assert buyer.list_items("/pass-entries") == []
 
 
 def test_ending_a_membership_revokes_only_that_members_passes(owner, resident):

@@ -7,6 +7,7 @@ import pytest
 from sadyba.core.db.transaction import commit_transaction
 from sadyba.features.service_orders.operations import end_member_orders, erase_member_orders
 from sadyba.features.service_orders.summary import ServiceOrderSummary, select_service_order_summary
+from tests.features.households.factories import sell_house
 from tests.features.service_orders.factories import (
     ServiceItemFactory,
     ServiceOrderFactory,
@@ -166,10 +167,10 @@ def test_list_is_filtered_and_ordered_by_slot(manager, create_order, query, expe
     assert [order["status"] for order in orders] == expected_statuses
 
 
-def test_previous_households_orders_are_hidden(owner, create_order):
-    create_order(household_id=uuid4())
+def test_previous_households_orders_are_hidden(house, manager, create_order):
+    create_order()
 
-    assert owner.list_items("/service-orders") == []
+    assert sell_house(manager, house).list_items("/service-orders") == []
 
 
 def test_summary_has_the_households_open_orders_and_next_slot(owner, create_order):

@@ -1,15 +1,12 @@
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
-from sadyba.core.access import Role
-from sadyba.core.db.database import db
 from tests.features.files.factories import upload_pdf, upload_photo
+from tests.features.households.factories import sell_house
 from tests.features.service_requests.factories import create_request
-from tests.support.client import run_concurrently, sign_in
+from tests.support.client import run_concurrently
 from tests.support.community import Community
-from tests.support.factories import UserFactory
 
 
 def post_request(client, **fields):
@@ -87,10 +84,8 @@ def test_concurrent_retries_create_one_request(owner):
     assert {request.id for request in requests} == {owner.list_items("/requests")[0]["id"]}
 
 
-def test_next_household_does_not_see_earlier_requests(service_request, house):
-    house.household_id = uuid4()
-    db.session.commit()
-    buyer = sign_in(UserFactory(house=house, role=Role.RESIDENT))
+def test_next_household_does_not_see_earlier_requests(service_request, house, manager):
+    buyer = sell_house(manager, house)
 
     assert buyer.list_items("/requests") == []
     assert buyer.get(service_request.path).status_code == 404
