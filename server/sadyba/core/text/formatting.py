@@ -26,3 +26,7 @@ def format_instant(instant: datetime, timezone: ZoneInfo) -> str:
 def format_period(period: str) -> str:
     """Format `YYYY-MM` as the month's name and the year."""
     return dates.format_date(date.fromisoformat(f"{period}-01"), "LLLL y", locale=get_locale())
+
+
+def format_numeric_day(day: date) -> str:
+    return f"{day:%d.%m.%Y}"

@@ -31,6 +31,16 @@ class NewPayment(NewEntry):
     bill_amounts: Mapping[UUID, int] = field(default_factory=dict)
 
 
+def get_method_name(method: PaymentMethod) -> str:
+    match method:
+        case PaymentMethod.ONLINE:
+            return _("Online payment")
+        case PaymentMethod.CASH:
+            return _("Cash payment")
+        case PaymentMethod.BANK:
+            return _("Bank transfer")
+
+
 def insert_payment_items(bill_amounts_by_payment: Mapping[UUID, Mapping[UUID, int]]) -> None:
     rows = [
         {"payment_id": payment_id, "bill_id": bill_id, "amount": amount}

@@ -2,10 +2,9 @@ from tests.features.bills.factories import (
     BillFactory,
     enable_payments,
 )
-from tests.support.access import HOUSE_12, RESIDENTS, AccessCase
+from tests.support.access import HOUSE_12, OFFICE_STAFF, RESIDENTS, AccessCase
 
-OFFICE = ("manager", "accountant")
-READERS = (*HOUSE_12, *OFFICE)
+READERS = (*HOUSE_12, *OFFICE_STAFF)
 
 
 def create_bill(community):
@@ -26,15 +25,15 @@ CASES = [
     AccessCase("listBills", READERS, create_bill),
     AccessCase(
         "createBill",
-        OFFICE,
+        OFFICE_STAFF,
         lambda community: community.house,
         build_request=build_bill_request,
         is_record_in_request=True,
     ),
     AccessCase("getBillOverview", HOUSE_12, create_bill),
     AccessCase("getBillOverview", RESIDENTS),
-    AccessCase("getBillTotals", OFFICE),
+    AccessCase("getBillTotals", OFFICE_STAFF),
     AccessCase("getBill", READERS, create_bill),
-    AccessCase("updateBill", OFFICE, create_bill, build_request=build_empty_request),
-    AccessCase("voidBill", OFFICE, create_bill),
+    AccessCase("updateBill", OFFICE_STAFF, create_bill, build_request=build_empty_request),
+    AccessCase("voidBill", OFFICE_STAFF, create_bill),
 ]

@@ -1,8 +1,8 @@
 from sadyba.core.db.database import db
 from sadyba.features.ledger.models import Adjustment
-from tests.features.bills.access_cases import OFFICE, READERS
+from tests.features.bills.access_cases import READERS
 from tests.features.bills.factories import add_adjustment
-from tests.support.access import AccessCase
+from tests.support.access import OFFICE_STAFF, AccessCase
 
 
 def get_house(community):
@@ -20,13 +20,13 @@ def build_adjustment_request(house):
 
 CASES = [
     AccessCase("getStatement", READERS, get_house),
-    AccessCase("getHouseAccount", OFFICE, get_house),
+    AccessCase("getHouseAccount", OFFICE_STAFF, get_house),
     AccessCase(
         "createAdjustment",
-        OFFICE,
+        OFFICE_STAFF,
         get_house,
         build_request=build_adjustment_request,
         is_record_in_request=True,
     ),
-    AccessCase("reverseAdjustment", OFFICE, create_adjustment),
+    AccessCase("reverseAdjustment", OFFICE_STAFF, create_adjustment),
 ]

@@ -1,8 +1,8 @@
 from sadyba.core.db.database import db
 from sadyba.features.ledger.models import Payment
-from tests.features.bills.access_cases import OFFICE, READERS, build_empty_request, create_bill
+from tests.features.bills.access_cases import READERS, build_empty_request, create_bill
 from tests.features.bills.factories import PaymentReviewFactory, record_payment, start_payment
-from tests.support.access import HOUSE_12, AccessCase
+from tests.support.access import HOUSE_12, OFFICE_STAFF, AccessCase
 
 
 def create_payment(community):
@@ -35,13 +35,15 @@ CASES = [
     ),
     AccessCase(
         "createManualPayment",
-        OFFICE,
+        OFFICE_STAFF,
         create_bill,
         build_request=build_payment_request,
         is_record_in_request=True,
     ),
     AccessCase("getPayment", READERS, create_payment),
-    AccessCase("undoPayment", OFFICE, create_payment),
-    AccessCase("listPaymentReviews", OFFICE, create_review),
-    AccessCase("resolvePaymentReview", OFFICE, create_review, build_request=build_empty_request),
+    AccessCase("undoPayment", OFFICE_STAFF, create_payment),
+    AccessCase("listPaymentReviews", OFFICE_STAFF, create_review),
+    AccessCase(
+        "resolvePaymentReview", OFFICE_STAFF, create_review, build_request=build_empty_request
+    ),
 ]
