@@ -46,8 +46,9 @@ def add_order(
     status: ServiceOrderStatus,
     slot_start: datetime,
     comment: str = "",
-) -> None:
-    add_record(
+    quantity: int = 1,
+) -> ServiceOrder:
+    return add_record(
         ServiceOrder(
             **sample.get_household_columns(login),
             user_id=sample.users[login].id,
@@ -55,6 +56,9 @@ def add_order(
             service_name=service.name,
             price=service.price,
             unit=service.unit,
+            quantity=quantity,
+            total=service.price and service.price * quantity,
+            assignee_id=None if status is ServiceOrderStatus.NEW else sample.users["technician"].id,
             status=status,
             slot_start=slot_start,
             comment=comment,
@@ -84,9 +88,8 @@ def seed_feature(sample: SampleTown) -> None:
         "owner",
         ServiceOrderStatus.CONFIRMED,
         get_local_instant(1, 10),
-        choose_text(
-            "Два бутлі, залиште біля хвіртки.", "Two bottles, please leave them by the gate."
-        ),
+        choose_text("Залиште біля хвіртки.", "Please leave them by the gate."),
+        quantity=2,
     )
     add_order(
         sample,
@@ -111,3 +114,20 @@ def seed_feature(sample: SampleTown) -> None:
         ServiceOrderStatus.NEW,
         get_local_instant(2, 16),
     )
+    add_order(
+        sample,
+        services[ServiceIcon.LAWN],
+        "dmytro",
+        ServiceOrderStatus.CONFIRMED,
+        get_local_instant(0, 19),
+        quantity=6,
+    )
+    pruning = add_order(
+        sample,
+        services[ServiceIcon.TREE],
+        "owner",
+        ServiceOrderStatus.NEW,
+        get_local_instant(5, 11),
+        quantity=2,
+    )
+    pruning.proposed_total = 140_000

@@ -6,20 +6,23 @@ from PIL import Image, ImageDraw
 
 from dev.server.illustrations import draw_landscape
 from dev.server.sample_town import SampleTown, add_record, get_past_instant
+from sadyba.core.text.normalization import normalize_search_text
 from sadyba.features.files.models import AttachmentTarget
+from sadyba.features.service_requests.deadlines import get_allowed_duration
 from sadyba.features.service_requests.models import (
     RequestCategory,
     RequestMessage,
+    RequestPriority,
     RequestRead,
     RequestStatus,
     RequestStatusChange,
     ServiceRequest,
 )
 from sadyba.features.service_requests.operations import (
-    REOPENING_PERIOD,
     allocate_request_number,
     build_title,
 )
+from sadyba.features.service_requests.statuses import REOPENING_PERIOD
 
 FIRST_REQUEST_NUMBER = 145
 # In English for both languages, because Pillow's built-in font has no Cyrillic.
@@ -58,7 +61,7 @@ def add_message(
     sample: SampleTown, request: ServiceRequest, login: str, hours_ago: float, text: str
 ) -> RequestMessage:
     request.updated_at = get_past_instant(hours=hours_ago)
-    if login == "manager":
+    if login in ("manager", "technician"):
         request.manager_message_count += 1
         record_answer(request)
     else:
@@ -84,9 +87,11 @@ def add_status(
 ) -> None:
     request.status = status
     request.updated_at = get_past_instant(hours=hours_ago)
-    request.assignee_id = sample.users["manager"].id
+    request.assignee_id = request.assignee_id or sample.users["manager"].id
+    request.paused_at = request.updated_at if status is RequestStatus.WAITING_RESIDENT else None
     record_answer(request)
     if status is RequestStatus.RESOLVED:
+        request.resolved_at = request.updated_at
         request.closes_at = request.updated_at + REOPENING_PERIOD
     add_record(
         RequestStatusChange(request_id=request.id, status=status, created_at=request.updated_at)
@@ -94,7 +99,12 @@ def add_status(
 
 
 def add_request(
-    sample: SampleTown, login: str, hours_ago: float, category: RequestCategory, description: str
+    sample: SampleTown,
+    login: str,
+    hours_ago: float,
+    category: RequestCategory,
+    description: str,
+    priority: RequestPriority = RequestPriority.NORMAL,
 ) -> ServiceRequest:
     created_at = get_past_instant(hours=hours_ago)
     request = add_record(
@@ -105,6 +115,9 @@ def add_request(
             category=category,
             title=build_title(description),
             description=description,
+            search_text=normalize_search_text(description),
+            priority=priority,
+            due_at=created_at + get_allowed_duration(sample.town.id, priority),
             status=RequestStatus.NEW,
             created_at=created_at,
             updated_at=created_at,
@@ -139,6 +152,8 @@ def add_closed_request(sample: SampleTown) -> None:
     add_message(sample, request, "manager", 16 * 24, reply)
     add_status(sample, request, RequestStatus.RESOLVED, 16 * 24)
     request.status = RequestStatus.CLOSED
+    request.rating_score = 4
+    mark_request_read(sample, request)
 
 
 def add_resolved_request(sample: SampleTown) -> None:
@@ -147,6 +162,7 @@ def add_resolved_request(sample: SampleTown) -> None:
         "Low water pressure\nIt barely runs upstairs in the morning.",
     )
     request = add_request(sample, "owner", 5 * 24, RequestCategory.PLUMBING, description)
+    request.assignee_id = sample.users["technician"].id
     add_status(sample, request, RequestStatus.IN_PROGRESS, 5 * 24 - 2)
     reply = sample.choose_text(
         "Замінили фільтр на вводі, тиск у нормі.",
@@ -179,6 +195,7 @@ def add_request_with_files(sample: SampleTown) -> None:
         "Street light is out\nThe lamp by our gate has been out for a few evenings.",
     )
     request = add_request(sample, "owner", 40, RequestCategory.ELECTRICAL, description)
+    request.assignee_id = sample.users["technician"].id
     photo_name = sample.choose_text("Ліхтар.jpg", "Street light.jpg")
     sample.attach_file("owner", target, request.id, photo_name, draw_landscape("evening", 2))
     add_status(sample, request, RequestStatus.IN_PROGRESS, 1)
@@ -204,9 +221,42 @@ def add_new_requests(sample: SampleTown) -> None:
     add_request(sample, "neighbour", 3, RequestCategory.SECURITY, gate)
 
 
+def add_shared_job(sample: SampleTown) -> None:
+    """Add an urgent, late job that two houses reported, with a staff note."""
+    description = sample.choose_text(
+        "Прорвало трубу біля дороги\nВода тече з-під асфальту до наших воріт.",
+        "Burst pipe by the road\nWater runs from under the asphalt to our gate.",
+    )
+    category, priority = RequestCategory.PLUMBING, RequestPriority.URGENT
+    job = add_request(sample, "bohdan", 5, category, description, priority)
+    job.assignee_id, job.is_late_notified = sample.users["technician"].id, True
+    add_status(sample, job, RequestStatus.IN_PROGRESS, 4.5)
+    reply = sample.choose_text("Воду перекрили, копаємо.", "The water is off and we're digging.")
+    message = add_message(sample, job, "technician", 3, reply)
+    job.internal_message_count = 1
+    add_record(
+        RequestMessage(
+            town_id=job.town_id,
+            request_id=job.id,
+            position=message.position,
+            internal_position=1,
+            author_id=sample.users["manager"].id,
+            client_id=str(uuid4()),
+            text=sample.choose_text("Муфта 63 мм є на складі.", "The store has a 63 mm coupling."),
+            created_at=get_past_instant(hours=2),
+        )
+    )
+    duplicate = add_request(
+        sample, "dmytro", 4.8, category, sample.choose_text("Немає води", "No water")
+    )
+    add_status(sample, duplicate, RequestStatus.IN_PROGRESS, 4.5)
+    duplicate.parent_id, duplicate.assignee_id = job.id, None
+
+
 def seed_feature(sample: SampleTown) -> None:
     add_closed_request(sample)
     add_resolved_request(sample)
     add_waiting_request(sample)
     add_request_with_files(sample)
     add_new_requests(sample)
+    add_shared_job(sample)

@@ -4,21 +4,22 @@ import { EventCard } from '@/components/events/EventCard';
 import { PushNotice } from '@/components/notifications/PushNotice';
 import { UnreachableGuardsNotice } from '@/components/notifications/UnreachableGuardsNotice';
 import { OutageNotices } from '@/components/outages/OutageNotices';
+import { RefusedMessagesNotice } from '@/components/serviceRequests/RefusedMessagesNotice';
 import type { HomeResponse } from '@/http/generated/api.schemas';
 
 import { BillsCard } from './BillsCard';
-import { listWaitingQueues, ManagerQueues } from './ManagerQueues';
+import { ManagerDashboard } from './ManagerDashboard';
 import { RequestsCard } from './RequestsCard';
 import { isTownSetUp, SetupChecklist } from './SetupChecklist';
 
 export function HomeSummary({ home }: { home: HomeResponse }) {
   const { bills, requests, setup, nextEvent, outages } = home;
   const isSettingUp = !!setup && !isTownSetUp(setup);
-  const showsQueues = !!home.queues && (!isSettingUp || listWaitingQueues(home).length > 0);
   return (
     <>
       <OutageNotices outages={outages} />
-      {showsQueues && <ManagerQueues home={home} />}
+      <RefusedMessagesNotice />
+      {home.queues && <ManagerDashboard home={home} isSettingUp={isSettingUp} />}
       {/* Part of a manager's checklist, but shown after the town is set up too. */}
       {setup && <PushNotice />}
       {setup && <UnreachableGuardsNotice />}

@@ -6,27 +6,22 @@ import Flag from 'lucide-react-native/icons/flag';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import PackageX from 'lucide-react-native/icons/package-x';
-import Siren from 'lucide-react-native/icons/siren';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Row } from '@/components/ui/lists/Row';
-import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { Card } from '@/components/ui/content/Card';
+import { Icon } from '@/components/ui/content/Icon';
+import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { Text } from '@/components/ui/content/Text';
+import { Notice } from '@/components/ui/states/Notice';
+import { TONE_COLORS } from '@/constants/theme';
 import type { HomeResponse } from '@/http/generated/api.schemas';
 
-// The server caps each queue's count at this value.
-const MAX_COUNT = 100;
-
 /** The queues that are not empty, most urgent first. */
-export function listWaitingQueues({ alarm, requests, queues }: HomeResponse) {
+function listWaitingQueues({ dispatch, requests, queues }: HomeResponse) {
   const allQueues = [
-    {
-      name: 'incidents',
-      count: alarm.openIncidentCount,
-      icon: Siren,
-      tone: 'danger',
-      path: '/security',
-    },
     {
       name: 'unansweredRequests',
       count: requests?.longUnansweredCount,
@@ -56,6 +51,13 @@ export function listWaitingQueues({ alarm, requests, queues }: HomeResponse) {
       path: '/requests?filter=new',
     },
     {
+      name: 'unassignedRequests',
+      count: dispatch?.unassignedCount,
+      icon: UserRoundX,
+      tone: 'neutral',
+      path: '/requests?filter=unassigned',
+    },
+    {
       name: 'orders',
       count: queues?.orders.newCount,
       icon: ClipboardList,
@@ -80,29 +82,42 @@ export function listWaitingQueues({ alarm, requests, queues }: HomeResponse) {
   return allQueues.filter((queue) => !!queue.count);
 }
 
-export function ManagerQueues({ home }: { home: HomeResponse }) {
+interface ManagerQueuesProps {
+  home: HomeResponse;
+  hidesEmptyState: boolean;
+}
+
+export function ManagerQueues({ home, hidesEmptyState }: ManagerQueuesProps) {
   const { t } = useTranslation();
   const queues = listWaitingQueues(home);
+  if (queues.length === 0) {
+    return hidesEmptyState ? null : (
+      <Notice
+        icon={CircleCheck}
+        tone="success"
+        title={t('home.queues.emptyTitle')}
+        message={t('home.queues.emptyMessage')}
+      />
+    );
+  }
   return (
-    <RowGroup label={t('home.queues.title')}>
-      {queues.map(({ name, count = 0, icon, tone, path }) => (
-        <Row
-          key={name}
-          icon={icon}
-          tone={tone}
-          title={t(`home.queues.${name}`)}
-          value={count < MAX_COUNT ? String(count) : `${MAX_COUNT}+`}
-          onPress={() => router.navigate(path)}
-        />
-      ))}
-      {queues.length === 0 && (
-        <Row
-          icon={CircleCheck}
-          tone="success"
-          title={t('home.queues.emptyTitle')}
-          meta={t('home.queues.emptyMessage')}
-        />
-      )}
-    </RowGroup>
+    <>
+      <SectionLabel label={t('home.queues.title')} />
+      <View className="flex-row flex-wrap gap-2">
+        {queues.map(({ name, count, icon, tone, path }) => (
+          <Card key={name} onPress={() => router.navigate(path)} className="grow basis-2/5 p-3.5">
+            <View className="flex-row items-center justify-between">
+              <Text variant="heading" color={TONE_COLORS[tone].text}>
+                {count}
+              </Text>
+              <Icon icon={icon} size={18} color={tone === 'neutral' ? 'muted' : tone} />
+            </View>
+            <Text variant="meta" color="muted">
+              {t(`home.queues.${name}`)}
+            </Text>
+          </Card>
+        ))}
+      </View>
+    </>
   );
 }

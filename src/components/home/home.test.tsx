@@ -13,16 +13,23 @@ const HOME: HomeResponse = {
   unreadNotificationCount: 0,
   unreadPostCount: 0,
   alarm: { activeIncident: null, openIncidentCount: 0 },
-  requests: { openCount: 2, unreadReplyCount: 1, newCount: 0, longUnansweredCount: 0 },
+  requests: {
+    openCount: 2,
+    unreadReplyCount: 1,
+    newCount: 0,
+    longUnansweredCount: 0,
+    lateCount: 0,
+  },
   bills: { dueAmount: 324050, dueCount: 3, overdueCount: 1, pendingCount: 0 },
   nextEvent: null,
   pendingPollCount: 0,
   outages: [],
   queues: null,
+  dispatch: null,
   setup: null,
 };
 const QUEUES: QueueSummary = {
-  orders: { openCount: 0, newCount: 0, nextSlotStart: null },
+  orders: { openCount: 0, newCount: 0, lateCount: 0, proposalCount: 0, nextSlotStart: null },
   sharing: { itemCount: 0, availableCount: 0, requestedCount: 0, lateCount: 0 },
   paymentReviewCount: 0,
   openReportCount: 0,
@@ -40,7 +47,16 @@ const SETUP: SetupChecklist = {
 };
 
 function mockHome(overrides: Partial<HomeResponse> = {}) {
-  mockApi({ 'GET /home': { ...HOME, ...overrides }, 'GET /posts': createPage([]) });
+  mockApi({
+    'GET /home': { ...HOME, ...overrides },
+    'GET /posts': createPage([]),
+    'GET /bills/totals': {
+      period: '2027-04',
+      billedAmount: 400000,
+      collectedAmount: 100000,
+      overdueAmount: 0,
+    },
+  });
 }
 
 function renderManagerHome(overrides: Partial<HomeResponse>) {

@@ -1,6 +1,6 @@
 import { getEventExpiry } from '@/domain/events/eventStatus';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { getHome } from '@/http/generated/api';
+import { getBillTotals, getHome } from '@/http/generated/api';
 import { PERSISTED } from '@/http/queryClient';
 
 export function useHome() {
@@ -9,5 +9,13 @@ export function useHome() {
     queryFn: () => getHome(),
     meta: PERSISTED,
     listExpiries: ({ nextEvent }) => (nextEvent ? [getEventExpiry(nextEvent)] : []),
+  });
+}
+
+export function useCollection() {
+  return useScreenQuery({
+    queryKey: ['bills', 'collection'],
+    queryFn: () => getBillTotals(),
+    meta: PERSISTED,
   });
 }

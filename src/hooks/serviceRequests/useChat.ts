@@ -70,3 +70,7 @@ export function useChat(requestId: string) {
 
   return { query, entries };
 }
+
+export function useRefusedMessages(): QueueItem<'message'>[] {
+  return useQueueItems('message').filter((item) => item.failureMessage !== null);
+}

@@ -44,7 +44,16 @@ export function useRequest(requestId: string) {
     ...listCopyOptions,
     initialData: (): RequestDetailResponse | undefined => {
       const listCopy = listCopyOptions.initialData();
-      return listCopy && { ...listCopy, attachments: [], timeline: [], allowedStatuses: [] };
+      return (
+        listCopy && {
+          ...listCopy,
+          attachments: [],
+          timeline: [],
+          allowedStatuses: [],
+          linkedRequests: [],
+          hasRecipients: !listCopy.hasHouseholdLeft,
+        }
+      );
     },
   });
 }

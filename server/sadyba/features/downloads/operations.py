@@ -9,7 +9,7 @@ from sadyba.core.errors import NotFoundError
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.meters.readings import load_meter_reading
 from sadyba.features.posts.operations import load_post
-from sadyba.features.service_requests.operations import load_request_message
+from sadyba.features.service_requests.scopes import load_request_message
 from sadyba.features.sharing.operations import load_shared_item
 
 # Each function raises NotFoundError if the actor may not read the record.

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from flask import Response, send_file
 
-from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
+from sadyba.core.access import ALL_ROLES, Actor
 from sadyba.core.http.router import Router
 from sadyba.features.downloads.operations import load_readable_file
 from sadyba.features.downloads.schemas import DownloadQuery
@@ -11,7 +11,7 @@ from sadyba.integrations.file_storage import get_file_path
 routes = Router("downloads")
 
 
-@routes.get("/files/<uuid:file_id>", access=HOUSEHOLD | MANAGERS)
+@routes.get("/files/<uuid:file_id>", access=ALL_ROLES)
 def download_file(actor: Actor, file_id: UUID, query: DownloadQuery) -> Response:
     file = load_readable_file(actor, file_id)
     is_thumbnail = query.thumbnail and file.is_image

@@ -1,5 +1,6 @@
 """Identifies an upload by its content and re-encodes photos without their metadata."""
 
+import math
 import struct
 from dataclasses import dataclass
 from io import BytesIO
@@ -8,8 +9,10 @@ from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
 MAX_IMAGE_PIXELS = 120_000_000
-MAX_IMAGE_SIDE = 4096
-THUMBNAIL_SIDE = 960
+# Limits on the area keep a long screenshot legible, which a limit on the long side would not.
+MAX_STORED_PIXELS = 4096 * 4096
+THUMBNAIL_PIXELS = 960 * 720
+MAX_JPEG_SIDE = 65_500
 JPEG_QUALITY = 85
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 # PDF readers accept the header anywhere in the first 1,024 bytes.
@@ -59,13 +62,24 @@ def reduce_bit_depth(image: Image.Image) -> Image.Image:
     return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
 
 
+def limit_area(image: Image.Image, max_pixels: int) -> Image.Image:
+    """Scale `image` down to `max_pixels`, in place unless its mode has to change."""
+    scale = min(math.sqrt(max_pixels / math.prod(image.size)), MAX_JPEG_SIDE / max(image.size))
+    if scale >= 1:
+        return image
+    # Pillow scales these modes by dropping pixels, which breaks up text.
+    if image.mode in ("1", "P"):
+        image = image.convert("L" if image.mode == "1" else "RGBA")
+    image.thumbnail((max(image.width * scale, 1), max(image.height * scale, 1)))
+    return image
+
+
 def decode_image(content: bytes) -> tuple[Image.Image, str | None]:
     """Return the upright RGB pixels of `content`, with no metadata but the colour profile."""
     with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as source:
         if source.width * source.height > MAX_IMAGE_PIXELS:
             raise TooManyPixelsError(f"{source.width}x{source.height} exceeds {MAX_IMAGE_PIXELS}")
-        scaled = reduce_bit_depth(source)
-        scaled.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
+        scaled = limit_area(reduce_bit_depth(source), MAX_STORED_PIXELS)
         # Loading first keeps a decoding error from passing as damaged EXIF.
         scaled.load()
         upright = apply_orientation(scaled)
@@ -86,8 +100,7 @@ def process_image(content: bytes) -> ProcessedContent:
     image_format, extension = ("PNG", "png") if source_format == "PNG" else ("JPEG", "jpg")
     encoded_image = encode_image(image, image_format)
     width, height = image.size
-    image.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE))
-    thumbnail = encode_image(image, "JPEG")
+    thumbnail = encode_image(limit_area(image, THUMBNAIL_PIXELS), "JPEG")
     return ProcessedContent(
         encoded_image, Image.MIME[image_format], extension, thumbnail, width, height
     )

@@ -16,7 +16,6 @@ from sadyba.core.db.database import Base, db
 from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import (
     AnySelect,
-    build_household_scope,
     fetch_one,
     fetch_rows,
     select_count,
@@ -35,6 +34,7 @@ from sadyba.features.households.schemas import (
 )
 from sadyba.features.ledger.balances import select_balance, select_debt
 from sadyba.features.service_requests.models import ServiceRequest
+from sadyba.features.service_requests.scopes import build_request_scope
 from sadyba.features.towns.house_numbers import list_address_words, normalize_house_number
 from sadyba.features.towns.models import House
 
@@ -165,7 +165,7 @@ def get_house(actor: Actor, house_id: UUID) -> HouseDetailResponse:
         open_request_count = select_count(
             ServiceRequest.house_id == house_id,
             ServiceRequest.is_open.expression,
-            build_household_scope(ServiceRequest, actor),
+            build_request_scope(actor),
         )
         statement = statement.add_columns(open_request_count.label("open_request_count"))
     house = fetch_one(HouseDetailResponse, statement)

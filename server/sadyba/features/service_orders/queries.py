@@ -1,22 +1,42 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy.orm import aliased
 
-from sadyba.core.access import Actor
+from sadyba.core.access import Actor, Role
 from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
 from sadyba.core.db.queries import (
     AnySelect,
     build_household_scope,
     fetch_one,
+    load_record,
 )
+from sadyba.features.accounts.assignments import select_house_phone
 from sadyba.features.accounts.models import User
-from sadyba.features.service_orders.models import ServiceItem, ServiceOrder, ServiceOrderStatus
+from sadyba.features.service_orders.models import (
+    COMPLETION_PERIOD,
+    ServiceItem,
+    ServiceOrder,
+    ServiceOrderStatus,
+)
 from sadyba.features.service_orders.schemas import (
     ServiceItemResponse,
     ServiceOrderListQuery,
     ServiceOrderResponse,
 )
 from sadyba.features.towns.models import House
+
+Assignee = aliased(User, name="assignees")
+
+# `reason` is among them because a manager's note can name a price.
+MONEY_COLUMNS = (
+    ServiceOrder.price,
+    ServiceOrder.total,
+    ServiceOrder.proposed_total,
+    ServiceOrder.is_paid_on_spot,
+    ServiceOrder.bill_id,
+    ServiceOrder.reason,
+)
 
 
 def select_service_items(actor: Actor) -> AnySelect:
@@ -44,6 +64,17 @@ def get_service_item(actor: Actor, item_id: UUID) -> ServiceItemResponse:
     return fetch_one(ServiceItemResponse, statement)
 
 
+def build_order_scope(actor: Actor) -> ColumnElement[bool]:
+    if actor.role is Role.TECHNICIAN:
+        return ServiceOrder.assignee_id == actor.id
+    return build_household_scope(ServiceOrder, actor)
+
+
+def load_order(actor: Actor, order_id: UUID, *, lock: bool = False) -> ServiceOrder:
+    scope = build_order_scope(actor)
+    return load_record(ServiceOrder, ServiceOrder.id == order_id, scope, lock=lock)
+
+
 def select_orders(actor: Actor) -> AnySelect:
     return (
         select(
@@ -51,23 +82,29 @@ def select_orders(actor: Actor) -> AnySelect:
             ServiceOrder.service_id,
             ServiceOrder.service_name,
             ServiceItem.icon.label("service_icon"),
-            ServiceOrder.price,
+            ServiceOrder.quantity,
             ServiceOrder.unit,
             ServiceOrder.house_id,
             House.address.label("house_number"),
             ServiceOrder.user_id,
             User.display_name.label("user_name"),
-            User.phone.label("user_phone"),
+            func.coalesce(User.phone, select_house_phone(ServiceOrder.household_id)).label(
+                "user_phone"
+            ),
+            ServiceOrder.assignee_id,
+            case((Assignee.id.is_not(None), Assignee.display_name)).label("assignee_name"),
+            (ServiceOrder.slot_start + COMPLETION_PERIOD).label("due_at"),
             ServiceOrder.slot_start,
             ServiceOrder.comment,
             ServiceOrder.status,
-            ServiceOrder.reason,
             ServiceOrder.created_at,
+            *(() if actor.role is Role.TECHNICIAN else MONEY_COLUMNS),
         )
         .join_from(ServiceOrder, ServiceItem, ServiceItem.id == ServiceOrder.service_id)
         .join(House, House.id == ServiceOrder.house_id)
         .join(User, User.id == ServiceOrder.user_id)
-        .where(build_household_scope(ServiceOrder, actor))
+        .outerjoin(Assignee, Assignee.id == ServiceOrder.assignee_id)
+        .where(build_order_scope(actor))
     )
 
 

@@ -1,20 +1,23 @@
 from uuid import UUID
 
-from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
+from sadyba.core.access import HOUSEHOLD, MANAGERS, TECHNICIANS, Actor
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
-from sadyba.features.service_orders import operations, queries
+from sadyba.features.service_orders import operations, pricing, queries
 from sadyba.features.service_orders.schemas import (
     ServiceItemCreate,
     ServiceItemResponse,
     ServiceItemUpdate,
+    ServiceOrderAssigneeUpdate,
     ServiceOrderCreate,
     ServiceOrderListQuery,
     ServiceOrderResponse,
     ServiceOrderStatusUpdate,
+    ServiceOrderTotal,
 )
 
 READERS = HOUSEHOLD | MANAGERS
+PARTICIPANTS = READERS | TECHNICIANS
 
 routes = Router("service_orders")
 
@@ -43,7 +46,7 @@ def update_service_item(
     return queries.get_service_item(actor, item_id)
 
 
-@routes.get("/service-orders", access=READERS)
+@routes.get("/service-orders", access=PARTICIPANTS)
 def list_service_orders(actor: Actor, query: ServiceOrderListQuery) -> Page[ServiceOrderResponse]:
     """Earliest slot first when filtered to open orders, otherwise latest first."""
     return queries.list_service_orders(actor, query)
@@ -54,15 +57,40 @@ def create_service_order(actor: Actor, json: ServiceOrderCreate) -> ServiceOrder
     return queries.get_service_order(actor, operations.create_service_order(actor, json))
 
 
-@routes.get("/service-orders/<uuid:order_id>", access=READERS)
+@routes.get("/service-orders/<uuid:order_id>", access=PARTICIPANTS)
 def get_service_order(actor: Actor, order_id: UUID) -> ServiceOrderResponse:
     return queries.get_service_order(actor, order_id)
 
 
-@routes.put("/service-orders/<uuid:order_id>/status", access=READERS)
+@routes.put("/service-orders/<uuid:order_id>/status", access=PARTICIPANTS)
 def set_service_order_status(
     actor: Actor, order_id: UUID, json: ServiceOrderStatusUpdate
 ) -> ServiceOrderResponse:
-    """The household may only cancel."""
+    """The household may only cancel, and the technician only complete."""
     operations.set_service_order_status(actor, order_id, json)
+    return queries.get_service_order(actor, order_id)
+
+
+@routes.put("/service-orders/<uuid:order_id>/assignee", access=MANAGERS, scope=queries.load_order)
+def assign_service_order(
+    actor: Actor, order_id: UUID, json: ServiceOrderAssigneeUpdate
+) -> ServiceOrderResponse:
+    operations.assign_service_order(actor, order_id, json.assignee_id)
+    return queries.get_service_order(actor, order_id)
+
+
+@routes.put("/service-orders/<uuid:order_id>/proposal", access=MANAGERS, scope=queries.load_order)
+def propose_order_total(
+    actor: Actor, order_id: UUID, json: ServiceOrderTotal
+) -> ServiceOrderResponse:
+    pricing.propose_total(actor, order_id, json.total)
+    return queries.get_service_order(actor, order_id)
+
+
+@routes.put("/service-orders/<uuid:order_id>/total", access=HOUSEHOLD, scope=queries.load_order)
+def accept_order_total(
+    actor: Actor, order_id: UUID, json: ServiceOrderTotal
+) -> ServiceOrderResponse:
+    """Accepts the proposal. Any other `total` is 409 `price_changed`."""
+    pricing.accept_total(actor, order_id, json.total)
     return queries.get_service_order(actor, order_id)

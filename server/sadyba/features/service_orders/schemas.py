@@ -53,12 +53,25 @@ class ServiceItemResponse(Schema):
 class ServiceOrderCreate(CreateSchema):
     service_id: UUID
     slot_start: Instant
+    quantity: Annotated[int, Field(ge=1, le=999)] = 1
+    expected_price: Price | None = Field(
+        None, description="The price that the form showed. If sent, another is 409 `price_changed`."
+    )
     comment: OptionalText = ""
 
 
 class ServiceOrderStatusUpdate(Schema):
     status: ServiceOrderStatus
     reason: OptionalName = Field(None, description="A manager's note to the household.")
+    is_paid_on_spot: bool = Field(False, description="With `done`, from a manager: no charge.")
+
+
+class ServiceOrderAssigneeUpdate(Schema):
+    assignee_id: UUID | None
+
+
+class ServiceOrderTotal(Schema):
+    total: Annotated[Price, Field(description="Kopecks for the whole order.")]
 
 
 class ServiceOrderListQuery(PageQuery):
@@ -67,19 +80,29 @@ class ServiceOrderListQuery(PageQuery):
 
 
 class ServiceOrderResponse(Schema):
+    """A technician gets none of the fields that have a default."""
+
     id: UUID
     service_id: UUID
     service_name: str
     service_icon: ServiceIcon
-    price: int | None
+    price: int | None = None
+    total: int | None = None
+    proposed_total: int | None = None
+    is_paid_on_spot: bool = False
+    bill_id: UUID | None = None
+    quantity: int
     unit: str
     house_id: UUID
     house_number: str
     user_id: UUID
     user_name: str
-    user_phone: str | None
+    user_phone: Annotated[str | None, Field(description="Else another phone of the house.")]
+    assignee_id: UUID | None
+    assignee_name: str | None
+    due_at: datetime
     slot_start: datetime
     comment: str
     status: ServiceOrderStatus
-    reason: str | None
+    reason: str | None = None
     created_at: datetime

@@ -18,6 +18,8 @@ class ServiceOrderSummary(Schema):
 
     open_count: int
     new_count: int
+    late_count: int
+    proposal_count: int
     next_slot_start: datetime | None
 
 
@@ -27,6 +29,8 @@ def select_service_order_summary(actor: Actor) -> ColumnElement[Any]:
         select(
             func.count().label("open_count"),
             func.count().filter(ServiceOrder.status == ServiceOrderStatus.NEW).label("new_count"),
+            func.count().filter(ServiceOrder.is_late).label("late_count"),
+            func.count(ServiceOrder.proposed_total).label("proposal_count"),
             func.min(ServiceOrder.slot_start).filter(is_upcoming).label("next_slot_start"),
         ).where(build_household_scope(ServiceOrder, actor), ServiceOrder.is_open)
     )

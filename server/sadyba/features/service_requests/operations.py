@@ -1,56 +1,41 @@
-from datetime import timedelta
 from uuid import UUID
 
 from flask_babel import gettext as _
 from sqlalchemy import func, select, update
-from sqlalchemy.dialects.postgresql import insert
 
-from sadyba.core.access import Actor, Role
+from sadyba.core.access import MANAGERS, Actor, require_role
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
-from sadyba.core.db.queries import build_household_scope, load_record
-from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
-from sadyba.core.text.normalization import truncate_text
+from sadyba.core.errors import ConflictError, InvalidFieldError
+from sadyba.core.text.normalization import normalize_search_text, truncate_text
 from sadyba.core.time.clock import get_now
+from sadyba.features.accounts.assignments import check_assignee
 from sadyba.features.accounts.models import User
-from sadyba.features.accounts.queries import IS_MEMBER
-from sadyba.features.files.attachments import set_attachments
-from sadyba.features.files.models import AttachmentTarget
-from sadyba.features.notifications.operations import mark_path_read
 from sadyba.features.service_requests import announcements
-from sadyba.features.service_requests.models import (
-    RequestMessage,
-    RequestRead,
-    RequestStatus,
-    RequestStatusChange,
-    ServiceRequest,
+from sadyba.features.service_requests.deadlines import get_allowed_duration
+from sadyba.features.service_requests.jobs import (
+    load_linked_requests,
+    publish_linked_changes,
+    unlink_request,
 )
-from sadyba.features.service_requests.schemas import MessageCreate, RequestCreate
-from sadyba.features.service_requests.transitions import OPEN_STATUSES, get_allowed_statuses
+from sadyba.features.service_requests.messages import append_message
+from sadyba.features.service_requests.models import RequestPriority, RequestStatus, ServiceRequest
+from sadyba.features.service_requests.schemas import (
+    MessageCreate,
+    RequestCreate,
+    RequestRatingUpdate,
+)
+from sadyba.features.service_requests.scopes import load_request
+from sadyba.features.service_requests.statuses import (
+    change_status,
+    reject_closed_request,
+    reject_linked_request,
+    require_open_request,
+    set_status,
+)
+from sadyba.features.towns.operations import load_active_house
 
 MAX_TITLE_LENGTH = 80
-REOPENING_PERIOD = timedelta(days=7)
-
-
-def load_request(actor: Actor, request_id: UUID, *, lock: bool = False) -> ServiceRequest:
-    scope = build_household_scope(ServiceRequest, actor)
-    return load_record(ServiceRequest, ServiceRequest.id == request_id, scope, lock=lock)
-
-
-def load_request_message(actor: Actor, message_id: UUID) -> RequestMessage:
-    return load_record(
-        RequestMessage,
-        RequestMessage.id == message_id,
-        RequestMessage.request_id == ServiceRequest.id,
-        build_household_scope(ServiceRequest, actor),
-    )
-
-
-def reject_closed_status(status: RequestStatus) -> None:
-    if status is RequestStatus.CLOSED:
-        raise ConflictError(
-            "request_closed", _("This request is closed. A new one is needed to continue.")
-        )
 
 
 def build_title(description: str) -> str:
@@ -64,69 +49,42 @@ def allocate_request_number(town_id: UUID) -> int:
     return (db.session.scalar(statement) or 0) + 1
 
 
-def record_activity(request: ServiceRequest, actor: Actor) -> None:
-    """Record a message or status change by `actor`, and which side has to answer next."""
-    request.updated_at = get_now()
-    if actor.is_manager:
-        request.answered_message_count = request.household_message_count
-    if actor.is_manager or request.status not in OPEN_STATUSES:
-        request.unanswered_since = None
-    elif request.unanswered_since is None:
-        request.unanswered_since = request.updated_at
-
-
-def set_status(request: ServiceRequest, status: RequestStatus) -> None:
-    now = get_now()
-    request.status = status
-    if status is RequestStatus.CLOSED:
-        request.closes_at = now
-    else:
-        request.closes_at = now + REOPENING_PERIOD if status is RequestStatus.RESOLVED else None
-        db.session.add(RequestStatusChange(request_id=request.id, status=status, created_at=now))
-
-
-def append_message(
-    request: ServiceRequest, actor: Actor, message_id: UUID, fields: MessageCreate
-) -> RequestMessage:
-    if actor.is_manager:
-        request.manager_message_count += 1
-    else:
-        request.household_message_count += 1
-    record_activity(request, actor)
-    message = RequestMessage(
-        id=message_id,
-        town_id=request.town_id,
-        request_id=request.id,
-        position=request.manager_message_count + request.household_message_count,
-        author_id=actor.id,
-        client_id=fields.client_id,
-        text=fields.text,
-    )
-    db.session.add(message)
-    set_attachments(actor, AttachmentTarget.REQUEST_MESSAGE, message.id, fields.file_ids)
-    return message
+def get_household_ids(actor: Actor, house_id: UUID | None) -> tuple[UUID | None, UUID | None]:
+    """Return the house and household of a new request, or two nulls for a common area."""
+    if house_id in (None, actor.house_id):
+        return actor.house_id, actor.household_id
+    require_role(actor, MANAGERS)
+    house = load_active_house(actor, house_id, lock=True)
+    return house.id, house.household_id
 
 
 def create_request(actor: Actor, fields: RequestCreate) -> UUID:
     claim = claim_record_id(ServiceRequest, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
+    if fields.caller_name or fields.caller_phone:
+        require_role(actor, MANAGERS)
+    house_id, household_id = get_household_ids(actor, fields.house_id)
+    now = get_now()
+    searched_texts = [fields.description, fields.location]
     request = ServiceRequest(
+        **fields.model_dump(by_alias=False, exclude={"client_id", "file_ids", "house_id"}),
         id=claim.record_id,
         town_id=actor.town_id,
-        house_id=actor.house_id,
-        household_id=actor.household_id,
+        house_id=house_id,
+        household_id=household_id,
         number=allocate_request_number(actor.town_id),
         user_id=actor.id,
-        category=fields.category,
         title=build_title(fields.description),
-        description=fields.description,
+        search_text=normalize_search_text(" ".join(filter(None, searched_texts))),
         status=RequestStatus.NEW,
-        updated_at=get_now(),
+        due_at=now + get_allowed_duration(actor.town_id, fields.priority),
+        created_at=now,
+        updated_at=now,
     )
     db.session.add(request)
     db.session.flush()
-    set_status(request, RequestStatus.NEW)
+    set_status(request, actor, RequestStatus.NEW)
     first_message = MessageCreate(
         client_id=fields.client_id, text=fields.description, file_ids=fields.file_ids
     )
@@ -135,87 +93,69 @@ def create_request(actor: Actor, fields: RequestCreate) -> UUID:
     return request.id
 
 
-def create_message(actor: Actor, request_id: UUID, fields: MessageCreate) -> UUID:
-    request = load_request(actor, request_id, lock=True)
-    claim = claim_record_id(RequestMessage, actor, fields.client_id)
-    if claim.is_retry:
-        return claim.record_id
-    if not fields.text and not fields.file_ids:
-        raise InvalidFieldError("text", _("Write a message or attach a file."))
-    status = request.current_status
-    reject_closed_status(status)
-    if status is RequestStatus.WAITING_RESIDENT and not actor.is_manager:
-        set_status(request, RequestStatus.IN_PROGRESS)
-        announcements.publish_request_change(request)
-    message = append_message(request, actor, claim.record_id, fields)
-    announcements.announce_message(request, message, actor)
-    return message.id
-
-
-def check_transition(role: Role, current_status: RequestStatus, status: RequestStatus) -> None:
-    reject_closed_status(current_status)
-    if status not in get_allowed_statuses(Role.MANAGER, current_status):
-        raise ConflictError("invalid_transition", _("The request can't move to this status now."))
-    if status not in get_allowed_statuses(role, current_status):
-        raise ForbiddenError("manager_only", _("Only the management company can set this status."))
-
-
-def update_status(actor: Actor, request_id: UUID, status: RequestStatus) -> None:
-    request = load_request(actor, request_id, lock=True)
-    current_status = request.current_status
-    if status is current_status:
-        return
-    check_transition(actor.role, current_status, status)
-    set_status(request, status)
-    record_activity(request, actor)
-    if current_status is RequestStatus.RESOLVED and status is RequestStatus.IN_PROGRESS:
-        announcements.announce_reopening(request, actor)
-    else:
-        announcements.announce_status(request, actor)
-
-
-def check_assignee(town_id: UUID, assignee_id: UUID) -> None:
-    # The lock makes a concurrent removal of this manager wait, and then see the assignment.
-    statement = (
-        select(User.id)
-        .where(User.id == assignee_id, User.town_id == town_id, User.role == Role.MANAGER)
-        .where(IS_MEMBER)
-        .with_for_update(read=True)
-    )
-    if db.session.scalar(statement) is None:
-        raise InvalidFieldError("assigneeId", _("Choose one of the town's managers."))
-
-
 def assign_request(actor: Actor, request_id: UUID, assignee_id: UUID | None) -> None:
     request = load_request(actor, request_id, lock=True)
-    if request.assignee_id == assignee_id:
+    previous_id = request.assignee_id
+    if previous_id == assignee_id:
         return
-    reject_closed_status(request.current_status)
+    reject_closed_request(request)
+    reject_linked_request(request)
     if assignee_id:
         check_assignee(request.town_id, assignee_id)
     request.assignee_id = assignee_id
     request.updated_at = get_now()
-    announcements.announce_assignment(request, actor)
+    announcements.announce_assignment(request, actor, previous_id)
+    publish_linked_changes(request)
 
 
-def mark_request_read(actor: Actor, request_id: UUID) -> None:
-    request = load_request(actor, request_id)
-    reply_count = (
-        request.household_message_count if actor.is_manager else request.manager_message_count
-    )
-    db.session.execute(
-        insert(RequestRead)
-        .values(request_id=request.id, user_id=actor.id, reply_count=reply_count)
-        .on_conflict_do_update(
-            index_elements=[RequestRead.request_id, RequestRead.user_id],
-            set_={"reply_count": func.greatest(RequestRead.reply_count, reply_count)},
-        )
-    )
-    mark_path_read(actor, announcements.get_request_path(request.id))
+def add_to_job(request: ServiceRequest, job: ServiceRequest, actor: Actor) -> None:
+    """The job takes the earlier deadline and the higher priority, and any missing assignee."""
+    if request.id == job.id:
+        raise InvalidFieldError("parentId", _("Choose a request from another job."))
+    require_open_request(job)
+    if request.parent_id is None:
+        job.due_at = min(job.due_at, request.due_at)
+        job.assignee_id = job.assignee_id or request.assignee_id
+        if request.priority is RequestPriority.URGENT:
+            job.priority = request.priority
+    for linked_request in (request, *load_linked_requests(request)):
+        linked_request.parent_id = job.id
+        announcements.publish_request_change(linked_request)
+    request.assignee_id = request.due_reason = None
+    if request.status is RequestStatus.NEW:
+        change_status(request, actor, RequestStatus.IN_PROGRESS)
+    announcements.publish_request_change(job)
+
+
+def link_request(actor: Actor, request_id: UUID, parent_id: UUID | None) -> None:
+    """Add the request to the job that `parent_id` is part of, or with None make it its own job."""
+    # Prevents two concurrent links from forming a cycle.
+    acquire_lock(f"request_links:{actor.town_id}")
+    job = None
+    if parent_id:
+        job_id = load_request(actor, parent_id).parent_id or parent_id
+        job = load_request(actor, job_id, lock=True)
+    request = load_request(actor, request_id, lock=True)
+    if request.parent_id == (job.id if job else None):
+        return
+    require_open_request(request)
+    if job:
+        add_to_job(request, job, actor)
+    else:
+        unlink_request(request)
+        announcements.publish_request_change(request)
+
+
+def rate_request(actor: Actor, request_id: UUID, rating: RequestRatingUpdate) -> None:
+    request = load_request(actor, request_id, lock=True)
+    if request.resolved_at is None:
+        raise ConflictError("request_not_resolved", _("You can rate the work once it's done."))
+    request.rating_score, request.rating_comment = rating.score, rating.comment or None
+    announcements.publish_request_change(request)
 
 
 def end_member_assignments(user_ids: list[UUID]) -> None:
-    """Return the unclosed requests of removed managers to the unassigned queue."""
+    """Return the unfinished requests of removed staff to the unassigned queue."""
     statement = (
         update(ServiceRequest)
         .where(

@@ -17,7 +17,13 @@ MANAGER_TRANSITIONS = {
     WAITING_RESIDENT: (IN_PROGRESS, RESOLVED, CLOSED),
     RESOLVED: (IN_PROGRESS, CLOSED),
 }
-HOUSEHOLD_TRANSITIONS = {
+TECHNICIAN_TRANSITIONS = {
+    NEW: (IN_PROGRESS, WAITING_RESIDENT, RESOLVED),
+    IN_PROGRESS: (WAITING_RESIDENT, RESOLVED),
+    WAITING_RESIDENT: (IN_PROGRESS, RESOLVED),
+    RESOLVED: (IN_PROGRESS,),
+}
+REPORTER_TRANSITIONS = {
     NEW: (CLOSED,),
     IN_PROGRESS: (CLOSED,),
     WAITING_RESIDENT: (CLOSED,),
@@ -28,4 +34,6 @@ HOUSEHOLD_TRANSITIONS = {
 def get_allowed_statuses(role: Role, status: RequestStatus) -> tuple[RequestStatus, ...]:
     if role is Role.MANAGER:
         return MANAGER_TRANSITIONS.get(status, ())
-    return HOUSEHOLD_TRANSITIONS.get(status, ())
+    if role is Role.TECHNICIAN:
+        return TECHNICIAN_TRANSITIONS.get(status, ())
+    return REPORTER_TRANSITIONS.get(status, ())

@@ -7,5 +7,13 @@ from sadyba.features.towns.schemas import TownResponse
 
 
 def get_town(actor: Actor) -> TownResponse:
-    statement = select(Town.id, Town.name, Town.timezone, Town.office_phone, Town.guard_phone)
+    statement = select(
+        Town.id,
+        Town.name,
+        Town.timezone,
+        Town.office_phone,
+        Town.guard_phone,
+        Town.normal_request_hours,
+        Town.urgent_request_hours,
+    )
     return fetch_one(TownResponse, statement.where(Town.id == actor.town_id))

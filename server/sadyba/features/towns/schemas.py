@@ -2,10 +2,12 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BaseModel
+from pydantic import AfterValidator, BaseModel, Field
 
 from sadyba.config import BaseUrl, Url
 from sadyba.core.schemas import Name, OptionalPhone, Schema
+
+RequestHours = Annotated[int, Field(ge=1, le=365 * 24)]
 
 
 def check_timezone(name: str) -> str:
@@ -35,6 +37,8 @@ class TownUpdate(Schema):
     name: Name | None = None
     office_phone: OptionalPhone = None
     guard_phone: OptionalPhone = None
+    normal_request_hours: RequestHours | None = None
+    urgent_request_hours: RequestHours | None = None
 
 
 class TownResponse(Schema):
@@ -43,3 +47,5 @@ class TownResponse(Schema):
     timezone: str
     office_phone: str | None
     guard_phone: str | None
+    normal_request_hours: int
+    urgent_request_hours: int

@@ -19,6 +19,24 @@ def create_order(community):
 
 
 CASES = [
+    AccessCase(
+        "assignServiceOrder",
+        ("manager",),
+        create_order,
+        build_request=lambda _order: {"json": {"assigneeId": None}},
+    ),
+    AccessCase(
+        "proposeOrderTotal",
+        ("manager",),
+        create_order,
+        build_request=lambda _order: {"json": {"total": 100}},
+    ),
+    AccessCase(
+        "acceptOrderTotal",
+        HOUSE_12,
+        create_order,
+        build_request=lambda order: {"json": {"total": order.total}},
+    ),
     AccessCase("listServiceItems", MEMBERS, create_service),
     AccessCase(
         "createServiceItem",

@@ -42,6 +42,7 @@ class ServiceOrderFactory(HouseholdRecordFactory):
     service_id = LazyAttribute(lambda order: order.service.id)
     service_name = LazyAttribute(lambda order: order.service.name)
     price = LazyAttribute(lambda order: order.service.price)
+    total = LazyAttribute(lambda order: order.service.price)
     unit = LazyAttribute(lambda order: order.service.unit)
     user_id = LazyAttribute(lambda order: order.user.id)
     slot_start = LazyAttribute(lambda order: get_now() + timedelta(days=order.day_offset))

@@ -1,5 +1,5 @@
-from tests.features.service_requests.factories import create_request
-from tests.support.access import HOUSE_12, RESIDENTS, AccessCase
+from tests.features.service_requests.factories import create_request, set_status
+from tests.support.access import HOUSE_12, MEMBERS_AND_GUARD, AccessCase
 
 PARTICIPANTS = (*HOUSE_12, "manager")
 
@@ -8,11 +8,38 @@ def create_house_request(community):
     return create_request(community.owner)
 
 
+def create_resolved_request(community):
+    request = create_house_request(community)
+    set_status(community.manager, request, "resolved")
+    return request
+
+
+def build_manager_case(operation_id, body):
+    return AccessCase(
+        operation_id,
+        ("manager",),
+        create_house_request,
+        build_request=lambda _request: {"json": body},
+    )
+
+
 CASES = [
+    AccessCase("getRequestReport", ("manager",)),
+    AccessCase("exportRequestReport", ("manager",)),
+    AccessCase(
+        "rateRequest",
+        HOUSE_12,
+        create_resolved_request,
+        build_request=lambda _request: {"json": {"score": 5}},
+    ),
+    build_manager_case("updateRequestPriority", {"priority": "urgent"}),
+    build_manager_case("moveRequestDeadline", {"dueAt": "2099-01-01T00:00:00Z", "reason": "A"}),
+    build_manager_case("linkRequest", {"parentId": None}),
+    build_manager_case("assignRequest", {"assigneeId": None}),
     AccessCase("listRequests", PARTICIPANTS, create_house_request),
     AccessCase(
         "createRequest",
-        RESIDENTS,
+        MEMBERS_AND_GUARD,
         build_request=lambda _record: {"json": {"category": "other", "description": "A"}},
     ),
     AccessCase("getRequest", PARTICIPANTS, create_house_request),
@@ -21,12 +48,6 @@ CASES = [
         PARTICIPANTS,
         create_house_request,
         build_request=lambda _request: {"json": {"status": "closed"}},
-    ),
-    AccessCase(
-        "assignRequest",
-        ("manager",),
-        create_house_request,
-        build_request=lambda _request: {"json": {"assigneeId": None}},
     ),
     AccessCase("markRequestRead", PARTICIPANTS, create_house_request),
     AccessCase("listMessages", PARTICIPANTS, create_house_request),

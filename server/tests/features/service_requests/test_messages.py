@@ -4,7 +4,8 @@ import pytest
 
 from tests.features.files.factories import upload_pdf
 from tests.features.service_requests.factories import send_message, set_status
-from tests.support.client import run_concurrently
+from tests.support.client import run_concurrently, sign_in
+from tests.support.factories import UserFactory
 
 
 def list_texts(client, request):
@@ -117,9 +118,16 @@ def test_colleagues_answer_clears_a_managers_unread_count(service_request, manag
     assert get_unread_count(manager, service_request) == 0
 
 
-def test_closed_request_has_no_unread_replies(service_request, owner, manager):
+def test_reply_stays_unread_after_closing(service_request, owner, manager):
     send_message(manager, service_request)
 
     set_status(manager, service_request, "closed")
 
-    assert get_unread_count(owner, service_request) == 0
+    assert get_unread_count(owner, service_request) == 1
+
+
+def test_member_who_joined_after_closing_has_no_unread_replies(service_request, house, manager):
+    send_message(manager, service_request)
+    set_status(manager, service_request, "closed")
+
+    assert get_unread_count(sign_in(UserFactory(house=house)), service_request) == 0

@@ -18,13 +18,13 @@ def test_resident_counts_the_open_requests_of_their_house(owner, neighbour, mana
     assert get_summary(owner) == RequestSummary(open_count=1)
 
 
-def test_resident_counts_unread_replies_in_open_and_resolved_requests(owner, manager):
+def test_resident_counts_unread_replies_in_requests_of_any_status(owner, manager):
     for status in ("in_progress", "resolved", "closed"):
         request = create_request(owner)
         send_message(manager, request)
         set_status(manager, request, status)
 
-    assert get_summary(owner).unread_reply_count == 2
+    assert get_summary(owner).unread_reply_count == 3
 
 
 def test_manager_counts_new_and_long_unanswered_requests(owner, neighbour, manager, time_machine):
