@@ -42,6 +42,7 @@ export const ENUM_FALLBACKS = {
   ReportReason: 'other',
   ReportStatus: 'open',
   RequestCategory: 'other',
+  RequestPriority: 'normal',
   RequestStatus: 'in_progress',
   ReviewReason: 'other',
   Role: 'resident',

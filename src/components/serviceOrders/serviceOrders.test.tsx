@@ -33,6 +33,14 @@ const ORDER: ServiceOrderResponse = {
   serviceIcon: SERVICE.icon,
   price: SERVICE.price,
   unit: SERVICE.unit,
+  quantity: 1,
+  total: SERVICE.price,
+  proposedTotal: null,
+  isPaidOnSpot: false,
+  billId: null,
+  assigneeId: null,
+  assigneeName: null,
+  dueAt: '2027-05-11T11:00:00Z',
   houseId: 'house-12',
   houseNumber: '12',
   userId: 'owner',
@@ -47,9 +55,21 @@ const ORDER: ServiceOrderResponse = {
 
 const OVERVIEW: ServicesOverviewResponse = {
   bills: { dueAmount: 1000, dueCount: 3, overdueCount: 0, pendingCount: 0 },
-  requests: { openCount: 2, newCount: 1, longUnansweredCount: 1, unreadReplyCount: 0 },
+  requests: {
+    openCount: 2,
+    newCount: 1,
+    longUnansweredCount: 1,
+    lateCount: 0,
+    unreadReplyCount: 0,
+  },
   sharing: { itemCount: 6, availableCount: 4, requestedCount: 2, lateCount: 0 },
-  orders: { openCount: 1, newCount: 1, nextSlotStart: ORDER.slotStart },
+  orders: {
+    openCount: 1,
+    newCount: 1,
+    lateCount: 0,
+    proposalCount: 0,
+    nextSlotStart: ORDER.slotStart,
+  },
   paymentReviewCount: 1,
 };
 
