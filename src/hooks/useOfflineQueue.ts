@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { OfflineQueue } from '@/services/queue/OfflineQueue';
 import type { QueueItem, QueueKind } from '@/services/queue/types';
 
-import { useSessionManager } from './useSession';
+import { useSessionManager, useUser } from './useSession';
 
 export function useOfflineQueue(): OfflineQueue {
   const { queue } = useSessionManager();
@@ -14,11 +14,15 @@ export function useOfflineQueue(): OfflineQueue {
   return queue;
 }
 
-/** Returns the unsent and refused items of `kind`, oldest first. */
+/** Returns the membership's unsent and refused items of `kind`, oldest first. */
 export function useQueueItems<Kind extends QueueKind>(kind: Kind): QueueItem<Kind>[] {
   const items = useStore(useOfflineQueue().store, (state) => state.items);
+  const membershipId = useUser().id;
   return useMemo(
-    () => items.filter((item): item is QueueItem<Kind> => item.kind === kind),
-    [items, kind],
+    () =>
+      items.filter(
+        (item): item is QueueItem<Kind> => item.kind === kind && item.membershipId === membershipId,
+      ),
+    [items, kind, membershipId],
   );
 }

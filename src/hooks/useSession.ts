@@ -19,12 +19,13 @@ export function useSessionManager(): SessionManager {
 }
 
 export function useProfileQuery() {
-  const isSignedIn = useSessionStore((state) => !!state.session);
+  // A switch replaces the query in the cache, and the observer finds the new one when it renders.
+  const membershipId = useSessionStore((state) => state.session?.userId);
   return useQuery({
     queryKey: PROFILE_QUERY_KEY,
     queryFn: () => getProfile(),
     meta: PERSISTED,
-    enabled: isSignedIn,
+    enabled: !!membershipId,
   });
 }
 
@@ -38,4 +39,10 @@ export function useUser(): UserResponse {
 
 export function useIsManager(): boolean {
   return useUser().role === 'manager';
+}
+
+/** False only inside a MembershipScope for another membership. */
+export function useIsSelectedMembership(): boolean {
+  const { id } = useUser();
+  return useSessionStore((state) => state.session?.userId === id);
 }

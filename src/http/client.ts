@@ -10,6 +10,9 @@ import { useSessionStore } from '@/stores/useSessionStore';
 import { replaceUnknownEnumValues } from './enums';
 import { ApiError, NetworkError } from './errors';
 import type { ErrorResponse } from './generated/api.schemas';
+import { MEMBERSHIPS_QUERY_KEY, queryClient } from './queryClient';
+
+const MEMBERSHIP_HEADER = 'Membership-Id';
 
 export const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -28,12 +31,23 @@ function getToken(): string | undefined {
   return useSessionStore.getState().session?.token;
 }
 
+/**
+ * The options of a request that acts as `membershipId`, whichever membership is selected.
+ * Null sends no membership, for a route about the whole account.
+ */
+export function getMembershipOptions(membershipId: string | null): AxiosRequestConfig {
+  return { headers: { [MEMBERSHIP_HEADER]: membershipId } };
+}
+
 export function getRequestHeaders(): Record<string, string> {
-  const token = getToken();
+  const { session } = useSessionStore.getState();
   return {
     'Accept-Language': usePreferencesStore.getState().language,
     'App-Version': Constants.expoConfig?.version ?? '',
-    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(session && {
+      Authorization: `Bearer ${session.token}`,
+      [MEMBERSHIP_HEADER]: session.userId,
+    }),
   };
 }
 
@@ -44,6 +58,18 @@ export function getApiUrl(path: string, params?: object): string {
 /** Android reports a timeout as a network error, so this also compares `elapsedMs`. */
 function isTimeout({ code, config }: AxiosError, elapsedMs: number): boolean {
   return code === 'ETIMEDOUT' || elapsedMs >= (config?.timeout ?? REQUEST_TIMEOUT_MS);
+}
+
+function handleLostAccess({ status, code, userMessage }: ApiError): void {
+  if (status === 401 && getToken()) {
+    const accessEndedMessage = code === 'no_memberships' ? (userMessage ?? null) : null;
+    useSessionStore.setState({ isRejected: true, accessEndedMessage });
+  } else if (code === 'membership_ended') {
+    void queryClient.invalidateQueries(
+      { queryKey: MEMBERSHIPS_QUERY_KEY },
+      { cancelRefetch: false },
+    );
+  }
 }
 
 function convertError(error: AxiosError<Partial<ErrorResponse> | null>, elapsedMs: number): Error {
@@ -58,11 +84,15 @@ function convertError(error: AxiosError<Partial<ErrorResponse> | null>, elapsedM
     return new NetworkError(reason);
   }
   setServerReachable(true);
-  if (response.status === 401 && getToken()) {
-    useSessionStore.setState({ isRejected: true });
-  }
   const body = response.data;
-  return new ApiError(response.status, body?.code ?? 'unknown', body?.message, body?.fields ?? {});
+  const apiError = new ApiError(
+    response.status,
+    body?.code ?? 'unknown',
+    body?.message,
+    body?.fields ?? {},
+  );
+  handleLostAccess(apiError);
+  return apiError;
 }
 
 /** The transport of the generated client. Throws ApiError or NetworkError. */
@@ -70,7 +100,8 @@ export async function sendRequest<Result>(
   config: AxiosRequestConfig,
   options?: AxiosRequestConfig,
 ): Promise<Result> {
-  const token = getToken();
+  const { session } = useSessionStore.getState();
+  const followsSelection = options?.headers?.[MEMBERSHIP_HEADER] === undefined;
   const startedAt = Date.now();
   const [outcome] = await Promise.allSettled([
     httpClient.request<Result>({
@@ -79,8 +110,12 @@ export async function sendRequest<Result>(
       headers: { ...getRequestHeaders(), ...config.headers, ...options?.headers },
     }),
   ]);
-  // Discards the response if the session changed while the request was in flight.
-  if (token !== getToken()) {
+  // Discards a response that would reach the cache of another account or membership.
+  const currentSession = useSessionStore.getState().session;
+  if (
+    session?.token !== currentSession?.token ||
+    (followsSelection && session?.userId !== currentSession?.userId)
+  ) {
     throw new NetworkError('session_changed');
   }
   if (outcome.status === 'rejected') {

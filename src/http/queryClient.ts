@@ -9,6 +9,8 @@ declare module '@tanstack/react-query' {
     queryKey: readonly [Resource, ...unknown[]];
     queryMeta: {
       isPersisted?: boolean;
+      /** The query names its own membership, or none, so it outlasts a switch to another. */
+      isAccountScoped?: boolean;
       /** The one record that the query is about. A key `[resource, 'detail', id]` implies it. */
       recordId?: string;
     };
@@ -22,6 +24,10 @@ export interface Page<Item> {
 
 /** The `meta` of a query that is kept in SQLite and opens offline. */
 export const PERSISTED = { isPersisted: true };
+
+export const ACCOUNT_SCOPED = { isAccountScoped: true };
+
+export const MEMBERSHIPS_QUERY_KEY = ['profile', 'memberships'] as const;
 
 export const queryClient = new QueryClient({
   defaultOptions: {

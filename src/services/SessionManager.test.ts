@@ -7,8 +7,14 @@ import { usePreferencesStore } from '@/stores/usePreferencesStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { createFakeServices } from '@/testing/fakeServices';
 import { getSocket } from '@/testing/fakeSocket';
-import { createErrorReply, listCalls, mockApi, NETWORK_FAILURE } from '@/testing/mockApi';
-import { launchApp } from '@/testing/session';
+import {
+  createErrorReply,
+  createPage,
+  listCalls,
+  mockApi,
+  NETWORK_FAILURE,
+} from '@/testing/mockApi';
+import { createMembership, launchApp } from '@/testing/session';
 
 import type { SessionManager } from './SessionManager';
 import type { Services } from './types';
@@ -82,11 +88,15 @@ test('ending the session clears downloads', async () => {
 });
 
 test('a refused socket ends the session', async () => {
+  mockApi({ 'GET /me/memberships': createPage([createMembership('owner')]) });
   await launchApp(createFakeServices(), 'owner');
+
+  await waitFor(() => expect(listCalls('GET /me/memberships')).not.toEqual([]));
+  mockApi({ 'GET /me/memberships': createErrorReply(401, 'unauthorized', 'Sign in again.') });
 
   getSocket().receiveEvent('connect_error', new Error('unauthorized'));
 
-  expect(useSessionStore.getState().session).toBeNull();
+  await waitFor(() => expect(useSessionStore.getState().session).toBeNull());
 });
 
 describe('after one user signs out and another signs in', () => {

@@ -1,18 +1,39 @@
 import { Image } from 'expo-image';
 
-import { httpClient } from '@/http/client';
+import { applyMembership } from '@/domain/accounts/memberships';
+import { getMembershipOptions, httpClient } from '@/http/client';
 import { signOut } from '@/http/generated/api';
-import type { SignInResponse, UserResponse } from '@/http/generated/api.schemas';
+import type {
+  MembershipResponse,
+  SignInResponse,
+  UserResponse,
+} from '@/http/generated/api.schemas';
 import { queryClient } from '@/http/queryClient';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { closeDialog } from '@/stores/useDialogStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
-import { useSessionStore } from '@/stores/useSessionStore';
+import { isSelectedMembership, useSessionStore } from '@/stores/useSessionStore';
+import { showToast } from '@/stores/useToastStore';
 import { useUploadStore } from '@/stores/useUploadStore';
 
 import { reportError, setCrashReportUser } from './crashReports';
 import { migrateDatabase } from './database';
-import { clearQueries, persistQueries, restoreQueries } from './queryCache';
+import { i18n } from './i18n';
+import {
+  formatMembership,
+  getCachedMemberships,
+  MEMBERSHIPS_QUERY,
+  watchMemberships,
+} from './memberships';
+import {
+  ACCOUNT_CACHE_ID,
+  clearQueries,
+  deleteStoredQueries,
+  persistQueries,
+  readQueries,
+  replaceQueries,
+  restoreQueries,
+} from './queryCache';
 import { OfflineQueue } from './queue/OfflineQueue';
 import { watchUnsentPanic } from './queue/panicBackground';
 import { keepAwakeWhilePanicIsQueued } from './queue/panicWakeLock';
@@ -23,11 +44,12 @@ export const SESSION_STORAGE_KEY = 'session';
 export const PROFILE_QUERY_KEY = ['profile'] as const;
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
-/** Starts and stops all that belongs to the signed-in user: cache, offline queue and socket. */
+/** Starts and stops all that belongs to the signed-in account: caches, offline queue and socket. */
 export class SessionManager {
   private static runningManager: SessionManager | undefined;
   queue: OfflineQueue | undefined;
   private stopFunctions: (() => void)[] = [];
+  private stopPersisting: (() => void) | undefined;
 
   private constructor(
     private readonly services: Services,
@@ -76,16 +98,62 @@ export class SessionManager {
     await this.startSession(credentials);
   }
 
+  /**
+   * Switches to another membership of the account, without the network if the phone knows of it,
+   * and then opens `path`. Returns false if the account has no such membership.
+   */
+  async selectMembership(membershipId: string, path?: string): Promise<boolean> {
+    const isTarget = ({ id }: MembershipResponse) => id === membershipId;
+    const membership =
+      getCachedMemberships().find(isTarget) ??
+      (await queryClient.fetchQuery({ ...MEMBERSHIPS_QUERY, staleTime: 0 })).find(isTarget);
+    const queries = await readQueries(this.database, membershipId);
+    const { session } = useSessionStore.getState();
+    const profile = queryClient.getQueryData<UserResponse>(PROFILE_QUERY_KEY);
+    if (!membership || !session || !profile) {
+      return false;
+    }
+    if (session.userId === membershipId) {
+      useSessionStore.setState({ pendingPath: path ?? null });
+      return true;
+    }
+    // No await until the store changes, so that no screen renders with another membership's data.
+    const user = applyMembership(profile, membership);
+    this.stopPersisting?.();
+    replaceQueries(queries);
+    queryClient.setQueryData<UserResponse>(PROFILE_QUERY_KEY, user, { updatedAt: 0 });
+    this.stopPersisting = persistQueries(this.database, membershipId);
+    this.queue?.selectMembership(membershipId);
+    setCrashReportUser(membershipId);
+    closeDialog();
+    const { token } = session;
+    useSessionStore.setState({
+      session: { token, userId: membershipId },
+      pendingPath: path ?? null,
+    });
+    await this.services.secureStorage
+      .setItem(SESSION_STORAGE_KEY, JSON.stringify({ token, user }))
+      .catch(reportError);
+    return true;
+  }
+
   /** Ends the local session even if the sign-out request fails. */
   async signOut(): Promise<void> {
-    await signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+    await signOut({ ...getMembershipOptions(null), timeout: SIGN_OUT_TIMEOUT_MS }).catch(
+      () => undefined,
+    );
     await this.endSession();
   }
 
   /** Deletes the local session and cache. The user's queue items stay in SQLite until they sign in again. */
   async endSession(): Promise<void> {
     this.stopSession();
-    useSessionStore.setState({ session: null, isRejected: false });
+    useSessionStore.setState({
+      session: null,
+      membershipIds: [],
+      pendingPath: null,
+      isRejected: false,
+    });
     useUploadStore.setState({}, true);
     closeDialog();
     setCrashReportUser(null);
@@ -103,26 +171,55 @@ export class SessionManager {
   /** Stops background work and leaves stored data as it is. */
   stopSession(): void {
     this.stopFunctions.splice(0).forEach((stop) => stop());
+    this.stopPersisting?.();
     if (SessionManager.runningManager === this) {
       SessionManager.runningManager = undefined;
     }
+  }
+
+  /** Leaves the selected membership if it has ended, and deletes what ended ones stored. */
+  private async applyMemberships(memberships: MembershipResponse[]): Promise<void> {
+    const membershipIds = memberships.map(({ id }) => id);
+    const endedIds = useSessionStore
+      .getState()
+      .membershipIds.filter((id) => !membershipIds.includes(id));
+    useSessionStore.setState({ membershipIds });
+    const profile = queryClient.getQueryData<UserResponse>(PROFILE_QUERY_KEY);
+    if (profile && membershipIds[0] && !membershipIds.some(isSelectedMembership)) {
+      await this.selectMembership(membershipIds[0]);
+      showToast(i18n.t('accounts.memberships.ended', { name: formatMembership(profile) }), 'info');
+    }
+    for (const endedId of endedIds) {
+      await deleteStoredQueries(this.database, endedId);
+      await this.queue?.removeMembershipItems(endedId);
+    }
+    await this.queue?.loadItems(membershipIds);
+    await this.queue?.flushQueue();
   }
 
   private async startSession({ token, user }: SignInResponse): Promise<void> {
     const queue = new OfflineQueue(this.services, this.database, user.id);
     // `user` dates from the sign-in, so `updatedAt: 0` lets a cached profile replace it.
     queryClient.setQueryData<UserResponse>(PROFILE_QUERY_KEY, user, { updatedAt: 0 });
-    await Promise.all([restoreQueries(this.database, user.id), queue.loadItems()]);
+    await Promise.all([user.id, ACCOUNT_CACHE_ID].map((id) => restoreQueries(this.database, id)));
+    const membershipIds = [...new Set([...getCachedMemberships().map(({ id }) => id), user.id])];
+    await queue.loadItems(membershipIds);
     this.queue = queue;
     SessionManager.runningManager = this;
     setCrashReportUser(user.id);
-    useSessionStore.setState({ session: { token, userId: user.id }, isRejected: false });
+    useSessionStore.setState({
+      session: { token, userId: user.id },
+      membershipIds,
+      isRejected: false,
+      accessEndedMessage: null,
+    });
+    this.stopPersisting = persistQueries(this.database, user.id);
     this.stopFunctions = [
       () => queue.stopSending(),
       keepAwakeWhilePanicIsQueued(queue, this.services.deviceControl),
       watchUnsentPanic(queue, this.services.background),
-      persistQueries(this.database, user.id),
       connectSocket(this.services.apiUrl, token),
+      watchMemberships((memberships) => void this.applyMemberships(memberships).catch(reportError)),
       useConnectionStore.subscribe((state) => state.isServerReachable && void queue.flushQueue()),
       useSessionStore.subscribe((state) => state.isRejected && void this.endSession()),
     ];

@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from 'axios';
+
 import { UPLOAD_TIMEOUT_MS } from '@/constants/limits';
 import { getApiUrl, getRequestHeaders } from '@/http/client';
 import { uploadFile } from '@/http/generated/api';
@@ -29,6 +31,7 @@ async function uploadAttachment(
   files: FileService,
   attachment: LocalAttachment,
   recordClientId: string,
+  options?: AxiosRequestConfig,
 ): Promise<string> {
   const { id, name } = attachment;
   // A file belongs to one record, so another record needs its own upload of `attachment`.
@@ -42,6 +45,7 @@ async function uploadAttachment(
     const file = await uploadFile(
       { clientId, name: name.slice(-200), file: await files.createUploadPart(attachment) },
       {
+        ...options,
         timeout: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => useUploadStore.setState({ [id]: { progress } }),
       },
@@ -59,12 +63,13 @@ export async function uploadAttachments(
   files: FileService,
   attachments: Attachment[],
   recordClientId: string,
+  options?: AxiosRequestConfig,
 ): Promise<string[]> {
   const fileIds: string[] = [];
   for (const attachment of attachments) {
     fileIds.push(
       isLocalAttachment(attachment)
-        ? await uploadAttachment(files, attachment, recordClientId)
+        ? await uploadAttachment(files, attachment, recordClientId, options)
         : attachment.id,
     );
   }

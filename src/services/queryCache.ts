@@ -3,7 +3,14 @@ import {
   experimental_createQueryPersister as createQueryPersister,
   PERSISTER_KEY_PREFIX,
 } from '@tanstack/query-persist-client-core';
-import type { InfiniteData, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import {
+  dehydrate,
+  type DehydratedState,
+  hydrate,
+  type InfiniteData,
+  type QueryCacheNotifyEvent,
+  QueryClient,
+} from '@tanstack/react-query';
 
 import { isAccessError } from '@/http/errors';
 import { queryClient } from '@/http/queryClient';
@@ -14,6 +21,8 @@ import type { SqlDatabase } from './types';
 /** Increment it when a persisted response changes shape. Entries of other versions are deleted. */
 const CACHE_VERSION = '1';
 const MAX_PERSISTED_PAGES = 5;
+/** Takes the place of a membership's id in the rows of account-scoped queries. */
+export const ACCOUNT_CACHE_ID = 'account';
 
 interface CacheEntry {
   key: string;
@@ -79,11 +88,24 @@ function createPersister(storage: AsyncStorage) {
   });
 }
 
+/** Reads the stored queries of `userId` without changing the cache in memory. */
+export async function readQueries(database: SqlDatabase, userId: string): Promise<DehydratedState> {
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  await createPersister(createUserStorage(database, userId)).restoreQueries(client);
+  // Socket events were missed while these queries were not in memory.
+  await client.invalidateQueries({ refetchType: 'none' });
+  return dehydrate(client);
+}
+
 /** Loads the stored queries of `userId`, except those with newer data in memory. */
 export async function restoreQueries(database: SqlDatabase, userId: string): Promise<void> {
-  await createPersister(createUserStorage(database, userId)).restoreQueries(queryClient);
-  // Socket events were missed while the app was closed.
-  await queryClient.invalidateQueries({ refetchType: 'none' });
+  hydrate(queryClient, await readQueries(database, userId));
+}
+
+/** Swaps the selected membership's queries in memory for `queries`. Stop `persistQueries` first. */
+export function replaceQueries(queries: DehydratedState): void {
+  queryClient.removeQueries({ predicate: (query) => !query.meta?.isAccountScoped });
+  hydrate(queryClient, queries);
 }
 
 /**
@@ -91,14 +113,15 @@ export async function restoreQueries(database: SqlDatabase, userId: string): Pro
  * from memory or the server denies access to it. Returns the unsubscribe function.
  */
 export function persistQueries(database: SqlDatabase, userId: string): () => void {
-  const storage = createUserStorage(database, userId);
-  const persister = createPersister(storage);
-
   async function storeChange(event: QueryCacheNotifyEvent): Promise<void> {
     const { query } = event;
+    const storage = createUserStorage(
+      database,
+      query.meta?.isAccountScoped ? ACCOUNT_CACHE_ID : userId,
+    );
     const actionType = event.type === 'updated' ? event.action.type : event.type;
     if (actionType === 'success' && query.meta?.isPersisted) {
-      await persister.persistQuery(query);
+      await createPersister(storage).persistQuery(query);
     } else if (
       actionType === 'removed' ||
       (actionType === 'error' && isAccessError(query.state.error))
@@ -110,6 +133,10 @@ export function persistQueries(database: SqlDatabase, userId: string): () => voi
   return queryClient
     .getQueryCache()
     .subscribe((event) => void storeChange(event).catch(reportError));
+}
+
+export async function deleteStoredQueries(database: SqlDatabase, userId: string): Promise<void> {
+  await database.runAsync('DELETE FROM cache_entries WHERE user_id = ?', [userId]);
 }
 
 /** Deletes the cache in memory and the stored cache of every user. */

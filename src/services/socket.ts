@@ -1,7 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
 
+import { MEMBERSHIPS_QUERY_KEY, queryClient } from '@/http/queryClient';
 import { setServerReachable, useConnectionStore } from '@/stores/useConnectionStore';
-import { useSessionStore } from '@/stores/useSessionStore';
 
 import { cancelScheduledRefreshes, handleServerEvent, scheduleRefresh } from './freshness';
 
@@ -15,6 +15,11 @@ const joinedRooms = new Set<{ room: string; onJoin: () => void }>();
 
 function finishOpening(): void {
   useConnectionStore.setState({ isSocketOpening: false });
+}
+
+/** If the session has ended, this request gets the 401 that signs the phone out and says why. */
+function checkAccess(): void {
+  void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_QUERY_KEY });
 }
 
 /** Keeps a socket open with `token`. Returns a function that closes it. */
@@ -48,16 +53,18 @@ export function connectSocket(apiUrl: string, token: string): () => void {
   });
   socket.on('disconnect', (reason) => {
     scheduleInterruption();
-    // The server closes the socket of an ended session; reconnecting confirms that it ended.
+    // The server closes the socket when the session ends or the account's memberships change.
     if (reason === 'io server disconnect') {
+      checkAccess();
       socket.connect();
     }
   });
   socket.on('connect_error', (error) => {
     finishOpening();
     if (error.message === 'unauthorized') {
-      useSessionStore.setState({ isRejected: true });
-    } else if (!socket.active) {
+      checkAccess();
+    }
+    if (!socket.active) {
       // socket.io backs off and retries transport errors, but not a refusal by the server.
       reconnectionTimer = setTimeout(() => socket.connect(), RECONNECTION_DELAY_MS);
     }

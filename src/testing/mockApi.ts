@@ -8,6 +8,7 @@ export interface ApiCall {
   body: Record<string, unknown>;
   params: Record<string, unknown>;
   token?: string;
+  membershipId?: string;
 }
 
 class ErrorReply {
@@ -66,6 +67,7 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     params: config.params ?? {},
     token: config.headers.Authorization?.toString().replace('Bearer ', ''),
+    membershipId: config.headers['Membership-Id']?.toString(),
   };
   (calls[route] ??= []).push(call);
   const handler =

@@ -1,4 +1,4 @@
-import type { Role, UserResponse } from '@/http/generated/api.schemas';
+import type { MembershipResponse, Role, UserResponse } from '@/http/generated/api.schemas';
 import { SessionManager } from '@/services/SessionManager';
 import type { Services } from '@/services/types';
 
@@ -23,6 +23,13 @@ export function createUser(role: Role, overrides: Partial<UserResponse> = {}): U
     houseNumber: hasHouse ? '12' : null,
     ...overrides,
   };
+}
+
+export function createMembership(
+  role: Role,
+  overrides: Partial<MembershipResponse> = {},
+): MembershipResponse {
+  return { ...createUser(role), endDate: null, unreadNotificationCount: 0, ...overrides };
 }
 
 /** Starts the app's services as a launch does, and signs in as `role` if one is given. */

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/actions/Button';
 import { Text } from '@/components/ui/content/Text';
-import { TextField } from '@/components/ui/fields/TextField';
 import { useEmailForm } from '@/hooks/accounts/useSignIn';
 
+import { EmailField } from './EmailField';
 import { SignInStep } from './SignInStep';
 
 export function EmailScreen() {
@@ -23,18 +23,10 @@ export function EmailScreen() {
         onPress: form.submitForm,
       }}
     >
-      <TextField
-        autoFocus
+      <EmailField
         control={form.control}
-        name="email"
         label={t('accounts.email.label')}
-        placeholder="name@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={form.submitForm}
+        onSubmit={form.submitForm}
       />
       <Text variant="meta" color="muted">
         {t('accounts.email.consent')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/fields/TextField';
 import { useJoinForm } from '@/hooks/accounts/useSignIn';
 
+import { InviteCodeField } from './InviteCodeField';
 import { SignInStep } from './SignInStep';
 
 export function InviteCodeScreen() {
@@ -19,16 +20,7 @@ export function InviteCodeScreen() {
         onPress: form.submitForm,
       }}
     >
-      <TextField
-        control={form.control}
-        name="inviteCode"
-        label={t('accounts.join.code')}
-        placeholder="ABCD 2345"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        className="font-semibold tracking-[2px]"
-      />
+      <InviteCodeField control={form.control} name="inviteCode" />
       <TextField
         control={form.control}
         name="displayName"

@@ -1,14 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
+import { goBack } from '@/services/navigation';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { useSignInStore } from '@/stores/useSignInStore';
+import { buildJoinPath } from '@/utils/inviteCodes';
 
-/** Handles `sadyba://join?code=…`: keeps the invite code for the last sign-in step. */
+/** Handles `sadyba://join?code=…`. Signed out, it keeps the code until the sign-in is over. */
 export function InviteLinkScreen() {
-  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  const inviteCode = String(useLocalSearchParams<{ code?: string }>().code ?? '');
   useEffect(() => {
-    useSignInStore.setState({ inviteCode: String(code) });
-    router.replace('/sign-in');
-  }, [code]);
+    if (useSessionStore.getState().session) {
+      useSessionStore.setState({ pendingPath: buildJoinPath(inviteCode) });
+      goBack();
+    } else {
+      useSignInStore.setState({ inviteCode });
+      router.dismissTo('/sign-in', { withAnchor: true });
+    }
+  }, [inviteCode]);
   return null;
 }

@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
 import { DetailRow } from '@/components/ui/content/DetailRow';
 import { TextField } from '@/components/ui/fields/TextField';
+import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useProfileForm } from '@/hooks/accounts/useProfile';
@@ -31,7 +34,14 @@ export function ProfileScreen() {
         autoComplete="tel"
       />
       <RowGroup>
-        <DetailRow label={t('accounts.email.label')} value={user.email} />
+        <Row
+          icon={Mail}
+          title={t('accounts.emailChange.title')}
+          meta={user.email}
+          onPress={() => router.push('/change-email')}
+        />
+      </RowGroup>
+      <RowGroup>
         <DetailRow label={t('accounts.profile.town')} value={user.townName} />
         {!!user.houseNumber && (
           <DetailRow label={t('accounts.profile.house')} value={user.houseNumber} />

@@ -7,23 +7,32 @@ import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 
 interface SignInStepProps {
+  /** The default is “Sign in”. */
+  title?: string;
   headline: string;
   headlineAccent: string;
   message: string;
   submitButton: ButtonProps;
+  onBack?: () => void;
   children: ReactNode;
 }
 
 export function SignInStep({
+  title,
   headline,
   headlineAccent,
   message,
   submitButton,
+  onBack,
   children,
 }: SignInStepProps) {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('accounts.signIn')} footer={<Button {...submitButton} requiresNetwork />}>
+    <StackScreen
+      title={title ?? t('accounts.signIn')}
+      onBack={onBack}
+      footer={<Button {...submitButton} requiresNetwork />}
+    >
       <ScrollContent>
         <Text role="heading" variant="title" className="mt-3">
           {headline}{' '}

@@ -12,7 +12,9 @@ import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 
+import { AccessEndedScreen } from './AccessEndedScreen';
 import { LANGUAGE_NAMES, showLanguageMenu } from './showLanguageMenu';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
@@ -21,7 +23,11 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const language = usePreferencesStore((state) => state.language);
+  const accessEndedMessage = useSessionStore((state) => state.accessEndedMessage);
 
+  if (accessEndedMessage) {
+    return <AccessEndedScreen message={accessEndedMessage} />;
+  }
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-background">
       {isFocused && <StatusBar style="light" />}

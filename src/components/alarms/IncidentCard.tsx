@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/content/Card';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { TONE_COLORS } from '@/constants/theme';
+import { useOpenInMembership } from '@/hooks/accounts/useMembershipNavigation';
 import { isUnanswered } from '@/hooks/alarms/useIncidents';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
@@ -30,7 +30,9 @@ interface IncidentCardProps {
 export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const isGuard = useUser().role === 'guard';
+  const user = useUser();
+  const isGuard = user.role === 'guard';
+  const openInMembership = useOpenInMembership();
   const { icon, tone } = EVENT_APPEARANCE[incident.type];
   const isUrgent = isUnanswered(incident) && tone === 'danger';
   const metaColor = isUrgent ? 'danger' : 'muted';
@@ -39,7 +41,7 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
 
   function openIncident(): void {
     onOpen?.();
-    router.push(`/incidents/${incident.id}`);
+    openInMembership(user.id, `/incidents/${incident.id}`);
   }
 
   return (

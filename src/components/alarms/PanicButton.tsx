@@ -6,9 +6,13 @@ import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
+import { useHasSeveralMemberships } from '@/hooks/accounts/useMemberships';
 import { PANIC_HOLD_MS, usePanicHold, useRaisePanic } from '@/hooks/alarms/usePanic';
+import { useUser } from '@/hooks/useSession';
 import { usePalette } from '@/hooks/useTheme';
+import { formatMembership, formatMembershipTitle } from '@/services/memberships';
 import { showConfirmation } from '@/stores/useDialogStore';
+import { joinMeta } from '@/utils/text';
 
 const PROGRESS_ANIMATION = {
   animationName: { from: { width: '0%' }, to: { width: '100%' } },
@@ -20,6 +24,11 @@ const PROGRESS_ANIMATION = {
 export function PanicButton() {
   const { t } = useTranslation();
   const palette = usePalette();
+  const user = useUser();
+  const hasSeveralMemberships = useHasSeveralMemberships();
+  const confirmTitle = hasSeveralMemberships
+    ? t('accounts.memberships.panicTitle', { name: formatMembership(user) })
+    : t('alarms.panic.confirmTitle');
   const raisePanic = useRaisePanic();
   // Pressable calls onPress on release even after a completed hold.
   const isHoldCompletedRef = useRef(false);
@@ -36,7 +45,7 @@ export function PanicButton() {
   function handlePress(): void {
     if (!isHoldCompletedRef.current) {
       showConfirmation({
-        title: t('alarms.panic.confirmTitle'),
+        title: confirmTitle,
         message: t('alarms.panic.confirmMessage'),
         confirmLabel: t('alarms.panic.confirm'),
         isDestructive: true,
@@ -50,7 +59,7 @@ export function PanicButton() {
     <Pressable
       role="button"
       aria-label={t('alarms.panic.title')}
-      accessibilityHint={t('alarms.panic.confirmTitle')}
+      accessibilityHint={confirmTitle}
       onPressIn={handlePressIn}
       onPressOut={endHold}
       onPress={handlePress}
@@ -67,8 +76,16 @@ export function PanicButton() {
           <Text variant="header" color="white">
             {t('alarms.panic.title')}
           </Text>
+          {hasSeveralMemberships && (
+            <Text variant="label" color="white" numberOfLines={2}>
+              {formatMembership(user)}
+            </Text>
+          )}
           <Text variant="meta" color="white">
-            {t('alarms.panic.hold')}
+            {joinMeta(
+              !hasSeveralMemberships && formatMembershipTitle(user),
+              t('alarms.panic.hold'),
+            )}
           </Text>
         </View>
       </View>

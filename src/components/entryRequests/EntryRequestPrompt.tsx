@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import House from 'lucide-react-native/icons/house';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +13,15 @@ import { IconButton } from '@/components/ui/actions/IconButton';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { getTabBarOffset } from '@/components/ui/screens/TabBar';
+import { Notice } from '@/components/ui/states/Notice';
 import { FLOATING_SHADOW, MOTION_DURATION_MS, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useHasSeveralMemberships } from '@/hooks/accounts/useMemberships';
 import { useActiveIncident } from '@/hooks/alarms/useIncidents';
 import { useUnsentPanic } from '@/hooks/alarms/usePanic';
 import { useWaitingTime } from '@/hooks/entryRequests/useEntryRequests';
+import { useUser } from '@/hooks/useSession';
 import type { EntryRequestResponse } from '@/http/generated/api.schemas';
+import { formatMembership } from '@/services/memberships';
 
 import { DecisionButtons } from './DecisionButtons';
 
@@ -36,6 +41,8 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
   const { elapsedTime, hasExpiredOffline } = useWaitingTime(request);
   const [isApprovalDisabled, setIsApprovalDisabled] = useState(true);
   const title = t('entryRequests.prompt');
+  const user = useUser();
+  const hasSeveralMemberships = useHasSeveralMemberships();
   const unsentPanic = useUnsentPanic();
   const activeIncident = useActiveIncident().data;
   // An incident's status is at the top of Home and Security, and must stay visible.
@@ -88,6 +95,7 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
           </View>
           <GuestHeading guest={request} meta={t('entryRequests.waitingFor', { elapsedTime })} />
         </View>
+        {hasSeveralMemberships && <Notice icon={House} message={formatMembership(user)} />}
         <DecisionButtons requestId={request.id} isApprovalDisabled={isApprovalDisabled} />
       </View>
     </Animated.View>

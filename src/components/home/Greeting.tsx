@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/content/Text';
 import { MIN_REGULAR_WIDTH } from '@/constants/theme';
+import { useHasSeveralMemberships } from '@/hooks/accounts/useMemberships';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
@@ -18,6 +19,7 @@ function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function Greeting() {
   const { t } = useTranslation();
   const { displayName, townName, houseNumber } = useUser();
+  const hasSwitcher = useHasSeveralMemberships();
   const hour = useCalendar().getMoment(useNow()).hour();
   const [firstName] = displayName.split(' ');
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
@@ -25,12 +27,14 @@ export function Greeting() {
 
   return (
     <>
-      <Text variant="meta" color="muted" numberOfLines={1}>
-        {joinMeta(
-          townName,
-          houseNumber ? t('common.house', { number: houseNumber }) : t('common.management'),
-        )}
-      </Text>
+      {!hasSwitcher && (
+        <Text variant="meta" color="muted" numberOfLines={1}>
+          {joinMeta(
+            townName,
+            houseNumber ? t('common.house', { number: houseNumber }) : t('common.management'),
+          )}
+        </Text>
+      )}
       <Text role="heading" variant="title" numberOfLines={2} className={sizeClassName}>
         {t(`home.greetings.${getPartOfDay(hour)}`)}{' '}
         <Text variant="title" className={`${sizeClassName} font-serif`}>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Button } from '@/components/ui/actions/Button';
+import { Badge } from '@/components/ui/content/Badge';
 import { Card } from '@/components/ui/content/Card';
 import { Text } from '@/components/ui/content/Text';
 import { Sheet } from '@/components/ui/overlays/Sheet';
@@ -72,6 +73,16 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps) {
               t('households.invites.singleUse'),
             )}
           </Text>
+          {!!invite.endDate && (
+            <View className="pt-2">
+              <Badge
+                tone="info"
+                label={t('accounts.tenant.accessUntil', {
+                  date: calendar.formatDate(invite.endDate),
+                })}
+              />
+            </View>
+          )}
         </Card>
       </ThemeScope>
       <Button icon={Share} label={t('common.share')} onPress={shareInvite} />

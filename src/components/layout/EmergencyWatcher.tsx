@@ -1,7 +1,14 @@
+import { MembershipScope } from '@/components/accounts/MembershipScope';
 import { GuardWatcher } from '@/components/alarms/GuardWatcher';
-import { useUser } from '@/hooks/useSession';
+import { useMemberships } from '@/hooks/accounts/useMemberships';
 
-/** A sibling of the root navigator, so no screen's crash and no update screen unmounts it. */
+/** A sibling of the root navigator, so no crash, update screen or switch unmounts it. */
 export function EmergencyWatcher() {
-  return useUser().role === 'guard' && <GuardWatcher />;
+  return useMemberships()
+    .filter(({ role }) => role === 'guard')
+    .map((membership) => (
+      <MembershipScope key={membership.id} membership={membership}>
+        <GuardWatcher />
+      </MembershipScope>
+    ));
 }

@@ -20,7 +20,7 @@ export function RootLayout() {
         <OverlayHost>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={isSignedIn}>
-              <Stack.Screen name="(app)" />
+              <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
             </Stack.Protected>
             <Stack.Protected guard={!isSignedIn}>
               <Stack.Screen name="(auth)" />

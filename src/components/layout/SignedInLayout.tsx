@@ -1,23 +1,26 @@
 import { Stack } from 'expo-router';
 
-import { EntryRequestOverlay } from '@/components/entryRequests/EntryRequestOverlay';
-import { SilentErrorBoundary } from '@/components/ui/states/SilentErrorBoundary';
+import { MembershipSwitcher } from '@/components/accounts/MembershipSwitcher';
+import { TabOverlineContext } from '@/components/ui/screens/TabScreen';
+import { useOpenPendingPath, useResetOnSwitch } from '@/hooks/accounts/useMembershipNavigation';
+import { useHasSeveralMemberships } from '@/hooks/accounts/useMemberships';
 import { useLanguageSync } from '@/hooks/accounts/useProfile';
 import { usePushMessages, usePushRegistration } from '@/hooks/notifications/usePush';
-import { useUser } from '@/hooks/useSession';
 
 import { BackgroundRefresh } from './BackgroundRefresh';
 import { RoleGuard } from './RoleGuard';
 import { UpdateGate } from './UpdateGate';
+import { VisitorWatcher } from './VisitorWatcher';
 
-export function SignedInLayout() {
+function SignedInScreens() {
   useLanguageSync();
   usePushRegistration();
   usePushMessages();
-  const hasHouse = !!useUser().houseId;
+  useOpenPendingPath();
+  const hasSeveralMemberships = useHasSeveralMemberships();
 
   return (
-    <>
+    <TabOverlineContext value={hasSeveralMemberships && <MembershipSwitcher />}>
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (
@@ -27,11 +30,12 @@ export function SignedInLayout() {
         )}
       />
       <BackgroundRefresh />
-      {hasHouse && (
-        <SilentErrorBoundary>
-          <EntryRequestOverlay />
-        </SilentErrorBoundary>
-      )}
-    </>
+      <VisitorWatcher />
+    </TabOverlineContext>
   );
+}
+
+export function SignedInLayout() {
+  const isSwitching = useResetOnSwitch();
+  return isSwitching ? null : <SignedInScreens />;
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
@@ -31,6 +32,11 @@ export function MoreScreen() {
         <TownRows />
         <SettingsRows />
         <RowGroup label={t('more.account')}>
+          <Row
+            icon={KeyRound}
+            title={t('accounts.memberships.title')}
+            onPress={() => router.push('/memberships')}
+          />
           <Row
             icon={Smartphone}
             title={t('more.devices')}

@@ -10,7 +10,9 @@ import { requestSignInCode, verifySignInCode } from '@/http/generated/api';
 import type { SignInResponse, SignInVerification } from '@/http/generated/api.schemas';
 import { requestSignInCodeBody, verifySignInCodeBody } from '@/http/generated/validation';
 import { showErrorToast } from '@/services/i18n';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { useSignInStore } from '@/stores/useSignInStore';
+import { buildJoinPath } from '@/utils/inviteCodes';
 
 const { inviteCode, displayName } = verifySignInCodeBody.shape;
 // The API takes both fields as optional, since only a first sign-in needs them.
@@ -68,7 +70,11 @@ export function useVerifyCode() {
     mutationFn: async (code: string) => {
       useSignInStore.setState({ code });
       try {
-        completeSignIn(await verifyCode({}));
+        const credentials = await verifyCode({});
+        // An existing account redeems a link's invite afterwards, so a bad one cannot block sign-in.
+        const linkCode = useSignInStore.getState().inviteCode;
+        useSessionStore.setState({ pendingPath: linkCode ? buildJoinPath(linkCode) : null });
+        completeSignIn(credentials);
       } catch (error) {
         if (!hasErrorCode(error, 'invite_required')) {
           throw error;

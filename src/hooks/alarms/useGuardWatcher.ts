@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
+import { useIsSelectedMembership } from '@/hooks/useSession';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { i18n } from '@/services/i18n';
 import { showToast } from '@/stores/useToastStore';
@@ -14,12 +15,16 @@ function getAlertKey({ id, repeatedAt }: SecurityEventResponse): string {
   return `${id}:${repeatedAt}`;
 }
 
-/** Keeps the screen awake, and sounds the siren while an emergency is unacknowledged and not silenced. */
+/**
+ * Sounds the siren while an emergency is unacknowledged and not silenced. While the guard's
+ * membership is the selected one, it also keeps the screen awake and warns of a lost connection.
+ */
 export function useGuardWatcher() {
   const { deviceControl } = useServices();
   const pathname = usePathname();
   const query = useOpenIncidents();
-  const isDisconnected = useFreshness(query) === 'outdated';
+  const isSelected = useIsSelectedMembership();
+  const isDisconnected = useFreshness(query) === 'outdated' && isSelected;
   const [silencedKeys, setSilencedKeys] = useState<string[]>([]);
   const [opened, setOpened] = useState<{ incidentId: string; alertKeys: string[] }>();
   const incidents = (query.data?.items ?? []).filter(
@@ -31,7 +36,10 @@ export function useGuardWatcher() {
   const alertKeys = incidents.map(getAlertKey);
   const hasIncidents = incidents.length > 0;
 
-  useEffect(() => deviceControl.keepScreenAwake(), [deviceControl]);
+  useEffect(
+    () => (isSelected ? deviceControl.keepScreenAwake() : undefined),
+    [deviceControl, isSelected],
+  );
   useEffect(
     () => (hasIncidents ? deviceControl.startSiren() : undefined),
     [deviceControl, hasIncidents],

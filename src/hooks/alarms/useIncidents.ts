@@ -5,6 +5,8 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useProfileQuery, useUser } from '@/hooks/useSession';
+import { getMembershipOptions } from '@/http/client';
 import {
   acknowledgeIncident,
   getAlarmState,
@@ -19,7 +21,7 @@ import {
 import type { OpenIncidentsResponse, SecurityEventResponse } from '@/http/generated/api.schemas';
 import { resolveIncidentBody } from '@/http/generated/validation';
 import { fetchAllItems } from '@/http/pagination';
-import { getInitialItemOptions, PERSISTED } from '@/http/queryClient';
+import { ACCOUNT_SCOPED, getInitialItemOptions, PERSISTED } from '@/http/queryClient';
 import { ACTIVE_INCIDENT_QUERY_KEY } from '@/services/queue/panicHandler';
 
 import { POLLING_OPTIONS } from './useFreshness';
@@ -39,10 +41,12 @@ export function canReportFalseAlarm(incident: SecurityEventResponse): boolean {
 }
 
 /** Loads every page, since an unacknowledged alarm may be sorted after any number of panics. */
-async function fetchOpenIncidents(): Promise<Omit<OpenIncidentsResponse, 'nextCursor'>> {
+async function fetchOpenIncidents(
+  membershipId: string,
+): Promise<Omit<OpenIncidentsResponse, 'nextCursor'>> {
   let offlineHubs: OpenIncidentsResponse['offlineHubs'] = null;
   const items = await fetchAllItems(async (params) => {
-    const page = await listOpenIncidents(params);
+    const page = await listOpenIncidents(params, getMembershipOptions(membershipId));
     offlineHubs = page.offlineHubs;
     return page;
   });
@@ -50,18 +54,22 @@ async function fetchOpenIncidents(): Promise<Omit<OpenIncidentsResponse, 'nextCu
 }
 
 export function useOpenIncidents() {
+  const membershipId = useUser().id;
   return useQuery({
-    queryKey: ['incidents', 'open'],
-    queryFn: fetchOpenIncidents,
+    queryKey: ['incidents', 'open', membershipId],
+    queryFn: () => fetchOpenIncidents(membershipId),
+    meta: ACCOUNT_SCOPED,
     ...POLLING_OPTIONS,
   });
 }
 
-/** The household's most urgent incident. It has its own key, for sendPanic to write to. */
+/** The selected household's most urgent incident. It has its own key, for sendPanic to write to. */
 export function useActiveIncident() {
+  const hasHouse = !!useProfileQuery().data?.houseId;
   return useScreenQuery({
     queryKey: ACTIVE_INCIDENT_QUERY_KEY,
     queryFn: async () => (await getAlarmState()).activeIncident,
+    enabled: hasHouse,
     meta: PERSISTED,
     ...POLLING_OPTIONS,
   });
@@ -91,8 +99,9 @@ export function useIncident(incidentId: string) {
 }
 
 export function useAcknowledgeIncident(incidentId: string) {
+  const membershipId = useUser().id;
   return useApiMutation({
-    mutationFn: () => acknowledgeIncident(incidentId),
+    mutationFn: () => acknowledgeIncident(incidentId, getMembershipOptions(membershipId)),
     invalidates: ['incidents'],
   });
 }

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useOfflineQueue, useQueueItems } from '@/hooks/useOfflineQueue';
 import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useSession';
 import { isTemporaryError } from '@/http/errors';
 import { reportError } from '@/services/crashReports';
 import { i18n, showErrorToast } from '@/services/i18n';
@@ -21,11 +22,15 @@ export function useUnsentPanic(): UnsentPanic | undefined {
 }
 
 /** Retries from memory after a temporary error, showing each failure, until the user signs out. */
-async function sendUnstoredPanic(clientId: string, pressedAt: string): Promise<void> {
-  const { session } = useSessionStore.getState();
+async function sendUnstoredPanic(
+  membershipId: string,
+  clientId: string,
+  pressedAt: string,
+): Promise<void> {
+  const token = useSessionStore.getState().session?.token;
   do {
     try {
-      return await sendPanic(clientId, pressedAt);
+      return await sendPanic(membershipId, clientId, pressedAt);
     } catch (error) {
       showErrorToast(error);
       if (!isTemporaryError(error)) {
@@ -33,12 +38,13 @@ async function sendUnstoredPanic(clientId: string, pressedAt: string): Promise<v
       }
     }
     await new Promise((resolve) => setTimeout(resolve, RETRY_INTERVAL_MS));
-  } while (useSessionStore.getState().session === session);
+  } while (useSessionStore.getState().session?.token === token);
 }
 
 /** Returns a function that queues a panic, or sends it directly if the phone cannot store it. */
 export function useRaisePanic(): () => void {
   const queue = useOfflineQueue();
+  const membershipId = useUser().id;
   const { deviceControl } = useServices();
   return () => {
     const clientId = randomUUID();
@@ -48,7 +54,7 @@ export function useRaisePanic(): () => void {
     queue.enqueueItem('panic', { pressedAt }, clientId).catch(async (error: unknown) => {
       reportError(error);
       const releaseWakeLock = deviceControl.keepScreenAwake();
-      await sendUnstoredPanic(clientId, pressedAt);
+      await sendUnstoredPanic(membershipId, clientId, pressedAt);
       releaseWakeLock();
     });
   };

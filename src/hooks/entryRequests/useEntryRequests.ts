@@ -6,6 +6,8 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useNow } from '@/hooks/useNow';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useUser } from '@/hooks/useSession';
+import { getMembershipOptions } from '@/http/client';
 import {
   cancelEntryRequest,
   createEntryRequest,
@@ -15,7 +17,7 @@ import {
 } from '@/http/generated/api';
 import type { EntryRequestResponse, EntryRequestStatus } from '@/http/generated/api.schemas';
 import { createEntryRequestBody } from '@/http/generated/validation';
-import { cacheDetail } from '@/http/queryClient';
+import { ACCOUNT_SCOPED, cacheDetail } from '@/http/queryClient';
 import { useIsOffline } from '@/stores/useConnectionStore';
 import { showToast } from '@/stores/useToastStore';
 
@@ -25,9 +27,11 @@ const RECENT_AGE_MS = 15 * 60 * 1000;
 
 /** Newest first. */
 export function usePendingEntryRequests(): EntryRequestResponse[] {
+  const membershipId = useUser().id;
   const { data } = useQuery({
-    queryKey: ['entryRequests', 'pending'],
-    queryFn: () => listEntryRequests({ isPending: true }),
+    queryKey: ['entryRequests', 'pending', membershipId],
+    queryFn: () => listEntryRequests({ isPending: true }, getMembershipOptions(membershipId)),
+    meta: ACCOUNT_SCOPED,
     refetchInterval: ({ state }) => (state.data?.items.length ? POLL_INTERVAL_MS : false),
   });
   return data?.items ?? [];
@@ -84,9 +88,14 @@ export function useEntryRequestForm() {
 
 export function useDecideEntryRequest(requestId: string) {
   const { t } = useTranslation();
+  const membershipId = useUser().id;
   return useApiMutation({
     mutationFn: (status: Extract<EntryRequestStatus, 'approved' | 'declined'>) =>
-      decideEntryRequest(requestId, { approved: status === 'approved' }),
+      decideEntryRequest(
+        requestId,
+        { approved: status === 'approved' },
+        getMembershipOptions(membershipId),
+      ),
     invalidates: ['entryRequests', 'passes', 'notifications'],
     onSuccess: (request, status) => {
       cacheDetail('entryRequests', request);

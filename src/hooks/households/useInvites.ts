@@ -7,7 +7,7 @@ import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useSession';
 import { createInvite, inviteOwners, listInvites, revokeInvite } from '@/http/generated/api';
-import type { InviteResponse, Role } from '@/http/generated/api.schemas';
+import type { InviteCreate, InviteResponse } from '@/http/generated/api.schemas';
 import { fetchAllItems } from '@/http/pagination';
 import { showErrorToast } from '@/services/i18n';
 import { buildInviteSheetHtml } from '@/services/inviteSheet';
@@ -38,10 +38,10 @@ export function useInvites(filter: MemberFilter) {
 export function useCreateInvite(houseId: string | undefined) {
   const sendCreate = useIdempotentCreate();
   return useApiMutation({
-    mutationFn: (role: Role) =>
+    mutationFn: (fields: Pick<InviteCreate, 'role' | 'endDate'>) =>
       sendCreate({
-        target: { role, houseId },
-        send: (clientId) => createInvite({ role, houseId, clientId }),
+        target: { ...fields, houseId },
+        send: (clientId) => createInvite({ ...fields, houseId, clientId }),
         isActive: ({ status }) => status === 'active',
       }),
     invalidates: ['invites', 'houses', 'home', 'audit'],

@@ -1,12 +1,16 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useOpenInMembership } from '@/hooks/accounts/useMembershipNavigation';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useServices } from '@/hooks/useServices';
-import { useUser } from '@/hooks/useSession';
+import { getMembershipOptions } from '@/http/client';
+import { markNotificationRead } from '@/http/generated/api';
 import { scheduleRefresh } from '@/services/freshness';
+import type { PushMessage } from '@/services/types';
 import { useIsOffline } from '@/stores/useConnectionStore';
+import { isOwnMembership } from '@/stores/useSessionStore';
 
-import { useIsPushRefused, useMarkNotificationRead } from './useNotifications';
+import { useIsPushRefused } from './useNotifications';
 import { useRegisterPushToken } from './usePushStatus';
 
 const REGISTRATION_RETRY_DELAY_MS = 30_000;
@@ -36,24 +40,29 @@ export function usePushRegistration(): void {
   }, [error, isOffline, registerToken]);
 }
 
-/** Opens the record of a tapped push, and refreshes the screens when one arrives. */
+/** Opens the record of a tapped push in its membership, and refreshes the screens when one arrives. */
 export function usePushMessages(): void {
   const { push } = useServices();
-  const userId = useUser().id;
-  const { mutate: markRead } = useMarkNotificationRead();
+  const openInMembership = useOpenInMembership();
+  const { mutate: markRead } = useApiMutation({
+    mutationFn: ({ notificationId, userId }: PushMessage) =>
+      markNotificationRead(notificationId, getMembershipOptions(userId)),
+    invalidates: ['notifications', 'home'],
+    isSilent: true,
+  });
 
   useEffect(
     () =>
       push.onReceive((message) => {
-        if (message.userId !== userId) {
-          return;
+        if (isOwnMembership(message.userId)) {
+          scheduleRefresh(message.isTapped ? 'direct' : 'town');
         }
-        scheduleRefresh(message.isTapped ? 'direct' : 'town');
+        // The membership may have been added on another phone, so a tap is tried in any case.
         if (message.isTapped) {
-          markRead(message.notificationId);
-          router.navigate(message.path);
+          markRead(message);
+          openInMembership(message.userId, message.path);
         }
       }),
-    [push, userId, markRead],
+    [push, openInMembership, markRead],
   );
 }

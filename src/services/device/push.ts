@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { useSessionStore } from '@/stores/useSessionStore';
+import { isOwnMembership } from '@/stores/useSessionStore';
 
 import { i18n } from '../i18n';
 import type { PushMessage, PushService } from '../types';
@@ -22,8 +22,7 @@ function parseMessage(notification: Notifications.Notification, isTapped: boolea
 
 Notifications.setNotificationHandler({
   async handleNotification(notification) {
-    const isShown =
-      parseMessage(notification, false).userId === useSessionStore.getState().session?.userId;
+    const isShown = isOwnMembership(parseMessage(notification, false).userId);
     return {
       shouldShowBanner: isShown,
       shouldShowList: isShown,

@@ -14,16 +14,22 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 10_000;
 
 const SELECT_ITEMS = `
-  SELECT client_id AS clientId, kind, channel, payload, created_at AS createdAt,
-         failure_message AS failureMessage
-  FROM queue_items WHERE user_id = ? ORDER BY channel = '${PANIC_CHANNEL}' DESC, sequence`;
+  SELECT client_id AS clientId, user_id AS membershipId, kind, channel, payload,
+         created_at AS createdAt, failure_message AS failureMessage
+  FROM queue_items WHERE user_id IN (SELECT value FROM json_each(?))
+  ORDER BY channel = '${PANIC_CHANNEL}' DESC, sequence`;
 
 function getHandler<Kind extends QueueKind>(item: QueueItem<Kind>): QueueHandler<Kind> {
   return QUEUE_HANDLERS[item.kind];
 }
 
+/** Each membership has its own channels. */
+function getChannelKey({ membershipId, channel }: QueueItem): string {
+  return `${membershipId}:${channel}`;
+}
+
 /**
- * One user's writes that must reach the server. An item is stored before it is sent and removed
+ * An account's writes that must reach the server. An item is stored before it is sent and removed
  * only once acknowledged. Each channel is sent in order; channels do not wait for one another.
  */
 export class OfflineQueue {
@@ -32,17 +38,25 @@ export class OfflineQueue {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private isStopped = false;
+  private membershipIds: string[] = [];
 
   constructor(
     private readonly services: Services,
     private readonly database: SqlDatabase,
-    private readonly userId: string,
+    private selectedMembershipId: string,
   ) {}
 
-  async loadItems(): Promise<void> {
+  /** New items belong to `membershipId`. The items of the previous one are still sent. */
+  selectMembership(membershipId: string): void {
+    this.selectedMembershipId = membershipId;
+  }
+
+  /** Reads the stored items of the selected membership and of `membershipIds`, which it keeps. */
+  async loadItems(membershipIds = this.membershipIds): Promise<void> {
+    this.membershipIds = membershipIds;
     const rows = await this.database.getAllAsync<Omit<QueueItem, 'payload'> & { payload: string }>(
       SELECT_ITEMS,
-      [this.userId],
+      [JSON.stringify([this.selectedMembershipId, ...membershipIds])],
     );
     this.store.setState({
       items: rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) })),
@@ -55,10 +69,11 @@ export class OfflineQueue {
     payload: QueuePayloads[Kind],
     clientId: string = randomUUID(),
   ): Promise<void> {
+    const membershipId = this.selectedMembershipId;
     const { supersededKind } = QUEUE_HANDLERS[kind];
     if (supersededKind) {
       await this.database.runAsync('DELETE FROM queue_items WHERE user_id = ? AND kind = ?', [
-        this.userId,
+        membershipId,
         supersededKind,
       ]);
     }
@@ -66,7 +81,7 @@ export class OfflineQueue {
       `INSERT OR IGNORE INTO queue_items (user_id, client_id, kind, channel, payload, created_at)
        VALUES (?, ?, ?, ?, ?, ?)`,
       [
-        this.userId,
+        membershipId,
         clientId,
         kind,
         QUEUE_HANDLERS[kind].getChannel(payload),
@@ -89,9 +104,14 @@ export class OfflineQueue {
     await getHandler(item).releaseItem?.(item, this.services);
   }
 
+  async removeMembershipItems(membershipId: string): Promise<void> {
+    const items = this.store.getState().items.filter((item) => item.membershipId === membershipId);
+    await Promise.all(items.map((item) => this.removeItem(item)));
+  }
+
   /** Resolves once each channel is empty or has failed, also if its flush was already running. */
   async flushQueue(): Promise<void> {
-    const channels = new Set(this.store.getState().items.map((item) => item.channel));
+    const channels = new Set(this.store.getState().items.map(getChannelKey));
     await Promise.all([...channels].map((channel) => this.flushChannel(channel)));
   }
 
@@ -104,7 +124,7 @@ export class OfflineQueue {
     const { items } = this.store.getState();
     return this.isStopped
       ? undefined
-      : items.find((item) => item.channel === channel && item.failureMessage === null);
+      : items.find((item) => getChannelKey(item) === channel && item.failureMessage === null);
   }
 
   private async flushChannel(channel: string): Promise<void> {

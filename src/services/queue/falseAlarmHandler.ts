@@ -1,3 +1,4 @@
+import { getMembershipOptions } from '@/http/client';
 import { createPanic, reportFalseAlarm } from '@/http/generated/api';
 
 import { cacheActiveIncident, PANIC_CHANNEL } from './panicHandler';
@@ -7,9 +8,10 @@ import type { QueueHandler } from './types';
 export const falseAlarmHandler: QueueHandler<'falseAlarm'> = {
   getChannel: () => PANIC_CHANNEL,
 
-  async sendItem({ payload: { panicClientId, panic } }) {
+  async sendItem({ membershipId, payload: { panicClientId, panic } }) {
+    const options = getMembershipOptions(membershipId);
     // The panic precedes this item in its channel, so this request only replays its incident.
-    const incident = await createPanic({ clientId: panicClientId, ...panic });
-    await cacheActiveIncident(await reportFalseAlarm(incident.id));
+    const incident = await createPanic({ clientId: panicClientId, ...panic }, options);
+    await cacheActiveIncident(membershipId, await reportFalseAlarm(incident.id, options));
   },
 };

@@ -1,5 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+import { getMembershipOptions } from '@/http/client';
 import { createMessage } from '@/http/generated/api';
 import type { MessageResponse } from '@/http/generated/api.schemas';
 import { invalidateResources, type Page, queryClient } from '@/http/queryClient';
@@ -30,10 +31,11 @@ function addMessageToCache(message: MessageResponse): void {
 export const messageHandler: QueueHandler<'message'> = {
   getChannel: ({ requestId }) => `request:${requestId}`,
 
-  async sendItem({ clientId, payload }, { files }) {
-    const fileIds = await uploadAttachments(files, payload.attachments, clientId);
+  async sendItem({ clientId, membershipId, payload }, { files }) {
+    const options = getMembershipOptions(membershipId);
+    const fileIds = await uploadAttachments(files, payload.attachments, clientId, options);
     addMessageToCache(
-      await createMessage(payload.requestId, { clientId, text: payload.text, fileIds }),
+      await createMessage(payload.requestId, { clientId, text: payload.text, fileIds }, options),
     );
     void invalidateResources(['messages', 'requests']);
   },

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import type { TownResponse } from '@/http/generated/api.schemas';
 import { queryClient } from '@/http/queryClient';
+import { isSelectedMembership } from '@/stores/useSessionStore';
 
 import { i18n } from '../i18n';
 import { EMERGENCY_PHONE } from '../phone';
@@ -9,8 +10,12 @@ import type { BackgroundService, CallNotification } from '../types';
 import type { OfflineQueue } from './OfflineQueue';
 import { findUnsentPanic } from './unsentPanic';
 
-function buildNotification(): CallNotification {
-  const guardPhone = queryClient.getQueryData<TownResponse>(['town'])?.guardPhone;
+/** The cached town is the selected membership's, so a panic of another one offers 112. */
+function buildNotification(queue: OfflineQueue): CallNotification {
+  const panic = findUnsentPanic(queue.store.getState().items);
+  const town = queryClient.getQueryData<TownResponse>(['town']);
+  const guardPhone =
+    panic && isSelectedMembership(panic.item.membershipId) ? town?.guardPhone : null;
   return {
     title: i18n.t('alarms.unsent.title'),
     body: i18n.t('alarms.unsent.message'),
@@ -37,7 +42,7 @@ function createChangeListener(apply: (value: boolean) => void): (value: boolean)
 export function watchUnsentPanic(queue: OfflineQueue, background: BackgroundService): () => void {
   const setTaskEnabled = createChangeListener((isEnabled) => background.setTaskEnabled(isEnabled));
   const setNotificationShown = createChangeListener((isShown) =>
-    background.setCallNotification(isShown ? buildNotification() : null),
+    background.setCallNotification(isShown ? buildNotification(queue) : null),
   );
 
   function updateBackgroundState(): void {

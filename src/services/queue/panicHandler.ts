@@ -1,6 +1,8 @@
+import { getMembershipOptions } from '@/http/client';
 import { createPanic } from '@/http/generated/api';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { invalidateResources, queryClient } from '@/http/queryClient';
+import { isSelectedMembership } from '@/stores/useSessionStore';
 
 import type { QueueHandler } from './types';
 
@@ -8,21 +10,30 @@ export const ACTIVE_INCIDENT_QUERY_KEY = ['incidents', 'active'] as const;
 export const PANIC_CHANNEL = 'panic';
 
 /** Caches the response itself, so the panic stays on screen if the refetch that follows fails. */
-export async function cacheActiveIncident(incident: SecurityEventResponse): Promise<void> {
-  if (!incident.resolved) {
+export async function cacheActiveIncident(
+  membershipId: string,
+  incident: SecurityEventResponse,
+): Promise<void> {
+  if (!incident.resolved && isSelectedMembership(membershipId)) {
     await queryClient.cancelQueries({ queryKey: ACTIVE_INCIDENT_QUERY_KEY });
     queryClient.setQueryData(ACTIVE_INCIDENT_QUERY_KEY, incident);
   }
   void invalidateResources(['incidents', 'home']);
 }
 
-export async function sendPanic(clientId: string, pressedAt: string): Promise<void> {
-  await cacheActiveIncident(await createPanic({ clientId, pressedAt }));
+export async function sendPanic(
+  membershipId: string,
+  clientId: string,
+  pressedAt: string,
+): Promise<void> {
+  const incident = await createPanic({ clientId, pressedAt }, getMembershipOptions(membershipId));
+  await cacheActiveIncident(membershipId, incident);
 }
 
 export const panicHandler: QueueHandler<'panic'> = {
   getChannel: () => PANIC_CHANNEL,
   // A press withdraws a false alarm, and must not wait behind one that keeps failing.
   supersededKind: 'falseAlarm',
-  sendItem: ({ clientId, payload }) => sendPanic(clientId, payload.pressedAt),
+  sendItem: ({ membershipId, clientId, payload }) =>
+    sendPanic(membershipId, clientId, payload.pressedAt),
 };

@@ -19,6 +19,8 @@ export type QueueKind = keyof QueuePayloads;
 
 export interface QueueItem<Kind extends QueueKind = QueueKind> {
   clientId: string;
+  /** The membership that the item was made in, and is sent as. */
+  membershipId: string;
   kind: Kind;
   channel: string;
   payload: QueuePayloads[Kind];
@@ -31,7 +33,7 @@ export interface QueueHandler<Kind extends QueueKind> {
   getChannel(payload: QueuePayloads[Kind]): string;
   /** A new item removes the queued items of this kind. */
   supersededKind?: QueueKind;
-  /** Resolves once the server has the item and the query cache shows it. */
+  /** Sends as `item.membershipId`. Resolves once the server has the item and the cache shows it. */
   sendItem(item: QueueItem<Kind>, services: Services): Promise<void>;
   releaseItem?(item: QueueItem<Kind>, services: Services): Promise<void>;
 }

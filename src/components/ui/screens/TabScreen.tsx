@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,9 @@ import { getTabBarOffset } from './TabBar';
 /** True inside a tab, where a StackScreen has nothing to go back to and renders as a TabScreen. */
 export const IsTabContext = createContext(false);
 
+/** What every tab shows above its title. */
+export const TabOverlineContext = createContext<ReactNode>(null);
+
 interface TabScreenProps {
   title: ReactNode;
   action?: ReactNode;
@@ -24,9 +27,11 @@ interface TabScreenProps {
 
 export function TabScreen({ title, action, footer, offlineMessage, children }: TabScreenProps) {
   const insets = useSafeAreaInsets();
+  const overline = use(TabOverlineContext);
   const tabBarInset = getTabBarOffset(insets.bottom) + TAB_BAR_HEIGHT;
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      {!!overline && <View className="z-10 -mb-2 px-4">{overline}</View>}
       <View className="min-h-16 flex-row items-center gap-3 px-4 pb-3 pt-2">
         <View className="flex-1">
           {typeof title === 'string' ? (

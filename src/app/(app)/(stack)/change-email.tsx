@@ -1,0 +1,1 @@
+export { EmailChangeScreen as default } from '@/components/accounts/EmailChangeScreen';

@@ -1,0 +1,1 @@
+export { AddMembershipScreen as default } from '@/components/accounts/AddMembershipScreen';
