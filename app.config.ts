@@ -8,6 +8,20 @@ const APPLICATION_ID = 'ua.sadyba.app';
 // Apple grants the entitlement on request, and signing fails without the grant.
 const hasCriticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Invite links are `https://<the API's host>/join/CODE`; the server publishes the association.
+const linkHost = apiUrl?.startsWith('https:') ? new URL(apiUrl).hostname : undefined;
+
+/** Each upload to a store needs a higher number: 0.3.0 gives 30000, plus BUILD_REVISION. */
+function getBuildNumber(): number {
+  const revision = Number(process.env.BUILD_REVISION ?? 0);
+  if (!Number.isInteger(revision) || revision < 0 || revision > 99) {
+    throw new Error(`BUILD_REVISION must be from 0 to 99, not ${process.env.BUILD_REVISION}`);
+  }
+  const parts = [...version.split('.').map(Number), revision];
+  return parts.reduce((number, part) => number * 100 + part);
+}
+
 const FIREBASE_ERROR = 'An Android release gets no push without GOOGLE_SERVICES_FILE.';
 const RELEASE_CHECK = `
 tasks.matching { it.name == 'preReleaseBuild' }.configureEach {
@@ -21,7 +35,7 @@ tasks.matching { it.name == 'preReleaseBuild' }.configureEach {
 function withFirebaseCheck(baseConfig: ExpoConfig): ExpoConfig {
   return withAppBuildGradle(baseConfig, (gradleConfig) => {
     // Only a release sets the API's address, so this one can fail before Gradle starts.
-    if (process.env.EXPO_PUBLIC_API_URL && !process.env.GOOGLE_SERVICES_FILE) {
+    if (apiUrl && !process.env.GOOGLE_SERVICES_FILE) {
       throw new Error(FIREBASE_ERROR);
     }
     if (!gradleConfig.modResults.contents.includes(RELEASE_CHECK)) {
@@ -66,6 +80,8 @@ const config: ExpoConfig = {
   extra: { hasCriticalAlerts },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(getBuildNumber()),
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSPhotoLibraryAddUsageDescription: defaultTexts.NSPhotoLibraryAddUsageDescription,
@@ -77,6 +93,17 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: getBuildNumber(),
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/join/' }],
+          },
+        ]
+      : undefined,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

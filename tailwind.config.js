@@ -13,16 +13,18 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    // In a browser, Tailwind's reset gives placeholders the colour `gray.400`.
-    colors: { ...colors, transparent: 'transparent', gray: { 400: colors.muted } },
+    colors: { ...colors, transparent: 'transparent' },
     // Each weight is its own font file, so a weight is chosen by family.
     fontWeight: {},
-    fontFamily: {
-      regular: 'Geist_400Regular',
-      medium: 'Geist_500Medium',
-      semibold: 'Geist_600SemiBold',
-      bold: 'Geist_700Bold',
-      serif: 'Lora_400Regular_Italic',
+    // Under `extend`, because NativeWind's preset sets `serif` there and would otherwise win.
+    extend: {
+      fontFamily: {
+        regular: 'Geist_400Regular',
+        medium: 'Geist_500Medium',
+        semibold: 'Geist_600SemiBold',
+        bold: 'Geist_700Bold',
+        serif: 'Lora_400Regular_Italic',
+      },
     },
   },
 };

@@ -44,7 +44,6 @@ export function MessageList({ request }: { request: RequestResponse }) {
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      tabIndex={0}
       contentContainerStyle={{
         flexGrow: 1,
         justifyContent: 'flex-end',

@@ -96,7 +96,6 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      tabIndex={0}
       refreshControl={<RefreshControl {...refreshProps} tintColor={palette.muted} />}
       contentContainerStyle={{
         flexGrow: 1,

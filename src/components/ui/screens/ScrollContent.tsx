@@ -23,7 +23,6 @@ export function ScrollContent({ children, onRefresh }: ScrollContentProps) {
   const palette = usePalette();
   return (
     <KeyboardAwareScrollView
-      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} tintColor={palette.muted} />}
