@@ -6,10 +6,14 @@ from sqlalchemy import select
 
 from sadyba.core.access import Role
 from sadyba.core.db.database import db
-from sadyba.features.accounts.invites import find_invite
+from sadyba.features.accounts.models import Invite
 from sadyba.features.towns.models import Town
 
 TOWN_OPTIONS = ("--name", "Бір", "--timezone", "Europe/Kyiv")
+
+
+def find_invite(code):
+    return db.session.scalar(select(Invite).where(Invite.code == code))
 
 
 @pytest.fixture

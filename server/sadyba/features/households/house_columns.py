@@ -24,7 +24,8 @@ HEADING_PATTERNS = {
     HouseColumnMeaning.HOUSE: rf"{HOUSE_HEADING}|номер|number",
     HouseColumnMeaning.STREET: STREET_HEADING,
     HouseColumnMeaning.ACCOUNT: rf"{ACCOUNT_HEADING}|accountnumber",
-    HouseColumnMeaning.HUB: r"((id|no|номер|код) )?хаб[ау]?( id| сигналізації)?|(alarm ?)?hub( ?id)?",
+    HouseColumnMeaning.HUB: r"((id|no|номер|код) )?хаб[ау]?( id| сигналізації)?"
+    r"|(alarm ?)?hub( ?id)?",
     # `plotarea` is the API's field, which is in square metres.
     HouseColumnMeaning.PLOT_AREA: rf"{PLOT_HEADING} {SQUARE_METERS}|plotarea",
     HouseColumnMeaning.PLOT_SOTKAS: rf"(({PLOT_HEADING}|{AREA}|кількість) )?{SOTKAS}",

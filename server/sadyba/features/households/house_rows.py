@@ -44,6 +44,7 @@ SQUARE_METERS_BY_UNIT = {
     house_columns.HECTARES: 10_000,
 }
 MAX_AREA = Decimal(10**8)
+FORMATTED_INTEGER = re.compile(r"([0-9]+|[1-9][0-9]{0,2}(?: [0-9]{3})+)(?:[.,]00?)?")
 BLANK = re.compile(r"[-–—\s]*")
 YES_OR_NO = re.compile(r"так|ні|є|нема|немає|да|нет|есть|yes|no|true|false|\+", re.IGNORECASE)
 
@@ -70,6 +71,12 @@ def parse_area(cell: Cell, unit_size: int) -> Decimal:
     if not 0 <= area < MAX_AREA:
         raise InvalidAmountError
     return area.quantize(Decimal("0.01"), ROUND_HALF_UP)
+
+
+def remove_number_format(text: str) -> str:
+    """Return `100001` for `100 001` or `100001.0`, which a formatted cell is saved as."""
+    match = FORMATTED_INTEGER.fullmatch(text)
+    return re.sub(r"\D", "", match[1]) if match else text
 
 
 def find_phone(text: str) -> str | None:
@@ -123,7 +130,7 @@ class HouseReader:
         cell = row.cells[column.index]
         text = format_cell(cell)
         if column.type is HouseColumnMeaning.HOUSE:
-            return text
+            return remove_number_format(text)
         if BLANK.fullmatch(text):
             return None
         if column.type is HouseColumnMeaning.CONTACT_PHONE:
@@ -131,8 +138,8 @@ class HouseReader:
         if column.type is HouseColumnMeaning.HUB and YES_OR_NO.fullmatch(text):
             self.report_value(row, column, _("This is not a hub ID. Mark the column as ignored"))
             return None
-        if column.type is HouseColumnMeaning.RESIDENT_COUNT:
-            return re.sub(r"[.,]0{1,2}$", "", text)
+        if column.type in (HouseColumnMeaning.ACCOUNT, HouseColumnMeaning.RESIDENT_COUNT):
+            return remove_number_format(text)
         if unit_size := SQUARE_METERS_BY_COLUMN.get(column.type):
             try:
                 return parse_area(cell, unit_size)

@@ -52,9 +52,12 @@ def test_plot_area_is_converted_to_square_meters(unit, cell, manager):
     assert find_house(manager, "7")["plotArea"] == 1250
 
 
-@pytest.mark.parametrize("cell", ["12", "12 сот."])
-def test_area_without_a_unit_blocks_the_import(cell, manager):
-    assert import_csv(manager, f"Будинок;Площа ділянки\n7;{cell}\n").status_code == 422
+@pytest.mark.parametrize(
+    ("heading", "cell"),
+    [("Площа ділянки", "12"), ("Площа ділянки", "12 сот."), ("Площа, м²", "120")],
+)
+def test_uncertain_area_blocks_the_import(heading, cell, manager):
+    assert import_csv(manager, f"Будинок;{heading}\n7;{cell}\n").status_code == 422
 
 
 @pytest.mark.parametrize(
@@ -71,6 +74,13 @@ def test_area_without_a_unit_blocks_the_import(cell, manager):
 )
 def test_problem_is_reported_with_its_row(text, expected_problem, manager):
     assert list_problems(manager, text) == [expected_problem]
+
+
+def test_number_format_is_removed_from_identifiers(manager):
+    import_csv(manager, "Будинок;Рахунок\n7.0;100 007,00\n")
+
+    house = find_house(manager, "7")
+    assert (house["number"], house["accountNumber"]) == ("7", "100007")
 
 
 def test_first_of_two_phones_is_kept(manager):
