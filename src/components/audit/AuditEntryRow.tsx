@@ -26,8 +26,8 @@ const ICONS: Record<string, LucideIcon> = {
 const PERSONAL_FIELDS = ['contactName', 'contactPhone'];
 
 function describePersonalChanges({ before, after }: AuditEntryResponse): string[] {
-  return PERSONAL_FIELDS.filter((name) => name in before && name in after).map(
-    (name) => `${before[name] ?? '—'} → ${after[name] ?? '—'}`,
+  return PERSONAL_FIELDS.filter((name) => name in before && name in after).map((name) =>
+    before[name] ? `${before[name]} → ${after[name] ?? '—'}` : String(after[name]),
   );
 }
 

@@ -37,7 +37,7 @@ test('shows the sentence, its author and the town’s time', async () => {
 test('shows the contact that the sentence omits', async () => {
   await renderScreen(HouseTrail, { role: 'manager' });
 
-  expect(await screen.findByText('— → Taras')).toBeVisible();
+  expect(await screen.findByText('Taras')).toBeVisible();
 });
 
 test('requests the entries of its record', async () => {

@@ -26,6 +26,9 @@ export function HouseDetails({ house }: { house: HouseResponse }) {
         {!!contactTitle && (
           <ContactRow name={contactTitle} houseNumber={null} phone={contactPhone} />
         )}
+        {!!contactName && !!contactPhone && (
+          <DetailRow label={t('households.house.contactPhone')} value={contactPhone} />
+        )}
       </RowGroup>
       <RowGroup label={t('households.house.details')}>
         {/* A manager sees the owner among the members. */}
