@@ -9,6 +9,7 @@ from werkzeug import Response
 
 from dev.server.sample_town import TEST_LOGINS
 from dev.server.seed import seed_town
+from dev.server.seed.memberships import MEMBERSHIP_LOGINS
 from dev.server.settings import get_dev_settings
 from dev.server.stand_ins import load_stand_ins
 from sadyba.core.db.database import db, get_one
@@ -16,6 +17,8 @@ from sadyba.core.text.i18n import Language
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.sessions import create_session, create_token
 from sadyba.features.towns.models import Town
+
+LOGINS = (*TEST_LOGINS, *MEMBERSHIP_LOGINS)
 
 blueprint = Blueprint("console", __name__)
 
@@ -29,10 +32,14 @@ def issue_token(user: User) -> str:
 @blueprint.get("/")
 def show_console() -> str:
     town = get_one(select(Town).order_by(Town.created_at).limit(1))
-    emails = [f"{login}@sadyba.test" for login in TEST_LOGINS]
+    emails = [f"{login}@sadyba.test" for login in LOGINS]
     users = db.session.scalars(select(User).where(User.email.in_(emails)).order_by(User.created_at))
+    # An account signs in with its oldest membership.
+    oldest_users: dict[str | None, User] = {}
+    for user in users:
+        oldest_users.setdefault(user.email, user)
     panels = [stand_in.render_panel(town) for stand_in in load_stand_ins()]
-    return render_template("console.html", town=town, users=users.all(), panels=panels)
+    return render_template("console.html", town=town, users=oldest_users.values(), panels=panels)
 
 
 @blueprint.post("/console/logins/<uuid:user_id>")
@@ -54,6 +61,6 @@ def create_test_town() -> dict[str, Any]:
         "logins": {
             login: {"id": user.id, "email": user.email, "token": issue_token(user)}
             for login, user in sample.users.items()
-            if login in TEST_LOGINS
+            if login in LOGINS
         },
     }

@@ -3,7 +3,16 @@ import { type APIRequestContext, expect } from '@playwright/test';
 import { API_URL, STAND_IN_URL } from './stack';
 
 export type Login =
-  'owner' | 'resident' | 'neighbour' | 'manager' | 'guard' | 'accountant' | 'technician';
+  | 'twohouses'
+  | 'liveinguard'
+  | 'twotowns'
+  | 'owner'
+  | 'resident'
+  | 'neighbour'
+  | 'manager'
+  | 'guard'
+  | 'accountant'
+  | 'technician';
 
 export interface TownOptions {
   language: 'uk' | 'en';

@@ -3,10 +3,12 @@ from pathlib import Path
 
 import psycopg
 import pytest
-from sqlalchemy import MetaData, NullPool, create_engine, make_url, select
+from sqlalchemy import MetaData, NullPool, create_engine, make_url, select, text
 from sqlalchemy.orm import Session
 
 from sadyba.core.db.database import Base
+from sadyba.features.accounts.authentication import select_actors
+from sadyba.features.accounts.models import User
 from tests.support.databases import create_temporary_database
 from tests.support.live_server import run_module
 
@@ -63,3 +65,51 @@ def test_data_of_a_released_revision_loads_after_the_upgrade(released_database, 
 
     assert stored_ids
     assert load_record_ids(released_database) == stored_ids
+
+
+def test_sessions_of_a_released_revision_keep_their_users(released_database, settings):
+    with released_database.begin() as connection:
+        connection.execute(
+            text(
+                "INSERT INTO sessions (id, user_id, created_at, last_used_at)"
+                " SELECT gen_random_uuid(), id, now(), now() FROM users WHERE removed_at IS NULL"
+            )
+        )
+        sessions = connection.execute(
+            text(
+                "SELECT sessions.id, user_id, email, display_name, phone, role FROM sessions"
+                " JOIN users ON users.id = user_id"
+            )
+        ).all()
+
+    assert run_migration_command(settings, "upgrade") == 0
+
+    assert sessions
+    with Session(released_database) as session:
+        for session_id, *user_fields in sessions:
+            actor = session.execute(select_actors(session_id)).one()
+            assert [
+                actor.id,
+                actor.email,
+                actor.display_name,
+                actor.phone,
+                actor.role,
+            ] == user_fields
+
+
+@pytest.mark.parametrize(
+    ("stored_name", "expected_name"), [("Олена", "Олена"), ("Deleted account", None)]
+)
+def test_removed_user_keeps_a_name_but_not_a_stored_translation(
+    released_database, settings, stored_name, expected_name
+):
+    with released_database.begin() as connection:
+        connection.execute(
+            text("UPDATE users SET removed_at = now(), email = NULL, display_name = :name"),
+            {"name": stored_name},
+        )
+
+    assert run_migration_command(settings, "upgrade") == 0
+
+    with Session(released_database) as session:
+        assert set(session.scalars(select(User.former_name))) == {expected_name}

@@ -40,6 +40,7 @@ export const INVITE: InviteResponse = {
   houseNumber: '12',
   status: 'active',
   expiresAt: '2027-05-24T09:00:00Z',
+  endDate: null,
   usedBy: null,
   usedByName: null,
   createdAt: '2027-05-10T09:00:00Z',

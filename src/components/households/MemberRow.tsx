@@ -10,10 +10,12 @@ import { Icon } from '@/components/ui/content/Icon';
 import { Row } from '@/components/ui/lists/Row';
 import { Spinner } from '@/components/ui/states/Spinner';
 import { useAssignOwner, useRemoveMember } from '@/hooks/households/useMembers';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';
 import type { MemberResponse } from '@/http/generated/api.schemas';
 import { callPhone } from '@/services/phone';
 import { showConfirmation, showMenu } from '@/stores/useDialogStore';
+import { joinMeta } from '@/utils/text';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -23,6 +25,9 @@ export function MemberRow({ member }: { member: MemberResponse }) {
   const removal = useRemoveMember();
   const assignment = useAssignOwner();
   const { id, displayName: name, role, phone } = member;
+  const calendar = useCalendar();
+  const endDateLabel =
+    member.endDate && t('accounts.tenant.until', { date: calendar.formatDate(member.endDate) });
   const isCurrentUser = id === user.id;
 
   function confirmAssignment(): void {
@@ -78,7 +83,7 @@ export function MemberRow({ member }: { member: MemberResponse }) {
       leading={<Avatar name={name} isHighlighted={role === 'owner' || role === 'manager'} />}
       title={name}
       titleLines={2}
-      meta={`${t(`common.roles.${role}`)}\n${member.email}`}
+      meta={`${joinMeta(t(`common.roles.${role}`), endDateLabel)}\n${member.email}`}
       trailing={isCurrentUser ? <Badge label={t('households.members.you')} /> : indicator}
       onPress={isCurrentUser ? undefined : showActions}
     />

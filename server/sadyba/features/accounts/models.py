@@ -107,15 +107,6 @@ class User(TownRecord):
         return case((cls.id.is_not(None), name)).label("display_name")
 
     @hybrid_property
-    def search_name(self) -> str | None:
-        return self.current_account.search_name if self.current_account else None
-
-    @search_name.inplace.expression
-    @classmethod
-    def select_search_name(cls) -> ColumnElement[str | None]:
-        return cls.select_current(Account.search_name)
-
-    @hybrid_property
     def email(self) -> str | None:
         return self.current_account.email if self.current_account else None
 

@@ -103,7 +103,8 @@ def report_false_alarm(actor: Actor, incident_id: UUID) -> None:
     publish_incident_change(incident)
 
     def render_body() -> str:
-        return _("%(name)s says it's a false alarm.", name=actor.display_name)
+        # Without the name, which a stored notification would keep after its account is deleted.
+        return _("A member of the household says it's a false alarm.")
 
     notify_guards(incident, render_body)
     notify_household(incident, render_body, except_user_id=actor.id)

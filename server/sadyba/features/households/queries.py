@@ -21,7 +21,7 @@ from sadyba.core.db.queries import (
     select_count,
 )
 from sadyba.core.text.normalization import normalize_search_text
-from sadyba.features.accounts.models import Invite, InviteStatus, User
+from sadyba.features.accounts.models import Account, Invite, InviteStatus, User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.alarms.models import AlarmState
 from sadyba.features.households.schemas import (
@@ -91,8 +91,14 @@ def match_house_search(actor: Actor, search: str) -> ColumnElement[bool]:
     if not actor.is_office:
         return match_address(search)
     text = normalize_search_text(search)
-    member_house_ids = select(User.house_id).where(
-        User.town_id == actor.town_id, IS_MEMBER, User.search_name.contains(text, autoescape=True)
+    member_house_ids = (
+        select(User.house_id)
+        .join(User.account)
+        .where(
+            User.town_id == actor.town_id,
+            IS_MEMBER,
+            Account.search_name.contains(text, autoescape=True),
+        )
     )
     if not actor.is_manager:
         member_house_ids = member_house_ids.where(User.role == Role.OWNER)

@@ -118,7 +118,7 @@ def assign_owner(actor: Actor, user_id: UUID) -> None:
     members.assign_owner(actor, user_id)
 
 
-@routes.delete("/me", access=ALL_ROLES)
+@routes.delete("/me", access=ALL_ROLES, is_account_route=True)
 def delete_account(actor: Actor) -> None:
-    """Answers 409 `owner_has_members` or `last_manager` until someone else takes that role."""
+    """Ends every membership. Answers 409 `owner_has_members` or `last_manager` for any of them."""
     members.delete_account(actor)
