@@ -14,9 +14,9 @@ from sadyba.core.http import health
 from sadyba.core.http.app_version import UPDATE_HEADER, init_app_version_check
 from sadyba.core.http.error_handlers import init_error_handlers
 from sadyba.core.http.rate_limits import init_rate_limits
-from sadyba.core.http.read_concurrency import init_read_concurrency
 from sadyba.core.http.requests import NormalizedRequest
 from sadyba.core.http.router import MAX_JSON_BYTES, check_access_rules
+from sadyba.core.http.transaction_limits import init_transaction_limits
 from sadyba.core.logs import init_error_reports
 from sadyba.core.messaging.celery import init_celery
 from sadyba.core.messaging.realtime import init_realtime
@@ -43,7 +43,7 @@ def create_app(
     check_access_rules(app)
 
     init_database(app, settings)
-    init_read_concurrency(app)
+    init_transaction_limits(app)
     init_i18n(app)
     init_error_handlers(app)
     init_app_version_check(app)

@@ -23,6 +23,7 @@ export type Resource =
   | 'notifications'
   | 'orders'
   | 'outages'
+  | 'passEntries'
   | 'passes'
   | 'polls'
   | 'posts'
@@ -42,6 +43,8 @@ export const REFRESH_DELAYS_MS = {
   town: { min: 2500, max: 4500 },
   /** After a power cut, every phone reconnects at once and refetches all that it shows. */
   reconnect: { min: 1000, max: 10_000 },
+  /** For DEFERRED_RESOURCES. */
+  deferred: { min: 20_000, max: 60_000 },
 };
 
 export type RefreshPriority = keyof typeof REFRESH_DELAYS_MS;
@@ -73,7 +76,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'entry-request:changed': {
     priority: 'immediate',
     records: ['entryRequests'],
-    related: ['passes'],
+    related: ['passEntries'],
   },
   'event:changed': { priority: 'town', records: ['events'], related: ['home'] },
   'faq:changed': { priority: 'town', related: ['faq'] },
@@ -89,7 +92,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'notification:removed': { priority: 'town', related: ['notifications', 'home'] },
   'order:changed': { priority: 'direct', records: ['orders'], related: ['home'] },
   'outage:changed': { priority: 'town', records: ['outages'], related: ['home'] },
-  'pass:changed': { priority: 'direct', records: ['passes'], related: ['home'] },
+  'pass:changed': { priority: 'direct', records: ['passes'], related: ['passEntries', 'home'] },
   'poll:changed': { priority: 'town', records: ['polls'] },
   'post:changed': { priority: 'town', records: ['posts'], related: ['moderation', 'home'] },
   'post:new': { priority: 'town', records: ['posts'], related: ['home'] },
@@ -101,3 +104,6 @@ export const EVENT_RULES: Record<string, EventRule> = {
 
 /** Refetched without delay whenever events may have been missed. */
 export const URGENT_RESOURCES: Resource[] = ['alarm', 'entryRequests', 'incidents', 'messages'];
+
+/** These rarely change, so they are refetched after the burst of a reconnection or a push. */
+export const DEFERRED_RESOURCES: Resource[] = ['profile', 'town'];

@@ -13,7 +13,7 @@ import { useNow } from './useNow';
 import { getPagedQueryOptions } from './usePagedQuery';
 import { useUser } from './useSession';
 
-const COPY_CHECK_INTERVAL_MS = 20_000;
+const COPY_CHECK_INTERVAL_MS = 60_000;
 
 /** With `staleTime: 'static'` it fetches what is missing; with `Infinity`, also what is invalid. */
 function prefetchOfflineCopies(role: Role, staleTime: 'static' | number): void {

@@ -23,6 +23,8 @@ const MIGRATIONS = [
   `UPDATE cached_queries
      SET data = json_object('items', json(data), 'syncToken', NULL, 'loadedAt', 0)
      WHERE query_key = '["passes","active"]' AND json_valid(data);
+   UPDATE cached_queries
+     SET query_key = replace(query_key, '["passes","entries",', '["passEntries","list",');
    CREATE TABLE cache_entries (
      user_id TEXT NOT NULL,
      key TEXT NOT NULL,

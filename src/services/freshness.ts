@@ -1,6 +1,7 @@
 import type { Query } from '@tanstack/react-query';
 
 import {
+  DEFERRED_RESOURCES,
   EVENT_RULES,
   REFRESH_DELAYS_MS,
   type RefreshPriority,
@@ -15,6 +16,7 @@ interface Change {
   sequence: number;
   /** Undefined matches every resource. */
   resources?: Resource[];
+  excludedResources?: Resource[];
   /** Empty matches every record. */
   recordIds?: string[];
   isCounter?: boolean;
@@ -45,11 +47,15 @@ function hasRecord(data: unknown, recordIds: string[]): boolean {
   return recordIds.length === 0 || recordIds.some((id) => json.includes(`"id":"${id}"`));
 }
 
-function isAffected(query: Query, { resources, recordIds = [] }: Change): boolean {
+function isAffected(
+  query: Query,
+  { resources, excludedResources, recordIds = [] }: Change,
+): boolean {
   const [resource, kind, detailId] = query.queryKey;
   const recordId = query.meta?.recordId ?? (kind === 'detail' ? detailId : undefined);
   return (
     (resources?.some((name) => name === resource) ?? true) &&
+    !excludedResources?.some((name) => name === resource) &&
     (!recordId || recordIds.length === 0 || recordIds.some((id) => id === recordId))
   );
 }
@@ -120,7 +126,8 @@ export function handleServerEvent(eventName: string, payload: Record<string, str
 /** Makes every query stale, for when events may have been missed. Urgent ones do not wait. */
 export function scheduleRefresh(priority: RefreshPriority): void {
   scheduleChange('immediate', { resources: URGENT_RESOURCES });
-  scheduleChange(priority, {});
+  scheduleChange(priority, { excludedResources: DEFERRED_RESOURCES });
+  scheduleChange(priority === 'direct' ? priority : 'deferred', { resources: DEFERRED_RESOURCES });
 }
 
 export function cancelScheduledRefreshes(): void {

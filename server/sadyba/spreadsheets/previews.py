@@ -1,5 +1,6 @@
 """The form and the preview that every spreadsheet import shares."""
 
+from threading import Lock
 from types import GenericAlias
 from typing import Annotated, Any
 
@@ -23,6 +24,9 @@ from sadyba.spreadsheets.problems import (
     list_by_severity,
 )
 from sadyba.spreadsheets.tables import Table, read_table
+
+# One file at a time in a process: each further thread would slow the event loop.
+reading_lock = Lock()
 
 
 class ImportForm(Schema):
@@ -94,7 +98,8 @@ def read_form_table(
     # Reading a large file takes seconds, so the connection is released first.
     commit_transaction()
     content = read_upload(form.file)
-    return read_table(content, table_format, column_mapping, remembered_types, form.sheet_name)
+    with reading_lock:
+        return read_table(content, table_format, column_mapping, remembered_types, form.sheet_name)
 
 
 def accept_import(actor: Actor, table: Table[ColumnTypeT], problems: list[ImportProblem]) -> None:

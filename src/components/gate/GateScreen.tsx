@@ -28,7 +28,9 @@ export function GateScreen() {
     >
       <PushNotice className="px-4 pb-3" />
       <ScrollContent
-        onRefresh={() => invalidateResources(['passes', 'entryRequests', 'incidents'])}
+        onRefresh={() =>
+          invalidateResources(['passes', 'passEntries', 'entryRequests', 'incidents'])
+        }
       >
         <UrgentIncidentCards />
         <GateSearch />

@@ -23,11 +23,8 @@ export function usePushRegistration(): void {
   const { mutate: registerToken, error } = useRegisterPushToken();
 
   // `isRefused` is a dependency so that allowing notifications in Settings registers the token.
-  useEffect(() => {
-    if (!isOffline) {
-      registerToken();
-    }
-  }, [isOffline, isRefused, registerToken]);
+  // A failure is retried below, so a reconnection repeats nothing.
+  useEffect(() => registerToken(), [isRefused, registerToken]);
 
   useEffect(() => push.onTokenChange(() => registerToken()), [push, registerToken]);
 
@@ -55,7 +52,7 @@ export function usePushMessages(): void {
     () =>
       push.onReceive((message) => {
         if (isOwnMembership(message.userId)) {
-          scheduleRefresh(message.isTapped ? 'direct' : 'town');
+          scheduleRefresh('town');
         }
         // The membership may have been added on another phone, so a tap is tried in any case.
         if (message.isTapped) {

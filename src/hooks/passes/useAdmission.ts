@@ -65,7 +65,7 @@ export function useAdmission(listedPass: PassResponse) {
 
   const mutation = useApiMutation({
     mutationFn: recordEntry,
-    invalidates: ['passes'],
+    invalidates: ['passes', 'passEntries'],
     onSuccess: (outcome) => showToast(t(`passes.gate.outcomes.${outcome}`)),
   });
   return { pass, state: getPassState(pass, now), mutation };

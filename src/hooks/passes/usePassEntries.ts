@@ -4,7 +4,7 @@ import type { ListPassEntriesParams } from '@/http/generated/api.schemas';
 
 export function usePassEntries(filter: Pick<ListPassEntriesParams, 'passId' | 'isFlagged'> = {}) {
   return usePagedQuery({
-    queryKey: ['passes', 'entries', filter],
+    queryKey: ['passEntries', 'list', filter],
     fetchPage: (page) => listPassEntries({ ...page, ...filter }),
     isPersisted: !filter.passId,
   });

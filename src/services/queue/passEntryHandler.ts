@@ -1,6 +1,6 @@
 import { getMembershipOptions } from '@/http/client';
 import { createPassEntry } from '@/http/generated/api';
-import { queryClient } from '@/http/queryClient';
+import { invalidateResources } from '@/http/queryClient';
 
 import type { QueueHandler } from './types';
 
@@ -17,7 +17,6 @@ export const passEntryHandler: QueueHandler<'passEntry'> = {
       },
       getMembershipOptions(membershipId),
     );
-    // Invalidates only the entry log: refetching the passes after each entry would slow the queue.
-    await queryClient.invalidateQueries({ queryKey: ['passes', 'entries'] });
+    await invalidateResources(['passEntries']);
   },
 };

@@ -44,6 +44,8 @@ class RouteOptions(TypedDict):
     # MEMBERSHIP_HEADER after the membership that the session signed in with has ended.
     is_account_route: NotRequired[bool]
     status: NotRequired[int]
+    # True for a route on an alarm's path to the guard, which never queues behind other requests.
+    is_emergency: NotRequired[bool]
     is_rate_limited: NotRequired[bool]
     timeout_seconds: NotRequired[int]
 
@@ -92,6 +94,7 @@ def build_endpoint(view: View, tag: str, options: RouteOptions) -> View:
 
     @wraps(handler)
     def handle_request(**arguments: Any) -> Any:
+        g.is_emergency = options.get("is_emergency", False)
         # A request body can arrive slowly, so none is read while a database connection is held.
         if "json" in parameter_names:
             read_json_body()

@@ -40,7 +40,9 @@ def send_alarm_command(actor: Actor, json: AlarmCommandCreate) -> AlarmStateResp
     return queries.get_alarm_state(actor)
 
 
-@routes.post("/security/panic", access=HOUSEHOLD, status=201, is_rate_limited=False)
+@routes.post(
+    "/security/panic", access=HOUSEHOLD, status=201, is_rate_limited=False, is_emergency=True
+)
 def create_panic(actor: Actor, json: PanicCreate) -> SecurityEventResponse:
     """A press while the same person's panic is unresolved alerts again and returns that panic."""
     return queries.get_event(actor, panics.create_panic(actor, json))
@@ -59,7 +61,12 @@ def get_security_event(actor: Actor, event_id: UUID) -> SecurityEventResponse:
     return queries.get_event(actor, event_id)
 
 
-@routes.post("/security/events/<uuid:event_id>/acknowledge", access=GUARDS, scope=load_incident)
+@routes.post(
+    "/security/events/<uuid:event_id>/acknowledge",
+    access=GUARDS,
+    scope=load_incident,
+    is_emergency=True,
+)
 def acknowledge_incident(actor: Actor, event_id: UUID) -> SecurityEventResponse:
     incidents.acknowledge_incident(actor, event_id)
     return queries.get_event(actor, event_id)
@@ -79,7 +86,7 @@ def report_false_alarm(actor: Actor, event_id: UUID) -> SecurityEventResponse:
     return queries.get_event(actor, event_id)
 
 
-@routes.get("/security/open-incidents", access=STAFF)
+@routes.get("/security/open-incidents", access=STAFF, is_emergency=True)
 def list_open_incidents(actor: Actor, query: PageQuery) -> OpenIncidentsResponse:
     """Panics, alarms, then tampering, each newest first. Offline hubs are one group."""
     return queries.list_open_incidents(actor, query)

@@ -9,6 +9,7 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
+from sadyba.core.concurrency import iterate_cooperatively
 from sadyba.core.db.database import db
 from sadyba.core.db.queries import fetch_rows
 from sadyba.core.text.formatting import format_money
@@ -68,7 +69,7 @@ def read_charges(town_id: UUID, table: BillTable) -> tuple[list[Charge], list[Im
     reader = ChargeReader(
         layout, db.session.scalars(select(House).where(House.town_id == town_id)).all()
     )
-    for row in table.rows:
+    for row in iterate_cooperatively(table.rows):
         reader.read_row(row)
     charges = list(reader.charges.values())
     problems += reader.problems
@@ -106,7 +107,7 @@ def build_bill_notice(charge: Charge, bill: ExistingBill, code: str, hint: str) 
 
 def plan_import(charges: Iterable[Charge], bills: dict[ChargeKey, ExistingBill]) -> ImportPlan:
     plan = ImportPlan()
-    for charge in charges:
+    for charge in iterate_cooperatively(charges):
         bill = bills.get(charge.key)
         if bill is None or (bill.status is BillStatus.VOID and bill.amount != charge.amount):
             if charge.amount:

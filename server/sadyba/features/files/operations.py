@@ -28,7 +28,7 @@ from sadyba.integrations.file_storage import get_file_path, write_files
 
 MAX_BYTES_PER_DAY = 2**30
 # Per process. An image at the pixel limit takes about 500 MB to decode.
-MAX_CONCURRENT_DECODES = 2
+MAX_CONCURRENT_DECODES = 1
 # Control characters, and the bidirectional overrides that can disguise an extension.
 HIDDEN_CHARACTERS = re.compile(r"[\x00-\x1f\x7f\u202a-\u202e\u2066-\u2069]")
 

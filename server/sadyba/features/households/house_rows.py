@@ -7,6 +7,7 @@ from typing import NamedTuple
 from flask_babel import gettext as _
 from pydantic import ValidationError
 
+from sadyba.core.concurrency import iterate_cooperatively
 from sadyba.core.http.validation import describe_problem
 from sadyba.features.households import house_columns
 from sadyba.features.households.schemas import HouseColumnMeaning, HouseFields
@@ -106,7 +107,7 @@ class HouseReader:
             self.problems.append(
                 build_notice(table.header_row_number, "hubs_skipped", message, hint)
             )
-        for row in table.rows:
+        for row in iterate_cooperatively(table.rows):
             self.read_row(row)
 
     def report_value(self, row: Row, column: HouseColumn, hint: str) -> None:

@@ -104,3 +104,23 @@ def test_colour_mode_is_converted_to_rgb(owner, mode, colour, image_format, expe
     file = owner.upload_file(save_image(Image.new(mode, (8, 8), colour), image_format), "a").json
 
     assert download_image(owner, file).getpixel((0, 0)) == pytest.approx(expected_colour, abs=3)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])
+def test_large_portrait_photo_is_upright_and_keeps_its_colour(owner, image_format):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    output = BytesIO()
+    Image.new("RGB", (8193, 2049), RED).save(output, image_format, exif=exif.tobytes())
+
+    image = download_image(owner, owner.upload_file(output.getvalue(), "a").json)
+
+    assert image.size == pytest.approx((2048, 8190), abs=1)
+    assert image.getpixel((30, 4000)) == pytest.approx(RED, abs=3)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_large_truncated_photo_is_refused(owner, image_format):
+    content = encode_image((5000, 4000), image_format=image_format)
+
+    assert owner.upload_file(content[: len(content) // 2], "a").status_code == 422
