@@ -57,10 +57,8 @@ test('every class in the app has a native rule', async () => {
   const rules = await compileNativeRules();
 
   const unsupportedClasses = listUsedClasses().filter((name) => {
-    const hasDeclarations = Object.values(rules[name] ?? {})
-      .flat()
-      .some((rule) => rule?.d?.length);
-    return !hasDeclarations;
+    // `n` holds a class's normal rules, and `d` a rule's declarations.
+    return !rules[name]?.n?.some((rule) => rule.d?.length);
   });
 
   assert.deepEqual(unsupportedClasses, []);
