@@ -22,7 +22,7 @@ from sadyba.core.messaging.celery import init_celery
 from sadyba.core.messaging.realtime import init_realtime
 from sadyba.core.text.i18n import init_i18n
 from sadyba.features import register_features
-from sadyba.features.accounts.sessions import init_sessions
+from sadyba.features.accounts.authentication import init_authentication
 from sadyba.integrations.mail import init_mail
 
 
@@ -47,7 +47,7 @@ def create_app(
     init_i18n(app)
     init_error_handlers(app)
     init_app_version_check(app)
-    init_sessions(app)
+    init_authentication(app)
     init_rate_limits(app, settings)
     init_mail(app, settings)
     init_celery(app, settings)

@@ -8,8 +8,8 @@ from flask_babel import gettext as _
 from pydantic import Field, TypeAdapter, ValidationError
 
 from sadyba.core.access import Actor
-from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.errors import InvalidFieldError, InvalidInputError
+from sadyba.core.http.connection import release_connection
 from sadyba.core.http.uploads import read_upload
 from sadyba.core.schemas import BlankAsNone, Schema, Upload
 from sadyba.spreadsheets.column_choices import load_column_choices, save_column_choices
@@ -96,9 +96,8 @@ def read_form_table(
     column_mapping = parse_column_mapping(form.column_mapping, table_format.column_types)
     remembered_types = load_column_choices(actor.town_id, table_format)
     # Reading a large file takes seconds, so the connection is released first.
-    commit_transaction()
-    content = read_upload(form.file)
-    with reading_lock:
+    with release_connection(), reading_lock:
+        content = read_upload(form.file)
         return read_table(content, table_format, column_mapping, remembered_types, form.sheet_name)
 
 

@@ -19,6 +19,7 @@ import { getResolutionPath, useDeleteAccount } from '@/hooks/households/useDelet
 import { useUser } from '@/hooks/useSession';
 import { getErrorMessage } from '@/services/i18n';
 import { showConfirmation } from '@/stores/useDialogStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 
 import { ScreenIntro } from './ScreenIntro';
 
@@ -41,9 +42,11 @@ const STAFF_EFFECTS = {
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const effects = useUser().houseId ? EFFECTS : STAFF_EFFECTS;
+  const hasSeveralMemberships = useSessionStore((state) => state.membershipIds.length > 1);
+  const effects = useUser().houseId || hasSeveralMemberships ? EFFECTS : STAFF_EFFECTS;
   const { mutate, reset, isPending, error } = useDeleteAccount();
-  const resolutionPath = getResolutionPath(error);
+  // With several memberships, the message names the town, which may not be the selected one's.
+  const resolutionPath = hasSeveralMemberships ? undefined : getResolutionPath(error);
 
   function confirmDeletion(): void {
     showConfirmation({
@@ -93,6 +96,14 @@ export function DeleteAccountScreen() {
           title={t('households.deleteAccount.heading')}
           message={t('households.deleteAccount.message')}
         />
+        {hasSeveralMemberships && (
+          <Notice
+            icon={CircleAlert}
+            tone="warning"
+            message={t('accounts.memberships.deletionWarning')}
+            onPress={() => router.push('/memberships')}
+          />
+        )}
         {(['erased', 'kept'] as const).map((group) => (
           <RowGroup key={group} label={t(`households.deleteAccount.${group}`)}>
             {effects[group].map(({ name, icon }) => (

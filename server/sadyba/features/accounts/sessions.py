@@ -8,11 +8,8 @@ from sqlalchemy import ColumnElement, delete, select, update
 
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.messaging.realtime import disconnect_socket
-from sadyba.features.accounts.authentication import init_authentication
 from sadyba.features.accounts.models import SocketConnection, User, UserSession
 from sadyba.integrations.push_gateway import PushPlatform
-
-init_sessions = init_authentication
 
 
 def create_session(user: User, device_name: str | None = None) -> UserSession:

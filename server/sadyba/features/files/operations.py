@@ -12,6 +12,7 @@ from sadyba.core.concurrency import run_in_thread
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.errors import InvalidFieldError, RateLimitError
+from sadyba.core.http.connection import release_connection
 from sadyba.core.http.uploads import read_upload
 from sadyba.core.schemas import MAX_NAME_LENGTH
 from sadyba.core.time.clock import get_now
@@ -84,9 +85,9 @@ def store_file(file: File, processed: ProcessedContent) -> None:
 
 def create_file(actor: Actor, upload: FileUpload) -> UUID:
     # Decoding a photo takes up to seconds, so the database connection is released first.
-    db.session.close()
-    content = read_upload(upload.file)
-    processed = process_upload(content)
+    with release_connection():
+        content = read_upload(upload.file)
+        processed = process_upload(content)
 
     claim = claim_record_id(File, actor, upload.client_id)
     if claim.is_retry:
