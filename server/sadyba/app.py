@@ -4,7 +4,6 @@ from typing import Literal
 
 from flask import Flask
 from flask_cors import CORS
-from werkzeug.middleware.proxy_fix import ProxyFix
 
 from sadyba.cli import export_openapi, towns_commands
 from sadyba.config import Settings, load_settings
@@ -13,6 +12,7 @@ from sadyba.core.db.idempotency import REPLAY_HEADER
 from sadyba.core.http import health
 from sadyba.core.http.app_version import UPDATE_HEADER, init_app_version_check
 from sadyba.core.http.error_handlers import init_error_handlers
+from sadyba.core.http.proxy import trust_proxies
 from sadyba.core.http.rate_limits import init_rate_limits
 from sadyba.core.http.requests import NormalizedRequest
 from sadyba.core.http.router import MAX_JSON_BYTES, check_access_rules
@@ -60,8 +60,7 @@ def create_app(
             expose_headers=[REPLAY_HEADER, UPDATE_HEADER],
             max_age=3600,
         )
-    if proxy_count := settings.trusted_proxy_count:
-        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = trust_proxies(app.wsgi_app, settings.trusted_proxy_count)  # type: ignore[method-assign]
 
     app.cli.add_command(towns_commands)
     app.cli.add_command(export_openapi)
