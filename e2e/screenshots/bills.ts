@@ -52,7 +52,7 @@ defineScreenshots('bills', [
     name: 'choose-bills',
     login: 'owner',
     path: '/bills',
-    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.overview.chooseBills),
+    prepare: ({ phone, texts }) => phone.pressButton(texts.ledger.overview.chooseBills),
   },
   { name: 'bill', login: 'owner', path: openBill('overdue'), states: ['loading'] },
   { name: 'pending-bill', login: 'owner', path: openBill('pending') },
@@ -60,7 +60,7 @@ defineScreenshots('bills', [
     name: 'pay-again',
     login: 'owner',
     path: openBill('pending'),
-    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.payAgain.action),
+    prepare: ({ phone, texts }) => phone.pressButton(texts.payments.payAgain.action),
   },
   {
     name: 'confirmation',
@@ -74,7 +74,7 @@ defineScreenshots('bills', [
     name: 'manual-payment',
     login: 'manager',
     path: getHouseBillsPath,
-    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.manualPayment.title),
+    prepare: ({ phone, texts }) => phone.pressButton(texts.payments.manualPayment.title),
   },
   { name: 'cash-payment', login: 'manager', path: recordCashPayment },
   {
@@ -96,7 +96,7 @@ defineScreenshots('bills', [
     name: 'resolve-review',
     login: 'manager',
     path: '/payment-reviews',
-    prepare: ({ phone, texts }) => phone.pressButton(texts.bills.reviews.resolve),
+    prepare: ({ phone, texts }) => phone.pressButton(texts.payments.reviews.resolve),
   },
   { name: 'import', login: 'manager', path: '/bills/import' },
   {

@@ -46,3 +46,8 @@ export function useIsSelectedMembership(): boolean {
   const { id } = useUser();
   return useSessionStore((state) => state.session?.userId === id);
 }
+
+/** True for the roles that work with the town's money and its house register. */
+export function useIsOffice(): boolean {
+  return ['manager', 'accountant'].includes(useUser().role);
+}

@@ -12,6 +12,7 @@ type EnumFallbacks = {
 export const ENUM_FALLBACKS = {
   AdjustmentReason: 'other',
   AlarmMode: 'unknown',
+  BalanceColumnType: 'ignored',
   BillColumnType: 'ignored',
   BillStatus: 'unpaid',
   BookingKind: 'slot',

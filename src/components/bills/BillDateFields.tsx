@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DayPicker } from '@/components/ui/fields/DayPicker';
 import { Field } from '@/components/ui/fields/Field';
 import { NativePicker } from '@/components/ui/fields/NativePicker';
-import type { BillDates } from '@/hooks/billImports/useBillImport';
+import type { BillDates } from '@/domain/bills/billRules';
 import { usePeriodOptions } from '@/hooks/bills/usePeriodOptions';
 
 interface BillDateFieldsProps {

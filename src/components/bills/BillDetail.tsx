@@ -9,8 +9,10 @@ import { DetailRow } from '@/components/ui/content/DetailRow';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { Notice } from '@/components/ui/states/Notice';
+import { getUnpaidAmount, isBillOpen } from '@/domain/bills/billRules';
 import type { Bill } from '@/hooks/bills/useBills';
 import { useCalendar } from '@/hooks/useCalendar';
+import { formatMoney } from '@/utils/money';
 import { joinMeta } from '@/utils/text';
 
 import { AmountHeading } from './AmountHeading';
@@ -24,6 +26,7 @@ import {
 export function BillDetail({ bill }: { bill: Bill }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const isPartlyPaid = isBillOpen(bill) && bill.paidAmount > 0;
   return (
     <>
       <Card className="p-0">
@@ -55,6 +58,15 @@ export function BillDetail({ bill }: { bill: Bill }) {
         />
       )}
       <RowGroup>
+        {isPartlyPaid && (
+          <DetailRow label={t('bills.fields.paidAmount')} value={formatMoney(bill.paidAmount)} />
+        )}
+        {isPartlyPaid && (
+          <DetailRow
+            label={t('bills.fields.unpaidAmount')}
+            value={formatMoney(getUnpaidAmount(bill))}
+          />
+        )}
         <DetailRow label={t('bills.fields.period')} value={calendar.formatMonth(bill.period)} />
         <DetailRow label={t('bills.fields.dueDate')} value={calendar.formatDate(bill.dueDate)} />
         {!!bill.paidAt && (
@@ -72,7 +84,10 @@ export function BillDetail({ bill }: { bill: Bill }) {
         {bill.payments?.map((payment) => (
           <Row
             key={payment.id}
-            title={t(`bills.methods.${payment.method}`)}
+            title={joinMeta(
+              t(`bills.methods.${payment.method}`),
+              payment.appliedAmount > 0 ? formatMoney(payment.appliedAmount) : null,
+            )}
             meta={joinMeta(calendar.formatDateTime(payment.createdAt), payment.createdByName)}
             metaLines={2}
             trailing={

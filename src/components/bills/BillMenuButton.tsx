@@ -5,7 +5,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/components/ui/actions/MenuButton';
-import { isBillDue } from '@/domain/bills/billRules';
 import { useVoidBill } from '@/hooks/bills/useBills';
 import type { BillResponse } from '@/http/generated/api.schemas';
 import { showConfirmation } from '@/stores/useDialogStore';
@@ -16,11 +15,12 @@ import { openHouseBills } from './openHouseBills';
 export function BillMenuButton({ bill }: { bill: BillResponse }) {
   const { t } = useTranslation();
   const voidMutation = useVoidBill(bill.id);
+  const isLive = bill.status !== 'void';
 
   function confirmVoid(): void {
     showConfirmation({
       title: t('bills.void.title'),
-      message: t('bills.void.message'),
+      message: t(bill.paidAmount > 0 ? 'bills.void.paidMessage' : 'bills.void.message'),
       confirmLabel: t('bills.void.action'),
       cancelLabel: t('bills.void.cancel'),
       isDestructive: true,
@@ -34,7 +34,7 @@ export function BillMenuButton({ bill }: { bill: BillResponse }) {
       title={getBillName(bill)}
       isLoading={voidMutation.isPending}
       items={[
-        isBillDue(bill) && {
+        isLive && {
           label: t('bills.form.editTitle'),
           icon: Pencil,
           onPress: () => router.push(`/bills/${bill.id}/edit`),
@@ -44,7 +44,7 @@ export function BillMenuButton({ bill }: { bill: BillResponse }) {
           icon: House,
           onPress: () => openHouseBills(bill.houseId),
         },
-        isBillDue(bill) && {
+        isLive && {
           label: t('bills.void.action'),
           icon: Ban,
           isDestructive: true,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/content/Badge';
 import { Text } from '@/components/ui/content/Text';
 import { Row } from '@/components/ui/lists/Row';
+import { getUnpaidAmount, isBillOpen } from '@/domain/bills/billRules';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BillResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
@@ -22,13 +23,18 @@ export function BillRow({ bill, showsHouse }: BillRowProps) {
   const calendar = useCalendar();
   const name = getBillName(bill);
   const date = calendar.formatDate(bill.paidAt ?? bill.dueDate);
+  const isPartlyPaid = isBillOpen(bill) && bill.paidAmount > 0;
+  const notes = [
+    showsHouse ? name : t(`bills.statusNotes.${bill.status}`, { date }),
+    isPartlyPaid && t('bills.unpaidRest', { amount: formatMoney(getUnpaidAmount(bill)) }),
+  ];
   return (
     <Row
       {...UTILITY_TILES[bill.utility]}
       title={showsHouse ? t('common.house', { number: bill.houseNumber }) : name}
       titleLines={2}
-      meta={showsHouse ? name : t(`bills.statusNotes.${bill.status}`, { date })}
-      metaLines={2}
+      meta={notes.filter(Boolean).join('\n')}
+      metaLines={isPartlyPaid ? 4 : 2}
       trailing={
         <View className="max-w-[45%] items-end gap-0.5">
           <Text variant="label">{formatMoney(bill.amount)}</Text>

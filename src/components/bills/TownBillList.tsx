@@ -45,7 +45,7 @@ export function TownBillList({ latestPeriod, reviewCount }: TownBillListProps) {
           <QueryView query={totalsQuery} skeleton={<AmountCardSkeleton />}>
             {(totals) => totals.billCount > 0 && <MonthTotalsCard totals={totals} />}
           </QueryView>
-          <TownBillLinks reviewCount={reviewCount} />
+          <TownBillLinks period={period} reviewCount={reviewCount} />
           <ChipBar options={statusOptions} value={status} onChange={setStatus} />
         </>
       }

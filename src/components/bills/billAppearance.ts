@@ -11,6 +11,7 @@ import type {
   BillResponse,
   BillStatus,
   PaymentStatus,
+  StatementEntry,
   Utility,
 } from '@/http/generated/api.schemas';
 import { i18n } from '@/services/i18n';
@@ -43,4 +44,22 @@ export const PAYMENT_STATUS_TONES: Record<PaymentStatus, Tone> = {
 
 export function getBillName({ utility, label }: Pick<BillResponse, 'utility' | 'label'>): string {
   return label ?? i18n.t(`bills.utilities.${utility}`);
+}
+
+/** Names a payment by its `method`, or an adjustment by its `reason`. */
+export function getCreditName({
+  method,
+  reason,
+}: Pick<StatementEntry, 'method' | 'reason'>): string {
+  return method
+    ? i18n.t(`bills.paymentNames.${method}`)
+    : i18n.t(`bills.reasons.${reason ?? 'other'}`);
+}
+
+/** Returns a signed `balance` as an unsigned amount, with the label that gives its direction. */
+export function describeBalance(balance: number): { label: string; amount: number } {
+  return {
+    label: i18n.t(balance < 0 ? 'bills.overpayment' : 'bills.toPay'),
+    amount: Math.abs(balance),
+  };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
-export function openHouseBills(houseId: string): void {
-  router.push({ pathname: '/bills', params: { houseId } });
+export function openHouseBills(houseId: string, householdId?: string): void {
+  router.push({ pathname: '/bills', params: { houseId, householdId } });
 }

@@ -13,10 +13,12 @@ export function BillsCard({ bills }: { bills: BillSummary }) {
     if (bills.overdueCount > 0) {
       return t('home.bills.overdue', { count: bills.overdueCount });
     }
-    if (bills.dueCount > 0) {
-      return t('home.bills.due', { count: bills.dueCount });
+    if (bills.dueCount === 0) {
+      return t(bills.dueAmount > 0 ? 'ledger.overview.earlierDebt' : 'home.bills.nothingDue');
     }
-    return t(bills.pendingCount > 0 ? 'home.bills.pending' : 'home.bills.nothingDue');
+    return bills.pendingCount === bills.dueCount
+      ? t('home.bills.pending')
+      : t('home.bills.due', { count: bills.dueCount });
   }
 
   return (

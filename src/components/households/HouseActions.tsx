@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { requestBalanceHolder } from '@/hooks/households/householdChoices';
 import { useArchiveHouse, useDeleteHouse, useTransferHouse } from '@/hooks/households/useHouses';
 import { useIsManager } from '@/hooks/useSession';
 import type { HouseDetailResponse } from '@/http/generated/api.schemas';
@@ -17,6 +18,14 @@ export function HouseActions({ house }: { house: HouseDetailResponse }) {
   const transfer = useTransferHouse(id);
   const archiving = useArchiveHouse(id);
   const deletion = useDeleteHouse(id);
+
+  async function transferHouse(): Promise<void> {
+    const fields = await requestBalanceHolder(house);
+    if (fields) {
+      transfer.mutate(fields);
+    }
+  }
+
   return (
     <RowGroup>
       <Row
@@ -25,7 +34,11 @@ export function HouseActions({ house }: { house: HouseDetailResponse }) {
         onPress={() => router.push(`/meters?houseId=${id}`)}
       />
       {isManager && !archivedAt && (
-        <HouseActionRow action="transfer" address={address} mutation={transfer} />
+        <HouseActionRow
+          action="transfer"
+          address={address}
+          mutation={{ isPending: transfer.isPending, mutate: () => void transferHouse() }}
+        />
       )}
       {!memberCount && !archivedAt && (
         <HouseActionRow action="archive" address={address} mutation={archiving} />

@@ -31,7 +31,8 @@ export function HouseScreen() {
   const query = useHouse(houseId);
   const restoration = useRestoreHouse(houseId);
 
-  function renderFooter({ archivedAt, ownerId }: HouseResponse) {
+  function renderFooter(house: HouseResponse) {
+    const { archivedAt, ownerId } = house;
     if (archivedAt) {
       return (
         <Button
@@ -50,6 +51,7 @@ export function HouseScreen() {
             ownerId ? 'households.invites.inviteResident' : 'households.invites.inviteOwner',
           )}
           houseId={houseId}
+          house={house}
           roles={[ownerId ? 'resident' : 'owner']}
         />
       )

@@ -15,19 +15,19 @@ const MISSING_VALUE = '—';
 export function HouseStats({ house }: { house: HouseDetailResponse }) {
   const { t } = useTranslation();
   const isManager = useIsManager();
-  const { id, debtAmount, overdueAmount, openRequestCount } = house;
+  const { id, balance, debtAmount, openRequestCount } = house;
   return (
     <View className="flex-row gap-2">
       <StatCard
         icon={ReceiptText}
-        label={t('households.house.debt')}
-        value={typeof debtAmount === 'number' ? formatMoney(debtAmount) : MISSING_VALUE}
+        label={t(balance && balance < 0 ? 'bills.overpayment' : 'bills.toPay')}
+        value={typeof balance === 'number' ? formatMoney(Math.abs(balance)) : MISSING_VALUE}
         note={
-          overdueAmount
-            ? t('households.house.overdue', { amount: formatMoney(overdueAmount) })
+          debtAmount
+            ? t('households.house.overdue', { amount: formatMoney(debtAmount) })
             : t('households.house.unpaidBills')
         }
-        noteColor={overdueAmount ? 'danger' : 'muted'}
+        noteColor={debtAmount ? 'danger' : 'muted'}
         onPress={() => router.push(`/bills?houseId=${id}`)}
       />
       {isManager && (

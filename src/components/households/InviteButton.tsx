@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/actions/Button';
+import { requestHouseholdChoice } from '@/hooks/households/householdChoices';
 import { useCreateInvite } from '@/hooks/households/useInvites';
-import type { Role } from '@/http/generated/api.schemas';
+import type { HouseDetailResponse, InviteCreate, Role } from '@/http/generated/api.schemas';
 import { showMenu } from '@/stores/useDialogStore';
 
 import { InviteCodeSheet } from './InviteCodeSheet';
@@ -17,29 +18,38 @@ interface InviteButtonProps {
   roles: [Role, ...Role[]];
   /** Omitted for staff. */
   houseId?: string;
+  /** For a manager, who is asked first whether a vacated house gets its household back. */
+  house?: Partial<HouseDetailResponse>;
 }
 
 /** Issues an invite and shows its code. */
-export function InviteButton({ label, roles, houseId }: InviteButtonProps) {
+export function InviteButton({ label, roles, houseId, house }: InviteButtonProps) {
   const { t } = useTranslation();
   const { mutate, reset, isPending, data: invite } = useCreateInvite(houseId);
   const [isChoosingEndDate, setIsChoosingEndDate] = useState(false);
 
+  async function issueInvite(fields: Pick<InviteCreate, 'role' | 'endDate'>): Promise<void> {
+    const choice = await requestHouseholdChoice(house);
+    if (choice) {
+      mutate({ ...fields, ...choice });
+    }
+  }
+
   function inviteTenant(endDate: string): void {
     setIsChoosingEndDate(false);
-    mutate({ role: 'resident', endDate });
+    void issueInvite({ role: 'resident', endDate });
   }
 
   function chooseRole(): void {
     if (roles.length === 1) {
-      mutate({ role: roles[0] });
+      void issueInvite({ role: roles[0] });
     } else {
       showMenu(
         t('households.invites.chooseRole'),
         roles.map((role) => ({
           label: t(`common.roles.${role}`),
           requiresNetwork: true,
-          onPress: () => mutate({ role }),
+          onPress: () => void issueInvite({ role }),
         })),
       );
     }

@@ -120,7 +120,7 @@ describe('house form', () => {
 });
 
 describe('house', () => {
-  test('shows the overdue part of the debt', async () => {
+  test('shows the overdue part of the balance', async () => {
     await renderScreen(HouseScreen, OPTIONS);
 
     expect(await screen.findByText(/400,00\s₴ overdue/)).toBeVisible();
@@ -142,8 +142,29 @@ describe('house', () => {
     await pressButton(/Transfer to a new owner/);
     expect(listCalls('POST /houses/house-12/transfer')).toHaveLength(0);
     await pressButton('Transfer the house');
+    await pressButton('Stays with the seller');
 
-    expect(listCalls('POST /houses/house-12/transfer')).toHaveLength(1);
+    expect(listCalls('POST /houses/house-12/transfer')[0]?.body).toEqual({
+      balanceHolder: 'seller',
+    });
+  });
+
+  test.each([
+    [[/The same household/], { isSameHousehold: true }],
+    [[/A new owner/, /Passes to the buyer/], { isSameHousehold: false, balanceHolder: 'buyer' }],
+  ])('that was vacated sends the answers %s with its invite', async (answers, expected) => {
+    mockApi({
+      'GET /houses/house-12': { ...OWNERLESS_HOUSE, isVacated: true },
+      'POST /invites': INVITE,
+    });
+    await renderScreen(HouseScreen, OPTIONS);
+
+    await pressButton('Invite the owner');
+    for (const answer of answers) {
+      await pressButton(answer);
+    }
+
+    expect(listCalls('POST /invites')[0]?.body).toMatchObject(expected);
   });
 });
 

@@ -51,8 +51,10 @@ export function getHouseholdNotes(
   const { bills, requests, orders } = overview;
   return {
     bills: describeCount(t, 'overdue', bills?.overdueCount, 'danger') ??
-      describeCount(t, 'unpaid', bills?.dueCount) ??
-      describeCount(t, 'pending', bills?.pendingCount) ?? { text: t('serviceOrders.notes.paid') },
+      describeCount(t, 'unpaid', bills ? bills.dueCount - bills.pendingCount : 0) ??
+      describeCount(t, 'pending', bills?.pendingCount) ?? {
+        text: t(bills?.dueAmount ? 'ledger.overview.earlierDebt' : 'serviceOrders.notes.paid'),
+      },
     requests: describeCount(t, 'unread', requests.unreadReplyCount, 'accent') ??
       describeCount(t, 'open', requests.openCount) ?? { text: t('serviceOrders.notes.noneOpen') },
     sharing: describeAvailability(t, overview),

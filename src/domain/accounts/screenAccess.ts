@@ -7,6 +7,7 @@ const ACCOUNTANTS: Role[] = ['accountant'];
 const TECHNICIANS: Role[] = ['technician'];
 const OFFICE = [...MANAGERS, ...ACCOUNTANTS];
 const HOUSEHOLD_AND_MANAGERS = [...HOUSEHOLD, ...MANAGERS];
+const HOUSEHOLD_AND_OFFICE = [...HOUSEHOLD, ...OFFICE];
 const HOUSEHOLD_AND_GUARDS = [...HOUSEHOLD, ...GUARDS];
 const HOUSEHOLD_MANAGERS_AND_GUARDS = [...HOUSEHOLD, ...MANAGERS, ...GUARDS];
 /** The only group that a new role joins automatically. It is for a user's own account. */
@@ -15,12 +16,12 @@ const EVERY_ROLE = Object.values(Role);
 /** The roles that may open each route, by the path of its file in `src/app/(app)/`. */
 export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/audit-log': MANAGERS,
-  '(stack)/bills/[id]/edit': MANAGERS,
-  '(stack)/bills/[id]/index': HOUSEHOLD_AND_MANAGERS,
-  '(stack)/bills/debtors': MANAGERS,
-  '(stack)/bills/import': MANAGERS,
-  '(stack)/bills/index': HOUSEHOLD_AND_MANAGERS,
-  '(stack)/bills/new': MANAGERS,
+  '(stack)/bills/[id]/edit': OFFICE,
+  '(stack)/bills/[id]/index': HOUSEHOLD_AND_OFFICE,
+  '(stack)/bills/debtors': OFFICE,
+  '(stack)/bills/import': OFFICE,
+  '(stack)/bills/index': HOUSEHOLD_AND_OFFICE,
+  '(stack)/bills/new': OFFICE,
   '(stack)/blocked-authors': HOUSEHOLD,
   '(stack)/borrows/[id]': HOUSEHOLD_AND_MANAGERS,
   '(stack)/borrows/index': HOUSEHOLD_AND_MANAGERS,
@@ -57,6 +58,8 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/houses/new': OFFICE,
   '(stack)/incidents/[id]': HOUSEHOLD_MANAGERS_AND_GUARDS,
   '(stack)/incidents/offline-hubs': ['manager', 'guard'],
+  '(stack)/invoice': HOUSEHOLD_AND_OFFICE,
+  '(stack)/ledger-exports': OFFICE,
   '(stack)/maintenance-blocks/new': MANAGERS,
   '(stack)/manage': MANAGERS,
   '(stack)/memberships/index': EVERY_ROLE,
@@ -68,6 +71,7 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/meters/new': ['owner', 'manager'],
   '(stack)/notification-settings': EVERY_ROLE,
   '(stack)/notifications': EVERY_ROLE,
+  '(stack)/opening-balances': OFFICE,
   '(stack)/orders/[id]': HOUSEHOLD_AND_MANAGERS,
   '(stack)/orders/index': HOUSEHOLD_AND_MANAGERS,
   '(stack)/outages/[id]/edit': MANAGERS,
@@ -78,8 +82,8 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/passes/index': HOUSEHOLD_AND_GUARDS,
   '(stack)/passes/new': HOUSEHOLD,
   '(stack)/passes/scan': GUARDS,
-  '(stack)/payment-reviews': MANAGERS,
-  '(stack)/payments/[id]': HOUSEHOLD_AND_MANAGERS,
+  '(stack)/payment-reviews': OFFICE,
+  '(stack)/payments/[id]': HOUSEHOLD_AND_OFFICE,
   '(stack)/polls/[id]/edit': MANAGERS,
   '(stack)/polls/[id]/index': HOUSEHOLD_AND_MANAGERS,
   '(stack)/polls/index': HOUSEHOLD_AND_MANAGERS,
@@ -99,6 +103,7 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/sharing/new': MANAGERS,
   '(stack)/siren-test': GUARDS,
   '(stack)/staff': MANAGERS,
+  '(stack)/statement': HOUSEHOLD_AND_OFFICE,
   '(stack)/town': MANAGERS,
   '(stack)/viewer/[id]': HOUSEHOLD_AND_MANAGERS,
   '(tabs)': EVERY_ROLE,

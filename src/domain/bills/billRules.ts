@@ -3,13 +3,18 @@ import { MONTH_FORMAT, type TownCalendar } from '@/utils/dates';
 
 const DEFAULT_DUE_DAY_OF_MONTH = 20;
 
-/** True for an unpaid or overdue bill. Only such a bill can be corrected or voided. */
-export function isBillDue({ status }: BillResponse): boolean {
-  return status === 'unpaid' || status === 'overdue';
+/** Names the present account of a house, or with `householdId` any of its accounts. */
+export interface AccountRef {
+  houseId: string;
+  householdId?: string;
 }
 
-export function isBillOpen(bill: BillResponse): boolean {
-  return isBillDue(bill) || bill.status === 'pending';
+export function isBillOpen({ status }: BillResponse): boolean {
+  return status !== 'paid' && status !== 'void';
+}
+
+export function getUnpaidAmount({ amount, paidAmount }: BillResponse): number {
+  return amount - paidAmount;
 }
 
 export function canUndoPayment({
@@ -19,8 +24,8 @@ export function canUndoPayment({
   return method !== 'online' && status === 'succeeded';
 }
 
-export function sumAmounts(bills: BillResponse[]): number {
-  return bills.reduce((total, bill) => total + bill.amount, 0);
+export function sumUnpaidAmounts(bills: BillResponse[]): number {
+  return bills.reduce((total, bill) => total + getUnpaidAmount(bill), 0);
 }
 
 /** Returns the `YYYY-MM` period `monthOffset` months from `period`, by default the current one. */
@@ -28,8 +33,10 @@ export function shiftPeriod(calendar: TownCalendar, monthOffset: number, period?
   return calendar.getMoment(period).add(monthOffset, 'months').format(MONTH_FORMAT);
 }
 
+export type BillDates = Pick<BillResponse, 'period' | 'dueDate'>;
+
 /** Returns last month as the period, and the next 20th of a month as the due date. */
-export function getDefaultBillDates(calendar: TownCalendar): { period: string; dueDate: string } {
+export function getDefaultBillDates(calendar: TownCalendar): BillDates {
   const monthOffset = calendar.getMoment().date() < DEFAULT_DUE_DAY_OF_MONTH ? 0 : 1;
   return {
     period: shiftPeriod(calendar, -1),

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDefaultBillDates } from '@/domain/bills/billRules';
+import { type BillDates, getDefaultBillDates } from '@/domain/bills/billRules';
 import { BILL_RESOURCES } from '@/hooks/bills/useBills';
 import { useSpreadsheetImport } from '@/hooks/spreadsheets/useSpreadsheetImport';
 import { useCalendar } from '@/hooks/useCalendar';
 import { importBills } from '@/http/generated/api';
-import type { BillImportForm, BillImportResponse } from '@/http/generated/api.schemas';
+import type { BillImportResponse } from '@/http/generated/api.schemas';
 import { goBack } from '@/services/navigation';
 import { showToast } from '@/stores/useToastStore';
-
-export type BillDates = Pick<BillImportForm, 'period' | 'dueDate'>;
 
 export function useBillImport() {
   const { t } = useTranslation();

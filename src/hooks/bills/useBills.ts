@@ -14,7 +14,6 @@ import {
   getBillOverview,
   getBillTotals,
   listBills,
-  listDebtors,
   updateBill,
   voidBill,
 } from '@/http/generated/api';
@@ -29,10 +28,11 @@ import { getInitialItemOptions, PERSISTED } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
 
 /** Home shows the amount due, and the house detail its debt. */
-export const BILL_RESOURCES: [Resource, ...Resource[]] = ['bills', 'home', 'houses'];
+export const BILL_RESOURCES: [Resource, ...Resource[]] = ['bills', 'home', 'houses', 'audit'];
 
 // The generated schema omits the server's exclusive minimum.
-const billSchema = createBillBody.extend({ amount: createBillBody.shape.amount.positive() });
+export const AMOUNT_SCHEMA = createBillBody.shape.amount.positive();
+const billSchema = createBillBody.extend({ amount: AMOUNT_SCHEMA });
 
 /** A bill opened from a list has no detail fields until its own request succeeds. */
 export type Bill = BillResponse & Partial<BillDetailResponse>;
@@ -47,18 +47,20 @@ export function useHouseholdBills() {
   return usePagedQuery(HOUSEHOLD_BILLS_QUERY);
 }
 
-export function useTownBills(filters: Pick<ListBillsParams, 'houseId' | 'period' | 'status'>) {
+export function useTownBills(
+  filters: Pick<ListBillsParams, 'houseId' | 'householdId' | 'period' | 'status'>,
+) {
   return usePagedQuery({
     queryKey: ['bills', 'list', filters],
     fetchPage: (page) => listBills({ ...page, ...filters }),
   });
 }
 
-/** All unpaid, overdue and pending bills of `houseId`, by default of the user's own house. */
-export function useOpenBills(houseId?: string) {
+/** All unpaid, overdue and pending bills of the user's house. */
+export function useOpenBills() {
   return useScreenQuery({
-    queryKey: ['bills', 'open', { houseId }],
-    queryFn: () => fetchAllItems((page) => listBills({ ...page, houseId, isOpen: true })),
+    queryKey: ['bills', 'open'],
+    queryFn: () => fetchAllItems((page) => listBills({ ...page, isOpen: true })),
     gcTime: 0,
   });
 }
@@ -78,16 +80,6 @@ export function useBillTotals(period?: string) {
   return useScreenQuery({
     queryKey: ['bills', 'totals', { period }],
     queryFn: () => getBillTotals({ period }),
-  });
-}
-
-export function useDebtors() {
-  return usePagedQuery({
-    queryKey: ['bills', 'debtors'],
-    fetchPage: async (pageParams) => {
-      const page = await listDebtors(pageParams);
-      return { ...page, items: page.items.map((debtor) => ({ ...debtor, id: debtor.houseId })) };
-    },
   });
 }
 

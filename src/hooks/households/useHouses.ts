@@ -17,7 +17,11 @@ import {
   transferHouse,
   updateHouse,
 } from '@/http/generated/api';
-import type { HouseDetailResponse, ListHousesParams } from '@/http/generated/api.schemas';
+import type {
+  HouseTransfer,
+  HouseDetailResponse,
+  ListHousesParams,
+} from '@/http/generated/api.schemas';
 import { createHouseBody } from '@/http/generated/validation';
 import { getInitialItemOptions } from '@/http/queryClient';
 import { goBack } from '@/services/navigation';
@@ -73,8 +77,8 @@ export function useHouseForm(house?: HouseDetailResponse) {
 export function useTransferHouse(houseId: string) {
   const { t } = useTranslation();
   return useApiMutation({
-    mutationFn: () => transferHouse(houseId, {}),
-    invalidates: ['houses', 'members', 'invites', 'home', 'audit'],
+    mutationFn: (fields: HouseTransfer) => transferHouse(houseId, fields),
+    invalidates: ['bills', 'houses', 'members', 'invites', 'home', 'audit'],
     successMessage: t('households.transfer.done'),
   });
 }

@@ -14,6 +14,7 @@ import { buildInviteSheetHtml } from '@/services/inviteSheet';
 import { showToast } from '@/stores/useToastStore';
 import { buildInviteLink } from '@/utils/inviteCodes';
 
+import type { HouseholdChoice } from './householdChoices';
 import type { MemberFilter } from './useMembers';
 
 const MAX_USED_INVITE_COUNT = 3;
@@ -38,7 +39,7 @@ export function useInvites(filter: MemberFilter) {
 export function useCreateInvite(houseId: string | undefined) {
   const sendCreate = useIdempotentCreate();
   return useApiMutation({
-    mutationFn: (fields: Pick<InviteCreate, 'role' | 'endDate'>) =>
+    mutationFn: (fields: Pick<InviteCreate, 'role' | 'endDate'> & HouseholdChoice) =>
       sendCreate({
         target: { ...fields, houseId },
         send: (clientId) => createInvite({ ...fields, houseId, clientId }),

@@ -5,19 +5,24 @@ import bills from './bills.json';
 import bookings from './bookings.json';
 import cameras from './cameras.json';
 import common from './common.json';
+import debtors from './debtors.json';
 import entryRequests from './entryRequests.json';
 import events from './events.json';
 import faq from './faq.json';
 import files from './files.json';
 import home from './home.json';
 import households from './households.json';
+import invoices from './invoices.json';
+import ledger from './ledger.json';
 import legal from './legal.json';
 import meters from './meters.json';
 import moderation from './moderation.json';
 import more from './more.json';
 import notifications from './notifications.json';
+import openingBalances from './openingBalances.json';
 import outages from './outages.json';
 import passes from './passes.json';
+import payments from './payments.json';
 import polls from './polls.json';
 import posts from './posts.json';
 import serviceOrders from './serviceOrders.json';
@@ -34,19 +39,24 @@ export const uk = {
   bookings,
   cameras,
   common,
+  debtors,
   entryRequests,
   events,
   faq,
   files,
   home,
   households,
+  invoices,
+  ledger,
   legal,
   meters,
   moderation,
   more,
   notifications,
+  openingBalances,
   outages,
   passes,
+  payments,
   polls,
   posts,
   serviceOrders,

@@ -9,7 +9,7 @@ from sadyba.core.errors import NotFoundError
 from sadyba.features.accounts.models import User
 from sadyba.features.ledger.balances import select_balance, select_debt
 from sadyba.features.ledger.models import Adjustment, Bill, ClosedAccount, Payment, PaymentItem
-from sadyba.features.ledger.schemas import AdjustmentResponse, HouseAccountResponse
+from sadyba.features.ledger.schemas import AccountQuery, AdjustmentResponse, HouseAccountResponse
 from sadyba.features.ledger.status import IS_OPEN, IS_VOID, match_open_checkouts
 from sadyba.features.towns.models import House
 from sadyba.features.towns.operations import load_house
@@ -44,8 +44,9 @@ def select_pending_payments(household_id: UUID | None) -> ColumnElement[Any]:
     )
 
 
-def get_house_account(actor: Actor, house_id: UUID) -> HouseAccountResponse:
+def get_house_account(actor: Actor, house_id: UUID, query: AccountQuery) -> HouseAccountResponse:
     house = load_house(actor, house_id)
+    household_id = resolve_household_id(actor, house, query.household_id)
     closed_accounts = (
         select(
             ClosedAccount.id.label("household_id"),
@@ -59,13 +60,19 @@ def get_house_account(actor: Actor, house_id: UUID) -> HouseAccountResponse:
     )
     row = require_row(
         select(
-            select_balance(house.household_id).label("balance"),
-            select_debt(house.household_id, actor.today).label("debt"),
-            select_pending_payments(house.household_id).label("pending_payments"),
+            select_balance(household_id).label("balance"),
+            select_debt(household_id, actor.today).label("debt"),
+            select_pending_payments(household_id).label("pending_payments"),
             build_json_array(closed_accounts).label("closed_accounts"),
         )
     )
-    return HouseAccountResponse(house_number=house.address, **row)
+    return HouseAccountResponse(
+        house_id=house.id,
+        household_id=household_id,
+        is_closed=household_id != house.household_id,
+        house_number=house.address,
+        **row,
+    )
 
 
 def get_adjustment(actor: Actor, adjustment_id: UUID) -> AdjustmentResponse:

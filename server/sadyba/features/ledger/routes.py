@@ -4,6 +4,7 @@ from sadyba.core.access import HOUSEHOLD, OFFICE, Actor
 from sadyba.core.http.router import Router
 from sadyba.features.ledger import operations, queries, statements
 from sadyba.features.ledger.schemas import (
+    AccountQuery,
     AdjustmentCreate,
     AdjustmentResponse,
     HouseAccountResponse,
@@ -22,8 +23,8 @@ def get_statement(actor: Actor, house_id: UUID, query: StatementQuery) -> Statem
 
 
 @routes.get("/houses/<uuid:house_id>/account", access=OFFICE, scope=load_house)
-def get_house_account(actor: Actor, house_id: UUID) -> HouseAccountResponse:
-    return queries.get_house_account(actor, house_id)
+def get_house_account(actor: Actor, house_id: UUID, query: AccountQuery) -> HouseAccountResponse:
+    return queries.get_house_account(actor, house_id, query)
 
 
 @routes.post("/adjustments", access=OFFICE, status=201)

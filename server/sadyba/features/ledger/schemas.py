@@ -79,7 +79,10 @@ class CheckoutSummary(Schema):
 
 
 class HouseAccountResponse(Schema):
+    house_id: UUID
     house_number: str
+    household_id: UUID
+    is_closed: bool
     balance: Annotated[int, Field(description="Positive means that the household owes.")]
     debt: Annotated[int, Field(description="The part that is past due.")]
     pending_payments: list[CheckoutSummary]

@@ -1,1 +1,1 @@
-export { PaymentReviewsScreen as default } from '@/components/bills/PaymentReviewsScreen';
+export { PaymentReviewsScreen as default } from '@/components/payments/PaymentReviewsScreen';

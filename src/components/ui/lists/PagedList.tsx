@@ -25,6 +25,8 @@ interface PagedListProps<Item> {
   layout?: 'rows' | 'cards';
   /** Consecutive items with the same label form a section. */
   getSectionLabel?: (item: Item) => string;
+  /** Stands at the right of a section's label, and takes the section's first item. */
+  renderSectionAction?: (item: Item) => ReactNode;
   /** Scrolls with the list; its children are 12 points apart. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -42,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   layout = 'rows',
   getSectionLabel,
+  renderSectionAction,
   header,
   footer,
   skeleton = <RowsSkeleton />,
@@ -70,8 +73,9 @@ export function PagedList<Item extends { id: string }>({
     return (
       <View>
         {isFirst && getSectionLabel && (
-          <View className="pb-3">
+          <View className="flex-row flex-wrap items-center justify-between pb-3">
             <SectionLabel label={getSectionLabel(item)} />
+            {renderSectionAction?.(item)}
           </View>
         )}
         {layout === 'rows' ? (

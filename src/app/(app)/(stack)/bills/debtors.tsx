@@ -1,1 +1,1 @@
-export { DebtorsScreen as default } from '@/components/bills/DebtorsScreen';
+export { DebtorsScreen as default } from '@/components/debtors/DebtorsScreen';

@@ -1,1 +1,1 @@
-export { BillsScreen as default } from '@/components/bills/BillsScreen';
+export { BillsScreen as default } from '@/components/ledger/BillsScreen';

@@ -1,1 +1,1 @@
-export { PaymentScreen as default } from '@/components/bills/PaymentScreen';
+export { PaymentScreen as default } from '@/components/payments/PaymentScreen';

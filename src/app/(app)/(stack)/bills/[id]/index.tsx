@@ -1,1 +1,1 @@
-export { BillScreen as default } from '@/components/bills/BillScreen';
+export { BillScreen as default } from '@/components/ledger/BillScreen';

@@ -1,0 +1,1 @@
+export { LedgerExportsScreen as default } from '@/components/ledgerExports/LedgerExportsScreen';

@@ -1,0 +1,1 @@
+export { OpeningBalanceImportScreen as default } from '@/components/openingBalances/OpeningBalanceImportScreen';
