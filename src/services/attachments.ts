@@ -2,10 +2,12 @@ import type { AxiosRequestConfig } from 'axios';
 
 import { UPLOAD_TIMEOUT_MS } from '@/constants/limits';
 import { getApiUrl, getRequestHeaders } from '@/http/client';
+import { ApiError, isTemporaryError } from '@/http/errors';
 import { uploadFile } from '@/http/generated/api';
 import type { FileResponse } from '@/http/generated/api.schemas';
 import { useUploadStore } from '@/stores/useUploadStore';
 
+import { getErrorMessage, i18n } from './i18n';
 import type { FileService, LocalFile } from './types';
 
 /** A picked file that has not been attached yet. */
@@ -25,6 +27,19 @@ export function isImage(file: { mime: string }): boolean {
 
 export function getFileSource(fileId: string, params?: { thumbnail: boolean }) {
   return { uri: getApiUrl(`/files/${fileId}`, params), headers: getRequestHeaders() };
+}
+
+/** Adds `name` to the message of a lasting error, so that the user can tell which file to remove. */
+function nameRefusedFile(error: unknown, name: string): unknown {
+  if (isTemporaryError(error)) {
+    return error;
+  }
+  const isRefusal = error instanceof ApiError;
+  const reason = isRefusal ? getErrorMessage(error) : i18n.t('files.pickFailed');
+  const message = i18n.t('files.refused', { name, reason });
+  return isRefusal
+    ? new ApiError(error.status, error.code, message)
+    : new ApiError(422, 'unreadable_file', message);
 }
 
 async function uploadAttachment(
@@ -54,7 +69,7 @@ async function uploadAttachment(
     return file.id;
   } catch (error) {
     useUploadStore.setState({ [id]: undefined });
-    throw error;
+    throw nameRefusedFile(error, name);
   }
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DetailRow } from '@/components/ui/content/DetailRow';
+import { IntegerField } from '@/components/ui/fields/IntegerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
@@ -37,6 +38,17 @@ export function TownFormScreen({ town }: { town: TownResponse }) {
         hint={t('households.town.guardPhoneHint')}
         placeholder="+380"
         inputMode="tel"
+      />
+      <IntegerField
+        control={form.control}
+        name="normalRequestHours"
+        label={t('serviceRequests.hours.normal')}
+      />
+      <IntegerField
+        control={form.control}
+        name="urgentRequestHours"
+        label={t('serviceRequests.hours.urgent')}
+        hint={t('serviceRequests.hours.hint')}
       />
       <RowGroup>
         <DetailRow label={t('households.town.timezone')} value={town.timezone} />

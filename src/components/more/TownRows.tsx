@@ -5,6 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
+import Wrench from 'lucide-react-native/icons/wrench';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +28,14 @@ export function TownRows() {
           title={t('more.manage')}
           meta={t('more.manageHint')}
           onPress={() => router.push('/manage')}
+        />
+      )}
+      {role === 'guard' && (
+        <Row
+          icon={Wrench}
+          title={t('serviceRequests.faults.title')}
+          meta={t('serviceRequests.faults.hint')}
+          onPress={() => router.push('/requests')}
         />
       )}
       {role === 'owner' && (

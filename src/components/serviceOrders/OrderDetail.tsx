@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
+import { AuditTrail } from '@/components/audit/AuditTrail';
 import { ContactRow } from '@/components/households/ContactRow';
 import { Card } from '@/components/ui/content/Card';
 import { DetailRow } from '@/components/ui/content/DetailRow';
@@ -9,19 +10,21 @@ import { Text } from '@/components/ui/content/Text';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { Notice } from '@/components/ui/states/Notice';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useIsManager } from '@/hooks/useSession';
+import { useUser } from '@/hooks/useSession';
 import type { ServiceOrderResponse } from '@/http/generated/api.schemas';
-import { formatMoney } from '@/utils/money';
 import { joinMeta } from '@/utils/text';
 
 import { SERVICE_APPEARANCE } from './appearance';
+import { OrderAssigneeRow } from './OrderAssigneeRow';
+import { OrderPricing } from './OrderPricing';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
 export function OrderDetail({ order }: { order: ServiceOrderResponse }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const isManager = useIsManager();
-  const { price, userPhone } = order;
+  const { role, houseId } = useUser();
+  const isTechnician = role === 'technician';
+  const noteKey = order.proposedTotal === null ? 'form.note' : 'proposal.note';
 
   return (
     <>
@@ -30,10 +33,10 @@ export function OrderDetail({ order }: { order: ServiceOrderResponse }) {
         <Text role="heading" variant="heading" className="max-w-full text-center">
           {order.serviceName}
         </Text>
-        <OrderStatusBadge status={order.status} />
+        <OrderStatusBadge order={order} />
       </Card>
-      {!isManager && order.status === 'new' && (
-        <Notice icon={Info} message={t('serviceOrders.form.note')} />
+      {!!houseId && order.status === 'new' && (
+        <Notice icon={Info} message={t(`serviceOrders.${noteKey}`)} />
       )}
       {!!order.reason && (
         <Notice icon={Info} tone="warning" title={t('common.management')} message={order.reason} />
@@ -44,10 +47,8 @@ export function OrderDetail({ order }: { order: ServiceOrderResponse }) {
           value={calendar.formatDateTime(order.slotStart)}
         />
         <DetailRow
-          label={t('serviceOrders.price')}
-          value={
-            price === null ? t('serviceOrders.onRequest') : joinMeta(formatMoney(price), order.unit)
-          }
+          label={t('serviceOrders.quantity')}
+          value={joinMeta(String(order.quantity), order.unit)}
         />
         <DetailRow
           label={t('serviceOrders.placedAt')}
@@ -56,9 +57,13 @@ export function OrderDetail({ order }: { order: ServiceOrderResponse }) {
         <ContactRow
           name={order.userName}
           houseNumber={order.houseNumber}
-          phone={isManager ? userPhone : null}
+          phone={houseId ? null : order.userPhone}
         />
+        {(role === 'manager' || (!!houseId && !!order.assigneeId)) && (
+          <OrderAssigneeRow order={order} />
+        )}
       </RowGroup>
+      {!isTechnician && <OrderPricing order={order} />}
       {!!order.comment && (
         <RowGroup label={t('serviceOrders.comment')}>
           <Text selectable className="p-4">
@@ -66,6 +71,7 @@ export function OrderDetail({ order }: { order: ServiceOrderResponse }) {
           </Text>
         </RowGroup>
       )}
+      <AuditTrail recordId={order.id} />
     </>
   );
 }

@@ -1,6 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DetailRow } from '@/components/ui/content/DetailRow';
+import { IntegerField } from '@/components/ui/fields/IntegerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
@@ -8,13 +11,18 @@ import { Notice } from '@/components/ui/states/Notice';
 import { useOrderForm } from '@/hooks/serviceOrders/useOrders';
 import type { ServiceItemResponse } from '@/http/generated/api.schemas';
 import { createServiceOrderBodyCommentMax } from '@/http/generated/validation';
+import { formatMoney } from '@/utils/money';
 
 import { ServiceRow } from './ServiceRow';
 import { SlotField } from './SlotField';
 
 export function OrderForm({ service }: { service: ServiceItemResponse }) {
   const { t } = useTranslation();
-  const form = useOrderForm(service.id);
+  const form = useOrderForm(service);
+  const [price, quantity] = useWatch({
+    control: form.control,
+    name: ['expectedPrice', 'quantity'],
+  });
   return (
     <FormScreen
       form={form}
@@ -22,8 +30,12 @@ export function OrderForm({ service }: { service: ServiceItemResponse }) {
       submitLabel={t('serviceOrders.form.submit')}
     >
       <RowGroup>
-        <ServiceRow service={service} />
+        <ServiceRow service={{ ...service, price }} />
+        {price !== null && quantity > 1 && (
+          <DetailRow label={t('serviceOrders.total')} value={formatMoney(price * quantity)} />
+        )}
       </RowGroup>
+      <IntegerField control={form.control} name="quantity" label={t('serviceOrders.quantity')} />
       <SlotField control={form.control} name="slotStart" label={t('serviceOrders.when')} />
       <TextField
         multiline
@@ -35,9 +47,7 @@ export function OrderForm({ service }: { service: ServiceItemResponse }) {
       />
       <Notice
         icon={Info}
-        message={t(
-          service.price === null ? 'serviceOrders.form.unpricedNote' : 'serviceOrders.form.note',
-        )}
+        message={t(price === null ? 'serviceOrders.form.unpricedNote' : 'serviceOrders.form.note')}
       />
     </FormScreen>
   );

@@ -2,43 +2,50 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CallButton } from '@/components/serviceRequests/CallButton';
 import { Touchable } from '@/components/ui/actions/Touchable';
 import { IconTile } from '@/components/ui/content/IconTile';
 import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useIsManager } from '@/hooks/useSession';
+import { useUser } from '@/hooks/useSession';
 import type { ServiceOrderResponse } from '@/http/generated/api.schemas';
-import { formatMoney } from '@/utils/money';
 import { joinMeta } from '@/utils/text';
 
 import { SERVICE_APPEARANCE } from './appearance';
 import { OrderStatusBadge } from './OrderStatusBadge';
+import { describePrice } from '@/domain/serviceOrders/prices';
 
 export function OrderRow({ order }: { order: ServiceOrderResponse }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const isManager = useIsManager();
-  const price = order.price === null ? t('serviceOrders.onRequest') : formatMoney(order.price);
+  const { role, houseId } = useUser();
+  const isTechnician = role === 'technician';
   return (
-    <Touchable
-      onPress={() => router.push(`/orders/${order.id}`)}
-      className="flex-row items-center gap-3 px-4 py-3"
-    >
-      <IconTile {...SERVICE_APPEARANCE[order.serviceIcon]} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-        <View className="grow basis-36">
-          <Text variant="label" numberOfLines={2}>
-            {order.serviceName}
-          </Text>
-          <Text variant="meta" color="muted">
-            {joinMeta(
-              calendar.formatTime(order.slotStart),
-              isManager ? t('common.house', { number: order.houseNumber }) : price,
-            )}
-          </Text>
+    <View className="flex-row items-center">
+      <Touchable
+        onPress={() => router.push(`/orders/${order.id}`)}
+        className="flex-1 flex-row items-center gap-3 px-4 py-3"
+      >
+        <IconTile {...SERVICE_APPEARANCE[order.serviceIcon]} />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+          <View className="grow basis-36">
+            <Text variant="label" numberOfLines={2}>
+              {order.quantity > 1 ? `${order.serviceName} × ${order.quantity}` : order.serviceName}
+            </Text>
+            <Text variant="meta" color="muted">
+              {joinMeta(
+                calendar.formatTime(order.slotStart),
+                houseId
+                  ? describePrice(t, order.proposedTotal ?? order.total)
+                  : t('common.house', { number: order.houseNumber }),
+                role === 'manager' && order.assigneeName,
+              )}
+            </Text>
+          </View>
+          {!isTechnician && <OrderStatusBadge order={order} />}
         </View>
-        <OrderStatusBadge status={order.status} />
-      </View>
-    </Touchable>
+      </Touchable>
+      {isTechnician && <CallButton phone={order.userPhone} className="mr-3" />}
+    </View>
   );
 }

@@ -13,13 +13,15 @@ import { useIsManager } from '@/hooks/useSession';
 
 import { OrderRow } from './OrderRow';
 
+type ListedFilter = Exclude<OrderFilter, 'assigned'>;
+
 export function OrdersScreen() {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const isManager = useIsManager();
-  const [filter, setFilter] = useState<OrderFilter>('open');
+  const [filter, setFilter] = useState<ListedFilter>('open');
   const orders = useOrders(filter);
-  const filters: OrderFilter[] = isManager ? ['open', 'new', 'past'] : ['open', 'past'];
+  const filters: ListedFilter[] = isManager ? ['open', 'new', 'past'] : ['open', 'past'];
 
   return (
     <StackScreen title={t(`serviceOrders.tiles.${isManager ? 'manager' : 'household'}.orders`)}>

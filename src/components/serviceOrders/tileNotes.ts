@@ -21,6 +21,8 @@ type CountKey =
   | 'new'
   | 'open'
   | 'late'
+  | 'lateWork'
+  | 'proposals'
   | 'toApprove';
 
 /** Returns undefined for a zero `count`, so that `??` selects the most urgent note of a tile. */
@@ -58,9 +60,13 @@ export function getHouseholdNotes(
     requests: describeCount(t, 'unread', requests.unreadReplyCount, 'accent') ??
       describeCount(t, 'open', requests.openCount) ?? { text: t('serviceOrders.notes.noneOpen') },
     sharing: describeAvailability(t, overview),
-    orders: orders.nextSlotStart
-      ? { text: calendar.formatDateTime(orders.nextSlotStart) }
-      : (describeCount(t, 'open', orders.openCount) ?? { text: t('serviceOrders.notes.noneOpen') }),
+    orders:
+      describeCount(t, 'proposals', orders.proposalCount, 'accent') ??
+      (orders.nextSlotStart
+        ? { text: calendar.formatDateTime(orders.nextSlotStart) }
+        : (describeCount(t, 'open', orders.openCount) ?? {
+            text: t('serviceOrders.notes.noneOpen'),
+          })),
   };
 }
 
@@ -72,6 +78,7 @@ export function getManagerNotes(t: TFunction, overview: ServicesOverviewResponse
       text: t('serviceOrders.notes.billing'),
     },
     requests:
+      describeCount(t, 'lateWork', requests.lateCount, 'danger') ??
       describeCount(t, 'unanswered', requests.longUnansweredCount, 'danger') ??
       describeCount(t, 'new', requests.newCount, 'accent') ??
       describeCount(t, 'open', requests.openCount) ??
@@ -81,6 +88,7 @@ export function getManagerNotes(t: TFunction, overview: ServicesOverviewResponse
       describeCount(t, 'toApprove', sharing.requestedCount, 'accent') ??
       describeAvailability(t, overview),
     orders:
+      describeCount(t, 'lateWork', orders.lateCount, 'danger') ??
       describeCount(t, 'new', orders.newCount, 'accent') ??
       describeCount(t, 'open', orders.openCount) ??
       noneOpen,

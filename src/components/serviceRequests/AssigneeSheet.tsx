@@ -1,3 +1,4 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
@@ -8,24 +9,24 @@ import { Sheet } from '@/components/ui/overlays/Sheet';
 import { QueryView } from '@/components/ui/states/QueryView';
 import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { Spinner } from '@/components/ui/states/Spinner';
-import { useAssignRequest, useManagers } from '@/hooks/serviceRequests/useRequests';
+import { useAssignees } from '@/hooks/serviceRequests/useRequests';
 import { useUser } from '@/hooks/useSession';
-import type { RequestResponse } from '@/http/generated/api.schemas';
 
-interface AssigneeSheetProps {
-  request: RequestResponse;
+interface AssigneeSheetProps<Result> {
+  selectedId: string | null;
+  /** Assigns the request or order. */
+  assign: UseMutationResult<Result, Error, string | null>;
   onClose: () => void;
 }
 
-export function AssigneeSheet({ request, onClose }: AssigneeSheetProps) {
+export function AssigneeSheet<Result>({ selectedId, assign, onClose }: AssigneeSheetProps<Result>) {
   const { t } = useTranslation();
   const user = useUser();
-  const managersQuery = useManagers();
-  const assign = useAssignRequest(request.id);
+  const assigneesQuery = useAssignees();
 
   function getChoiceProps(assigneeId: string | null) {
     return {
-      isSelected: assigneeId === request.assigneeId,
+      isSelected: assigneeId === selectedId,
       trailing: assign.isPending && assign.variables === assigneeId ? <Spinner /> : undefined,
       requiresNetwork: true,
       onPress: () => assign.mutate(assigneeId, { onSuccess: onClose }),
@@ -34,14 +35,14 @@ export function AssigneeSheet({ request, onClose }: AssigneeSheetProps) {
 
   return (
     <Sheet title={t('serviceRequests.assignee')} requiresNetwork onClose={onClose}>
-      <QueryView query={managersQuery} skeleton={<RowsSkeleton rowCount={2} />}>
-        {(managers) => (
+      <QueryView query={assigneesQuery} skeleton={<RowsSkeleton rowCount={2} />}>
+        {(assignees) => (
           <RowGroup>
-            {managers.map(({ id, displayName }) => (
+            {assignees.map(({ id, displayName, role }) => (
               <Row
                 key={id}
                 title={displayName}
-                meta={id === user.id ? t('serviceRequests.you') : null}
+                meta={id === user.id ? t('serviceRequests.you') : t(`common.roles.${role}`)}
                 leading={<Avatar name={displayName} />}
                 {...getChoiceProps(id)}
               />

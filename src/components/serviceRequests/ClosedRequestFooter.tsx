@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/actions/Button';
 import { Notice } from '@/components/ui/states/Notice';
-import { useIsManager } from '@/hooks/useSession';
+import { useIsStaff } from '@/hooks/serviceRequests/useIsStaff';
 
 export function ClosedRequestFooter() {
   const { t } = useTranslation();
-  const isManager = useIsManager();
+  const isStaff = useIsStaff();
   return (
     <>
       <Notice icon={Lock} message={t('serviceRequests.chat.closed')} />
-      {!isManager && (
+      {!isStaff && (
         <Button
           label={t('serviceRequests.create')}
           requiresNetwork

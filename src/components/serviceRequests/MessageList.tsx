@@ -5,12 +5,16 @@ import { QueryView } from '@/components/ui/states/QueryView';
 import { Spinner } from '@/components/ui/states/Spinner';
 import { GUTTER } from '@/constants/theme';
 import { type ChatEntry, useChat } from '@/hooks/serviceRequests/useChat';
-import { useIsManager } from '@/hooks/useSession';
+import { useIsStaff } from '@/hooks/serviceRequests/useIsStaff';
 import { useViewability } from '@/hooks/useViewability';
-import type { RequestResponse } from '@/http/generated/api.schemas';
+import type { RequestDetailResponse } from '@/http/generated/api.schemas';
+import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { ChatSkeleton } from './ChatSkeleton';
+import { MessageBubble } from './MessageBubble';
 import { QueuedMessage } from './QueuedMessage';
+import { RatingCard } from './RatingCard';
+import { RequestNotices } from './RequestNotices';
 import { ResolvedCard } from './ResolvedCard';
 import { SentMessage } from './SentMessage';
 
@@ -19,8 +23,9 @@ function renderEntry({ item }: { item: ChatEntry }): ReactElement {
 }
 
 /** An inverted list: its header is at the bottom, and older pages load at the top. */
-export function MessageList({ request }: { request: RequestResponse }) {
-  const isManager = useIsManager();
+export function MessageList({ request }: { request: RequestDetailResponse }) {
+  const isStaff = useIsStaff();
+  const isOffline = useIsOffline();
   const { query, entries } = useChat(request.id);
   const handleViewableItemsChanged = useViewability(query.setVisibleIds);
   const listRef = useRef<FlatList<ChatEntry>>(null);
@@ -48,19 +53,31 @@ export function MessageList({ request }: { request: RequestResponse }) {
         flexGrow: 1,
         justifyContent: 'flex-end',
         paddingHorizontal: GUTTER,
-        paddingTop: 12,
+        paddingTop: 8,
       }}
       ListHeaderComponent={
-        !isManager && request.status === 'resolved' && request.closesAt ? (
-          <ResolvedCard requestId={request.id} closesAt={request.closesAt} />
-        ) : null
+        <View className="gap-2 pt-3">
+          <RequestNotices request={request} />
+          <RatingCard request={request} />
+          {!isStaff && request.status === 'resolved' && !!request.closesAt && (
+            <ResolvedCard requestId={request.id} closesAt={request.closesAt} />
+          )}
+        </View>
       }
       ListFooterComponent={
-        <View className={query.data ? undefined : 'pt-2'}>
-          <QueryView query={query} skeleton={<ChatSkeleton />}>
-            {() => query.isFetchingMore && <Spinner />}
-          </QueryView>
-        </View>
+        isOffline && !query.data ? (
+          <MessageBubble
+            text={request.description}
+            attachments={request.attachments}
+            isOwn={!isStaff}
+          />
+        ) : (
+          <View className={query.data ? undefined : 'pt-2'}>
+            <QueryView query={query} skeleton={<ChatSkeleton />}>
+              {() => query.isFetchingMore && <Spinner />}
+            </QueryView>
+          </View>
+        )
       }
     />
   );

@@ -22,7 +22,7 @@ export function RequestDetail({ request }: { request: RequestDetailResponse }) {
       title={t('serviceRequests.numberedTitle', { number: request.number })}
       action={<RequestMenuButton request={request} onOpenHistory={() => setIsHistoryOpen(true)} />}
       offlineMessage={isClosed ? undefined : t('serviceRequests.chat.offline')}
-      footer={<MessageComposer requestId={request.id} isClosed={isClosed} />}
+      footer={<MessageComposer request={request} />}
     >
       <View className="px-4 pb-1">
         <RequestHeaderCard request={request} onPress={() => setIsHistoryOpen(true)} />

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 
 import { DetailRow } from '@/components/ui/content/DetailRow';
@@ -9,6 +11,7 @@ import type { RequestDetailResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
 import { STATUS_APPEARANCE } from './appearance';
+import { describeLocation } from './location';
 
 interface RequestHistorySheetProps {
   request: RequestDetailResponse;
@@ -27,12 +30,35 @@ export function RequestHistorySheet({ request, onClose }: RequestHistorySheetPro
         />
         <DetailRow
           label={t('serviceRequests.author')}
-          value={joinMeta(request.userName, t('common.house', { number: request.houseNumber }))}
+          value={joinMeta(request.callerName ?? request.userName, request.contactPhone)}
+        />
+        <DetailRow label={t('serviceRequests.location')} value={describeLocation(t, request)} />
+        <DetailRow
+          label={t('serviceRequests.deadline.label')}
+          value={calendar.formatDateTime(request.dueAt)}
         />
         <DetailRow
           label={t('serviceRequests.assignee')}
           value={request.assigneeName ?? t('serviceRequests.unassigned')}
         />
+      </RowGroup>
+      <RowGroup label={t('serviceRequests.links.title')}>
+        {request.linkedRequests.map((linkedRequest) => (
+          <Row
+            key={linkedRequest.id}
+            icon={Link}
+            title={linkedRequest.title}
+            titleLines={2}
+            meta={joinMeta(
+              t('serviceRequests.number', { number: linkedRequest.number }),
+              describeLocation(t, linkedRequest),
+            )}
+            onPress={() => {
+              onClose();
+              router.push(`/requests/${linkedRequest.id}`);
+            }}
+          />
+        ))}
       </RowGroup>
       <RowGroup label={t('serviceRequests.history')}>
         {request.timeline.map(({ status, createdAt }) => (

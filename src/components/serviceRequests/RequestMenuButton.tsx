@@ -1,16 +1,28 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Flame from 'lucide-react-native/icons/flame';
 import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/components/ui/actions/MenuButton';
-import { useUpdateRequestStatus } from '@/hooks/serviceRequests/useRequests';
+import { isRequestOpen } from '@/domain/serviceRequests/deadline';
+import {
+  useAssignRequest,
+  useLinkRequest,
+  useUpdateRequestPriority,
+  useUpdateRequestStatus,
+} from '@/hooks/serviceRequests/useRequestChanges';
 import { useIsManager } from '@/hooks/useSession';
 import type { RequestDetailResponse, RequestStatus } from '@/http/generated/api.schemas';
 import { type MenuItem, showConfirmation } from '@/stores/useDialogStore';
 
 import { STATUS_APPEARANCE } from './appearance';
 import { AssigneeSheet } from './AssigneeSheet';
+import { DeadlineSheet } from './DeadlineSheet';
+import { LinkSheet } from './LinkSheet';
 
 interface RequestMenuButtonProps {
   request: RequestDetailResponse;
@@ -21,7 +33,11 @@ export function RequestMenuButton({ request, onOpenHistory }: RequestMenuButtonP
   const { t } = useTranslation();
   const isManager = useIsManager();
   const updateStatus = useUpdateRequestStatus(request.id);
-  const [isAssigning, setIsAssigning] = useState(false);
+  const updatePriority = useUpdateRequestPriority(request.id);
+  const assign = useAssignRequest(request.id);
+  const link = useLinkRequest(request.id);
+  const [openSheet, setOpenSheet] = useState<'assignee' | 'deadline' | 'link'>();
+  const closeSheet = () => setOpenSheet(undefined);
 
   function confirmClosing(): void {
     showConfirmation({
@@ -44,23 +60,53 @@ export function RequestMenuButton({ request, onOpenHistory }: RequestMenuButtonP
     };
   }
 
+  function listDispatchItems(): MenuItem[] {
+    if (request.parentId) {
+      return [
+        {
+          label: t('serviceRequests.actions.unlink'),
+          icon: Unlink,
+          onPress: () => link.mutate(null),
+        },
+      ];
+    }
+    const otherPriority = request.priority === 'urgent' ? 'normal' : 'urgent';
+    return [
+      {
+        label: t('serviceRequests.actions.assign'),
+        icon: UserRound,
+        onPress: () => setOpenSheet('assignee'),
+      },
+      {
+        label: t(`serviceRequests.actions.${otherPriority}`),
+        icon: Flame,
+        onPress: () => updatePriority.mutate(otherPriority),
+      },
+      {
+        label: t('serviceRequests.actions.moveDeadline'),
+        icon: CalendarClock,
+        onPress: () => setOpenSheet('deadline'),
+      },
+      { label: t('serviceRequests.actions.link'), icon: Link, onPress: () => setOpenSheet('link') },
+    ];
+  }
+
   return (
     <>
       <MenuButton
         title={t('serviceRequests.numberedTitle', { number: request.number })}
-        isLoading={updateStatus.isPending}
+        isLoading={updateStatus.isPending || updatePriority.isPending || link.isPending}
         items={[
           { label: t('serviceRequests.details'), icon: Info, onPress: onOpenHistory },
-          isManager &&
-            request.status !== 'closed' && {
-              label: t('serviceRequests.actions.assign'),
-              icon: UserRound,
-              onPress: () => setIsAssigning(true),
-            },
+          ...(isManager && isRequestOpen(request) ? listDispatchItems() : []),
           ...request.allowedStatuses.map(createStatusItem),
         ]}
       />
-      {isAssigning && <AssigneeSheet request={request} onClose={() => setIsAssigning(false)} />}
+      {openSheet === 'assignee' && (
+        <AssigneeSheet selectedId={request.assigneeId} assign={assign} onClose={closeSheet} />
+      )}
+      {openSheet === 'deadline' && <DeadlineSheet request={request} onClose={closeSheet} />}
+      {openSheet === 'link' && <LinkSheet requestId={request.id} onClose={closeSheet} />}
     </>
   );
 }

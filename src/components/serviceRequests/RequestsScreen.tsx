@@ -1,19 +1,22 @@
 import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/actions/Button';
 import { ChipBar } from '@/components/ui/actions/ChipBar';
 import { IconButton } from '@/components/ui/actions/IconButton';
 import { SectionLabel } from '@/components/ui/content/SectionLabel';
+import { SearchInput } from '@/components/ui/fields/SearchInput';
 import { PagedList } from '@/components/ui/lists/PagedList';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useRequestFilter } from '@/hooks/serviceRequests/useRequestFilter';
-import { useRequests } from '@/hooks/serviceRequests/useRequests';
-import { useIsManager } from '@/hooks/useSession';
+import { useRequestList } from '@/hooks/serviceRequests/useRequests';
+import { useIsManager, useUser } from '@/hooks/useSession';
 import { RequestCategory } from '@/http/generated/api.schemas';
 import { showMenu } from '@/stores/useDialogStore';
 
@@ -22,9 +25,19 @@ import { RequestRow } from './RequestRow';
 export function RequestsScreen() {
   const { t } = useTranslation();
   const isManager = useIsManager();
-  const { filters, filter, setFilter, category, setCategory, isFiltered, params } =
-    useRequestFilter();
-  const requests = useRequests(params);
+  const {
+    filters,
+    filter,
+    setFilter,
+    category,
+    setCategory,
+    searchText,
+    setSearchText,
+    isFiltered,
+    params,
+  } = useRequestFilter();
+  const requests = useRequestList(params, !isManager && !isFiltered);
+  const isTechnician = useUser().role === 'technician';
   const audience = isManager ? 'manager' : 'household';
   const emptyReason = isFiltered ? 'filtered' : audience;
 
@@ -45,20 +58,23 @@ export function RequestsScreen() {
       action={
         isManager && (
           <IconButton
-            icon={ListFilter}
-            label={t('serviceRequests.category')}
-            hasDot={!!category}
-            onPress={openCategoryMenu}
+            icon={ChartColumn}
+            label={t('serviceRequests.report.title')}
+            onPress={() => router.push('/requests/report')}
           />
         )
       }
       footer={
-        !isManager && (
+        !isTechnician && (
           <Button
             label={t('serviceRequests.create')}
             icon={Plus}
             requiresNetwork
-            onPress={() => router.push('/requests/new')}
+            onPress={() =>
+              router.push(
+                params.houseId ? `/requests/new?houseId=${params.houseId}` : '/requests/new',
+              )
+            }
           />
         )
       }
@@ -68,6 +84,23 @@ export function RequestsScreen() {
         renderItem={(request) => <RequestRow request={request} />}
         header={
           <>
+            {isManager && (
+              <View className="flex-row items-center gap-2">
+                <View className="flex-1">
+                  <SearchInput
+                    label={t('serviceRequests.search')}
+                    value={searchText}
+                    onChange={setSearchText}
+                  />
+                </View>
+                <IconButton
+                  icon={ListFilter}
+                  label={t('serviceRequests.category')}
+                  hasDot={!!category}
+                  onPress={openCategoryMenu}
+                />
+              </View>
+            )}
             <ChipBar
               value={filter}
               onChange={setFilter}

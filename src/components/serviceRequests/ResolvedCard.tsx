@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/actions/Button';
 import { Card } from '@/components/ui/content/Card';
 import { Text } from '@/components/ui/content/Text';
-import { useUpdateRequestStatus } from '@/hooks/serviceRequests/useRequests';
+import { useUpdateRequestStatus } from '@/hooks/serviceRequests/useRequestChanges';
 import { useCalendar } from '@/hooks/useCalendar';
 
 /** Shown after the last message while the household can reopen the resolved request. */
@@ -13,7 +13,7 @@ export function ResolvedCard({ requestId, closesAt }: { requestId: string; close
   const calendar = useCalendar();
   const updateStatus = useUpdateRequestStatus(requestId);
   return (
-    <Card className="mt-3 gap-1">
+    <Card className="gap-1">
       <Text variant="label">{t('serviceRequests.resolved.title')}</Text>
       <Text variant="meta" color="muted">
         {t('serviceRequests.resolved.message', {

@@ -13,13 +13,19 @@ export const SentMessage = memo(function SentMessage({ message }: { message: Mes
   const { t } = useTranslation();
   const calendar = useCalendar();
   const isOwn = useUser().id === message.authorId;
+  const { authorName, authorRole } = message;
   const author =
-    message.authorRole === 'manager'
-      ? t('serviceRequests.chat.managerName', { name: message.authorName })
-      : message.authorName;
+    authorRole === 'manager' || authorRole === 'technician' || authorRole === 'guard'
+      ? t(`serviceRequests.chat.${authorRole}Name`, { name: authorName })
+      : authorName;
 
   return (
-    <MessageBubble text={message.text} attachments={message.attachments} isOwn={isOwn}>
+    <MessageBubble
+      text={message.text}
+      attachments={message.attachments}
+      isOwn={isOwn}
+      isInternal={message.isInternal}
+    >
       <Text variant="meta" color="muted" className="px-1 text-[12px] leading-[16px]">
         {joinMeta(!isOwn && author, calendar.formatDateTime(message.createdAt))}
       </Text>

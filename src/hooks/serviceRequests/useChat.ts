@@ -3,11 +3,13 @@ import { useEffect, useMemo } from 'react';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
-import { useQueueItems } from '@/hooks/useOfflineQueue';
+import { useOfflineQueue, useQueueItems } from '@/hooks/useOfflineQueue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useServices } from '@/hooks/useServices';
 import { listMessages, markRequestRead } from '@/http/generated/api';
 import type { MessageResponse } from '@/http/generated/api.schemas';
 import { invalidateResources } from '@/http/queryClient';
+import type { LocalAttachment } from '@/services/attachments';
 import { getMessagesQueryKey } from '@/services/queue/messageHandler';
 import type { QueueItem } from '@/services/queue/types';
 import { joinRoom } from '@/services/socket';
@@ -73,4 +75,15 @@ export function useChat(requestId: string) {
 
 export function useRefusedMessages(): QueueItem<'message'>[] {
   return useQueueItems('message').filter((item) => item.failureMessage !== null);
+}
+
+/** Returns a function that drops one file from a refused message, and sends the rest again. */
+export function useRemoveQueuedAttachment() {
+  const queue = useOfflineQueue();
+  const { files } = useServices();
+  return async (item: QueueItem<'message'>, attachment: LocalAttachment): Promise<void> => {
+    const attachments = item.payload.attachments.filter(({ id }) => id !== attachment.id);
+    await queue.retryItem({ ...item, payload: { ...item.payload, attachments } });
+    await files.releaseFile(attachment);
+  };
 }

@@ -1,9 +1,16 @@
 import { useState } from 'react';
 
+import { useAttachmentPicker } from '@/hooks/files/useAttachmentPicker';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { useServices } from '@/hooks/useServices';
+import { createMessageBodyFileIdsMax } from '@/http/generated/validation';
 import type { LocalAttachment } from '@/services/attachments';
 import { showErrorToast } from '@/services/i18n';
+import type { QueuePayloads } from '@/services/queue/types';
+
+type MessageOptions = Partial<Pick<QueuePayloads['message'], 'text' | 'isInternal' | 'status'>>;
+
+export type MessageDraft = ReturnType<typeof useMessageDraft>;
 
 export function useMessageDraft(requestId: string) {
   const queue = useOfflineQueue();
@@ -11,13 +18,18 @@ export function useMessageDraft(requestId: string) {
   const [text, setText] = useState('');
   const [attachments, setAttachments] = useState<LocalAttachment[]>([]);
   const [isEnqueuing, setIsEnqueuing] = useState(false);
+  const openPicker = useAttachmentPicker({
+    allowsPdf: true,
+    remainingCount: createMessageBodyFileIdsMax - attachments.length,
+    onPick: (newAttachments) => setAttachments([...attachments, ...newAttachments]),
+  });
 
   async function retainAttachment(attachment: LocalAttachment): Promise<LocalAttachment> {
     return { ...(await files.retainFile(attachment)), id: attachment.id };
   }
 
-  /** Clears the draft at once, so typing can continue, and restores it if it cannot be stored. */
-  async function enqueueDraft(): Promise<void> {
+  /** Clears the draft at once, so typing can continue. Restores it and returns false on failure. */
+  async function enqueueDraft(options: MessageOptions): Promise<boolean> {
     setText('');
     setAttachments([]);
     setIsEnqueuing(true);
@@ -26,13 +38,17 @@ export function useMessageDraft(requestId: string) {
         requestId,
         text: text.trim(),
         attachments: await Promise.all(attachments.map(retainAttachment)),
+        ...options,
       });
+      return true;
     } catch (error) {
       setText((newText) => text + newText);
       setAttachments(attachments);
       showErrorToast(error);
+      return false;
+    } finally {
+      setIsEnqueuing(false);
     }
-    setIsEnqueuing(false);
   }
 
   return {
@@ -40,6 +56,7 @@ export function useMessageDraft(requestId: string) {
     setText,
     attachments,
     setAttachments,
+    openPicker,
     hasContent: !!text.trim() || attachments.length > 0,
     isEnqueuing,
     enqueueDraft,

@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { useSearchTerm } from '@/hooks/useSearchTerm';
 import { useIsManager } from '@/hooks/useSession';
 import type { ListRequestsParams, RequestCategory } from '@/http/generated/api.schemas';
 
 const FILTER_PARAMS = {
   all: {},
   open: { isOpen: true },
+  late: { isLate: true },
   new: { status: 'new' },
   unanswered: { isLongUnanswered: true },
   mine: { isOpen: true, assignment: 'mine' },
@@ -21,6 +23,7 @@ type RequestFilter = keyof typeof FILTER_PARAMS;
 const HOUSEHOLD_FILTERS: RequestFilter[] = ['all', 'open', 'resolved', 'closed'];
 const MANAGER_FILTERS: RequestFilter[] = [
   'open',
+  'late',
   'new',
   'unanswered',
   'mine',
@@ -44,6 +47,8 @@ export function useRequestFilter() {
     filters.find((candidate) => candidate === routeFilter) ?? defaultFilter,
   );
   const [category, setCategory] = useState<RequestCategory>();
+  const [searchText, setSearchText] = useState('');
+  const search = useSearchTerm(searchText) || undefined;
 
   return {
     filters,
@@ -51,7 +56,9 @@ export function useRequestFilter() {
     setFilter,
     category,
     setCategory,
-    isFiltered: filter !== defaultFilter || !!category,
-    params: { ...FILTER_PARAMS[filter], category, houseId },
+    searchText,
+    setSearchText,
+    isFiltered: filter !== defaultFilter || !!category || !!search,
+    params: { ...FILTER_PARAMS[filter], category, houseId, search },
   };
 }

@@ -1,46 +1,80 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { useApiForm } from '@/hooks/useApiForm';
-import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
+import { useIsManager } from '@/hooks/useSession';
 import {
-  assignRequest,
   createRequest,
   getRequest,
+  getRequestReport,
   listMembers,
   listRequests,
-  updateRequestStatus,
 } from '@/http/generated/api';
 import type {
   ListRequestsParams,
   RequestCategory,
   RequestDetailResponse,
+  RequestPriority,
   RequestResponse,
-  RequestStatus,
 } from '@/http/generated/api.schemas';
 import { createRequestBody } from '@/http/generated/validation';
 import { fetchAllItems } from '@/http/pagination';
-import { cacheDetail, getInitialItemOptions, PERSISTED } from '@/http/queryClient';
+import { cacheDetail, getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
 import { type Attachment, uploadAttachments } from '@/services/attachments';
+import { i18n } from '@/services/i18n';
+import { useIsOffline } from '@/stores/useConnectionStore';
+
+const DETAIL_KEY = ['requests', 'detail'] as const;
+
+// A default, so that a request is also stored when it comes from a write and not from its query.
+queryClient.setQueryDefaults(DETAIL_KEY, { meta: PERSISTED });
+
+const REQUEST_FORM_SCHEMA = createRequestBody
+  .extend({ isForHouse: z.boolean() })
+  .refine(({ isForHouse, houseId }) => !isForHouse || !!houseId, {
+    path: ['houseId'],
+    error: () => i18n.t('common.validation.choose'),
+  });
 
 export function useRequests(params: ListRequestsParams) {
   return usePagedQuery({
     queryKey: ['requests', 'list', params],
     fetchPage: (page) => listRequests({ ...page, ...params }),
-    isPersisted: true,
+    isPersisted: !params.search,
+    isSearch: !!params.search,
   });
+}
+
+/** Returns the requests that were filed or opened on this phone, the latest updated first. */
+function listCachedRequests(): RequestResponse[] {
+  return queryClient
+    .getQueriesData<RequestResponse>({ queryKey: DETAIL_KEY })
+    .flatMap(([_key, request]) => request ?? [])
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+}
+
+/** While offline, `includesCached` adds the cached requests that the stored list lacks. */
+export function useRequestList(params: ListRequestsParams, includesCached: boolean) {
+  const query = useRequests(params);
+  const isOffline = useIsOffline();
+  const listedIds = new Set(query.data?.map(({ id }) => id));
+  const missingRequests =
+    isOffline && includesCached ? listCachedRequests().filter(({ id }) => !listedIds.has(id)) : [];
+  return missingRequests.length > 0
+    ? { ...query, data: [...missingRequests, ...(query.data ?? [])] }
+    : query;
 }
 
 /** Starts from the list's copy, so that any listed request accepts a message offline. */
 export function useRequest(requestId: string) {
   const listCopyOptions = getInitialItemOptions<RequestResponse>('requests', requestId);
   return useScreenQuery({
-    queryKey: ['requests', 'detail', requestId],
+    queryKey: [...DETAIL_KEY, requestId],
     queryFn: () => getRequest(requestId),
-    meta: PERSISTED,
     ...listCopyOptions,
     initialData: (): RequestDetailResponse | undefined => {
       const listCopy = listCopyOptions.initialData();
@@ -61,18 +95,29 @@ export function useRequest(requestId: string) {
 export function useRequestForm() {
   const { t } = useTranslation();
   const { files } = useServices();
+  const { houseId: routeHouseId } = useLocalSearchParams<{ houseId?: string }>();
   return useApiForm({
-    schema: createRequestBody,
+    schema: REQUEST_FORM_SCHEMA,
     defaultValues: {
       category: 'other' as RequestCategory,
       description: '',
       attachments: [] as Attachment[],
+      isUrgent: false,
+      isForHouse: useIsManager(),
+      houseId: routeHouseId ?? null,
+      location: '',
+      callerName: '',
+      callerPhone: '',
     },
-    submit: async ({ attachments, ...fields }) =>
-      createRequest({
+    submit: async ({ attachments, isUrgent, isForHouse, houseId, location, ...fields }) => {
+      const priority: RequestPriority = isUrgent ? 'urgent' : 'normal';
+      return createRequest({
         ...fields,
+        ...(isForHouse ? { houseId } : { location }),
+        priority,
         fileIds: await uploadAttachments(files, attachments, fields.clientId),
-      }),
+      });
+    },
     invalidates: ['requests', 'home'],
     successMessage: t('serviceRequests.form.sent'),
     onSuccess: (request) => {
@@ -82,28 +127,22 @@ export function useRequestForm() {
   });
 }
 
-export function useUpdateRequestStatus(requestId: string) {
-  return useApiMutation({
-    mutationFn: (status: RequestStatus) => updateRequestStatus(requestId, { status }),
-    invalidates: ['requests', 'home'],
-    onSuccess: (request) => cacheDetail('requests', request),
-  });
-}
-
-export function useAssignRequest(requestId: string) {
-  return useApiMutation({
-    mutationFn: (assigneeId: string | null) => assignRequest(requestId, { assigneeId }),
-    invalidates: ['requests'],
-    onSuccess: (request) => cacheDetail('requests', request),
-  });
-}
-
-export function useManagers() {
+/** The technicians, then the managers. */
+export function useAssignees() {
   return useScreenQuery({
-    queryKey: ['members', 'managers'],
+    queryKey: ['members', 'assignees'],
     queryFn: async () => {
       const staff = await fetchAllItems((page) => listMembers({ ...page, isStaff: true }));
-      return staff.filter((member) => member.role === 'manager');
+      return ['technician', 'manager'].flatMap((role) =>
+        staff.filter((member) => member.role === role),
+      );
     },
+  });
+}
+
+export function useRequestReport(period: string) {
+  return useScreenQuery({
+    queryKey: ['requests', 'report', period],
+    queryFn: () => getRequestReport({ period }),
   });
 }

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { MAX_PHOTO_SIDE } from '@/constants/limits';
+import { getPhotoScale } from '@/domain/files/photoSize';
 
 import { type FileService, type LocalFile, PermissionDeniedError } from '../types';
 
@@ -14,10 +14,9 @@ const queueDirectory = new Directory(Paths.document, 'queue');
 
 async function downsizePhoto(asset: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > MAX_PHOTO_SIDE) {
-    context.resize(
-      asset.width > asset.height ? { width: MAX_PHOTO_SIDE } : { height: MAX_PHOTO_SIDE },
-    );
+  const scale = getPhotoScale(asset);
+  if (scale < 1) {
+    context.resize({ width: Math.round(asset.width * scale) });
   }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });

@@ -93,7 +93,12 @@ export class OfflineQueue {
     void this.flushQueue();
   }
 
+  /** Stores the `payload` of `item`, which the caller may have corrected, and sends it again. */
   async retryItem(item: QueueItem): Promise<void> {
+    await this.database.runAsync('UPDATE queue_items SET payload = ? WHERE client_id = ?', [
+      JSON.stringify(item.payload),
+      item.clientId,
+    ]);
     await this.setFailureMessage(item, null);
     await this.flushQueue();
   }

@@ -32,12 +32,11 @@ export const messageHandler: QueueHandler<'message'> = {
   getChannel: ({ requestId }) => `request:${requestId}`,
 
   async sendItem({ clientId, membershipId, payload }, { files }) {
+    const { requestId, attachments, ...fields } = payload;
     const options = getMembershipOptions(membershipId);
-    const fileIds = await uploadAttachments(files, payload.attachments, clientId, options);
-    addMessageToCache(
-      await createMessage(payload.requestId, { clientId, text: payload.text, fileIds }, options),
-    );
-    void invalidateResources(['messages', 'requests']);
+    const fileIds = await uploadAttachments(files, attachments, clientId, options);
+    addMessageToCache(await createMessage(requestId, { ...fields, clientId, fileIds }, options));
+    void invalidateResources(['messages', 'requests', 'home']);
   },
 
   async releaseItem({ payload }, { files }) {

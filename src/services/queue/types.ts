@@ -1,9 +1,17 @@
+import type { RequestStatus } from '@/http/generated/api.schemas';
+
 import type { LocalAttachment } from '../attachments';
 import type { Services } from '../types';
 
 /** Stored as JSON on the phone: changing a shape needs a migration in services/database.ts. */
 export interface QueuePayloads {
-  message: { requestId: string; text: string; attachments: LocalAttachment[] };
+  message: {
+    requestId: string;
+    text: string;
+    attachments: LocalAttachment[];
+    isInternal?: boolean;
+    status?: RequestStatus;
+  };
   panic: { pressedAt: string };
   falseAlarm: { panicClientId: string; panic: QueuePayloads['panic'] };
   passEntry: {

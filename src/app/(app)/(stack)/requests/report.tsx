@@ -1,0 +1,1 @@
+export { RequestReportScreen as default } from '@/components/serviceRequests/RequestReportScreen';
