@@ -21,3 +21,15 @@ def set_status(client, request, status):
 
 def assign_request(client, request, assignee_id):
     return client.put(f"{request.path}/assignee", {"assigneeId": assignee_id})
+
+
+def link_request(client, request, parent):
+    return client.put(f"{request.path}/parent", {"parentId": parent and parent.id})
+
+
+def get_field(client, request, name):
+    return client.get(request.path).json[name]
+
+
+def list_numbers(client, **query):
+    return [request["number"] for request in client.list_items("/requests", **query)]

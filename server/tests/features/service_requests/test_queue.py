@@ -9,6 +9,7 @@ from sadyba.features.service_requests.operations import end_member_assignments
 from tests.features.service_requests.factories import (
     assign_request,
     create_request,
+    list_numbers,
     send_message,
     set_status,
 )
@@ -26,10 +27,6 @@ def queue(owner, neighbour, manager, second_manager):
         request = create_request(client)
         assign_request(manager, request, assignee.id)
         set_status(manager, request, status)
-
-
-def list_numbers(client, **query):
-    return [request["number"] for request in client.list_items("/requests", **query)]
 
 
 @pytest.mark.usefixtures("queue")
@@ -125,3 +122,21 @@ def test_removed_managers_requests_become_unassigned(service_request, manager, s
     commit_transaction()
 
     assert list_numbers(manager, assignment="unassigned") == [1]
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_numbers"),
+    [
+        ("ТРУБ", [1]),
+        ("під'їзд труба", [1]),
+        ("14", [2]),
+        ("№ 1", [1]),
+        ("%", []),
+        ("9" * 30, []),
+    ],
+)
+def test_search(owner, neighbour, manager, search, expected_numbers):
+    create_request(owner, description="Труба тече\nБіля під’їзду")
+    create_request(neighbour)
+
+    assert list_numbers(manager, search=search) == expected_numbers
