@@ -152,7 +152,7 @@ describe('request detail', () => {
     await renderRequest('manager');
 
     await pressButton('Actions');
-    await pressButton('Assign a manager');
+    await pressButton('Assign');
 
     expect(await screen.findByText('Iryna')).toBeVisible();
     expect(screen.queryByText('Petro')).toBeNull();

@@ -10,6 +10,7 @@ const HOUSEHOLD_AND_MANAGERS = [...HOUSEHOLD, ...MANAGERS];
 const HOUSEHOLD_AND_OFFICE = [...HOUSEHOLD, ...OFFICE];
 const HOUSEHOLD_AND_GUARDS = [...HOUSEHOLD, ...GUARDS];
 const HOUSEHOLD_MANAGERS_AND_GUARDS = [...HOUSEHOLD, ...MANAGERS, ...GUARDS];
+const REQUEST_PARTICIPANTS = [...HOUSEHOLD_MANAGERS_AND_GUARDS, ...TECHNICIANS];
 /** The only group that a new role joins automatically. It is for a user's own account. */
 const EVERY_ROLE = Object.values(Role);
 
@@ -72,7 +73,7 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/notification-settings': EVERY_ROLE,
   '(stack)/notifications': EVERY_ROLE,
   '(stack)/opening-balances': OFFICE,
-  '(stack)/orders/[id]': HOUSEHOLD_AND_MANAGERS,
+  '(stack)/orders/[id]': [...HOUSEHOLD_AND_MANAGERS, ...TECHNICIANS],
   '(stack)/orders/index': HOUSEHOLD_AND_MANAGERS,
   '(stack)/outages/[id]/edit': MANAGERS,
   '(stack)/outages/[id]/index': HOUSEHOLD_MANAGERS_AND_GUARDS,
@@ -93,9 +94,10 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/posts/new': HOUSEHOLD_AND_MANAGERS,
   '(stack)/profile': EVERY_ROLE,
   '(stack)/reports': MANAGERS,
-  '(stack)/requests/[id]': HOUSEHOLD_AND_MANAGERS,
-  '(stack)/requests/index': HOUSEHOLD_AND_MANAGERS,
-  '(stack)/requests/new': HOUSEHOLD,
+  '(stack)/requests/[id]': REQUEST_PARTICIPANTS,
+  '(stack)/requests/index': REQUEST_PARTICIPANTS,
+  '(stack)/requests/new': HOUSEHOLD_MANAGERS_AND_GUARDS,
+  '(stack)/requests/report': MANAGERS,
   '(stack)/sharing/[id]/borrow': HOUSEHOLD,
   '(stack)/sharing/[id]/edit': MANAGERS,
   '(stack)/sharing/[id]/index': HOUSEHOLD_AND_MANAGERS,
@@ -105,7 +107,7 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/staff': MANAGERS,
   '(stack)/statement': HOUSEHOLD_AND_OFFICE,
   '(stack)/town': MANAGERS,
-  '(stack)/viewer/[id]': HOUSEHOLD_AND_MANAGERS,
+  '(stack)/viewer/[id]': REQUEST_PARTICIPANTS,
   '(tabs)': EVERY_ROLE,
   '(tabs)/alarms': GUARDS,
   '(tabs)/bookings': HOUSEHOLD_AND_MANAGERS,
