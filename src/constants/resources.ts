@@ -6,7 +6,9 @@ export type Resource =
   | 'bookings'
   | 'cameras'
   | 'comments'
+  | 'contacts'
   | 'devices'
+  | 'documents'
   | 'downloads'
   | 'entryRequests'
   | 'events'
@@ -73,6 +75,8 @@ export const EVENT_RULES: Record<string, EventRule> = {
     related: ['moderation'],
     counters: ['posts'],
   },
+  'contact:changed': { priority: 'town', related: ['contacts'] },
+  'document:changed': { priority: 'town', related: ['documents'], counters: ['posts'] },
   'entry-request:changed': {
     priority: 'immediate',
     records: ['entryRequests'],

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,6 +29,7 @@ export function BookingFooter({ slot, isBooking, onBook }: BookingFooterProps) {
   const isOffline = useIsOffline();
   const bottomInset = useBottomInset();
   const isNarrow = useIsNarrow();
+  const handleLayout = useToastClearance(useIsFocused());
 
   function getLabel(): string {
     if (!slot) {
@@ -51,7 +54,11 @@ export function BookingFooter({ slot, isBooking, onBook }: BookingFooterProps) {
   }
 
   return (
-    <View className="gap-2 px-4 pt-2" style={{ paddingBottom: bottomInset + 10 }}>
+    <View
+      onLayout={handleLayout}
+      className="gap-2 px-4 pt-2"
+      style={{ paddingBottom: bottomInset + 10 }}
+    >
       <Button
         label={getLabel()}
         isDisabled={!slot}

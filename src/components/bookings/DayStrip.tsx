@@ -7,7 +7,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { mergeClasses } from '@/utils/classNames';
 import { capitalizeText } from '@/utils/dates';
 
-// Four weeks, so that no day number appears twice.
+// Four weeks, so that no day number appears twice. The server refuses a later booking.
 const DAY_COUNT = 28;
 
 interface DayStripProps {

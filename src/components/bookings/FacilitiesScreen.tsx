@@ -11,7 +11,7 @@ import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useFacilities } from '@/hooks/bookings/useFacilities';
 import { joinMeta } from '@/utils/text';
 
-import { formatDuration } from './formatBooking';
+import { formatDuration, formatEndTime } from './formatBooking';
 import { NoFacilitiesState } from './NoFacilitiesState';
 
 export function FacilitiesScreen() {
@@ -37,7 +37,7 @@ export function FacilitiesScreen() {
             icon={LandPlot}
             tone={active ? 'success' : 'neutral'}
             title={name}
-            meta={joinMeta(`${openFrom}–${openTo}`, formatDuration(t, slotMinutes))}
+            meta={joinMeta(`${openFrom}–${formatEndTime(openTo)}`, formatDuration(t, slotMinutes))}
             trailing={active ? undefined : <Badge label={t('bookings.facilities.inactive')} />}
             onPress={() => router.push(`/facilities/${id}`)}
           />

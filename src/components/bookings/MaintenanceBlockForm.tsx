@@ -1,3 +1,8 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Notice } from '@/components/ui/states/Notice';
+import { formatBookingUser, formatDuration, formatSlot } from './formatBooking';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
@@ -21,8 +26,26 @@ export function MaintenanceBlockForm({
   initialDay,
 }: MaintenanceBlockFormProps) {
   const { t } = useTranslation();
-  const today = useCalendar().getDay();
-  const form = useMaintenanceBlockForm(initialFacility, initialDay);
+  const calendar = useCalendar();
+  const { form, followFacility } = useMaintenanceBlockForm(
+    initialFacility,
+    initialDay,
+    (booking) => `${formatSlot(calendar, booking)}\n${formatBookingUser(t, booking)}`,
+  );
+  const [facilityId, start, end] = useWatch({
+    control: form.control,
+    name: ['facilityId', 'start', 'end'],
+  });
+  const minuteCount = Math.round((Date.parse(end) - Date.parse(start)) / 60_000);
+
+  const previousFacilityRef = useRef(initialFacility);
+  const handleFacilityChange = useEffectEvent(() => {
+    const facility = facilities.find(({ id }) => id === facilityId) ?? initialFacility;
+    followFacility(previousFacilityRef.current, facility);
+    previousFacilityRef.current = facility;
+  });
+  useEffect(() => handleFacilityChange(), [facilityId]);
+
   return (
     <FormScreen
       form={form}
@@ -39,8 +62,14 @@ export function MaintenanceBlockForm({
         control={form.control}
         start={{ name: 'start', label: t('bookings.block.start') }}
         end={{ name: 'end', label: t('bookings.block.end') }}
-        minDay={today}
+        minDay={calendar.getDay()}
       />
+      {minuteCount > 0 && (
+        <Notice
+          icon={Clock}
+          message={t('bookings.block.duration', { duration: formatDuration(t, minuteCount) })}
+        />
+      )}
       <TextField
         control={form.control}
         name="reason"

@@ -1,10 +1,18 @@
+import { invalidateResources } from '@/http/queryClient';
+import { useToastStore } from '@/stores/useToastStore';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { BookingResponse, FacilityResponse, SlotResponse } from '@/http/generated/api.schemas';
 import { getSocket } from '@/testing/fakeSocket';
-import { pressButton, typeText } from '@/testing/interactions';
-import { createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
+import { chooseTime, pressButton, typeText } from '@/testing/interactions';
+import {
+  createErrorReply,
+  createPage,
+  listCalls,
+  mockApi,
+  NETWORK_FAILURE,
+} from '@/testing/mockApi';
 import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 
 import { BookingsScreen } from './BookingsScreen';
@@ -183,7 +191,7 @@ describe('manager', () => {
   test('sees the hours and slot length of a facility', async () => {
     await renderScreen(FacilitiesScreen, { role: 'manager' });
 
-    expect(await screen.findByText('08:00–00:00 · 1 h 30 min')).toBeVisible();
+    expect(await screen.findByText('08:00–24:00 · 1 h 30 min')).toBeVisible();
   });
 
   test('edits the current values of a facility that changed since the last visit', async () => {
@@ -207,5 +215,95 @@ describe('manager', () => {
 
     expect(await screen.findByText(/future bookings will be cancelled/)).toBeVisible();
     expect(listCalls('PATCH /facilities/court')).toEqual([]);
+  });
+});
+
+test('a 24-hour slot ends at 24:00', async () => {
+  mockSlots(createSlot('2027-05-10T21:00:00Z', { end: '2027-05-11T21:00:00Z' }));
+  await renderScreen(BookingsScreen);
+
+  await pressButton('00:00');
+
+  expect(screen.getByText(/00:00–24:00/)).toBeVisible();
+});
+
+describe('a booking whose reply is lost', () => {
+  const mockSavedSlot = () => mockSlots(createSlot(BOOKING.start, { isTaken: true, isMine: true }));
+
+  async function bookSlot(handleRequest: () => void) {
+    mockApi({
+      'POST /bookings': () => {
+        handleRequest();
+        return NETWORK_FAILURE;
+      },
+    });
+    await renderScreen(BookingsScreen);
+    await pressButton('18:00');
+    await pressButton(/18:00–19:00/);
+    await advanceTime(100);
+  }
+
+  test('is a success if it was saved', async () => {
+    await bookSlot(mockSavedSlot);
+
+    expect(useToastStore.getState().toast?.kind).toBe('success');
+  });
+
+  test('is an error if it was not saved', async () => {
+    await bookSlot(() => undefined);
+
+    expect(useToastStore.getState().toast?.kind).toBe('error');
+  });
+
+  test('becomes a success once a refetch shows it', async () => {
+    await bookSlot(() => undefined);
+
+    mockSavedSlot();
+    await setOffline(false);
+    await act(() => invalidateResources(['bookings']));
+    await advanceTime(100);
+
+    expect(useToastStore.getState().toast?.kind).toBe('success');
+  });
+});
+
+describe('Block time', () => {
+  beforeEach(async () => {
+    const pool = { ...COURT, id: 'pool', name: 'Pool', openFrom: '10:00', openTo: '18:00' };
+    mockApi({ 'GET /facilities': createPage([COURT, pool]) });
+    await renderScreen(MaintenanceBlockScreen, { role: 'manager', params: { day: '2027-05-11' } });
+    await typeText('Reason', 'Repair');
+  });
+
+  test.each(['Tennis court', 'Pool'])(
+    'from 12:30 until 15:00 closes %s for 2.5 hours',
+    async (name) => {
+      await pressButton(name);
+
+      await chooseTime('From', '12:30');
+      await chooseTime('Until', '15:00');
+
+      expect(screen.getByText('Closed for 2 h 30 min')).toBeVisible();
+    },
+  );
+
+  test('takes the hours of the chosen facility', async () => {
+    await pressButton('Pool');
+    await pressButton('Block time');
+
+    expect(listCalls('POST /facilities/pool/blocks')[0]?.body).toMatchObject({
+      start: '2027-05-11T07:00:00.000Z',
+      end: '2027-05-11T15:00:00.000Z',
+    });
+  });
+
+  test('lists the bookings that it will cancel, and cancels only those', async () => {
+    mockApi({ 'POST /facilities/court/blocks': createErrorReply(409, 'has_bookings', 'Booked.') });
+    await pressButton('Block time');
+    expect(await screen.findByText(/18:00–19:00\sOlena Koval · House 12/)).toBeVisible();
+
+    await pressButton('Cancel them and block');
+
+    expect(listCalls('POST /facilities/court/blocks')[1]?.body.bookingIds).toEqual([BOOKING.id]);
   });
 });

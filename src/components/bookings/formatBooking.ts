@@ -9,9 +9,14 @@ interface Interval {
   end: string;
 }
 
+/** An interval that ends at midnight ends at `24:00`. */
+export function formatEndTime(time: string): string {
+  return time === '00:00' ? '24:00' : time;
+}
+
 /** `19:00–20:00` */
 export function formatTimes(calendar: TownCalendar, { start, end }: Interval): string {
-  return `${calendar.formatTime(start)}–${calendar.formatTime(end)}`;
+  return `${calendar.formatTime(start)}–${formatEndTime(calendar.formatTime(end))}`;
 }
 
 /** `Wed 12 May, 19:00–20:00` */

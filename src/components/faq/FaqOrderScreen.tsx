@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/ui/screens/QueryScreen';
 import { useFaqEntries } from '@/hooks/faq/useFaq';
 
-import { FaqOrderForm } from './FaqOrderForm';
+import { ReorderScreen } from '@/components/ui/screens/ReorderScreen';
+import { updateFaqOrder } from '@/http/generated/api';
 import { FaqSkeleton } from './FaqSkeleton';
 
 export function FaqOrderScreen() {
@@ -11,7 +12,14 @@ export function FaqOrderScreen() {
   const query = useFaqEntries();
   return (
     <QueryScreen title={t('faq.order.title')} query={query} skeleton={<FaqSkeleton />}>
-      {(entries) => <FaqOrderForm entries={entries} />}
+      {(entries) => (
+        <ReorderScreen
+          title={t('faq.order.title')}
+          entries={entries.map(({ id, question }) => ({ id, label: question }))}
+          resource="faq"
+          saveOrder={updateFaqOrder}
+        />
+      )}
     </QueryScreen>
   );
 }

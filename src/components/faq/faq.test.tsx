@@ -12,7 +12,7 @@ import { FaqScreen } from './FaqScreen';
 const WASTE_ITEM: FaqItemResponse = {
   id: 'waste',
   question: { uk: 'Коли вивозять сміття?', en: 'When is waste collected?' },
-  answer: { uk: 'У вівторок.', en: 'On Tuesdays.' },
+  answer: { uk: 'У вівторок. Є Wi-Fi.', en: 'On Tuesdays.' },
   order: 0,
 };
 const UNTRANSLATED_ITEM: FaqItemResponse = {
@@ -42,6 +42,8 @@ describe('FAQ', () => {
   test.each([
     ["СІМ'Ї", 'Як додати члена сім’ї?'],
     ['tuesdays waste', 'When is waste collected?'],
+    ['wifi', 'When is waste collected?'],
+    ['сміття', 'When is waste collected?'],
   ])('search for "%s" finds only "%s"', async (searchText, expectedQuestion) => {
     await renderScreen(FaqScreen, { role: 'guard' });
 

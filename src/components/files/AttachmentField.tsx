@@ -31,6 +31,7 @@ export function AttachmentField<Values extends FieldValues>({
   const { t } = useTranslation();
   const {
     field: { value, onChange },
+    fieldState: { error },
   } = useController({ control, name });
   const attachments: Attachment[] = value;
   const openPicker = useAttachmentPicker({
@@ -43,6 +44,7 @@ export function AttachmentField<Values extends FieldValues>({
     <Field
       label={label}
       hint={hint}
+      error={error?.message}
       counter={maxCount > 1 ? `${attachments.length} / ${maxCount}` : undefined}
     >
       <View className="flex-row flex-wrap gap-2">

@@ -1,10 +1,12 @@
+import { useAutomaticReading } from '@/hooks/notifications/useAutomaticReading';
 import { useActivePassSync } from '@/hooks/passes/usePasses';
 import { useMidnightRefresh, useOfflineCopies } from '@/hooks/useBackgroundRefresh';
 
-/** A component of its own, so that its clock does not render the layout again. */
+/** A component of its own, so that its clock and the route do not render the layout again. */
 export function BackgroundRefresh() {
   useActivePassSync();
   useOfflineCopies();
   useMidnightRefresh();
+  useAutomaticReading();
   return null;
 }

@@ -63,7 +63,13 @@ export function ContentMenuButton({
           },
         ]}
       />
-      {isReporting && <ReportSheet target={target} onClose={() => setIsReporting(false)} />}
+      {isReporting && (
+        <ReportSheet
+          target={target}
+          isByManager={author.authorRole === 'manager'}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
     </>
   );
 }

@@ -47,6 +47,11 @@ export function ReportCard({ report }: { report: ReportResponse }) {
             {commentId ? t('moderation.queue.commentOn', { title: postTitle }) : postTitle}
           </Text>
           <Text numberOfLines={commentId ? undefined : 5}>{report.text}</Text>
+          {report.isEdited && (
+            <Text variant="meta" color="warning">
+              {t('moderation.queue.edited')}
+            </Text>
+          )}
         </View>
         <Icon icon={ChevronRight} size={18} color="muted" />
       </Touchable>

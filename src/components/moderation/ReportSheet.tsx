@@ -7,7 +7,13 @@ import { type ReportTarget, useReportForm } from '@/hooks/moderation/useReports'
 import { ReportReason } from '@/http/generated/api.schemas';
 import { createReportBodyDetailsMax } from '@/http/generated/validation';
 
-export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }) {
+interface ReportSheetProps {
+  target: ReportTarget;
+  isByManager: boolean;
+  onClose: () => void;
+}
+
+export function ReportSheet({ target, isByManager, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const form = useReportForm(target, onClose);
   return (
@@ -31,7 +37,7 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
         control={form.control}
         name="details"
         label={t('moderation.report.details')}
-        hint={t('moderation.report.hint')}
+        hint={t(isByManager ? 'moderation.report.managerHint' : 'moderation.report.hint')}
         lengthLimit={createReportBodyDetailsMax}
         className="min-h-24"
       />

@@ -30,6 +30,7 @@ const REPORT: ReportResponse = {
   commentId: COMMENT.id,
   postTitle: 'Fair',
   text: COMMENT.text,
+  isEdited: false,
   reason: 'spam',
   details: '',
   reporterName: 'Oksana',

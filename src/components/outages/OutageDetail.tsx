@@ -1,3 +1,5 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { Notice } from '@/components/ui/states/Notice';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,7 +35,7 @@ export function OutageDetail({ outage, onRefresh }: OutageDetailProps) {
   const now = useNow();
   const isManager = useIsManager();
   const officePhone = useTown().data?.officePhone;
-  const { status, statusLabel, icon, tone, name, schedule } = describeOutage(
+  const { status, statusLabel, icon, tone, name, schedule, streets } = describeOutage(
     t,
     calendar,
     outage,
@@ -61,6 +63,9 @@ export function OutageDetail({ outage, onRefresh }: OutageDetailProps) {
           </View>
           <Badge label={statusLabel} tone={tone} />
         </Card>
+        {!outage.affectsCaller && (
+          <Notice icon={MapPin} tone="success" message={t('outages.otherStreets')} />
+        )}
         {!!outage.description && (
           <Card>
             <Text selectable className="text-[16px] leading-[24px]">
@@ -69,10 +74,15 @@ export function OutageDetail({ outage, onRefresh }: OutageDetailProps) {
           </Card>
         )}
         <RowGroup>
+          <DetailRow label={t('outages.where')} value={streets || t('outages.wholeTown')} />
           <DetailRow label={t('outages.start')} value={calendar.formatDateTime(outage.startsAt)} />
           <DetailRow
             label={t('outages.expectedEnd')}
-            value={calendar.formatDateTime(outage.expectedEndAt)}
+            value={
+              outage.expectedEndAt
+                ? calendar.formatDateTime(outage.expectedEndAt)
+                : t('outages.unknown')
+            }
           />
           {!!outage.endedAt && (
             <DetailRow label={statusLabel} value={calendar.formatDateTime(outage.endedAt)} />

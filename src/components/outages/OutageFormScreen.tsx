@@ -1,3 +1,4 @@
+import { StreetsField } from './StreetsField';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,8 @@ export function OutageFormScreen({ outage }: { outage?: OutageResponse }) {
   const { t } = useTranslation();
   const form = useOutageForm(outage);
   const { control } = form;
-  const startsNow = useWatch({ control, name: 'startsNow' });
+  const [startsNow, isEndUnknown] = useWatch({ control, name: ['startsNow', 'isEndUnknown'] });
+  const startField = { name: 'startsAt', label: t('outages.start') } as const;
   const endField = { name: 'expectedEndAt', label: t('outages.expectedEnd') } as const;
 
   return (
@@ -33,25 +35,28 @@ export function OutageFormScreen({ outage }: { outage?: OutageResponse }) {
         label={t('outages.form.kind')}
         options={OUTAGE_KINDS.map((value) => ({ value, label: t(`outages.kinds.${value}`) }))}
       />
-      {!outage && (
-        <RowGroup>
+      <StreetsField control={control} name="streets" label={t('outages.where')} />
+      <RowGroup>
+        {!outage && (
           <SwitchField
             control={control}
             name="startsNow"
             label={t('outages.form.hasStarted')}
             hint={t('outages.form.hasStartedHint')}
           />
-        </RowGroup>
-      )}
-      {startsNow ? (
-        <InstantField control={control} {...endField} />
-      ) : (
-        <IntervalFields
+        )}
+        <SwitchField
           control={control}
-          start={{ name: 'startsAt', label: t('outages.start') }}
-          end={endField}
+          name="isEndUnknown"
+          label={t('outages.form.isEndUnknown')}
+          hint={t('outages.form.isEndUnknownHint')}
         />
+      </RowGroup>
+      {!startsNow && !isEndUnknown && (
+        <IntervalFields control={control} start={startField} end={endField} />
       )}
+      {!startsNow && isEndUnknown && <InstantField control={control} {...startField} />}
+      {startsNow && !isEndUnknown && <InstantField control={control} {...endField} />}
       <TextField
         multiline
         control={control}

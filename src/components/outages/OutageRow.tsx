@@ -11,7 +11,7 @@ import { describeOutage } from './describeOutage';
 export function OutageRow({ outage, now }: { outage: OutageResponse; now: number }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { status, statusLabel, icon, tone, name, schedule } = describeOutage(
+  const { status, statusLabel, icon, tone, name, schedule, streets } = describeOutage(
     t,
     calendar,
     outage,
@@ -22,7 +22,7 @@ export function OutageRow({ outage, now }: { outage: OutageResponse; now: number
       icon={icon}
       tone={tone}
       title={name}
-      meta={joinMeta(status === 'cancelled' && statusLabel, schedule)}
+      meta={joinMeta(status === 'cancelled' && statusLabel, schedule, streets)}
       onPress={() => router.push(`/outages/${outage.id}`)}
     />
   );

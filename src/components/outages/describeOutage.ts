@@ -42,7 +42,13 @@ function formatSchedule(
   const { startsAt, expectedEndAt, endedAt } = outage;
   const status = getOutageStatus(outage, now);
   if (status !== 'current') {
-    return calendar.formatRange(startsAt, status === 'ended' && endedAt ? endedAt : expectedEndAt);
+    const end = status === 'ended' && endedAt ? endedAt : expectedEndAt;
+    return end
+      ? calendar.formatRange(startsAt, end)
+      : t('outages.from', { time: calendar.formatDateTime(startsAt) });
+  }
+  if (!expectedEndAt) {
+    return t('outages.unknownEnd');
   }
   if (now >= Date.parse(expectedEndAt)) {
     return t('outages.overdue');
@@ -66,7 +72,8 @@ export function describeOutage(
     status,
     statusLabel: t(`outages.statuses.${status}`),
     icon: KIND_ICONS[outage.kind],
-    tone: STATUS_TONES[status],
+    tone: outage.affectsCaller ? STATUS_TONES[status] : 'neutral',
+    streets: outage.streets.join(', '),
     name: t(`outages.names.${outage.kind}`),
     schedule: formatSchedule(t, calendar, outage, now),
   };

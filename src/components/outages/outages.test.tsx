@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { OutageResponse } from '@/http/generated/api.schemas';
-import { pressButton } from '@/testing/interactions';
+import { chooseTime, pressButton } from '@/testing/interactions';
 import { createPage, listCalls, mockApi } from '@/testing/mockApi';
 import { advanceTime, renderScreen } from '@/testing/renderScreen';
 
@@ -19,6 +19,8 @@ const OUTAGE: OutageResponse = {
   expectedEndAt: '2027-05-11T11:00:00Z',
   expiresAt: '2027-05-12T11:00:00Z',
   endedAt: null,
+  streets: [],
+  affectsCaller: true,
 };
 
 describe('outage notice', () => {
@@ -89,5 +91,40 @@ describe('outage form', () => {
     await pressButton('Announce');
 
     expect(listCalls('POST /outages')[0]?.body.startsAt).toBe('2027-05-10T10:00:00.000Z');
+  });
+});
+
+test('an outage without an end stays on Home', async () => {
+  const outage = { ...OUTAGE, expectedEndAt: null, expiresAt: null };
+  await renderScreen(() => <OutageNotices outages={[outage]} />, { now: '2027-05-20T09:00:00Z' });
+
+  expect(await screen.findByText('Now · No known end yet')).toBeVisible();
+});
+
+test('a manager announces an outage on one street with no known end', async () => {
+  mockApi({ 'GET /outages/streets': { streets: ['Lypova', 'Ozerna'] } });
+  await renderScreen(OutageFormScreen, { role: 'manager' });
+
+  await pressButton('Lypova');
+  await pressButton('No known end');
+  await pressButton('Announce');
+
+  expect(listCalls('POST /outages')[0]?.body).toMatchObject({
+    streets: ['Lypova'],
+    expectedEndAt: null,
+  });
+});
+
+test('correcting the start of a running outage sends only the start', async () => {
+  await renderScreen(() => <OutageFormScreen outage={OUTAGE} />, {
+    role: 'manager',
+    now: '2027-05-11T08:00:00Z',
+  });
+
+  await chooseTime('Start', '09:00');
+  await pressButton('Save');
+
+  expect(listCalls('PATCH /outages/outage-1')[0]?.body).toEqual({
+    startsAt: '2027-05-11T06:00:00.000Z',
   });
 });

@@ -1,3 +1,4 @@
+import Scale from 'lucide-react-native/icons/scale';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,7 @@ import { PollBadges } from './PollBadges';
 import { PollFacts } from './PollFacts';
 import { PollMenuButton } from './PollMenuButton';
 import { PollOption } from './PollOption';
+import { ShareResultButton } from './ShareResultButton';
 import { VoteFooter } from './VoteFooter';
 
 interface PollDetailProps {
@@ -35,15 +37,17 @@ export function PollDetail({ poll, onRefresh }: PollDetailProps) {
   const selectedOptionId = canVote ? vote.selectedOptionId : poll.myOptionId;
   const leadingOptions = listLeadingOptions(poll);
 
+  const footers = {
+    draft: <OpenPollButton pollId={poll.id} />,
+    open: !isManager && <VoteFooter poll={poll} vote={vote} />,
+    closed: <ShareResultButton pollId={poll.id} />,
+  };
+
   return (
     <StackScreen
       title={t('polls.title')}
       action={isManager && status !== 'closed' && <PollMenuButton poll={poll} />}
-      footer={
-        isManager
-          ? status === 'draft' && <OpenPollButton pollId={poll.id} />
-          : status === 'open' && <VoteFooter poll={poll} vote={vote} />
-      }
+      footer={footers[status]}
     >
       <ScrollContent onRefresh={onRefresh}>
         <PollBadges poll={poll} status={status} />
@@ -53,7 +57,7 @@ export function PollDetail({ poll, onRefresh }: PollDetailProps) {
         {status === 'draft' && <Notice icon={EyeOff} message={t('polls.draftNotice')} />}
         {poll.status === 'closed' && (
           <Notice
-            icon={Trophy}
+            icon={leadingOptions.length === 1 ? Trophy : Scale}
             tone={leadingOptions.length === 1 ? 'success' : 'neutral'}
             message={formatOutcome(t, poll)}
           />

@@ -1,3 +1,5 @@
+import Scale from 'lucide-react-native/icons/scale';
+import { getMissingVoteCount } from '@/domain/polls/pollResults';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
@@ -14,6 +16,7 @@ export function PollFacts({ poll, status }: { poll: PollResponse; status: PollSt
   const { t } = useTranslation();
   const calendar = useCalendar();
   const isClosed = status === 'closed';
+  const missingVoteCount = getMissingVoteCount(poll);
   const visibility = poll.liveResults ? 'live' : 'hidden';
   const resultsNote = t(`polls.results.${isClosed ? 'final' : visibility}`);
   return (
@@ -22,6 +25,22 @@ export function PollFacts({ poll, status }: { poll: PollResponse; status: PollSt
         <Row icon={Users} title={resultsNote} />
       ) : (
         <Row icon={Users} title={formatTurnout(t, poll)} meta={resultsNote} />
+      )}
+      {!!poll.quorumPercent && (
+        <Row
+          icon={Scale}
+          title={t('polls.quorum.title', {
+            percent: poll.quorumPercent,
+            count: poll.quorumCount ?? 0,
+          })}
+          meta={
+            missingVoteCount > 0
+              ? t(isClosed ? 'polls.quorum.missed' : 'polls.quorum.missing', {
+                  count: missingVoteCount,
+                })
+              : t('polls.quorum.reached')
+          }
+        />
       )}
       {!isClosed && (
         <Row icon={Clock} title={calendar.formatDateTime(poll.closesAt)} meta={t('polls.closes')} />

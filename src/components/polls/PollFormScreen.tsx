@@ -1,3 +1,4 @@
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { useTranslation } from 'react-i18next';
 
 import { InstantField } from '@/components/ui/fields/InstantField';
@@ -11,6 +12,8 @@ import type { PollResponse } from '@/http/generated/api.schemas';
 import { createPollBodyQuestionMax } from '@/http/generated/validation';
 
 import { PollOptionFields } from './PollOptionFields';
+
+const QUORUM_PERCENTS = [25, 50, 51, 67, 75];
 
 export function PollFormScreen({ draft }: { draft?: PollResponse }) {
   const { t } = useTranslation();
@@ -52,6 +55,16 @@ export function PollFormScreen({ draft }: { draft?: PollResponse }) {
           hint={t('polls.form.liveResultsHint')}
         />
       </RowGroup>
+      <ChoiceField
+        control={control}
+        name="quorumPercent"
+        label={t('polls.form.quorum')}
+        hint={t('polls.form.quorumHint')}
+        options={[
+          { value: null, label: t('polls.form.noQuorum') },
+          ...QUORUM_PERCENTS.map((value) => ({ value, label: `${value}%` })),
+        ]}
+      />
     </FormScreen>
   );
 }

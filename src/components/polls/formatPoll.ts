@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { listLeadingOptions } from '@/domain/polls/pollResults';
+import { getMissingVoteCount, listLeadingOptions } from '@/domain/polls/pollResults';
 import type { PollResponse } from '@/http/generated/api.schemas';
 import type { TownCalendar } from '@/utils/dates';
 
@@ -24,8 +24,11 @@ export function formatTurnout(t: TFunction, poll: PollResponse): string {
   });
 }
 
-/** The winner, a tie or no votes, for a `poll` whose status is `closed`. */
+/** The winner, a tie, no quorum or no votes, for a `poll` whose status is `closed`. */
 export function formatOutcome(t: TFunction, poll: PollResponse): string {
+  if (getMissingVoteCount(poll) > 0) {
+    return t('polls.results.noQuorum');
+  }
   const [winner, tiedOption] = listLeadingOptions(poll);
   if (!winner) {
     return t('polls.results.noVotes');

@@ -22,6 +22,8 @@ const POLL: PollResponse = {
   options: createOptions(null, null),
   perHouse: true,
   liveResults: false,
+  quorumPercent: null,
+  quorumCount: null,
   closesAt: '2027-05-13T18:00:00Z',
   status: 'open',
   voteCount: 4,
@@ -163,5 +165,22 @@ describe('poll form', () => {
     await pressButton('Save draft');
 
     expect(await screen.findByText(fields.options)).toBeVisible();
+  });
+});
+
+describe('quorum', () => {
+  const quorum = { quorumPercent: 50, quorumCount: 15 };
+
+  test('an open poll says how many votes are missing', async () => {
+    await renderPoll(quorum);
+
+    expect(screen.getByText('11 more votes are needed')).toBeVisible();
+  });
+
+  test('a closed poll below it has no winner', async () => {
+    await renderPoll({ ...quorum, status: 'closed', options: createOptions(3, 1) });
+
+    expect(screen.getByText('No quorum')).toBeVisible();
+    expect(screen.queryByText('Result: A gym')).toBeNull();
   });
 });

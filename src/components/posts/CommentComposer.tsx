@@ -7,11 +7,16 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { createCommentBodyTextMax } from '@/http/generated/validation';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
-export function CommentComposer({ postId }: { postId: string }) {
+interface CommentComposerProps {
+  postId: string;
+  onCreated?: (commentId: string) => void;
+}
+
+export function CommentComposer({ postId, onCreated }: CommentComposerProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const isOffline = useIsOffline();
-  const createComment = useCreateComment(postId);
+  const createComment = useCreateComment(postId, onCreated);
   const hasText = !!text.trim();
   useDiscardConfirmation(hasText);
 

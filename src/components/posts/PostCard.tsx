@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -57,6 +58,14 @@ export function PostCard({ post }: { post: PostResponse }) {
         <Text color="muted" numberOfLines={2}>
           {post.body.replace(/\s+/g, ' ')}
         </Text>
+        {post.document && (
+          <View className="mt-1.5 flex-row items-center gap-1.5">
+            <Icon icon={FileText} size={15} color="info" />
+            <Text variant="meta" color="info" numberOfLines={1} className="flex-1">
+              {post.document.title}
+            </Text>
+          </View>
+        )}
         {post.commentCount > 0 && (
           <View className="mt-1.5 flex-row items-center gap-1.5">
             <Icon icon={MessageCircle} size={15} color="muted" />

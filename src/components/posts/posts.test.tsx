@@ -26,6 +26,7 @@ const POST: PostResponse = {
   body: 'Green collar.',
   images: [],
   imageUrls: [],
+  document: null,
   pinned: false,
   hidden: false,
   isUnread: true,
@@ -175,4 +176,24 @@ describe('post form', () => {
 
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   });
+});
+
+test('a new comment leads a long thread without waiting for a refetch', async () => {
+  const comment = { ...POST, id: 'old', postId: POST.id, text: 'An old comment' };
+  mockApi({
+    'GET /posts/post-1': POST,
+    'GET /posts/post-1/comments': createPage([comment], 'next'),
+  });
+  await renderScreen(PostScreen, { params: { id: POST.id } });
+  await screen.findByText('An old comment');
+  mockApi({
+    'GET /posts/post-1/comments': () => new Promise(() => undefined),
+    'POST /posts/post-1/comments': { ...comment, id: 'new', text: 'A new comment' },
+  });
+
+  await typeText('Write a comment', 'A new comment');
+  await pressButton('Send');
+  await advanceTime(100);
+
+  expect(screen.getAllByText(/^An? \w+ comment$/)[0]).toHaveTextContent('A new comment');
 });

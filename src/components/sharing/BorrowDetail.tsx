@@ -31,7 +31,7 @@ export function BorrowDetail({ borrow }: { borrow: BorrowResponse }) {
   return (
     <StackScreen
       title={t('sharing.borrow.title')}
-      footer={borrow.canCancel && <Actions borrow={borrow} />}
+      footer={(borrow.canCancel || borrow.canReturn) && <Actions borrow={borrow} />}
     >
       <ScrollContent onRefresh={() => invalidateResources(['sharing'])}>
         <Card className="p-0" onPress={() => router.push(`/sharing/${borrow.itemId}`)}>

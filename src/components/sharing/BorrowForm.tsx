@@ -1,3 +1,5 @@
+import { useNow } from '@/hooks/useNow';
+import { formatBusyInterval } from './formatBusyInterval';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { useWatch } from 'react-hook-form';
@@ -9,7 +11,7 @@ import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { Notice } from '@/components/ui/states/Notice';
-import { filterOverlappingIntervals, MAX_BORROW_HOURS } from '@/domain/sharing/intervals';
+import { listBusyIntervals, MAX_BORROW_HOURS } from '@/domain/sharing/intervals';
 import { useBorrowForm } from '@/hooks/sharing/useBorrows';
 import { useBusyIntervals } from '@/hooks/sharing/useSharedItems';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -23,10 +25,13 @@ export function BorrowForm({ item, day }: { item: SharedItemResponse; day?: stri
   const calendar = useCalendar();
   const form = useBorrowForm(item.id, day);
   const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
-  const conflicts = filterOverlappingIntervals(useBusyIntervals(item.id).data ?? [], {
-    start,
-    end,
-  });
+  const now = useNow();
+  const conflicts = listBusyIntervals(
+    calendar,
+    useBusyIntervals(item.id).data ?? [],
+    { start, end },
+    now,
+  );
 
   return (
     <FormScreen form={form} title={t('sharing.form.open')} submitLabel={t('sharing.form.submit')}>
@@ -50,7 +55,7 @@ export function BorrowForm({ item, day }: { item: SharedItemResponse; day?: stri
           icon={CalendarX}
           tone="warning"
           title={t('sharing.form.taken')}
-          message={conflicts.map((busy) => calendar.formatRange(busy.start, busy.end)).join('\n')}
+          message={conflicts.map((busy) => formatBusyInterval(t, calendar, busy, now)).join('\n')}
         />
       )}
       <TextField

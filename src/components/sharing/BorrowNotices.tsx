@@ -19,7 +19,10 @@ export function BorrowNotices({ borrow }: { borrow: BorrowResponse }) {
       {borrow.hasConflict && (
         <Notice icon={CalendarX} tone="warning" message={t('sharing.borrow.conflictNotice')} />
       )}
-      {borrow.isLate && (
+      {borrow.awaitsReturn && (
+        <Notice icon={ClockAlert} tone="warning" message={t('sharing.borrow.awaitsReturnNotice')} />
+      )}
+      {borrow.isLate && !borrow.awaitsReturn && (
         <Notice icon={ClockAlert} tone="danger" message={t('sharing.borrow.lateNotice')} />
       )}
       {!!borrow.reason && (

@@ -1,3 +1,5 @@
+import { useNow } from '@/hooks/useNow';
+import { formatBusyInterval } from './formatBusyInterval';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,11 +8,7 @@ import { MonthStepper } from '@/components/ui/actions/MonthStepper';
 import { Badge } from '@/components/ui/content/Badge';
 import { Card } from '@/components/ui/content/Card';
 import { Text } from '@/components/ui/content/Text';
-import {
-  filterOverlappingIntervals,
-  getDayInterval,
-  listCalendarDays,
-} from '@/domain/sharing/intervals';
+import { listBusyIntervals, getDayInterval, listCalendarDays } from '@/domain/sharing/intervals';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BusyPeriodResponse } from '@/http/generated/api.schemas';
 import { capitalizeText, MONTH_FORMAT } from '@/utils/dates';
@@ -29,12 +27,13 @@ interface BusyCalendarProps {
 export function BusyCalendar({ busyIntervals, selectedDay, onSelect }: BusyCalendarProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const now = useNow();
   const currentMonth = calendar.getMoment().format(MONTH_FORMAT);
   const [month, setMonth] = useState(currentMonth);
   const days = listCalendarDays(calendar, month);
 
   function listIntervalsOfDay(day: string): BusyPeriodResponse[] {
-    return filterOverlappingIntervals(busyIntervals, getDayInterval(calendar, day));
+    return listBusyIntervals(calendar, busyIntervals, getDayInterval(calendar, day), now);
   }
 
   const selectedIntervals = listIntervalsOfDay(selectedDay);
@@ -72,7 +71,7 @@ export function BusyCalendar({ busyIntervals, selectedDay, onSelect }: BusyCalen
         {selectedIntervals.map(({ start, end, isMine }) => (
           <View key={start} className="flex-row items-center gap-2">
             <Text variant="label" className="flex-1">
-              {calendar.formatRange(start, end)}
+              {formatBusyInterval(t, calendar, { start, end }, now)}
             </Text>
             <Badge
               label={t(isMine ? 'sharing.calendar.mine' : 'sharing.calendar.busy')}

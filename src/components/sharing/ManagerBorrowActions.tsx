@@ -28,21 +28,25 @@ export function ManagerBorrowActions({ borrow }: { borrow: BorrowResponse }) {
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button
-        label={t(isRequested ? 'sharing.actions.reject' : 'sharing.actions.cancel')}
-        variant="secondary"
-        requiresNetwork
-        onPress={() => setReasonAction(isRequested ? 'reject' : 'cancel')}
-        className="grow"
-      />
-      <Button
-        label={t(isRequested ? 'sharing.actions.approve' : 'sharing.actions.return')}
-        isDisabled={borrow.hasConflict}
-        isLoading={setStatus.isPending}
-        requiresNetwork
-        onPress={isRequested ? () => setStatus.mutate('approved') : confirmReturn}
-        className="grow-[2]"
-      />
+      {borrow.canCancel && (
+        <Button
+          label={t(isRequested ? 'sharing.actions.reject' : 'sharing.actions.cancel')}
+          variant="secondary"
+          requiresNetwork
+          onPress={() => setReasonAction(isRequested ? 'reject' : 'cancel')}
+          className="grow"
+        />
+      )}
+      {(isRequested || borrow.canReturn) && (
+        <Button
+          label={t(isRequested ? 'sharing.actions.approve' : 'sharing.actions.return')}
+          isDisabled={borrow.hasConflict || borrow.awaitsReturn}
+          isLoading={setStatus.isPending}
+          requiresNetwork
+          onPress={isRequested ? () => setStatus.mutate('approved') : confirmReturn}
+          className="grow-[2]"
+        />
+      )}
       {reasonAction && (
         <BorrowReasonSheet
           borrowId={borrow.id}

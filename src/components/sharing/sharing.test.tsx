@@ -40,7 +40,9 @@ const BORROW: BorrowResponse = {
   status: 'requested',
   isLate: false,
   hasConflict: false,
+  awaitsReturn: false,
   canCancel: true,
+  canReturn: false,
   comment: '',
   reason: null,
   returnedAt: null,
@@ -173,4 +175,34 @@ test('the queue opens on the filter of its link', async () => {
   await renderScreen(BorrowsScreen, { role: 'manager', params: { filter: 'late' } });
 
   expect(await screen.findByText('Nobody is late')).toBeVisible();
+});
+
+describe('handover', () => {
+  async function renderBorrow(overrides: Partial<BorrowResponse>) {
+    mockApi({ 'GET /borrows/borrow-1': { ...BORROW, ...overrides } });
+    await renderScreen(BorrowScreen, { role: 'manager', params: { id: BORROW.id } });
+    await screen.findByText(VAN.name);
+  }
+
+  test('an overdue item is shown as out today', async () => {
+    await renderScreen(ItemScreen, { params: { id: VAN.id }, now: '2027-05-16T09:00:00Z' });
+
+    expect(await screen.findByText(/^Still out/)).toBeVisible();
+    expect(screen.queryByText('Free all day')).toBeNull();
+  });
+
+  test('a request cannot be approved while the item is overdue', async () => {
+    await renderBorrow({ awaitsReturn: true });
+
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+
+  test.each([
+    [true, 'Mark returned'],
+    [false, 'Cancel borrow'],
+  ])('with the item out = %s, the only action is "%s"', async (isOut, expectedLabel) => {
+    await renderBorrow({ status: 'approved', canReturn: isOut, canCancel: !isOut });
+
+    expect(screen.getByText(/^(Mark returned|Cancel borrow)$/)).toHaveTextContent(expectedLabel);
+  });
 });

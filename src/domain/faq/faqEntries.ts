@@ -1,6 +1,6 @@
 import type { FaqItemResponse } from '@/http/generated/api.schemas';
 import type { Language } from '@/stores/usePreferencesStore';
-import { normalizeSearchText } from '@/utils/search';
+import { matchesSearch } from '@/utils/search';
 
 /** An FAQ item in one language. */
 export interface FaqEntry {
@@ -22,14 +22,9 @@ export function localizeFaqItem(item: FaqItemResponse, language: Language): FaqE
   };
 }
 
-/** Returns the `entries` whose question and answer together contain every word of `searchText`. */
-export function searchFaqEntries(entries: FaqEntry[], searchText: string): FaqEntry[] {
-  if (!searchText.trim()) {
-    return entries;
-  }
-  const words = normalizeSearchText(searchText).split(' ');
-  return entries.filter(({ question, answer }) => {
-    const text = normalizeSearchText(`${question} ${answer}`);
-    return words.every((word) => text.includes(word));
-  });
+/** Returns the `items` that have every word of `searchText`, in any of their languages. */
+export function searchFaqItems(items: FaqItemResponse[], searchText: string): FaqItemResponse[] {
+  return items.filter(({ question, answer }) =>
+    matchesSearch([...Object.values(question), ...Object.values(answer)].join(' '), searchText),
+  );
 }

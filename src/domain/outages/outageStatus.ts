@@ -11,7 +11,7 @@ export function getOutageStatus(outage: OutageResponse, now: number): OutageStat
   if (!isActiveStatus(outage.status)) {
     return outage.status;
   }
-  if (now >= Date.parse(outage.expiresAt)) {
+  if (outage.expiresAt && now >= Date.parse(outage.expiresAt)) {
     return 'ended';
   }
   return now >= Date.parse(outage.startsAt) ? 'current' : outage.status;

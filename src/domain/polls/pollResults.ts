@@ -15,8 +15,14 @@ export function getFraction(count: number, totalCount: number): number {
   return totalCount > 0 ? Math.min(count / totalCount, 1) : 0;
 }
 
-/** Returns the options with the highest `voteCount`: several in a tie, none without visible votes. */
-export function listLeadingOptions({ options }: PollResponse): PollOptionResponse[] {
+/** Returns how many more votes `poll` needs for its result to count. */
+export function getMissingVoteCount({ quorumCount, voteCount }: PollResponse): number {
+  return Math.max((quorumCount ?? 0) - voteCount, 0);
+}
+
+/** Returns the options with the most votes: none without visible votes or below the quorum. */
+export function listLeadingOptions(poll: PollResponse): PollOptionResponse[] {
+  const options = getMissingVoteCount(poll) > 0 ? [] : poll.options;
   const highestCount = Math.max(...options.map((option) => option.voteCount ?? 0));
   return highestCount > 0 ? options.filter((option) => option.voteCount === highestCount) : [];
 }

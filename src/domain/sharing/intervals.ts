@@ -16,17 +16,6 @@ export function isBorrowTooLong({ start, end }: Interval): boolean {
   return Date.parse(end) - Date.parse(start) > MAX_BORROW_HOURS * HOUR_MS;
 }
 
-/** Intervals are half-open: one may start at the instant that another ends. */
-export function filterOverlappingIntervals(
-  busyIntervals: BusyPeriodResponse[],
-  interval: Interval,
-) {
-  return busyIntervals.filter(
-    ({ start, end }) =>
-      Date.parse(start) < Date.parse(interval.end) && Date.parse(end) > Date.parse(interval.start),
-  );
-}
-
 export function getDayInterval(calendar: TownCalendar, day: string): Interval {
   return { start: calendar.getInstant(day), end: calendar.getInstant(calendar.addDays(day, 1)) };
 }
@@ -51,4 +40,26 @@ export function listCalendarDays(calendar: TownCalendar, month: string): string[
   return Array.from({ length: weekCount * 7 }, (_item, index) =>
     calendar.addDays(firstMonday, index),
   );
+}
+
+export function isOverdue({ end }: Interval, now: number): boolean {
+  return Date.parse(end) < now;
+}
+
+/** Returns the unreturned borrows within `interval`. An overdue one lasts for the rest of today. */
+export function listBusyIntervals(
+  calendar: TownCalendar,
+  busyIntervals: BusyPeriodResponse[],
+  interval: Interval,
+  now: number,
+): BusyPeriodResponse[] {
+  const endOfToday = getDayInterval(calendar, calendar.getDay(now)).end;
+  return busyIntervals.filter((busy) => {
+    const end = isOverdue(busy, now) ? endOfToday : busy.end;
+    // Intervals are half-open: one may start at the instant that another ends.
+    return (
+      Date.parse(busy.start) < Date.parse(interval.end) &&
+      Date.parse(end) > Date.parse(interval.start)
+    );
+  });
 }

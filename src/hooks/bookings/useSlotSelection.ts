@@ -1,5 +1,7 @@
+import { isTemporaryError } from '@/http/errors';
+import { showToast } from '@/stores/useToastStore';
 import { skipToken } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { filterFutureSlots, isSlotFree } from '@/domain/bookings/slots';
@@ -22,6 +24,12 @@ function useSlots(facilityId: string | undefined, date: string, now: number) {
     queryFn: facilityId ? () => listSlots(facilityId, { date }) : skipToken,
     select: (page) => filterFutureSlots(page.items, now),
   });
+}
+
+/** Tells whether a booking whose reply was lost has been saved. False if that is unknown. */
+async function fetchIsSlotMine({ facilityId, start }: ChosenSlot, date: string): Promise<boolean> {
+  const page = await listSlots(facilityId, { date }).catch(() => undefined);
+  return !!page?.items.some((slot) => slot.start === start && slot.isMine);
 }
 
 /** The facility, day and slot that a resident has chosen, and the write that books them. */
@@ -57,11 +65,28 @@ export function useSlotSelection() {
         target: slot,
         send: (clientId) => createBooking({ ...slot, clientId }),
         isActive: ({ status }) => status === 'booked',
+      }).catch(async (error: unknown) => {
+        if (!isTemporaryError(error) || !(await fetchIsSlotMine(slot, day))) {
+          throw error;
+        }
       }),
     invalidates: ['bookings'],
     successMessage: t('bookings.booked'),
     onSuccess: () => setChosenSlot(undefined),
   });
+
+  // The connection may return only after the failure has been shown.
+  const { error, variables: sentSlot, reset } = booking;
+  const isSavedAfterAll =
+    isTemporaryError(error) &&
+    facilityId === sentSlot?.facilityId &&
+    !!slots.data?.some((slot) => slot.start === sentSlot?.start && slot.isMine);
+  useEffect(() => {
+    if (isSavedAfterAll) {
+      showToast(t('bookings.booked'));
+      reset();
+    }
+  }, [isSavedAfterAll, reset, t]);
 
   function selectSlot({ start }: SlotResponse): void {
     setChosenDay(day);

@@ -1,9 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { type FaqEntry, localizeFaqItem, searchFaqEntries } from '@/domain/faq/faqEntries';
+import { type FaqEntry, localizeFaqItem, searchFaqItems } from '@/domain/faq/faqEntries';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import type { QueryState } from '@/hooks/usePagedQuery';
@@ -14,7 +13,6 @@ import {
   getFaqItem,
   listFaqItems,
   patchFaqItem,
-  updateFaqOrder,
 } from '@/http/generated/api';
 import type { FaqItemResponse, FaqTranslations } from '@/http/generated/api.schemas';
 import { createFaqItemBody } from '@/http/generated/validation';
@@ -39,10 +37,10 @@ export function useFaqItems() {
 export function useFaqEntries(searchText = ''): QueryState<FaqEntry[]> {
   const language = usePreferencesStore((state) => state.language);
   const { data: items, error, refetch } = useFaqItems();
-  const data = useMemo(() => {
-    const entries = items?.map((item) => localizeFaqItem(item, language));
-    return entries && searchFaqEntries(entries, searchText);
-  }, [items, language, searchText]);
+  const data = useMemo(
+    () => items && searchFaqItems(items, searchText).map((item) => localizeFaqItem(item, language)),
+    [items, language, searchText],
+  );
   return { data, error, refetch };
 }
 
@@ -66,18 +64,6 @@ export function useFaqItemForm(item?: FaqItemResponse) {
     },
     submit: (values, changes) => (item ? patchFaqItem(item.id, changes) : createFaqItem(values)),
     invalidates: ['faq', 'home'],
-    successMessage: t('common.saved'),
-    onSuccess: goBack,
-  });
-}
-
-export function useFaqOrderForm(entries: FaqEntry[]) {
-  const { t } = useTranslation();
-  return useApiForm({
-    schema: z.object({}),
-    defaultValues: { entries },
-    submit: (values) => updateFaqOrder({ ids: values.entries.map((entry) => entry.id) }),
-    invalidates: ['faq'],
     successMessage: t('common.saved'),
     onSuccess: goBack,
   });

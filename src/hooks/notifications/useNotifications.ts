@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -13,6 +13,7 @@ import {
 } from '@/http/generated/api';
 import type { NotificationCategory } from '@/http/generated/api.schemas';
 import { queryClient } from '@/http/queryClient';
+import { showErrorToast } from '@/services/i18n';
 
 const SETTINGS_KEY = ['notificationSettings', 'categories'] as const;
 
@@ -43,12 +44,17 @@ export function useNotificationSettings() {
   return useScreenQuery({ queryKey: SETTINGS_KEY, queryFn: () => getNotificationSettings() });
 }
 
+/** Sends one change at a time. Otherwise an earlier list could be saved, or shown, last. */
 export function useUpdateMutedCategories() {
-  return useApiMutation({
+  return useMutation({
+    scope: { id: 'mutedCategories' },
     mutationFn: (mutedCategories: NotificationCategory[]) =>
       updateNotificationSettings({ mutedCategories }),
-    invalidates: [],
-    onSuccess: (settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
+    onSuccess: async (settings) => {
+      await queryClient.cancelQueries({ queryKey: SETTINGS_KEY });
+      queryClient.setQueryData(SETTINGS_KEY, settings);
+    },
+    onError: (error) => showErrorToast(error),
   });
 }
 

@@ -10,6 +10,7 @@ import {
   endOutage,
   getOutage,
   listOutages,
+  listOutageStreets,
   updateOutage,
 } from '@/http/generated/api';
 import type { OutageKind, OutagePeriod, OutageResponse } from '@/http/generated/api.schemas';
@@ -24,7 +25,7 @@ export function useOutages(period: OutagePeriod) {
     queryKey: ['outages', 'list', { period }],
     fetchPage: (page) => listOutages({ ...page, period }),
     isPersisted: period === 'active',
-    getExpiry: period === 'active' ? ({ expiresAt }) => expiresAt : undefined,
+    getExpiry: period === 'active' ? ({ expiresAt }) => expiresAt ?? undefined : undefined,
   });
 }
 
@@ -36,26 +37,44 @@ export function useOutage(outageId: string) {
   });
 }
 
+export function useOutageStreets() {
+  return useScreenQuery({
+    queryKey: ['houses', 'outageStreets'],
+    queryFn: () => listOutageStreets(),
+  });
+}
+
 /** Announces an outage, or updates `outage`. With `startsNow`, the server sets `startsAt`. */
 export function useOutageForm(outage?: OutageResponse) {
   const { t } = useTranslation();
-  const nextHour = useCalendar().getMoment().startOf('hour').add(1, 'hour');
+  const calendar = useCalendar();
+  const nextHour = calendar.getMoment().startOf('hour').add(1, 'hour');
+  const earliestEnd =
+    outage && nextHour.isBefore(outage.startsAt) ? outage.startsAt : nextHour.valueOf();
   return useApiForm({
     schema: createOutageBody,
     defaultValues: {
       // The fallback `other` selects no choice and fails validation, so it is never sent.
       kind: (outage?.kind ?? 'power') as OutageKind,
+      streets: outage?.streets ?? [],
       startsNow: !outage,
+      isEndUnknown: outage?.expectedEndAt === null,
       startsAt: outage?.startsAt ?? nextHour.toISOString(),
       expectedEndAt:
         outage?.expectedEndAt ??
-        nextHour.clone().add(DEFAULT_DURATION_HOURS, 'hours').toISOString(),
+        calendar.getMoment(earliestEnd).add(DEFAULT_DURATION_HOURS, 'hours').toISOString(),
       description: outage?.description ?? '',
     },
-    submit: ({ startsNow, ...values }, changes) =>
-      outage
-        ? updateOutage(outage.id, changes)
-        : createOutage({ ...values, startsAt: startsNow ? null : values.startsAt }),
+    submit: (
+      { startsNow, isEndUnknown, ...values },
+      { isEndUnknown: toggledValue, ...changes },
+    ) => {
+      const expectedEndAt = isEndUnknown ? null : values.expectedEndAt;
+      const isEndChanged = toggledValue !== undefined || 'expectedEndAt' in changes;
+      return outage
+        ? updateOutage(outage.id, { ...changes, ...(isEndChanged && { expectedEndAt }) })
+        : createOutage({ ...values, expectedEndAt, startsAt: startsNow ? null : values.startsAt });
+    },
     invalidates: ['outages', 'home'],
     successMessage: outage ? t('common.saved') : t('outages.announced'),
     onSuccess: goBack,

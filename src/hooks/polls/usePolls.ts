@@ -59,6 +59,7 @@ export function usePollForm(draft?: PollResponse) {
       options: draft?.options.map(({ label }) => ({ label })) ?? [{ label: '' }, { label: '' }],
       perHouse: draft?.perHouse ?? false,
       liveResults: draft?.liveResults ?? false,
+      quorumPercent: draft?.quorumPercent ?? null,
       closesAt: draft?.closesAt ?? calendar.getInstant(closingDay, '21:00'),
     },
     submit: (values, changes) => (draft ? updatePoll(draft.id, changes) : createPoll(values)),

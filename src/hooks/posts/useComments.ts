@@ -5,16 +5,36 @@ import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { createComment, deleteComment, listComments, updateComment } from '@/http/generated/api';
 import type { CommentResponse } from '@/http/generated/api.schemas';
+import type { PagedData } from '@/http/pagedData';
+import { queryClient } from '@/http/queryClient';
+
+function getCommentsKey(postId: string) {
+  return ['comments', 'list', postId] as const;
+}
+
+/** Shows `comment` without waiting for the refetch. */
+function cacheNewComment(comment: CommentResponse): void {
+  queryClient.setQueryData<PagedData<CommentResponse>>(
+    getCommentsKey(comment.postId),
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) =>
+          index === 0 ? { ...page, items: [comment, ...page.items] } : page,
+        ),
+      },
+  );
+}
 
 export function useComments(postId: string) {
   return usePagedQuery({
-    queryKey: ['comments', 'list', postId],
+    queryKey: getCommentsKey(postId),
     recordId: postId,
-    fetchPage: (page) => listComments(postId, page),
+    fetchPage: (page) => listComments(postId, { ...page, isNewestFirst: true }),
   });
 }
 
-export function useCreateComment(postId: string) {
+export function useCreateComment(postId: string, onCreated?: (commentId: string) => void) {
   const { t } = useTranslation();
   const sendCreate = useIdempotentCreate();
   return useApiMutation({
@@ -25,8 +45,11 @@ export function useCreateComment(postId: string) {
         send: (clientId) => createComment(postId, { text, clientId }),
       }),
     invalidates: ['comments', 'posts'],
-    // The comment is appended to the list, often below the visible area.
     successMessage: t('posts.commentAdded'),
+    onSuccess: (comment) => {
+      cacheNewComment(comment);
+      onCreated?.(comment.id);
+    },
   });
 }
 

@@ -46,6 +46,7 @@ export function usePostForm(post?: PostResponse) {
     defaultValues: {
       title: post?.title ?? '',
       body: post?.body ?? '',
+      documentId: post?.document?.id ?? null,
       photos: (post?.images ?? []) as Attachment[],
     },
     submit: async ({ photos, ...values }, { photos: changedPhotos, ...changes }) => {

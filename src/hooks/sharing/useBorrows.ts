@@ -17,9 +17,12 @@ import { createBorrowBody, setBorrowStatusBody } from '@/http/generated/validati
 import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
 import { showToast } from '@/stores/useToastStore';
 
-/** Returns the instant at which `borrow` becomes late. */
-function getBorrowExpiry({ status, isLate, end }: BorrowResponse): string | undefined {
-  return status === 'approved' && !isLate ? end : undefined;
+/** Returns the instant at which an approved `borrow` starts, and after that becomes late. */
+function getBorrowExpiry(borrow: BorrowResponse): string | undefined {
+  if (borrow.status !== 'approved' || borrow.isLate) {
+    return undefined;
+  }
+  return borrow.canCancel && !borrow.awaitsReturn ? borrow.start : borrow.end;
 }
 
 export function useBorrows(filter: BorrowFilter) {

@@ -36,6 +36,8 @@ from sadyba.features.bookings.schemas import (
 from sadyba.features.bookings.slots import Slot, build_slots, parse_opening_hours
 
 MAX_FUTURE_BOOKINGS = 2
+# Counts today. The app's day strip has the same length.
+BOOKABLE_DAY_COUNT = 28
 # An hour longer than CANCELLATION_NOTICE, so a reminded user can still free the slot.
 REMINDER_LEAD_TIME = CANCELLATION_NOTICE + timedelta(hours=1)
 
@@ -102,8 +104,12 @@ def match_facility_bookings(facility: Facility) -> ColumnElement[bool]:
 def find_slot(actor: Actor, facility: Facility, start: datetime) -> Slot:
     if start <= get_now():
         raise InvalidFieldError("start", _("This slot has already started."), "slot_in_past")
+    day = start.astimezone(actor.timezone).date()
+    if (day - actor.today).days >= BOOKABLE_DAY_COUNT:
+        message = _("You can book up to %(count)s days ahead.", count=BOOKABLE_DAY_COUNT)
+        raise InvalidFieldError("start", message, "slot_too_far")
     hours = parse_opening_hours(facility.open_from, facility.open_to, facility.slot_minutes)
-    for slot in build_slots(hours, start.astimezone(actor.timezone).date(), actor.timezone):
+    for slot in build_slots(hours, day, actor.timezone):
         if slot.start == start:
             return slot
     raise InvalidFieldError("start", _("There is no slot at this time."), "slot_not_found")
@@ -185,6 +191,8 @@ def create_maintenance_block(
     check_overlap(block, and_(competitors, Booking.kind == BookingKind.MAINTENANCE), error)
     if fields.cancel_bookings:
         is_displaced = and_(competitors, match_overlap(Booking, block.start, block.end))
+        if fields.booking_ids is not None:
+            is_displaced &= Booking.id.in_(fields.booking_ids)
         for booking in cancel_slots(is_displaced, fields.reason):
             notify_cancellation(booking)
     error = ConflictError("has_bookings", _("Residents have bookings during this time."))

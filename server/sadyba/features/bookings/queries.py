@@ -130,6 +130,10 @@ def list_bookings(actor: Actor, query: BookingListQuery) -> Page[BookingResponse
     if query.date:
         day_start, day_end = get_day_bounds(query.date, actor.timezone)
         statement = statement.where(match_booked_after(day_start), Booking.start < day_end)
+    if query.ends_after:
+        statement = statement.where(match_booked_after(query.ends_after))
+    if query.starts_before:
+        statement = statement.where(Booking.start < query.starts_before)
     if query.is_upcoming is not None:
         is_upcoming = match_booked_after(get_now())
         statement = statement.where(is_upcoming if query.is_upcoming else ~is_upcoming)

@@ -75,6 +75,9 @@ class MaintenanceBlockCreate(CreateSchema):
     cancel_bookings: bool = Field(
         False, description="Cancel the residents' bookings in the period instead of answering 409."
     )
+    booking_ids: Annotated[list[UUID], Field(max_length=5000)] | None = Field(
+        None, description="Limits `cancelBookings` to the bookings that the manager has seen."
+    )
 
 
 class BookingCancellation(Schema):
@@ -84,6 +87,8 @@ class BookingCancellation(Schema):
 class BookingListQuery(PageQuery):
     facility_id: UUID | None = None
     date: Day | None = Field(None, description="That day's schedule, without cancelled bookings.")
+    ends_after: Instant | None = Field(None, description="Leaves out cancelled bookings too.")
+    starts_before: Instant | None = None
     is_upcoming: bool | None = Field(None, description="Booked and not yet ended, or the rest.")
 
 

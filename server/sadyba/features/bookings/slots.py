@@ -2,8 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from itertools import pairwise
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
+
+CLOCK_CHANGE = timedelta(hours=1)
 
 
 class Slot(NamedTuple):
@@ -34,11 +37,16 @@ def parse_opening_hours(open_from: str, open_to: str, slot_minutes: int) -> Open
 
 
 def build_slots(hours: OpeningHours, day: date, timezone: ZoneInfo) -> list[Slot]:
-    """Return the slots of `day` in UTC. Each lasts `slot_duration` of elapsed time."""
+    """Return the slots of `day` in UTC.
+
+    A clock change adds or removes an hour of short slots. A longer slot keeps its wall-clock
+    times and is an hour longer or shorter, since otherwise it would not fit in the day.
+    """
     # Adding to a datetime in `timezone` moves the wall clock; adding in UTC counts elapsed time.
     midnight = datetime.combine(day, time.min, timezone)
-    opens_at = (midnight + hours.opening).astimezone(UTC)
-    closes_at = (midnight + hours.closing).astimezone(UTC)
+    opens_at, closes_at = midnight + hours.opening, midnight + hours.closing
+    if hours.slot_duration <= CLOCK_CHANGE:
+        opens_at, closes_at = opens_at.astimezone(UTC), closes_at.astimezone(UTC)
     slot_count = (closes_at - opens_at) // hours.slot_duration
-    starts = (opens_at + index * hours.slot_duration for index in range(slot_count))
-    return [Slot(start, start + hours.slot_duration) for start in starts]
+    bounds = (opens_at + index * hours.slot_duration for index in range(slot_count + 1))
+    return [Slot(start.astimezone(UTC), end.astimezone(UTC)) for start, end in pairwise(bounds)]

@@ -11,9 +11,11 @@ from sadyba.features.meters.readings import load_meter_reading
 from sadyba.features.posts.operations import load_post
 from sadyba.features.service_requests.scopes import load_request_message
 from sadyba.features.sharing.operations import load_shared_item
+from sadyba.features.town_documents.operations import load_document_version
 
 # Each function raises NotFoundError if the actor may not read the record.
 TARGET_SCOPES: dict[AttachmentTarget, Callable[[Actor, UUID], object]] = {
+    AttachmentTarget.DOCUMENT_VERSION: load_document_version,
     AttachmentTarget.METER_READING: load_meter_reading,
     AttachmentTarget.POST: load_post,
     AttachmentTarget.REQUEST_MESSAGE: load_request_message,

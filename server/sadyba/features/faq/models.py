@@ -2,10 +2,10 @@ from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sadyba.core.db.database import TownRecord
+from sadyba.core.db.ordering import OrderedRecord
 
 
-class FaqItem(TownRecord):
+class FaqItem(OrderedRecord):
     """`question` and `answer` map the same languages to their text."""
 
     __tablename__ = "faq_items"
@@ -13,4 +13,3 @@ class FaqItem(TownRecord):
 
     question: Mapped[dict[str, str]] = mapped_column(JSONB)
     answer: Mapped[dict[str, str]] = mapped_column(JSONB)
-    position: Mapped[int]

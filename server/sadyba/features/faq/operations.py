@@ -1,17 +1,21 @@
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import func, select
 
 from sadyba.core.access import Actor
-from sadyba.core.db.database import acquire_lock, db
+from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
+from sadyba.core.db.ordering import (
+    MAX_ORDERED_COUNT,
+    claim_last_position,
+    lock_list,
+    reorder_records,
+)
 from sadyba.core.db.queries import load_record
-from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.messaging.realtime import get_town_room, publish_event
 from sadyba.features.faq.models import FaqItem
 from sadyba.features.faq.schemas import (
-    MAX_FAQ_ITEM_COUNT,
     FaqItemChanges,
     FaqItemCreate,
     FaqItemUpdate,
@@ -23,7 +27,7 @@ def load_faq_item(actor: Actor, item_id: UUID) -> FaqItem:
 
 
 def lock_faq(actor: Actor) -> None:
-    acquire_lock(f"faq:{actor.town_id}")
+    lock_list(FaqItem, actor.town_id)
 
 
 def publish_faq_change(actor: Actor) -> None:
@@ -47,16 +51,9 @@ def create_faq_item(actor: Actor, fields: FaqItemCreate) -> UUID:
     claim = claim_record_id(FaqItem, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
-    lock_faq(actor)
-    item_count, next_position = db.session.execute(
-        select(func.count(), func.coalesce(func.max(FaqItem.position) + 1, 0)).where(
-            FaqItem.town_id == actor.town_id
-        )
-    ).one()
-    if item_count >= MAX_FAQ_ITEM_COUNT:
-        message = _("The FAQ can hold up to %(count)s questions.", count=MAX_FAQ_ITEM_COUNT)
-        raise ConflictError("faq_limit", message)
-    item = FaqItem(id=claim.record_id, town_id=actor.town_id, position=next_position)
+    message = _("The FAQ can hold up to %(count)s questions.", count=MAX_ORDERED_COUNT)
+    position = claim_last_position(FaqItem, actor.town_id, ConflictError("faq_limit", message))
+    item = FaqItem(id=claim.record_id, town_id=actor.town_id, position=position)
     set_translations(item, fields)
     db.session.add(item)
     publish_faq_change(actor)
@@ -66,6 +63,7 @@ def create_faq_item(actor: Actor, fields: FaqItemCreate) -> UUID:
 def update_faq_item(actor: Actor, item_id: UUID, fields: FaqItemUpdate) -> None:
     lock_faq(actor)
     set_translations(load_faq_item(actor, item_id), fields)
+    publish_faq_change(actor)
 
 
 def patch_faq_item(actor: Actor, item_id: UUID, changes: FaqItemChanges) -> None:
@@ -76,7 +74,6 @@ def patch_faq_item(actor: Actor, item_id: UUID, changes: FaqItemChanges) -> None
         "answer": item.answer | changes.answer.model_dump(exclude_unset=True),
     }
     update_faq_item(actor, item_id, FaqItemUpdate.model_validate(fields))
-    publish_faq_change(actor)
 
 
 def delete_faq_item(actor: Actor, item_id: UUID) -> None:
@@ -86,12 +83,5 @@ def delete_faq_item(actor: Actor, item_id: UUID) -> None:
 
 
 def update_faq_order(actor: Actor, item_ids: list[UUID]) -> None:
-    """Put `item_ids` first, in that order. The remaining items follow in their current order."""
-    lock_faq(actor)
-    statement = select(FaqItem).where(FaqItem.town_id == actor.town_id).order_by(FaqItem.position)
-    items = {item.id: item for item in db.session.scalars(statement)}
-    if not items.keys() >= set(item_ids):
-        raise NotFoundError
-    for position, item_id in enumerate(dict.fromkeys([*item_ids, *items])):
-        items[item_id].position = position
+    reorder_records(FaqItem, actor.town_id, item_ids)
     publish_faq_change(actor)

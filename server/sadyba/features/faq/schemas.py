@@ -3,11 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.db.pagination import MAX_PAGE_SIZE
+from sadyba.core.db.ordering import OrderedIds
 from sadyba.core.schemas import BlankAsNone, CreateSchema, LongText, Schema, limit_text
-
-# One page holds the whole FAQ, which the app caches and searches.
-MAX_FAQ_ITEM_COUNT = MAX_PAGE_SIZE
 
 QuestionText = Annotated[str, limit_text(300)]
 
@@ -41,7 +38,7 @@ class FaqItemChanges(Schema):
 
 
 class FaqOrderUpdate(Schema):
-    ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_FAQ_ITEM_COUNT)]
+    ids: OrderedIds
 
 
 class FaqTranslations(Schema):

@@ -11,6 +11,7 @@ class AttachmentTarget(StrEnum):
     """The kind of record that a file is attached to, which decides who may read the file."""
 
     POST = "post"
+    DOCUMENT_VERSION = "document_version"
     REQUEST_MESSAGE = "request_message"
     SHARED_ITEM = "shared_item"
     METER_READING = "meter_reading"

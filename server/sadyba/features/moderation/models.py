@@ -35,6 +35,10 @@ class Report(TownRecord):
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
     )
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Copies from the moment of the report, which a later edit does not change.
+    post_title: Mapped[str]
+    text: Mapped[str]
     reason: Mapped[ReportReason]
     details: Mapped[str] = mapped_column(default="")
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)

@@ -15,23 +15,30 @@ from sadyba.core.messaging.realtime import get_role_room, publish_event
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.moderation.models import Report, ReportStatus
+from sadyba.features.moderation.queries import build_report_scope
 from sadyba.features.moderation.schemas import ReportCreate
 from sadyba.features.notifications.audiences import match_roles
 from sadyba.features.notifications.models import NotificationCategory
-from sadyba.features.notifications.operations import NotificationContent, notify_users
-from sadyba.features.posts.models import AuthorBlock
+from sadyba.features.notifications.operations import (
+    NotificationContent,
+    delete_notifications,
+    notify_users,
+)
+from sadyba.features.posts.models import AuthorBlock, Comment
 from sadyba.features.posts.operations import (
     load_comment,
     load_post,
-    run_when_hidden,
+    run_on_removal,
     set_comment_hidden,
     update_post,
 )
 from sadyba.features.posts.schemas import PostUpdate
 
+REPORTS_PATH = "/reports"
+
 
 def load_report(actor: Actor, report_id: UUID) -> Report:
-    return load_record(Report, Report.id == report_id, Report.town_id == actor.town_id)
+    return load_record(Report, Report.id == report_id, build_report_scope(actor))
 
 
 def match_open_reports(post_id: UUID, comment_id: UUID | None) -> ColumnElement[bool]:
@@ -50,11 +57,14 @@ def publish_report_change(report: Report) -> None:
 def notify_managers(report: Report) -> None:
     content = NotificationContent(
         NotificationCategory.NEWS,
-        "/reports",
+        REPORTS_PATH,
         lambda: _("A comment was reported") if report.comment_id else _("A post was reported"),
         lambda: _("Hide it or dismiss the report."),
+        report.comment_id or report.post_id,
     )
-    notify_users(report.town_id, match_roles(MANAGERS), content)
+    author = db.session.get_one(User, report.author_id)
+    audience = match_roles(MANAGERS) & User.account_id.is_distinct_from(author.account_id)
+    notify_users(report.town_id, audience, content)
 
 
 def create_report(actor: Actor, fields: ReportCreate) -> UUID:
@@ -66,11 +76,13 @@ def create_report(actor: Actor, fields: ReportCreate) -> UUID:
     content = load_comment(actor, post.id, fields.comment_id) if fields.comment_id else post
     if content.author_id == actor.id:
         raise ConflictError("own_content", _("You can't report what you wrote yourself."))
+    text = content.text if isinstance(content, Comment) else content.body
     open_reports = db.session.scalars(
         select(Report).where(match_open_reports(post.id, fields.comment_id))
     ).all()
     for open_report in open_reports:
-        if open_report.reporter_id == actor.id:
+        is_same_version = (open_report.post_title, open_report.text) == (post.title, text)
+        if open_report.reporter_id == actor.id and is_same_version:
             open_report.reason = fields.reason
             open_report.details = fields.details or open_report.details
             publish_report_change(open_report)
@@ -82,6 +94,9 @@ def create_report(actor: Actor, fields: ReportCreate) -> UUID:
         post_id=post.id,
         comment_id=fields.comment_id,
         reporter_id=actor.id,
+        author_id=content.author_id,
+        post_title=post.title,
+        text=text,
         reason=fields.reason,
         details=fields.details,
     )
@@ -99,13 +114,22 @@ def resolve_reports(post_id: UUID, comment_id: UUID | None, status: ReportStatus
         .values(status=status, resolved_at=get_now())
         .returning(Report)
     )
-    for report in db.session.scalars(statement):
+    for report in db.session.scalars(statement).all():
         publish_report_change(report)
+    delete_notifications(REPORTS_PATH, comment_id or post_id)
 
 
-@run_when_hidden
-def resolve_hidden_content_reports(post_id: UUID, comment_id: UUID | None) -> None:
-    resolve_reports(post_id, comment_id, ReportStatus.HIDDEN)
+@run_on_removal
+def resolve_removed_content_reports(
+    post_id: UUID, comment_id: UUID | None, is_deleted: bool
+) -> None:
+    """A deleted post takes its comments along. A hidden one can return, so their reports stay."""
+    comment_ids = {comment_id}
+    if is_deleted and comment_id is None:
+        is_open = and_(Report.post_id == post_id, Report.status == ReportStatus.OPEN)
+        comment_ids.update(db.session.scalars(select(Report.comment_id).where(is_open)))
+    for reported_id in comment_ids:
+        resolve_reports(post_id, reported_id, ReportStatus.HIDDEN)
 
 
 def update_report_status(actor: Actor, report_id: UUID, status: ReportStatus) -> None:

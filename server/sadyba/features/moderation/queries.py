@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor
 from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
 from sadyba.core.db.queries import AnySelect, fetch_one
 from sadyba.features.accounts.models import User
+from sadyba.features.accounts.queries import select_account_user_ids
 from sadyba.features.moderation.models import Report, ReportStatus
 from sadyba.features.moderation.schemas import (
     BlockedAuthorResponse,
@@ -14,11 +15,17 @@ from sadyba.features.moderation.schemas import (
     ReportReceiptResponse,
     ReportResponse,
 )
-from sadyba.features.posts.models import AuthorBlock, Comment, Post
+from sadyba.features.posts.models import AuthorBlock, Post
 from sadyba.features.posts.queries import AUTHOR_COLUMNS, IS_AUTHOR_HOUSE
 from sadyba.features.towns.models import House
 
 Reporter = aliased(User, name="reporters")
+
+
+def build_report_scope(actor: Actor) -> ColumnElement[bool]:
+    """Nobody reviews a report of what they wrote, in any of their memberships."""
+    is_own_content = Report.author_id.in_(select_account_user_ids(actor))
+    return and_(Report.town_id == actor.town_id, ~is_own_content)
 
 
 def select_receipts(actor: Actor) -> AnySelect:
@@ -34,21 +41,23 @@ def select_receipts(actor: Actor) -> AnySelect:
 
 
 def select_reports(actor: Actor) -> AnySelect:
+    is_edited = and_(Report.comment_id.is_(None), Post.edited_at > Report.created_at)
     return (
         select_receipts(actor)
         .add_columns(
             Reporter.display_name.label("reporter_name"),
-            Post.title.label("post_title"),
-            func.coalesce(Comment.text, Post.body).label("text"),
-            User.id.label("author_id"),
+            Report.post_title,
+            Report.text,
+            is_edited.is_(True).label("is_edited"),
+            Report.author_id,
             *AUTHOR_COLUMNS,
             Report.resolved_at,
         )
         .join_from(Report, Reporter, Reporter.id == Report.reporter_id)
         .join(Post, Post.id == Report.post_id)
-        .outerjoin(Comment, Comment.id == Report.comment_id)
-        .join(User, User.id == func.coalesce(Comment.author_id, Post.author_id))
+        .join(User, User.id == Report.author_id)
         .outerjoin(House, IS_AUTHOR_HOUSE)
+        .where(build_report_scope(actor))
     )
 
 

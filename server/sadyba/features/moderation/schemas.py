@@ -39,7 +39,8 @@ class ReportReceiptResponse(Schema):
 class ReportResponse(ReportReceiptResponse):
     reporter_name: str
     post_title: str
-    text: str = Field(description="The comment's text, or the post's body.")
+    text: str = Field(description="The comment's text or the post's body, as it was reported.")
+    is_edited: bool = Field(description="The author has edited the post since the report.")
     author_id: UUID
     author_name: str
     author_house_number: str | None

@@ -36,6 +36,8 @@ class Notification(TownRecord):
     title: Mapped[dict[str, str]] = mapped_column(JSONB)
     body: Mapped[dict[str, str]] = mapped_column(JSONB)
     path: Mapped[str] = mapped_column(index=True)
+    # The record that the notification is about, where several share one `path`.
+    subject_id: Mapped[UUID | None]
 
 
 class InboxEntry(Base):

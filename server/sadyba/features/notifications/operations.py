@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, delete, insert, literal, select, update
+from sqlalchemy import ColumnElement, and_, delete, insert, literal, select, update
 
 from sadyba.config import get_settings
 from sadyba.core.access import Actor
@@ -50,6 +50,11 @@ class NotificationContent:
     path: str
     render_title: Callable[[], str]
     render_body: Callable[[], str]
+    subject_id: UUID | None = None
+
+
+def render_text(render: Callable[[], str], max_length: int) -> dict[str, str]:
+    return render_in_all_languages(lambda: truncate_text(render(), max_length))
 
 
 def build_notification(town_id: UUID, content: NotificationContent) -> Notification:
@@ -58,10 +63,9 @@ def build_notification(town_id: UUID, content: NotificationContent) -> Notificat
         town_id=town_id,
         category=content.category,
         path=content.path,
-        title=render_in_all_languages(
-            lambda: truncate_text(content.render_title(), MAX_TITLE_LENGTH)
-        ),
-        body=render_in_all_languages(lambda: truncate_text(content.render_body(), MAX_BODY_LENGTH)),
+        subject_id=content.subject_id,
+        title=render_text(content.render_title, MAX_TITLE_LENGTH),
+        body=render_text(content.render_body, MAX_BODY_LENGTH),
         created_at=get_now(),
     )
 
@@ -159,12 +163,30 @@ def send_test_alarm(actor: Actor) -> None:
     )
 
 
-def delete_notifications(path: str) -> None:
-    """Remove the notifications that quote the record at `path`, once it is hidden or deleted."""
-    has_path = Notification.path == path
-    recipients = select(InboxEntry.user_id).join(Notification).where(has_path).distinct()
+def publish_inbox_change(condition: ColumnElement[bool]) -> None:
+    recipients = select(InboxEntry.user_id).join(Notification).where(condition).distinct()
     publish_event("notification:removed", map(get_user_room, db.session.scalars(recipients)))
-    db.session.execute(delete(Notification).where(has_path))
+
+
+def delete_notifications(path: str, subject_id: UUID | None = None) -> None:
+    """Remove the notifications at `path`, or only those about `subject_id`."""
+    is_target = Notification.path == path
+    if subject_id:
+        is_target &= Notification.subject_id == subject_id
+    publish_inbox_change(is_target)
+    db.session.execute(delete(Notification).where(is_target))
+
+
+def rewrite_notifications(
+    path: str, *conditions: ColumnElement[bool], body: str, title: str | None = None
+) -> None:
+    """Correct the text that the notifications at `path` quote. Nothing is pushed again."""
+    is_target = and_(Notification.path == path, *conditions)
+    values = {"body": render_text(lambda: body, MAX_BODY_LENGTH)}
+    if title:
+        values["title"] = render_text(lambda: title, MAX_TITLE_LENGTH)
+    publish_inbox_change(is_target)
+    db.session.execute(update(Notification).where(is_target).values(values))
 
 
 def mark_entries_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:

@@ -12,6 +12,7 @@ from sadyba.features.notifications.schemas import (
     NotificationResponse,
     NotificationSettings,
     PushStatusResponse,
+    UnreadPathsResponse,
 )
 
 # The badge shows "99+" beyond this.
@@ -43,6 +44,17 @@ def list_notifications(actor: Actor, query: PageQuery) -> Page[NotificationRespo
     )
     sort_keys: SortKeys = [InboxEntry.created_at, InboxEntry.notification_id]
     return fetch_page(Page[NotificationResponse], statement, sort_keys, query)
+
+
+def list_unread_paths(actor: Actor) -> UnreadPathsResponse:
+    statement = (
+        select(Notification.path)
+        .join_from(InboxEntry, Notification)
+        .where(InboxEntry.user_id == actor.id, InboxEntry.read_at.is_(None))
+        .order_by(InboxEntry.created_at.desc())
+        .limit(MAX_UNREAD_COUNT)
+    )
+    return UnreadPathsResponse(paths=sorted(set(db.session.scalars(statement))))
 
 
 def get_settings(actor: Actor) -> NotificationSettings:

@@ -5,9 +5,11 @@ from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.notifications import operations, queries
 from sadyba.features.notifications.schemas import (
+    NotificationPath,
     NotificationResponse,
     NotificationSettings,
     PushStatusResponse,
+    UnreadPathsResponse,
 )
 
 routes = Router("notifications")
@@ -16,6 +18,17 @@ routes = Router("notifications")
 @routes.get("/notifications", access=ALL_ROLES)
 def list_notifications(actor: Actor, query: PageQuery) -> Page[NotificationResponse]:
     return queries.list_notifications(actor, query)
+
+
+@routes.get("/notifications/unread-paths", access=ALL_ROLES)
+def list_unread_paths(actor: Actor) -> UnreadPathsResponse:
+    """The app routes that the latest 100 unread notifications open."""
+    return queries.list_unread_paths(actor)
+
+
+@routes.post("/notifications/read-path", access=ALL_ROLES)
+def mark_path_read(actor: Actor, json: NotificationPath) -> None:
+    operations.mark_path_read(actor, json.path)
 
 
 @routes.post("/notifications/read", access=ALL_ROLES)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sadyba.core.schemas import Schema
+from sadyba.core.schemas import Schema, limit_text
 from sadyba.features.notifications.models import NotificationCategory
 
 
@@ -30,3 +30,11 @@ class PushStatusResponse(Schema):
     unreachable_guard_names: Annotated[
         list[str], Field(description="For a manager: the guards with no device token.")
     ]
+
+
+class UnreadPathsResponse(Schema):
+    paths: list[str]
+
+
+class NotificationPath(Schema):
+    path: Annotated[str, limit_text(500)]

@@ -17,6 +17,7 @@ from sadyba.core.messaging.jobs import (
     handle_job,
     run_periodically,
 )
+from sadyba.core.text.i18n import Language
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import Account, User, UserSession
 from sadyba.features.notifications.models import (
@@ -54,6 +55,11 @@ def get_collapse_id(notification: Notification) -> str:
     return str(notification.id)
 
 
+def get_translation(texts: dict[str, str], language: Language) -> str:
+    """Fall back as the inbox does, for a notification stored before `language` was added."""
+    return next((texts[key] for key in (language, *Language) if key in texts), "")
+
+
 def build_push_message(
     notification: Notification, user: User, session: UserSession, style: PushStyle, expiry: datetime
 ) -> PushMessage:
@@ -62,8 +68,8 @@ def build_push_message(
         id=build_delivery_id(session.id, notification.id),
         token=str(session.push_token),
         platform=PushPlatform(str(session.push_platform)),
-        title=notification.title[language],
-        body=notification.body[language],
+        title=get_translation(notification.title, language),
+        body=get_translation(notification.body, language),
         data={
             "notificationId": str(notification.id),
             "userId": str(user.id),

@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import ColumnElement, any_, case, exists, func, or_, select, true
 
 from sadyba.core.access import Actor
+from sadyba.core.db.database import db
 from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import AnySelect, fetch_one
 from sadyba.core.time.clock import get_now
@@ -12,6 +13,36 @@ from sadyba.features.outages.schemas import (
     OutagePeriod,
     OutageResponse,
 )
+from sadyba.features.towns.models import House
+
+
+def match_affected_houses() -> ColumnElement[bool]:
+    """A house with no street in the register may be on any, so it counts as affected."""
+    return or_(
+        func.cardinality(Outage.normalized_streets) == 0,
+        House.normalized_street == "",
+        House.normalized_street == any_(Outage.normalized_streets),
+    )
+
+
+def match_outages_affecting(actor: Actor) -> ColumnElement[bool]:
+    if actor.house_id is None:
+        return true()
+    return exists().where(House.id == actor.house_id, match_affected_houses()).correlate(Outage)
+
+
+def list_streets(actor: Actor) -> list[str]:
+    statement = (
+        select(func.min(House.street))
+        .where(
+            House.town_id == actor.town_id,
+            House.normalized_street != "",
+            House.archived_at.is_(None),
+        )
+        .group_by(House.normalized_street)
+        .order_by(func.min(House.sort_key))
+    )
+    return [street for street in db.session.scalars(statement) if street]
 
 
 def select_outages(actor: Actor) -> AnySelect:
@@ -29,6 +60,8 @@ def select_outages(actor: Actor) -> AnySelect:
         status.label("status"),
         Outage.starts_at,
         Outage.expected_end_at,
+        Outage.streets,
+        match_outages_affecting(actor).label("affects_caller"),
         ended_at.label("ended_at"),
     ).where(Outage.town_id == actor.town_id)
 

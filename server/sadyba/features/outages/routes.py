@@ -8,6 +8,7 @@ from sadyba.features.outages.schemas import (
     OutageCreate,
     OutageListQuery,
     OutageResponse,
+    OutageStreetsResponse,
     OutageUpdate,
 )
 
@@ -25,6 +26,12 @@ def list_outages(actor: Actor, query: OutageListQuery) -> Page[OutageResponse]:
 @routes.post("/outages", access=MANAGERS, status=201)
 def create_outage(actor: Actor, json: OutageCreate) -> OutageResponse:
     return queries.get_outage(actor, operations.create_outage(actor, json))
+
+
+@routes.get("/outages/streets", access=MANAGERS)
+def list_outage_streets(actor: Actor) -> OutageStreetsResponse:
+    """The streets of the house register, which an outage can name."""
+    return OutageStreetsResponse(streets=queries.list_streets(actor))
 
 
 @routes.get("/outages/<uuid:outage_id>", access=READERS)

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from math import ceil
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ForeignKey, Index, case, text
@@ -38,6 +39,8 @@ class Poll(TownRecord):
     question: Mapped[str]
     per_house: Mapped[bool]
     live_results: Mapped[bool]
+    # The share of eligible voters who must vote for the result to count.
+    quorum_percent: Mapped[int | None]
     opened_at: Mapped[datetime | None]
     closes_at: Mapped[datetime]
     remind_at: Mapped[datetime | None]
@@ -83,3 +86,7 @@ class Vote(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     option_id: Mapped[UUID] = mapped_column(ForeignKey("poll_options.id"), index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+def get_quorum_count(quorum_percent: int | None, eligible_count: int) -> int | None:
+    return None if quorum_percent is None else ceil(eligible_count * quorum_percent / 100)

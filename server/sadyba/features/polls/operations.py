@@ -11,7 +11,12 @@ from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from sadyba.core.time.clock import get_now
-from sadyba.features.polls.announcements import notify_opening, notify_result, publish_poll_change
+from sadyba.features.polls.announcements import (
+    notify_earlier_closing,
+    notify_opening,
+    notify_result,
+    publish_poll_change,
+)
 from sadyba.features.polls.models import Poll, PollOption, PollStatus, Vote
 from sadyba.features.polls.queries import (
     build_poll_scope,
@@ -73,6 +78,7 @@ def create_poll(actor: Actor, fields: PollCreate) -> UUID:
         question=fields.question,
         per_house=fields.per_house,
         live_results=fields.live_results,
+        quorum_percent=fields.quorum_percent,
         closes_at=fields.closes_at,
     )
     db.session.add(poll)
@@ -85,6 +91,8 @@ def create_poll(actor: Actor, fields: PollCreate) -> UUID:
 
 def has_frozen_change(poll: Poll, changes: PollUpdate) -> bool:
     values = changes.model_dump(include=FROZEN_COLUMNS, exclude_none=True, by_alias=False)
+    if "quorum_percent" in changes.model_fields_set:
+        values["quorum_percent"] = changes.quorum_percent
     if any(value != getattr(poll, name) for name, value in values.items()):
         return True
     labels = [option.label for option in list_options(poll.id)]
@@ -100,12 +108,15 @@ def update_poll(actor: Actor, poll_id: UUID, changes: PollUpdate) -> None:
         raise ConflictError(
             "poll_frozen", _("Once a poll is open, only its closing time can change.")
         )
+    previous_closing_time = poll.closes_at
     is_rescheduled = changes.closes_at not in (None, poll.closes_at)
     apply_changes(poll, changes, exclude={"options"})
     if is_rescheduled:
         check_closing_time(poll.closes_at)
     if status is PollStatus.OPEN and is_rescheduled:
         schedule_reminder(poll)
+        if poll.closes_at < previous_closing_time:
+            notify_earlier_closing(poll, actor.timezone)
     if status is PollStatus.DRAFT and changes.options:
         replace_options(poll, changes.options)
     publish_poll_change(poll)
@@ -142,11 +153,11 @@ def close_poll(actor: Actor, poll_id: UUID) -> None:
 
 def record_result(poll: Poll) -> None:
     """Freeze the turnout of the closed and locked `poll`, and announce its result."""
-    eligible_count = select(select_eligible_count(poll.town_id)).where(Poll.id == poll.id)
-    poll.final_eligible_count = db.session.scalar(eligible_count)
+    statement = select(select_eligible_count(poll.town_id)).where(Poll.id == poll.id)
+    eligible_count = poll.final_eligible_count = db.session.execute(statement).scalar_one()
     poll.result_announced_at = get_now()
     poll.remind_at = None
-    notify_result(poll, list_options(poll.id))
+    notify_result(poll, list_options(poll.id), eligible_count)
     publish_poll_change(poll)
 
 

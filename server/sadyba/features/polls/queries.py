@@ -70,6 +70,7 @@ def select_polls(actor: Actor) -> AnySelect:
         select_options().label("options"),
         Poll.per_house,
         Poll.live_results,
+        Poll.quorum_percent,
         Poll.closes_at,
         Poll.status,
         Poll.vote_count,

@@ -1,9 +1,13 @@
 from uuid import UUID
 
+from flask import Response
+
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
 from sadyba.core.db.pagination import Page
 from sadyba.core.http.router import Router
+from sadyba.documents.pdf import build_pdf, send_pdf
 from sadyba.features.polls import operations, queries
+from sadyba.features.polls.results import build_result_document
 from sadyba.features.polls.schemas import (
     PollCreate,
     PollListQuery,
@@ -32,6 +36,13 @@ def create_poll(actor: Actor, json: PollCreate) -> PollResponse:
 @routes.get("/polls/<uuid:poll_id>", access=READERS)
 def get_poll(actor: Actor, poll_id: UUID) -> PollResponse:
     return queries.get_poll(actor, poll_id)
+
+
+@routes.get("/polls/<uuid:poll_id>/result", access=READERS)
+def export_poll_result(actor: Actor, poll_id: UUID) -> Response:
+    """A PDF of a closed poll's totals, in the caller's language."""
+    document = build_result_document(actor, queries.get_poll(actor, poll_id))
+    return send_pdf(build_pdf([document]), "poll-result.pdf")
 
 
 @routes.patch("/polls/<uuid:poll_id>", access=MANAGERS, scope=operations.load_poll)

@@ -3,12 +3,12 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from flask_babel import gettext as _
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, computed_field
 
 from sadyba.core.db.pagination import PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, Name, Schema, build_value_error, limit_text
 from sadyba.core.text.normalization import normalize_search_text
-from sadyba.features.polls.models import PollStatus
+from sadyba.features.polls.models import PollStatus, get_quorum_count
 
 
 class PollOptionCreate(Schema):
@@ -29,6 +29,9 @@ PollOptions = Annotated[
 ]
 
 
+QuorumPercent = Annotated[int, Field(ge=1, le=100)]
+
+
 class PollListQuery(PageQuery):
     status: PollStatus | None = None
 
@@ -38,6 +41,7 @@ class PollCreate(CreateSchema):
     options: PollOptions
     per_house: bool = False
     live_results: bool = False
+    quorum_percent: QuorumPercent | None = None
     closes_at: Instant
     status: Literal["draft", "open"] = "draft"
 
@@ -49,6 +53,7 @@ class PollUpdate(Schema):
     options: PollOptions | None = None
     per_house: bool | None = None
     live_results: bool | None = None
+    quorum_percent: QuorumPercent | None = None
     closes_at: Instant | None = None
 
 
@@ -72,6 +77,8 @@ class PollResponse(Schema):
     options: list[PollOptionResponse]
     per_house: bool
     live_results: bool
+    quorum_percent: int | None
+
     closes_at: datetime
     status: PollStatus
     vote_count: int
@@ -80,3 +87,7 @@ class PollResponse(Schema):
     has_voted: bool = Field(description="Whether the caller, or their house if perHouse, voted.")
     my_option_id: UUID | None = Field(description="Null unless the caller cast the vote.")
     created_at: datetime
+
+    @computed_field(description="The votes needed for the result to count.")
+    def quorum_count(self) -> int | None:
+        return get_quorum_count(self.quorum_percent, self.eligible_count)

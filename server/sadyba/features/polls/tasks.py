@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, select
 from sadyba.core.db.database import db
 from sadyba.core.messaging.jobs import run_periodically
 from sadyba.core.time.clock import get_now
-from sadyba.features.polls.announcements import notify_pending_voters
+from sadyba.features.polls.announcements import notify_last_day
 from sadyba.features.polls.models import Poll, PollStatus
 from sadyba.features.polls.operations import record_result
 
@@ -22,7 +22,7 @@ def lock_polls(*conditions: ColumnElement[bool]) -> list[Poll]:
 def send_poll_reminders() -> None:
     for poll in lock_polls(Poll.remind_at <= get_now(), Poll.status == PollStatus.OPEN):
         poll.remind_at = None
-        notify_pending_voters(poll)
+        notify_last_day(poll)
 
 
 @run_periodically(timedelta(minutes=1))

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.access import Role
@@ -12,9 +12,10 @@ from sadyba.core.time.clock import get_now
 class Post(TownRecord):
     __tablename__ = "posts"
     __table_args__ = (
-        Index("ix_posts_feed", "town_id", "rank", "created_at", "id"),
-        Index("ix_posts_filtered_feed", "town_id", "is_management", "rank", "created_at", "id"),
-        Index(None, "town_id", "created_at"),
+        Index(None, "town_id", "created_at", "id"),
+        Index(None, "town_id", "is_management", "created_at", "id"),
+        Index("ix_posts_pinned", "town_id", postgresql_where=text("pinned")),
+        Index(None, "document_id", postgresql_where=text("document_id IS NOT NULL")),
     )
 
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
@@ -27,11 +28,8 @@ class Post(TownRecord):
     comment_count: Mapped[int] = mapped_column(default=0)
     edited_at: Mapped[datetime | None]
     is_management: Mapped[bool] = mapped_column(Computed("author_role = 'manager'", persisted=True))
-    # The feed's first sort key: pinned posts, then management's, then residents'.
-    rank: Mapped[int] = mapped_column(
-        Computed(
-            "CASE WHEN pinned THEN 2 WHEN author_role = 'manager' THEN 1 ELSE 0 END", persisted=True
-        )
+    document_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("town_documents.id", ondelete="SET NULL")
     )
 
 

@@ -10,47 +10,48 @@ from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
-from sadyba.core.errors import ForbiddenError
+from sadyba.core.errors import ForbiddenError, InvalidFieldError
 from sadyba.core.messaging.jobs import enqueue_job
 from sadyba.core.messaging.realtime import get_town_room, publish_event
 from sadyba.core.time.clock import get_now
 from sadyba.features.files.attachments import detach_files, set_attachments
 from sadyba.features.files.models import AttachmentTarget, File
-from sadyba.features.notifications.audiences import match_users
-from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import (
-    NotificationContent,
     delete_notifications,
     mark_path_read,
-    notify_users,
+)
+from sadyba.features.posts.announcements import (
+    announce_comment_visibility,
+    announce_post_visibility,
+    correct_post_notifications,
+    get_post_path,
+    notify_new_comment,
+    publish_comment_change,
+    publish_post_change,
 )
 from sadyba.features.posts.models import AuthorBlock, Comment, Post, PostRead
 from sadyba.features.posts.queries import build_content_scope, match_unread_posts
 from sadyba.features.posts.schemas import CommentCreate, PostCreate, PostUpdate
+from sadyba.features.town_documents.operations import load_document
 
 ANNOUNCE_POST_JOB = "announce_post"
-CONTENT_FIELDS = {"title", "body", "file_ids"}
+CONTENT_FIELDS = {"title", "body", "file_ids", "document_id"}
 MODERATION_FIELDS = {"pinned", "hidden"}
 
-# Takes the post's id, and the comment's id if a comment was hidden.
-HideHandler = Callable[[UUID, UUID | None], None]
+# Takes the post's id, the comment's id if a comment is removed, and whether it is a deletion.
+RemovalHandler = Callable[[UUID, UUID | None, bool], None]
+removal_handlers: list[RemovalHandler] = []
 
-hide_handlers: list[HideHandler] = []
 
-
-def run_when_hidden(handler: HideHandler) -> HideHandler:
-    """Register a function of a higher feature to run when a manager hides a post or comment."""
-    hide_handlers.append(handler)
+def run_on_removal(handler: RemovalHandler) -> RemovalHandler:
+    """Register a higher feature's function to run when a post or comment is hidden or deleted."""
+    removal_handlers.append(handler)
     return handler
 
 
-def call_hide_handlers(post_id: UUID, comment_id: UUID | None) -> None:
-    for handler in hide_handlers:
-        handler(post_id, comment_id)
-
-
-def get_post_path(post_id: UUID) -> str:
-    return f"/posts/{post_id}"
+def call_removal_handlers(post_id: UUID, comment_id: UUID | None, *, is_deleted: bool) -> None:
+    for handler in removal_handlers:
+        handler(post_id, comment_id, is_deleted)
 
 
 def load_post(actor: Actor, post_id: UUID, *, lock: bool = False) -> Post:
@@ -67,12 +68,14 @@ def require_author(actor: Actor, record: Post | Comment) -> None:
         raise ForbiddenError("not_author", _("Only the author can change this."))
 
 
-def publish_post_change(post: Post) -> None:
-    publish_event("post:changed", [get_town_room(post.town_id)], postId=post.id)
-
-
-def publish_comment_change(post: Post) -> None:
-    publish_event("comment:changed", [get_town_room(post.town_id)], postId=post.id)
+def check_document(actor: Actor, document_id: UUID | None) -> UUID | None:
+    """Return `document_id` if `actor` may attach it. The lock makes its deletion wait."""
+    if document_id:
+        require_role(actor, MANAGERS)
+        if load_document(actor, document_id, lock=True).household_id:
+            message = _("A post goes to the whole town, so it can't carry one house's document.")
+            raise InvalidFieldError("documentId", message, "private_document")
+    return document_id
 
 
 def create_post(actor: Actor, fields: PostCreate) -> UUID:
@@ -86,6 +89,7 @@ def create_post(actor: Actor, fields: PostCreate) -> UUID:
         author_role=actor.role,
         title=fields.title,
         body=fields.body,
+        document_id=check_document(actor, fields.document_id),
     )
     db.session.add(post)
     set_attachments(actor, AttachmentTarget.POST, post.id, fields.file_ids, images_only=True)
@@ -96,24 +100,44 @@ def create_post(actor: Actor, fields: PostCreate) -> UUID:
     return post.id
 
 
+def get_content(post: Post) -> tuple[object, ...]:
+    file_ids = select(File.id).where(File.target_id == post.id).order_by(File.position)
+    return post.title, post.body, post.document_id, db.session.scalars(file_ids).all()
+
+
+def edit_content(actor: Actor, post: Post, changes: PostUpdate) -> None:
+    previous_content = get_content(post)
+    if changes.document_id != post.document_id:
+        check_document(actor, changes.document_id)
+    apply_changes(post, changes, exclude={"file_ids", *MODERATION_FIELDS})
+    if changes.file_ids is not None:
+        set_attachments(actor, AttachmentTarget.POST, post.id, changes.file_ids, images_only=True)
+    if get_content(post) != previous_content:
+        post.edited_at = get_now()
+        # A manager pinned what the post said before. Only a manager's own edit keeps the pin.
+        post.pinned = post.pinned and actor.is_manager
+        correct_post_notifications(post)
+
+
 def update_post(actor: Actor, post_id: UUID, changes: PostUpdate) -> None:
     post = load_post(actor, post_id, lock=True)
     sent_fields = changes.model_dump(exclude_none=True, by_alias=False).keys()
     if sent_fields & MODERATION_FIELDS:
         require_role(actor, MANAGERS)
-    if sent_fields & CONTENT_FIELDS:
+    if sent_fields & CONTENT_FIELDS or "document_id" in changes.model_fields_set:
         require_author(actor, post)
-        post.edited_at = get_now()
-    apply_changes(post, changes, exclude={"file_ids"})
-    if changes.file_ids is not None:
-        set_attachments(actor, AttachmentTarget.POST, post.id, changes.file_ids, images_only=True)
+        edit_content(actor, post, changes)
+    was_hidden = post.hidden
+    apply_changes(post, changes, exclude=CONTENT_FIELDS)
+    if post.hidden != was_hidden:
+        announce_post_visibility(actor, post)
     if changes.hidden:
-        delete_notifications(get_post_path(post.id))
-        call_hide_handlers(post.id, None)
+        call_removal_handlers(post.id, None, is_deleted=False)
     publish_post_change(post)
 
 
 def remove_post(post: Post) -> None:
+    call_removal_handlers(post.id, None, is_deleted=True)
     detach_files(File.target_id == post.id)
     delete_notifications(get_post_path(post.id))
     db.session.delete(post)
@@ -142,19 +166,6 @@ def mark_post_read(actor: Actor, post_id: UUID) -> None:
     mark_path_read(actor, get_post_path(post.id))
 
 
-def notify_post_author(commenter: Actor, post: Post) -> None:
-    block = db.session.get(AuthorBlock, (post.author_id, commenter.id))
-    if block or commenter.id == post.author_id:
-        return
-    content = NotificationContent(
-        NotificationCategory.NEWS,
-        get_post_path(post.id),
-        lambda: _("New comment on your post"),
-        lambda: post.title,
-    )
-    notify_users(post.town_id, match_users([post.author_id]), content)
-
-
 def create_comment(actor: Actor, post_id: UUID, fields: CommentCreate) -> UUID:
     claim = claim_record_id(Comment, actor, fields.client_id)
     if claim.is_retry:
@@ -170,7 +181,7 @@ def create_comment(actor: Actor, post_id: UUID, fields: CommentCreate) -> UUID:
     db.session.add(comment)
     post.comment_count += 1
     publish_comment_change(post)
-    notify_post_author(actor, post)
+    notify_new_comment(post, comment)
     return comment.id
 
 
@@ -180,12 +191,14 @@ def set_comment_hidden(actor: Actor, post_id: UUID, comment_id: UUID, *, is_hidd
     if comment.hidden != is_hidden:
         comment.hidden = is_hidden
         post.comment_count += -1 if is_hidden else 1
-        publish_comment_change(post)
+        announce_comment_visibility(actor, post, comment)
     if is_hidden:
-        call_hide_handlers(post.id, comment.id)
+        call_removal_handlers(post.id, comment.id, is_deleted=False)
 
 
 def remove_comment(post: Post, comment: Comment) -> None:
+    call_removal_handlers(post.id, comment.id, is_deleted=True)
+    delete_notifications(get_post_path(post.id), comment.id)
     db.session.delete(comment)
     if not comment.hidden:
         post.comment_count -= 1

@@ -1,11 +1,12 @@
 from uuid import UUID
 
 from sadyba.core.access import HOUSEHOLD, MANAGERS, Actor
-from sadyba.core.db.pagination import Page, PageQuery
+from sadyba.core.db.pagination import Page
 from sadyba.core.http.router import Router
 from sadyba.features.posts import operations, queries
 from sadyba.features.posts.schemas import (
     CommentCreate,
+    CommentListQuery,
     CommentResponse,
     CommentUpdate,
     PostCreate,
@@ -21,7 +22,7 @@ routes = Router("posts")
 
 @routes.get("/posts", access=READERS)
 def list_posts(actor: Actor, query: PostListQuery) -> Page[PostResponse]:
-    """Pinned posts, then management's, then residents', each newest first."""
+    """Pinned posts, then management's of the last 30 days, then the rest, each newest first."""
     return queries.list_posts(actor, query)
 
 
@@ -57,7 +58,7 @@ def mark_post_read(actor: Actor, post_id: UUID) -> None:
 
 
 @routes.get("/posts/<uuid:post_id>/comments", access=READERS)
-def list_comments(actor: Actor, post_id: UUID, query: PageQuery) -> Page[CommentResponse]:
+def list_comments(actor: Actor, post_id: UUID, query: CommentListQuery) -> Page[CommentResponse]:
     return queries.list_comments(actor, post_id, query)
 
 

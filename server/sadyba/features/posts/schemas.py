@@ -28,6 +28,9 @@ class PostCreate(CreateSchema):
     title: PostTitle
     body: PostBody
     file_ids: PostImageIds = Field(default_factory=list)
+    document_id: UUID | None = Field(
+        None, description="A manager's choice of a town-wide document."
+    )
 
 
 class PostUpdate(Schema):
@@ -36,6 +39,7 @@ class PostUpdate(Schema):
     title: PostTitle | None = None
     body: PostBody | None = None
     file_ids: PostImageIds | None = None
+    document_id: UUID | None = None
     pinned: bool | None = None
     hidden: bool | None = None
 
@@ -49,10 +53,16 @@ class AuthoredResponse(Schema):
     created_at: datetime
 
 
+class PostDocumentResponse(Schema):
+    id: UUID
+    title: str
+
+
 class PostResponse(AuthoredResponse):
     title: str
     body: str
     images: list[FileResponse]
+    document: PostDocumentResponse | None
     pinned: bool
     hidden: bool
     is_unread: bool
@@ -62,6 +72,10 @@ class PostResponse(AuthoredResponse):
     @computed_field
     def image_urls(self) -> list[str]:
         return [image.url for image in self.images]
+
+
+class CommentListQuery(PageQuery):
+    is_newest_first: bool = False
 
 
 class CommentCreate(CreateSchema):

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -11,6 +11,10 @@ from sadyba.core.db.intervals import IntervalRecord, build_overlap_constraint
 from sadyba.core.time.clock import get_now
 
 HAS_OPEN_STATUS = text("status IN ('requested', 'approved')")
+
+
+# A form that starts "now" is submitted some minutes later, or names the next quarter of an hour.
+START_TOLERANCE = timedelta(minutes=15)
 
 
 class SharedItemKind(StrEnum):

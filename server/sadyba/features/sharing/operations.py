@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import SQLColumnExpression, and_, update
+from sqlalchemy import SQLColumnExpression, and_, select, update
 
 from sadyba.core.access import COMMUNITY, MANAGERS, Actor, require_role
 from sadyba.core.db.database import db
@@ -14,26 +14,28 @@ from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from sadyba.core.time.clock import get_now
 from sadyba.features.files.attachments import set_attachments
 from sadyba.features.files.models import AttachmentTarget
+from sadyba.features.notifications.operations import delete_notifications
 from sadyba.features.sharing.announcements import (
     announce_to_borrower,
     announce_to_managers,
+    get_borrow_path,
     publish_item_change,
 )
-from sadyba.features.sharing.models import Borrow, BorrowStatus, SharedItem
+from sadyba.features.sharing.models import START_TOLERANCE, Borrow, BorrowStatus, SharedItem
 from sadyba.features.sharing.queries import (
     build_borrow_scope,
     get_borrow,
 )
 from sadyba.features.sharing.schemas import (
     BorrowCreate,
+    BorrowResponse,
     BorrowStatusUpdate,
     SharedItemCreate,
     SharedItemUpdate,
 )
 
 MAX_BORROW_HOURS = 72
-# A form that starts "now" is submitted some minutes later.
-START_TOLERANCE = timedelta(minutes=15)
+
 STATUS_TRANSITIONS = {
     BorrowStatus.REQUESTED: {BorrowStatus.APPROVED, BorrowStatus.REJECTED, BorrowStatus.CANCELLED},
     BorrowStatus.APPROVED: {BorrowStatus.RETURNED, BorrowStatus.CANCELLED},
@@ -128,6 +130,25 @@ def create_borrow(actor: Actor, fields: BorrowCreate) -> UUID:
     return borrow.id
 
 
+def check_transition(actor: Actor, borrow: BorrowResponse, status: BorrowStatus) -> None:
+    if status not in STATUS_TRANSITIONS.get(borrow.status, ()):
+        message = _("This isn't possible in the borrow's current status.")
+        raise ConflictError("invalid_status", message)
+    if status is BorrowStatus.CANCELLED and not borrow.can_cancel:
+        message = (
+            _("The item is still out. Mark it returned once it is back.")
+            if actor.is_manager
+            else _("This borrow has started. Ask the management to record the return.")
+        )
+        raise ConflictError("borrow_started", message)
+    if status is BorrowStatus.RETURNED and not borrow.can_return:
+        message = _("This borrow hasn't begun, so there is nothing to return. Cancel it instead.")
+        raise ConflictError("borrow_not_started", message)
+    if status is BorrowStatus.APPROVED and borrow.awaits_return:
+        message = _("The previous borrower hasn't returned this item. Record the return first.")
+        raise ConflictError("item_not_returned", message)
+
+
 def set_borrow_status(actor: Actor, borrow_id: UUID, change: BorrowStatusUpdate) -> None:
     item = load_shared_item(actor, load_borrow(actor, borrow_id).item_id, lock=True)
     borrow = load_borrow(actor, borrow_id, lock=True)
@@ -137,13 +158,7 @@ def set_borrow_status(actor: Actor, borrow_id: UUID, change: BorrowStatusUpdate)
     current = get_borrow(actor, borrow_id)
     if current.status is change.status:
         return
-    if change.status not in STATUS_TRANSITIONS.get(current.status, ()):
-        raise ConflictError(
-            "invalid_status", _("This isn't possible in the borrow's current status.")
-        )
-    if change.status is BorrowStatus.CANCELLED and not current.can_cancel:
-        message = _("This borrow has started. Ask the management to record the return.")
-        raise ConflictError("borrow_started", message)
+    check_transition(actor, current, change.status)
     if change.status is BorrowStatus.APPROVED:
         check_availability(item, borrow)
     if change.status is BorrowStatus.RETURNED:
@@ -164,4 +179,7 @@ def end_member_borrows(user_ids: list[UUID]) -> None:
 
 
 def erase_member_borrows(user_id: UUID) -> None:
+    # The managers' notifications name the borrower.
+    for borrow_id in db.session.scalars(select(Borrow.id).where(Borrow.user_id == user_id)).all():
+        delete_notifications(get_borrow_path(borrow_id))
     db.session.execute(update(Borrow).where(Borrow.user_id == user_id).values(comment=""))

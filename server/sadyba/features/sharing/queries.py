@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, literal, or_, select
 from sqlalchemy.orm import Mapped, aliased
 
 from sadyba.core.access import Actor
@@ -13,10 +13,11 @@ from sadyba.core.db.queries import (
     fetch_one,
     load_record,
 )
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
 from sadyba.features.files.models import File
 from sadyba.features.files.queries import select_files
-from sadyba.features.sharing.models import Borrow, SharedItem
+from sadyba.features.sharing.models import START_TOLERANCE, Borrow, SharedItem
 from sadyba.features.sharing.schemas import (
     BorrowFilter,
     BorrowListQuery,
@@ -25,6 +26,8 @@ from sadyba.features.sharing.schemas import (
     SharedItemResponse,
 )
 from sadyba.features.towns.models import House
+
+OtherBorrow = aliased(Borrow, name="other_borrows")
 
 
 def select_photo(item_id: Mapped[UUID]) -> ColumnElement[Any]:
@@ -36,7 +39,7 @@ def select_shared_items(actor: Actor) -> AnySelect:
     busy_until = (
         select(Borrow.end)
         .where(Borrow.item_id == SharedItem.id, Borrow.is_in_use)
-        .order_by(Borrow.start.desc())
+        .order_by(Borrow.start)
         .limit(1)
         .scalar_subquery()
     )
@@ -82,16 +85,27 @@ def build_borrow_scope(actor: Actor) -> ColumnElement[bool]:
 
 
 def select_has_conflict() -> ColumnElement[bool]:
-    competitor = aliased(Borrow)
-    competitors = select(competitor.id).where(
-        competitor.item_id == Borrow.item_id,
-        competitor.is_approved,
-        match_overlap(competitor, Borrow.start, Borrow.end),
+    competitors = select(OtherBorrow.id).where(
+        OtherBorrow.item_id == Borrow.item_id,
+        OtherBorrow.is_approved,
+        match_overlap(OtherBorrow, Borrow.start, Borrow.end),
     )
     return and_(Borrow.is_pending, competitors.exists())
 
 
+def match_awaiting_return() -> ColumnElement[bool]:
+    """Match the open borrows that are due to start while an earlier borrower has the item."""
+    late_holders = select(OtherBorrow.id).where(
+        OtherBorrow.item_id == Borrow.item_id,
+        OtherBorrow.id != Borrow.id,
+        OtherBorrow.is_late,
+        or_(Borrow.is_pending, OtherBorrow.start < Borrow.start),
+    )
+    return and_(Borrow.is_open, Borrow.start <= get_now() + START_TOLERANCE, late_holders.exists())
+
+
 def select_borrows(actor: Actor) -> AnySelect:
+    awaits_return = match_awaiting_return()
     return (
         select(
             Borrow.id,
@@ -108,7 +122,9 @@ def select_borrows(actor: Actor) -> AnySelect:
             Borrow.current_status.label("status"),
             Borrow.is_late,
             select_has_conflict().label("has_conflict"),
-            (Borrow.is_open if actor.is_manager else Borrow.is_upcoming).label("can_cancel"),
+            awaits_return.label("awaits_return"),
+            or_(Borrow.is_upcoming, awaits_return).label("can_cancel"),
+            and_(Borrow.is_in_use, ~awaits_return, literal(actor.is_manager)).label("can_return"),
             Borrow.comment,
             Borrow.reason,
             Borrow.returned_at,

@@ -86,7 +86,11 @@ class BorrowResponse(Schema):
     status: BorrowStatus
     is_late: bool
     has_conflict: bool = Field(description="A request that overlaps an approved borrow.")
+    awaits_return: bool = Field(
+        description="It is due to start, but the item is overdue elsewhere."
+    )
     can_cancel: bool
+    can_return: bool
     comment: str
     reason: str | None
     returned_at: datetime | None

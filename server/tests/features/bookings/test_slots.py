@@ -79,3 +79,26 @@ def test_booking_on_an_earlier_grid_takes_each_slot_it_overlaps(owner, manager, 
     manager.patch(f"/facilities/{facility.id}", {"openFrom": "08:30"})
 
     assert [slot["isTaken"] for slot in list_slots(owner, facility)[:3]] == [True, True, False]
+
+
+@pytest.mark.parametrize("day", ["2027-03-28", "2027-10-31"])
+@pytest.mark.parametrize("slot_minutes", [90, 360, 720, 1440])
+def test_long_slots_fill_the_day_of_a_clock_change(owner, town, day, slot_minutes):
+    facility = FacilityFactory(
+        town=town, open_from="00:00", open_to="00:00", slot_minutes=slot_minutes
+    )
+
+    slots = list_slots(owner, facility, day)
+
+    assert len(slots) == 1440 // slot_minutes
+    assert slots[-1]["end"] in ("2027-03-28T21:00:00Z", "2027-10-31T22:00:00Z")
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_code"),
+    [("2027-06-07", None), ("2027-06-08", "slot_too_far"), ("2031-06-01", "slot_too_far")],
+)
+def test_only_the_next_28_days_can_be_booked(owner, facility, day, expected_code):
+    response = book_slot(owner, facility, start=f"{day}T18:00:00+03:00")
+
+    assert response.json.get("code") == expected_code

@@ -2,12 +2,14 @@ from functools import partial
 
 import pytest
 
+from sadyba.core.access import Role
 from sadyba.core.db.database import db
 from sadyba.features.moderation.operations import erase_member_reports
 from sadyba.features.moderation.summary import select_open_report_count
 from tests.features.moderation.factories import create_report
 from tests.features.posts.factories import CommentFactory, PostFactory
-from tests.support.client import run_concurrently
+from tests.support.client import run_concurrently, sign_in
+from tests.support.factories import UserFactory
 from tests.support.summaries import fetch_summary
 
 
@@ -155,3 +157,74 @@ def test_details_length_limit(post, owner, length, expected_status):
     fields = {"postId": str(post.id), "reason": "spam", "details": "я" * length}
 
     assert owner.post("/reports", fields).status_code == expected_status
+
+
+def test_manager_learns_nothing_of_a_report_of_their_own_post(owner, manager):
+    report_id = create_report(owner, PostFactory(author=manager.user).id).json["id"]
+
+    assert manager.list_items("/reports") == manager.list_items("/notifications") == []
+    assert manager.get(f"/reports/{report_id}").status_code == 404
+    assert fetch_summary(manager, select_open_report_count) == 0
+
+
+def test_only_another_manager_can_dismiss_a_report_of_a_managers_comment(
+    post, owner, manager, town
+):
+    other_manager = sign_in(UserFactory(town=town, role=Role.MANAGER))
+    comment = CommentFactory(post=post, author=manager.user)
+    report_id = create_report(owner, post.id, comment.id).json["id"]
+
+    assert resolve_report(manager, report_id, "dismissed").status_code == 404
+    assert resolve_report(other_manager, report_id, "dismissed").status_code == 200
+
+
+def test_manager_cannot_see_a_report_of_what_they_wrote_as_a_resident(owner, manager, house):
+    author = UserFactory(house=house, account=manager.user.account)
+
+    create_report(owner, PostFactory(author=author).id)
+
+    assert manager.list_items("/reports") == manager.list_items("/notifications") == []
+
+
+def test_report_keeps_what_was_reported(post, owner, neighbour, manager):
+    expected_texts = (post.title, post.body)
+    create_report(owner, post.id)
+
+    neighbour.patch(f"/posts/{post.id}", {"title": "Innocent", "body": "Innocent"})
+
+    [report] = list_open_reports(manager)
+    assert (report["postTitle"], report["text"]) == expected_texts
+    assert report["isEdited"]
+
+
+def test_report_of_an_edited_post_is_a_new_report(post, owner, neighbour, manager):
+    create_report(owner, post.id)
+    neighbour.patch(f"/posts/{post.id}", {"body": "Worse"})
+
+    create_report(owner, post.id)
+
+    assert [report["text"] for report in list_open_reports(manager)] == ["Body", "Worse"]
+
+
+def test_hiding_the_post_clears_the_managers_inbox(post, owner, manager):
+    create_report(owner, post.id)
+
+    manager.patch(f"/posts/{post.id}", {"hidden": True})
+
+    assert manager.list_items("/notifications") == []
+
+
+def test_deleting_the_post_clears_the_managers_inbox(post, comment, owner, neighbour, manager):
+    create_report(owner, post.id)
+    create_report(owner, post.id, comment.id)
+
+    neighbour.delete(f"/posts/{post.id}")
+
+    assert manager.list_items("/notifications") == []
+
+
+def test_report_of_a_hidden_post_can_be_dismissed(post, comment, neighbour, manager):
+    manager.patch(f"/posts/{post.id}", {"hidden": True})
+    report_id = create_report(neighbour, post.id, comment.id).json["id"]
+
+    assert resolve_report(manager, report_id, "dismissed").json["status"] == "dismissed"

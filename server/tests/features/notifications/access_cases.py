@@ -19,6 +19,10 @@ CASES = [
     AccessCase("listNotifications", ("owner",), notify_owner),
     AccessCase("markNotificationRead", ("owner",), notify_owner),
     AccessCase("markAllNotificationsRead", EVERYONE),
+    AccessCase("listUnreadPaths", EVERYONE),
+    AccessCase(
+        "markPathRead", EVERYONE, build_request=lambda _record: {"json": {"path": "/bills"}}
+    ),
     AccessCase("getNotificationSettings", EVERYONE),
     AccessCase(
         "updateNotificationSettings",

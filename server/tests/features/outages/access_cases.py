@@ -11,6 +11,7 @@ def build_outage_request(_outage):
 
 
 CASES = [
+    AccessCase("listOutageStreets", ("manager",)),
     AccessCase("listOutages", MEMBERS_AND_GUARD, create_outage),
     AccessCase("getOutage", MEMBERS_AND_GUARD, create_outage),
     AccessCase("createOutage", ("manager",), build_request=build_outage_request),

@@ -1,6 +1,6 @@
 from types import SimpleNamespace
 
-from tests.features.polls.factories import build_poll_fields, create_poll
+from tests.features.polls.factories import build_poll_fields, create_poll, update_status
 from tests.support.access import MEMBERS, RESIDENTS, AccessCase
 
 
@@ -12,7 +12,14 @@ def create_draft(community):
     return SimpleNamespace(**create_poll(community.manager, status="draft"))
 
 
+def create_closed_poll(community):
+    poll = create_poll(community.manager)
+    update_status(community.manager, poll, "closed")
+    return SimpleNamespace(**poll)
+
+
 CASES = [
+    AccessCase("exportPollResult", MEMBERS, create_closed_poll),
     AccessCase("listPolls", MEMBERS, create_open_poll),
     AccessCase("listPolls", ("manager",), create_draft),
     AccessCase("getPoll", MEMBERS, create_open_poll),

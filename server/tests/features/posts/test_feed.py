@@ -100,3 +100,27 @@ def test_marking_all_read_skips_a_post_that_is_being_deleted(owner, neighbour):
     response = commit_once_blocked(lambda: owner.post("/posts/read"))
 
     assert response.status_code == 204
+
+
+def test_management_post_sorts_by_date_after_30_days(owner, manager):
+    for title, day_count in [("recent", 29), ("old", 31)]:
+        PostFactory(author=manager.user, title=title, created_at=get_now() - timedelta(day_count))
+    PostFactory(author=owner.user, title="older", created_at=get_now() - timedelta(days=40))
+    PostFactory(author=owner.user, title="dog loose")
+
+    assert list_titles(owner) == ["recent", "dog loose", "old", "older"]
+
+
+def test_pages_list_every_post_once_across_the_ranks(owner, manager):
+    for day_count in (1, 2, 50, 60):
+        created_at = get_now() - timedelta(day_count)
+        PostFactory(author=manager.user, created_at=created_at)
+        PostFactory(author=owner.user, created_at=created_at)
+        PostFactory(author=owner.user, created_at=created_at, pinned=True)
+
+    pages = [owner.get("/posts?limit=1").json]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(owner.get("/posts", query_string={"limit": 1, "cursor": cursor}).json)
+
+    assert [page["items"][0]["title"] for page in pages] == list_titles(owner)
+    assert len(pages) == 12

@@ -8,15 +8,16 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   isSelected: boolean;
+  role?: 'radio' | 'checkbox';
   /** Truncates a long label, for a scrolling row that gives it no width to wrap in. */
   isSingleLine?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, isSingleLine, onPress }: ChipProps) {
+export function Chip({ label, role = 'radio', isSelected, isSingleLine, onPress }: ChipProps) {
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       onPress={onPress}
       className={mergeClasses(

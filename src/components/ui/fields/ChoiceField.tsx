@@ -7,7 +7,7 @@ import type { FormFieldProps, Option } from '@/components/ui/types';
 import { Field } from './Field';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
-  options: Option<string | number>[];
+  options: Option<string | number | null>[];
 }
 
 /** A single-select field that renders every option as a chip. */
@@ -27,7 +27,7 @@ export function ChoiceField<Values extends FieldValues>({
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
         {options.map((option) => (
           <Chip
-            key={option.value}
+            key={String(option.value)}
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}

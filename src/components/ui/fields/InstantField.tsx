@@ -13,20 +13,27 @@ import { NativePicker } from './NativePicker';
 
 const TIMES = listTimes(15);
 
+interface InstantFieldProps<Values extends FieldValues> extends FormFieldProps<Values>, DayRange {
+  /** Replaces the storing of the chosen instant in the form. */
+  onChange?: (instant: string) => void;
+}
+
 /** Holds an ISO instant, chosen as a day and a time in the town's timezone. Give it a default. */
 export function InstantField<Values extends FieldValues>({
   control,
   name,
   label,
   hint,
+  onChange: handleChange,
   ...range
-}: FormFieldProps<Values> & DayRange) {
+}: InstantFieldProps<Values>) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const {
-    field: { value, onChange },
+    field: { value, onChange: setValue },
     fieldState: { error },
   } = useController({ control, name });
+  const onChange = handleChange ?? setValue;
   const day = calendar.getDay(value);
   const time = calendar.formatTime(value);
   const options = [...new Set([...TIMES, time])]

@@ -1,11 +1,8 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import {
-  type Control,
-  type FieldValues,
-  type Path,
-  useController,
-  useWatch,
-} from 'react-hook-form';
+import { useState } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+
+import { useCalendar } from '@/hooks/useCalendar';
+import { getEndAfterStartChange, resolveEndChange } from '@/utils/intervalEditing';
 
 import type { DayRange } from './DayGrid';
 import { InstantField } from './InstantField';
@@ -16,31 +13,36 @@ interface IntervalFieldsProps<Values extends FieldValues> extends DayRange {
   end: { name: Path<Values>; label: string };
 }
 
-/** Two InstantFields. A change of `start` shifts `end` by the same amount. */
+/** Two InstantFields. `utils/intervalEditing.ts` decides when the end follows the start. */
 export function IntervalFields<Values extends FieldValues>({
   control,
   start,
   end,
   ...range
 }: IntervalFieldsProps<Values>) {
-  const startTime = Date.parse(useWatch({ control, name: start.name }));
-  const previousStartTimeRef = useRef(startTime);
+  const calendar = useCalendar();
+  const { field: startField } = useController({ control, name: start.name });
   const { field: endField } = useController({ control, name: end.name });
+  const [derivedEnd, setDerivedEnd] = useState<string>();
+  const interval = { start: startField.value, end: endField.value };
 
-  const shiftEnd = useEffectEvent((offsetMs: number) =>
-    endField.onChange(new Date(Date.parse(endField.value) + offsetMs).toISOString()),
-  );
-  useEffect(() => {
-    if (startTime !== previousStartTimeRef.current) {
-      shiftEnd(startTime - previousStartTimeRef.current);
-      previousStartTimeRef.current = startTime;
+  function changeStart(newStart: string): void {
+    const newEnd = getEndAfterStartChange(calendar, interval, newStart);
+    startField.onChange(newStart);
+    if (newEnd !== interval.end) {
+      endField.onChange(newEnd);
+      setDerivedEnd(newEnd);
     }
-  }, [startTime]);
+  }
+
+  function changeEnd(newEnd: string): void {
+    endField.onChange(resolveEndChange(calendar, interval, newEnd, interval.end === derivedEnd));
+  }
 
   return (
     <>
-      <InstantField control={control} {...start} {...range} />
-      <InstantField control={control} {...end} {...range} />
+      <InstantField control={control} {...start} {...range} onChange={changeStart} />
+      <InstantField control={control} {...end} {...range} onChange={changeEnd} />
     </>
   );
 }

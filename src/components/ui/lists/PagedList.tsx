@@ -15,6 +15,9 @@ import { isAccessError } from '@/http/errors';
 
 import { GroupedItem } from './GroupedItem';
 
+// Keeps a section label in view above the first item.
+const VISIBLE_HEADER_HEIGHT = 48;
+
 interface PagedListProps<Item> {
   /** From usePagedQuery, or any query whose data is an array. */
   query: PagedQuery<Item>;
@@ -35,6 +38,8 @@ interface PagedListProps<Item> {
   onRefresh?: () => Promise<unknown>;
   /** Scrolls to the top whenever it takes a new value, to show an addition to the header. */
   scrollToTopKey?: string;
+  /** Scrolls to the end of the header whenever it takes a new value, to show a new first item. */
+  scrollToFirstItemKey?: string;
 }
 
 /** A virtualized list with paging, pull to refresh, and every loading state. */
@@ -50,12 +55,14 @@ export function PagedList<Item extends { id: string }>({
   skeleton = <RowsSkeleton />,
   onRefresh = query.refetch,
   scrollToTopKey,
+  scrollToFirstItemKey,
 }: PagedListProps<Item>) {
   const refreshProps = useRefresh(onRefresh);
   const bottomInset = useBottomInset();
   const palette = usePalette();
   const handleViewableItemsChanged = useViewability(query.setVisibleIds);
   const listRef = useRef<FlatList<Item>>(null);
+  const headerHeightRef = useRef(0);
   const items = isAccessError(query.error) ? [] : (query.data ?? []);
 
   useEffect(() => {
@@ -63,6 +70,13 @@ export function PagedList<Item extends { id: string }>({
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [scrollToTopKey]);
+
+  useEffect(() => {
+    if (scrollToFirstItemKey) {
+      const offset = Math.max(headerHeightRef.current - VISIBLE_HEADER_HEIGHT, 0);
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    }
+  }, [scrollToFirstItemKey]);
 
   function isSameSection(item: Item, otherItem: Item | undefined): boolean {
     return !!otherItem && getSectionLabel?.(item) === getSectionLabel?.(otherItem);
@@ -106,7 +120,16 @@ export function PagedList<Item extends { id: string }>({
         paddingHorizontal: GUTTER,
         paddingBottom: bottomInset + GUTTER,
       }}
-      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+      ListHeaderComponent={
+        header ? (
+          <View
+            className="gap-3 pb-3"
+            onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}
+          >
+            {header}
+          </View>
+        ) : null
+      }
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>
           {() => empty}

@@ -1,3 +1,4 @@
+import { useToastClearance } from '@/hooks/useToastClearance';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function SheetPanel({ title, requiresNetwork, onClose, children }: SheetP
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const drag = useSheetDrag(onClose);
+  const handleLayout = useToastClearance(true);
   useBackHandler(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -55,7 +57,10 @@ export function SheetPanel({ title, requiresNetwork, onClose, children }: SheetP
           style={{ minHeight: insets.top + 44 }}
         />
         <Animated.View style={[{ flexShrink: 1 }, drag.style]}>
-          <View className="shrink rounded-t-3xl border-x border-t border-border bg-background">
+          <View
+            onLayout={handleLayout}
+            className="shrink rounded-t-3xl border-x border-t border-border bg-background"
+          >
             <GestureDetector gesture={drag.gesture}>
               <View collapsable={false} className="gap-4 px-4 pb-3 pt-2.5">
                 <View className="h-1 w-10 self-center rounded-full bg-border" />

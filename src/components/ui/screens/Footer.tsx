@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** The bar at the bottom of a screen that holds its main action. */
 export function Footer({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastClearance(useIsFocused());
   return (
     <View
+      onLayout={handleLayout}
       className="gap-2 border-t border-border bg-background px-4 pt-3"
       style={{ paddingBottom: insets.bottom + 12 }}
     >

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
@@ -18,11 +20,14 @@ export function getTabBarOffset(bottomInset: number): number {
 }
 
 export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  const bottom = getTabBarOffset(insets.bottom);
+  const handleLayout = useToastClearance(useIsFocused(), bottom);
   return (
     <View
       role="tablist"
+      onLayout={handleLayout}
       className="absolute inset-x-4 flex-row rounded-full border border-border bg-surface px-2"
-      style={[FLOATING_SHADOW, { height: TAB_BAR_HEIGHT, bottom: getTabBarOffset(insets.bottom) }]}
+      style={[FLOATING_SHADOW, { height: TAB_BAR_HEIGHT, bottom }]}
     >
       {tabs.map(({ name, label, icon }) => {
         const isActive = state.routes[state.index]?.name === name;

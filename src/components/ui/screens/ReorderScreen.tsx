@@ -7,33 +7,50 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/actions/IconButton';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
-import { FormScreen } from '@/components/ui/screens/FormScreen';
-import type { FaqEntry } from '@/domain/faq/faqEntries';
-import { useFaqOrderForm } from '@/hooks/faq/useFaq';
+import { FormScreen } from './FormScreen';
+import { z } from 'zod';
+import type { Resource } from '@/constants/resources';
+import { useApiForm } from '@/hooks/useApiForm';
+import { goBack } from '@/services/navigation';
 
-export function FaqOrderForm({ entries }: { entries: FaqEntry[] }) {
+interface ReorderScreenProps {
+  title: string;
+  entries: { id: string; label: string }[];
+  resource: Resource;
+  saveOrder: (body: { ids: string[] }) => Promise<unknown>;
+}
+
+/** A form that moves `entries` up and down, and saves their ids in the new order. */
+export function ReorderScreen({ title, entries, resource, saveOrder }: ReorderScreenProps) {
   const { t } = useTranslation();
-  const form = useFaqOrderForm(entries);
+  const form = useApiForm({
+    schema: z.object({}),
+    defaultValues: { entries },
+    submit: (values) => saveOrder({ ids: values.entries.map((entry) => entry.id) }),
+    invalidates: [resource],
+    successMessage: t('common.saved'),
+    onSuccess: goBack,
+  });
   const { fields, move } = useFieldArray({ control: form.control, name: 'entries' });
   return (
-    <FormScreen form={form} title={t('faq.order.title')} submitLabel={t('common.save')}>
+    <FormScreen form={form} title={title} submitLabel={t('common.save')}>
       <RowGroup>
-        {fields.map(({ id, question }, index) => (
+        {fields.map(({ id, label }, index) => (
           <Row
             key={id}
-            title={question}
+            title={label}
             titleLines={3}
             trailing={
               <View className="flex-row gap-2">
                 <IconButton
                   icon={ArrowUp}
-                  label={t('faq.order.moveUp', { question })}
+                  label={t('common.moveUp', { label })}
                   isDisabled={index === 0}
                   onPress={() => move(index, index - 1)}
                 />
                 <IconButton
                   icon={ArrowDown}
-                  label={t('faq.order.moveDown', { question })}
+                  label={t('common.moveDown', { label })}
                   isDisabled={index === fields.length - 1}
                   onPress={() => move(index, index + 1)}
                 />

@@ -1,0 +1,3 @@
+from sadyba.core.http.router import Router
+
+routes = Router("town_documents")
