@@ -13,7 +13,7 @@ def add_poll(sample: SampleTown, poll: Poll, logins_by_label: dict[str, list[str
             PollOption(poll_id=poll.id, position=position, label=label, vote_count=len(logins))
         )
         for user in (sample.users[login] for login in logins):
-            voter_key = user.house_id if poll.per_house else user.id
+            voter_key = user.house_id if poll.per_house else user.account_id
             db.session.add(
                 Vote(poll_id=poll.id, voter_key=voter_key, user_id=user.id, option_id=option.id)
             )

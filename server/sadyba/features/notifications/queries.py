@@ -69,7 +69,7 @@ def has_push_token(actor: Actor) -> bool:
 
 def list_unreachable_guard_names(actor: Actor) -> list[str]:
     devices = select(UserSession.id).where(
-        UserSession.user_id == User.id, UserSession.push_token.is_not(None)
+        UserSession.account_id == User.account_id, UserSession.push_token.is_not(None)
     )
     statement = (
         select(User.display_name)

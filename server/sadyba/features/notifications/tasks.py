@@ -1,9 +1,9 @@
-from collections.abc import Sequence
 from datetime import datetime, timedelta
-from uuid import NAMESPACE_URL, UUID, uuid5
+from uuid import NAMESPACE_URL, uuid5
 
-from sqlalchemy import Row, delete, select, tuple_, update
-from sqlalchemy.orm import contains_eager
+from flask_babel import force_locale
+from flask_babel import gettext as _
+from sqlalchemy import delete, update
 
 from sadyba.config import get_settings
 from sadyba.core.db.database import db
@@ -19,13 +19,11 @@ from sadyba.core.messaging.jobs import (
 )
 from sadyba.core.text.i18n import Language
 from sadyba.core.time.clock import get_now
-from sadyba.features.accounts.models import Account, User, UserSession
+from sadyba.features.accounts.models import UserSession
+from sadyba.features.notifications.deliveries import Delivery, list_deliveries
 from sadyba.features.notifications.models import (
     URGENT_CATEGORIES,
-    InboxEntry,
-    MutedCategory,
     Notification,
-    SilencedUser,
 )
 from sadyba.features.notifications.pushes import (
     PUSH_LIFETIMES,
@@ -60,55 +58,35 @@ def get_translation(texts: dict[str, str], language: Language) -> str:
     return next((texts[key] for key in (language, *Language) if key in texts), "")
 
 
-def build_push_message(
-    notification: Notification, user: User, session: UserSession, style: PushStyle, expiry: datetime
-) -> PushMessage:
-    language = db.session.get_one(Account, user.account_id).language
+def render_body(delivery: Delivery) -> str:
+    """For an account with several memberships, the first line says which one the push is for."""
+    body = get_translation(delivery.notification.body, delivery.language)
+    if not delivery.has_other_memberships:
+        return body
+    if delivery.house_address is None:
+        return f"{delivery.town_name}\n{body}"
+    with force_locale(delivery.language):
+        house_name = _("House %(number)s", number=delivery.house_address)
+    return f"{house_name} · {delivery.town_name}\n{body}"
+
+
+def build_push_message(delivery: Delivery, style: PushStyle, expiry: datetime) -> PushMessage:
+    notification, session = delivery.notification, delivery.session
     return PushMessage(
         id=build_delivery_id(session.id, notification.id),
         token=str(session.push_token),
         platform=PushPlatform(str(session.push_platform)),
-        title=get_translation(notification.title, language),
-        body=get_translation(notification.body, language),
+        title=get_translation(notification.title, delivery.language),
+        body=render_body(delivery),
         data={
             "notificationId": str(notification.id),
-            "userId": str(user.id),
+            "userId": str(delivery.user_id),
             "path": notification.path,
         },
-        style=style,
+        style=PushStyle.SILENT if delivery.is_silenced else style,
         collapse_id=get_collapse_id(notification),
         expires_at=expiry,
     )
-
-
-def list_deliveries(
-    notification_ids: list[str], cursor: list[str] | None, delivery_ids: list[str] | None
-) -> Sequence[Row[Notification, User, UserSession, bool]]:
-    """Return the next batch. The last value of a row tells whether the user is silenced."""
-    is_muted = select(MutedCategory).where(
-        MutedCategory.user_id == User.id, MutedCategory.category == Notification.category
-    )
-    is_silenced = select(SilencedUser).where(
-        SilencedUser.user_id == User.id, SilencedUser.ends_at > Notification.created_at
-    )
-    statement = (
-        select(Notification, User, UserSession, is_silenced.exists())
-        .join_from(Notification, InboxEntry)
-        .join(User, User.id == InboxEntry.user_id)
-        .join(User.account)
-        .options(contains_eager(User.account))
-        .join(UserSession, UserSession.account_id == User.account_id)
-        .where(Notification.id.in_(map(UUID, notification_ids)))
-        .where(UserSession.push_token.is_not(None), ~is_muted.exists())
-        .order_by(UserSession.id, Notification.id)
-        .limit(MAX_MESSAGES_PER_REQUEST)
-    )
-    delivery_key = tuple_(UserSession.id, Notification.id)
-    if cursor:
-        statement = statement.where(delivery_key > tuple(map(UUID, cursor)))
-    if delivery_ids:
-        statement = statement.where(delivery_key.in_(map(parse_delivery_id, delivery_ids)))
-    return db.session.execute(statement).all()
 
 
 def list_failed_messages(failures: list[PushFailure], kind: FailureKind) -> list[PushMessage]:
@@ -139,14 +117,8 @@ def push_notifications(
     """
     style = PushStyle(style)
     expiry = datetime.fromisoformat(expires_at) if expires_at else get_now() + PUSH_LIFETIMES[style]
-    messages = [
-        build_push_message(
-            notification, user, session, PushStyle.SILENT if is_silenced else style, expiry
-        )
-        for notification, user, session, is_silenced in list_deliveries(
-            notification_ids, cursor, delivery_ids
-        )
-    ]
+    deliveries = list_deliveries(notification_ids, cursor, delivery_ids)
+    messages = [build_push_message(delivery, style, expiry) for delivery in deliveries]
     gateway_url = get_settings().push_gateway_url
     if not messages or not gateway_url:
         return

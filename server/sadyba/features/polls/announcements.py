@@ -35,7 +35,7 @@ def notify_opening(poll: Poll) -> None:
 
 
 def notify_pending_voters(poll: Poll, render_title: Callable[[], str]) -> None:
-    roles, voter_key = (OWNERS, User.house_id) if poll.per_house else (HOUSEHOLD, User.id)
+    roles, voter_key = (OWNERS, User.house_id) if poll.per_house else (HOUSEHOLD, User.account_id)
     vote = select(Vote).where(Vote.poll_id == poll.id, Vote.voter_key == voter_key)
     audience = and_(match_roles(roles), ~vote.exists())
     notify_about_poll(poll, audience, render_title)

@@ -80,7 +80,7 @@ class Vote(Base):
     __tablename__ = "votes"
 
     poll_id: Mapped[UUID] = mapped_column(ForeignKey("polls.id"), primary_key=True)
-    # The house's id in a per-house poll, otherwise the user's.
+    # The house's id in a per-house poll, otherwise the account's.
     voter_key: Mapped[UUID] = mapped_column(primary_key=True)
     # Who cast the vote. Only this user is shown `option_id`.
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)

@@ -11,6 +11,8 @@ from sadyba.core.db.queries import load_record
 from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from sadyba.core.time.clock import get_now
+from sadyba.features.accounts.models import User
+from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.polls.announcements import (
     notify_earlier_closing,
     notify_opening,
@@ -179,7 +181,7 @@ def cast_vote(actor: Actor, poll_id: UUID, option_id: UUID) -> None:
     if option_id not in {option.id for option in list_options(poll.id)}:
         raise InvalidFieldError("optionId", _("Choose one of the poll's options."))
 
-    voter_key = actor.house_id if poll.per_house else actor.id
+    voter_key = actor.house_id if poll.per_house else actor.account_id
     vote = db.session.get(Vote, (poll.id, voter_key))
     if vote:
         adjust_vote_counts(poll, vote.option_id, -1)
@@ -191,11 +193,27 @@ def cast_vote(actor: Actor, poll_id: UUID, option_id: UUID) -> None:
     publish_poll_change(poll)
 
 
+def hand_over_votes(poll: Poll, user_ids: list[UUID]) -> None:
+    """Move a vote of `user_ids` to the same account's membership in another house of the town."""
+    successor = select(User.id).where(
+        User.account_id == Vote.voter_key,
+        User.town_id == poll.town_id,
+        User.house_id.is_not(None),
+        User.id.not_in(user_ids),
+        IS_MEMBER,
+    )
+    db.session.execute(
+        update(Vote)
+        .where(Vote.poll_id == poll.id, Vote.user_id.in_(user_ids), successor.exists())
+        .values(user_id=successor.limit(1).scalar_subquery())
+    )
+
+
 def end_member_votes(user_ids: list[UUID]) -> None:
     """Withdraw the users' votes in open per-person polls. A house's vote stands.
 
-    A person who joins again is a new user and would otherwise be counted twice.
-    The caller has locked the users' sessions, so none of them is casting a vote.
+    A person who joins again may have a new account and would otherwise be counted twice.
+    The caller has locked the users' accounts, so none of them is casting a vote.
     """
     is_members_vote = Vote.user_id.in_(user_ids)
     polls = (
@@ -209,6 +227,7 @@ def end_member_votes(user_ids: list[UUID]) -> None:
         .with_for_update(key_share=True, of=Poll)
     )
     for poll in db.session.scalars(polls).all():
+        hand_over_votes(poll, user_ids)
         votes = delete(Vote).where(Vote.poll_id == poll.id, is_members_vote)
         for option_id in db.session.scalars(votes.returning(Vote.option_id)).all():
             adjust_vote_counts(poll, option_id, -1)

@@ -13,7 +13,7 @@ from sadyba.core.db.queries import (
     select_count,
 )
 from sadyba.features.accounts.models import User
-from sadyba.features.accounts.queries import IS_MEMBER
+from sadyba.features.accounts.queries import IS_MEMBER, select_account_user_ids
 from sadyba.features.polls.models import Poll, PollOption, PollStatus, Vote
 from sadyba.features.polls.schemas import PollListQuery, PollResponse
 from sadyba.features.towns.models import House
@@ -36,7 +36,7 @@ def match_votable_polls(actor: Actor) -> ColumnElement[bool]:
 
 def select_vote(actor: Actor) -> AnySelect:
     """Select the option of the vote that counts for `actor`: their own or their house's."""
-    voter_key = case((Poll.per_house, actor.house_id), else_=actor.id)
+    voter_key = case((Poll.per_house, actor.house_id), else_=actor.account_id)
     return select(Vote.option_id).where(Vote.poll_id == Poll.id, Vote.voter_key == voter_key)
 
 
@@ -55,8 +55,10 @@ def select_options() -> ColumnElement[Any]:
 
 def select_eligible_count(town_id: UUID) -> ColumnElement[int]:
     house_count = select_count(House.town_id == town_id, House.archived_at.is_(None))
-    resident_count = select_count(
-        User.town_id == town_id, User.role.in_(sorted(HOUSEHOLD)), IS_MEMBER
+    resident_count = (
+        select(func.count(User.account_id.distinct()))
+        .where(User.town_id == town_id, User.role.in_(sorted(HOUSEHOLD)), IS_MEMBER)
+        .scalar_subquery()
     )
     return case((Poll.per_house, house_count), else_=resident_count)
 
@@ -77,7 +79,9 @@ def select_polls(actor: Actor) -> AnySelect:
         eligible_count.label("eligible_count"),
         match_votable_polls(actor).label("can_vote"),
         vote.exists().label("has_voted"),
-        vote.where(Vote.user_id == actor.id).scalar_subquery().label("my_option_id"),
+        vote.where(Vote.user_id.in_(select_account_user_ids(actor)))
+        .scalar_subquery()
+        .label("my_option_id"),
         Poll.created_at,
     ).where(build_poll_scope(actor))
 
