@@ -2,7 +2,15 @@
 
 import re
 
+from flask_babel import gettext as _
+
+from sadyba.core.text.formatting import format_period
 from sadyba.core.text.normalization import normalize_search_text
+from sadyba.spreadsheets.cells import quote_cell
+from sadyba.spreadsheets.columns import IGNORED
+from sadyba.spreadsheets.headings import ColumnTypeT, normalize_heading
+from sadyba.spreadsheets.problems import ImportProblem, build_notice
+from sadyba.spreadsheets.tables import Table
 
 MONTH_NAMES = [
     r"січ(ень|ня|ні)|январ[ьяе]|january",
@@ -18,6 +26,7 @@ MONTH_NAMES = [
     r"листопад[аі]?|ноябр[ьяе]|november",
     r"груд(ень|ня|ні)|декабр[ьяе]|december",
 ]
+PERIOD_HEADING = re.compile("місяць|месяц|month|період|период|period")
 MONTH_WORD = "|".join(MONTH_NAMES)
 # A month after a day's number is part of a date, such as the day when the report was printed.
 NAMED_MONTHS = [
@@ -42,3 +51,23 @@ def find_months(text: str) -> set[tuple[int, int | None]]:
             (int(item["month"]), int(item["year"])) for item in pattern.finditer(folded_text)
         }
     return months
+
+
+def check_period(table: Table[ColumnTypeT], file_name: str, period: str) -> list[ImportProblem]:
+    """Report a table that names months, none of which is `period`. The first source decides."""
+    year, month = map(int, period.split("-"))
+    period_cells = [
+        column.sample
+        for column in table.columns
+        if PERIOD_HEADING.fullmatch(normalize_heading(column.heading))
+    ]
+    headings = [column.heading for column in table.columns if column.type != IGNORED]
+    for texts in (table.titles, period_cells, headings, [table.sheet_name or ""], [file_name]):
+        months = {text: found for text in texts if (found := find_months(text))}
+        if any(found & {(month, year), (month, None)} for found in months.values()):
+            return []
+        if months:
+            message = _("The file says “%(text)s”", text=quote_cell(next(iter(months))))
+            hint = _("You are importing it for %(month)s", month=format_period(period))
+            return [build_notice(1, "period_mismatch", message, hint)]
+    return []

@@ -23,6 +23,20 @@ ACCOUNT_HEADING = (
     rf"({NUMBER_WORD} )?((особов\w+ |особ |ос )?рах(унок|унку)?|о ?р|(лицев\w+ )?сч[её]та?|л ?с"
     rf"|(personal )?account)( {NUMBER_WORD})?"
 )
+WATER_HEADING = (
+    r"((холодн|гаряч|горяч)\w+ )?(вод[аиуы]|водопостачання|водоснабжение)"
+    r"( (та |і |и )?(водовідведення|водоотведение))?|[хг]в[пс]|water( supply)?"
+)
+POWER_HEADING = (
+    r"[еэ]лектро ?([еэ]нерг[іи][яюїи]|постачання|снабжение)|електрик[аиу]|электричество"
+    r"|[еэ]л ?[еэ]н(ерг[іи]я)?|[еэ] [еэ]|світл[оа]|свет|electricity|power"
+)
+GAS_HEADING = r"(природн\w+ )?газ[уа]?( природн\w+)?|газопостачання|газоснабжение|(natural )?gas"
+UNIT_WORD = r"квт( год| ч)?|kwh|[мm] ?[23]|куб( м)?|кв м|гкал"
+DESCRIPTION_HEADING = (
+    r"п ?і ?б|ф ?и ?о|прізвище|фамилия|власник|владелец|собственник|платник|плательщик|примітк[аи]"
+    r"|примечание|коментар|комментарий|(full )?name|owner|payer|e ?mail|notes?|comment"
+)
 TOTAL_WORD = r"(разом|[ву]сього|підсум(ок|ки)|загалом|итого|всего|(grand |sub)?totals?)\b"
 # Digits in such a column are a label, so their sum means nothing.
 IDENTIFIER_HEADING = re.compile(
@@ -42,6 +56,10 @@ def normalize_heading(heading: str) -> str:
     return " ".join(re.findall(r"[^\W_]+", text.replace("'", "")))
 
 
+def remove_words(pattern: str, heading: str) -> str:
+    return " ".join(re.sub(rf"\b({pattern})\b", "", heading).split())
+
+
 def build_recognizer(
     patterns: Mapping[ColumnTypeT, str], filler: str | None = None
 ) -> Recognizer[ColumnTypeT]:
@@ -52,7 +70,7 @@ def build_recognizer(
     compiled_patterns = {key: re.compile(pattern) for key, pattern in patterns.items()}
 
     def recognize_heading(heading: str) -> ColumnTypeT | None:
-        subject = " ".join(re.sub(rf"\b({filler})\b", "", heading).split()) if filler else heading
+        subject = remove_words(filler, heading) if filler else heading
         for text in (heading, subject):
             for column_type, pattern in compiled_patterns.items():
                 if pattern.fullmatch(text):

@@ -20,6 +20,8 @@ from python_calamine import (
     SheetTypeEnum,
     SheetVisibleEnum,
 )
+from werkzeug.datastructures import FileStorage
+from xlrd import biffh, xldate
 from xlsxwriter.utility import xl_cell_to_rowcol
 
 from sadyba.spreadsheets.cells import (
@@ -29,6 +31,8 @@ from sadyba.spreadsheets.cells import (
     SheetTooLargeError,
     build_rows,
     check_sheet_size,
+    convert_cell,
+    quote_cell,
 )
 from sadyba.spreadsheets.markup import is_ods, read_archive_markup
 
@@ -78,6 +82,10 @@ class UnbalancedQuoteError(Exception):
         self.row_number = row_number
 
 
+def get_file_name(upload: FileStorage) -> str:
+    return quote_cell(convert_cell(upload.filename or ""))
+
+
 def check_archive_size(archive: ZipFile) -> None:
     """Refuse an XLSX file before calamine allocates each sheet's whole bounding rectangle."""
     unpacked_bytes = sum(part.file_size for part in archive.infolist())
@@ -123,20 +131,20 @@ def read_zipped_workbook(content: bytes) -> list[Sheet]:
 
 def convert_xls_cell(cell: xlrd.sheet.Cell, date_mode: int) -> object:
     match cell.ctype:
-        case xlrd.XL_CELL_DATE:
-            moment = xlrd.xldate_as_datetime(cell.value, date_mode)
+        case biffh.XL_CELL_DATE:
+            moment = xldate.xldate_as_datetime(cell.value, date_mode)
             return moment.time() if cell.value < 1 else moment
-        case xlrd.XL_CELL_ERROR:
-            return xlrd.error_text_from_code[cell.value]
-        case xlrd.XL_CELL_BOOLEAN:
+        case biffh.XL_CELL_ERROR:
+            return biffh.error_text_from_code[cell.value]
+        case biffh.XL_CELL_BOOLEAN:
             return bool(cell.value)
         case _:
             return cell.value
 
 
-def convert_xls_sheet(sheet: xlrd.sheet.Sheet) -> Sheet:
+def convert_xls_sheet(sheet: xlrd.sheet.Sheet, date_mode: int) -> Sheet:
     records = (
-        [convert_xls_cell(cell, sheet.book.datemode) for cell in cells]
+        [convert_xls_cell(cell, date_mode) for cell in cells]
         for cells in sheet.get_rows()
     )
     markup = SheetMarkup(
@@ -160,7 +168,7 @@ def read_xls_workbook(content: bytes) -> list[Sheet]:
             ragged_rows=True,
             logfile=StringIO(),
         )
-        return [convert_xls_sheet(sheet) for sheet in workbook.sheets() if not sheet.visibility]
+        return [convert_xls_sheet(sheet, workbook.datemode) for sheet in workbook.sheets() if not sheet.visibility]
     except SheetTooLargeError:
         raise
     # For a damaged file, xlrd raises anything from AssertionError to struct.error.

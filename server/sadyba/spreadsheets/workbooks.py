@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Mapping, Sequence
-from datetime import date, datetime
+from datetime import date, datetime, time
 from decimal import Decimal
 from io import BytesIO
 
@@ -42,7 +42,8 @@ def write_row(
     for column_index, cell in enumerate(cells):
         if isinstance(cell, date):
             date_format = formats["datetime" if isinstance(cell, datetime) else "date"]
-            sheet.write_datetime(row_index, column_index, cell, date_format)
+            moment = cell if isinstance(cell, datetime) else datetime.combine(cell, time())
+            sheet.write_datetime(row_index, column_index, moment, date_format)
         elif isinstance(cell, int | Decimal):
             is_money = isinstance(cell, Decimal) and cell.as_tuple().exponent == -2
             number_format = formats["money"] if is_money else None
