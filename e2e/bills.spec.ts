@@ -111,21 +111,49 @@ test('a manager records a cash payment and undoes it', async ({ openApp, town })
   await expect(manager.getText('Unpaid')).toBeVisible();
 });
 
-test('a manager resolves a payment of the wrong amount', async ({ openApp, town, request }) => {
+test('a manager credits a payment in another currency', async ({ openApp, town, request }) => {
   const bill = await createBill(town);
   const { paymentUrl } = await town.callApi<{ paymentUrl: string }>('owner', 'POST', '/payments', {
     billIds: [bill.id],
   });
-  await request.post(paymentUrl, { data: { outcome: 'wrong_amount' } });
+  await request.post(paymentUrl, { data: { outcome: 'wrong_currency' } });
   const manager = await openApp('manager', '/bills');
 
   await manager.pressButton(/Payments to review/);
-  await manager.pressButton('Mark as resolved');
-  await manager.getInput('Note').fill('Refunded');
-  await manager.pressButton('Done');
-  await manager.selectTab('Resolved');
+  await manager.pressButton('Credit to a house');
+  await manager.getInput('Amount').fill('358,10');
+  await manager.pressDialogButton('Credit');
 
-  await expect(manager.getText('Refunded')).toBeVisible();
+  await expect(manager.getText('Payment recorded')).toBeVisible();
+  expect(await town.callApi('owner', 'GET', `/bills/${bill.id}`)).toMatchObject({ status: 'paid' });
+});
+
+test('a prepayment pays the next bill', async ({ openApp, town }) => {
+  const accountant = await openApp('accountant', `/bills?houseId=${town.houseIds['12']}`);
+  await accountant.pressButton('Record a payment');
+  await accountant.getInput('Amount').fill('6000');
+  await accountant.pressButton(/Record 6\s000,00/);
+  await expect(accountant.getText('Overpayment')).toBeVisible();
+
+  await createBill(town, 'maintenance', 693400);
+
+  const owner = await openApp('owner');
+  await expect(owner.getButton(/To pay.*934,00/)).toBeVisible();
+});
+
+test('a closed payment page leaves the bill owed until the attempt is cancelled', async ({
+  openApp,
+  town,
+}) => {
+  await createBill(town);
+  const phone = await openApp('owner', '/bills');
+  await (await phone.openBrowserPage('Pay 1 bill')).close();
+  await expect(phone.getButton('Pay again')).toBeVisible();
+
+  await phone.pressButton(/358,10.*awaits confirmation/);
+  await phone.pressButton('Cancel the attempt');
+
+  await expect(phone.getButton(/Gas.*Unpaid/)).toBeVisible();
 });
 
 test('a manager imports a spreadsheet with an unrecognized column', async ({ openApp }) => {

@@ -16,6 +16,12 @@ const INVALID_FILE = createCsvFile('Нарахування.csv', [
 ]);
 const CORRUPT_FILE = createCsvFile('Нарахування.csv', []);
 
+const BALANCE_FILE = createCsvFile('Сальдо.csv', [
+  'Будинок;Борг;Переплата',
+  '12;1 250,50;',
+  '14;;6 000,00',
+]);
+
 function openBill(status: string, suffix = '') {
   return openFirstItem('owner', `/bills?status=${status}`, (id) => `/bills/${id}${suffix}`);
 }
@@ -32,6 +38,28 @@ async function recordCashPayment(town: Town): Promise<string> {
     method: 'cash',
   });
   return `/payments/${payment.id}`;
+}
+
+async function prepayHouse(town: Town): Promise<string> {
+  const payment = { houseId: town.houseIds['12'], amount: 600000, method: 'bank' };
+  await town.callApi('manager', 'POST', '/payments/manual', payment);
+  return '/bills';
+}
+
+async function sellHouse(town: Town): Promise<string> {
+  await town.callApi('manager', 'POST', `/houses/${town.houseIds['12']}/transfer`, {
+    balanceHolder: 'seller',
+  });
+  return getHouseBillsPath(town);
+}
+
+async function getInvoicePath(town: Town): Promise<string> {
+  const { items } = await town.callApi<{ items: { period: string }[] }>(
+    'owner',
+    'GET',
+    '/bills?status=overdue',
+  );
+  return `/invoice?period=${items[0]?.period}`;
 }
 
 function pickFile(file: typeof VALID_FILE) {
@@ -60,13 +88,51 @@ defineScreenshots('bills', [
     name: 'pay-again',
     login: 'owner',
     path: openBill('pending'),
-    prepare: ({ phone, texts }) => phone.pressButton(texts.payments.payAgain.action),
+    async prepare({ phone, texts }) {
+      await phone.pressButton(texts.payments.payAgain.action);
+      await phone.getText(texts.payments.payAgain.title).waitFor();
+    },
   },
   {
     name: 'confirmation',
     login: 'owner',
     path: openBill('paid'),
     prepare: ({ phone, texts }) => phone.pressButton(texts.bills.detail.viewConfirmation),
+  },
+  {
+    name: 'cancel-attempt',
+    login: 'owner',
+    path: '/bills',
+    prepare: ({ phone, texts }) => phone.pressButton(new RegExp(texts.payments.pending.warning)),
+  },
+  { name: 'overpaid', login: 'owner', path: prepayHouse },
+  { name: 'invoice', login: 'owner', path: getInvoicePath, states: ['loading'] },
+  { name: 'statement', login: 'owner', path: '/statement', states: ['empty', 'error'] },
+  {
+    name: 'adjustment',
+    login: 'accountant',
+    path: getHouseBillsPath,
+    prepare: ({ phone, texts }) => phone.pressButton(new RegExp(texts.ledger.adjustment.title)),
+  },
+  { name: 'sold-house', login: 'manager', path: sellHouse },
+  { name: 'exports', login: 'accountant', path: '/ledger-exports' },
+  {
+    name: 'opening-balances',
+    login: 'accountant',
+    path: '/opening-balances',
+    prepare: pickFile(BALANCE_FILE),
+  },
+  {
+    name: 'remind',
+    login: 'manager',
+    path: '/bills/debtors',
+    prepare: ({ phone, texts }) => phone.pressButton(texts.debtors.remind.all),
+  },
+  {
+    name: 'credit-review',
+    login: 'manager',
+    path: '/payment-reviews',
+    prepare: ({ phone, texts }) => phone.pressButton(texts.payments.reviews.credit),
   },
   { name: 'town', login: 'manager', path: '/bills', states: ['empty', 'loading'] },
   { name: 'house', login: 'manager', path: getHouseBillsPath },

@@ -1,23 +1,16 @@
-import gzip
-from pathlib import Path
-
-import psycopg
 import pytest
-from sqlalchemy import MetaData, NullPool, create_engine, make_url, select, text
+from sqlalchemy import MetaData, select, text
 from sqlalchemy.orm import Session
 
 from sadyba.core.db.database import Base
 from sadyba.features.accounts.authentication import select_actors
 from sadyba.features.accounts.models import User
 from tests.support.databases import create_temporary_database
-from tests.support.live_server import run_module
-
-DUMP_DIRECTORY = Path(__file__).parent / "dumps"
-
-
-def run_migration_command(settings, *arguments):
-    with run_module(settings, "flask", "db", *arguments) as process:
-        return process.wait()
+from tests.support.migrations import (
+    DUMP_DIRECTORY,
+    restore_released_database,
+    run_migration_command,
+)
 
 
 def test_migrations_from_an_empty_database_match_the_models(settings):
@@ -46,16 +39,8 @@ def load_record_ids(engine):
 @pytest.fixture(params=sorted(DUMP_DIRECTORY.glob("*.sql.gz")), ids=lambda path: path.name)
 def released_database(request, settings):
     """The engine of a database as a released revision stored it. `settings` names that database."""
-    dump_path = request.param
-    revision = dump_path.name.removesuffix(".sql.gz")
-    with create_temporary_database() as database_url:
-        settings.database_url = database_url
-        assert run_migration_command(settings, "upgrade", revision) == 0
-        with psycopg.connect(database_url) as connection:
-            connection.execute(gzip.decompress(dump_path.read_bytes()))
-        yield create_engine(
-            make_url(database_url).set(drivername="postgresql+psycopg"), poolclass=NullPool
-        )
+    with restore_released_database(settings, request.param.name.removesuffix(".sql.gz")) as engine:
+        yield engine
 
 
 def test_data_of_a_released_revision_loads_after_the_upgrade(released_database, settings):

@@ -6,6 +6,8 @@ from sadyba.core.db.database import db
 from sadyba.core.time.months import get_period, shift_period
 from sadyba.features.ledger.allocation import allocate_credit
 from sadyba.features.ledger.models import (
+    Adjustment,
+    AdjustmentReason,
     Bill,
     Payment,
     PaymentItem,
@@ -93,8 +95,11 @@ class BillSeed:
             bill.pending_until = started_at + PENDING_DURATION
         return payment
 
-    def pay_bills(self, login: str, bills: list[Bill]) -> Payment:
-        payment = self.start_payment(login, bills, bills[0].created_at + timedelta(days=2))
+    def pay_bills(
+        self, login: str, bills: list[Bill], started_at: datetime | None = None
+    ) -> Payment:
+        started_at = started_at or bills[0].created_at + timedelta(days=2)
+        payment = self.start_payment(login, bills, started_at)
         payment.status = PaymentStatus.SUCCEEDED
         payment.transaction_id = str(480_215_000 + 137 * len(self.payments))
         payment.paid_at = payment.created_at + timedelta(minutes=2)
@@ -108,6 +113,23 @@ class BillSeed:
         payment.transaction_id = None
         payment.created_by = self.sample.users["manager"].id
         payment.note = self.sample.choose_text("Квитанція № 214", "Receipt no. 214")
+
+    def add_transfer(self, login: str, amount: int) -> None:
+        """Add a bank payment that names no bill, and so goes to the oldest debt."""
+        payment = self.pay_bills(login, [], get_past_instant(hours=50))
+        payment.amount = amount
+        payment.method = PaymentMethod.BANK
+        payment.created_by = self.sample.users["manager"].id
+
+    def add_opening_debt(self, login: str, amount: int) -> None:
+        adjustment = Adjustment(
+            **self.sample.get_household_columns(login),
+            reason=AdjustmentReason.OPENING_BALANCE,
+            amount=amount,
+            effective_on=get_day(-120),
+            created_at=get_noon(get_day(-120)),
+        )
+        db.session.add(adjustment)
 
     def save_records(self) -> None:
         for records in (self.payments, self.bills, self.items):
@@ -148,5 +170,8 @@ def seed_feature(sample: SampleTown) -> None:
             if month_index >= unpaid_month_count:
                 payments[login, month_index] = seed.pay_bills(login, bills)
     seed.convert_to_cash(payments["oksana", 0])
+    seed.add_transfer("owner", 200_00)
+    seed.add_transfer("sofiia", 6000_00)
+    seed.add_opening_debt("viktor", 4250_00)
     seed.save_records()
     add_currency_review(payments["dmytro", 0])

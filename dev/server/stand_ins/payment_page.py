@@ -28,6 +28,7 @@ class Outcome(StrEnum):
     FAIL = "fail"
     REPEAT = "repeat"
     WRONG_AMOUNT = "wrong_amount"
+    WRONG_CURRENCY = "wrong_currency"
     SILENT = "silent"
 
 
@@ -35,7 +36,8 @@ OUTCOME_LABELS = {
     Outcome.SUCCEED: "Pay",
     Outcome.FAIL: "Decline the card",
     Outcome.REPEAT: "Pay and repeat the callback",
-    Outcome.WRONG_AMOUNT: "Pay a wrong amount",
+    Outcome.WRONG_AMOUNT: "Pay another amount",
+    Outcome.WRONG_CURRENCY: "Pay in another currency",
     Outcome.SILENT: "Stay silent",
 }
 OUTCOME_EVENTS = {
@@ -43,6 +45,7 @@ OUTCOME_EVENTS = {
     Outcome.FAIL: [PaymentEventType.FAILED],
     Outcome.REPEAT: [PaymentEventType.SUCCEEDED] * 2 + [PaymentEventType.FAILED],
     Outcome.WRONG_AMOUNT: [PaymentEventType.SUCCEEDED],
+    Outcome.WRONG_CURRENCY: [PaymentEventType.SUCCEEDED],
     Outcome.SILENT: [],
 }
 
@@ -63,7 +66,7 @@ def report_outcome(payment: Payment) -> Outcome:
         "paymentId": str(payment.id),
         "transactionId": uuid4().hex[:12],
         "amount": payment.amount + 100 if outcome is Outcome.WRONG_AMOUNT else payment.amount,
-        "currency": "UAH",
+        "currency": "USD" if outcome is Outcome.WRONG_CURRENCY else "UAH",
     }
     url = f"{get_dev_settings().api_url}/webhooks/payments/{payment.town_id}"
     for event_type in OUTCOME_EVENTS[outcome]:
@@ -93,7 +96,7 @@ def send_callback(town_id: UUID, payment_id: UUID) -> Response:
 
 def render_panel(town: Town) -> str:
     rows = db.session.execute(
-        select(Payment, House.number)
+        select(Payment, House.address)
         .join(House, House.id == Payment.house_id)
         .where(Payment.town_id == town.id, Payment.method == PaymentMethod.ONLINE)
         .order_by(Payment.created_at.desc())
