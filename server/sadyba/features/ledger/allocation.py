@@ -5,59 +5,65 @@ with `release_allocations`. The caller holds `lock_ledger`.
 """
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, case, delete, func, or_, select, update
+from sqlalchemy import (
+    SQLColumnExpression,
+    delete,
+    select,
+)
 
-from sadyba.core.db.bulk import insert_rows, match_ids
+from sadyba.core.db.bulk import insert_rows, match_ids, update_rows
 from sadyba.core.db.database import db
 from sadyba.features.ledger.announcements import publish_bill_change
 from sadyba.features.ledger.balances import OPEN_CREDITS, OPEN_DEBITS
 from sadyba.features.ledger.matching import Credit, Debit, OpenItem, match_account
 from sadyba.features.ledger.models import Adjustment, Allocation, Bill, Payment, PaymentItem
-from sadyba.features.ledger.status import sum_kopecks
 
 
-def select_allocated_amount(condition: ColumnElement[bool]) -> ScalarSelect[int]:
-    return select(sum_kopecks(Allocation.amount)).where(condition).scalar_subquery()
+def list_allocations(column: SQLColumnExpression[UUID], ids: set[UUID]) -> Sequence[Any]:
+    """List the allocations whose `column` is in `ids`, oldest first."""
+    statement = (
+        select(Allocation.__table__, Payment.id.label("payment_id"))
+        .outerjoin(Payment, Payment.id == Allocation.credit_id)
+        .where(match_ids(column, ids))
+        .order_by(Allocation.matched_at, Payment.paid_at, Allocation.credit_id)
+    )
+    return db.session.execute(statement).all()
+
+
+def build_bill_row(bill_id: UUID, amount: int, allocations: list[Any]) -> dict[str, Any]:
+    paid_amount = sum(allocation.amount for allocation in allocations)
+    row = {"id": bill_id, "paid_amount": paid_amount, "paid_at": None, "payment_id": None}
+    if paid_amount == amount:
+        payment_ids = [allocation.payment_id for allocation in allocations if allocation.payment_id]
+        row["paid_at"] = allocations[-1].matched_at
+        row["payment_id"] = payment_ids[-1] if payment_ids else None
+    return row
 
 
 def update_allocated_amounts(credit_ids: set[UUID], debit_ids: set[UUID]) -> None:
-    pays_bill = Allocation.debit_id == Bill.id
-    paid_amount = select_allocated_amount(pays_bill)
-    is_covered = paid_amount == Bill.amount
-    paid_at = select(func.max(Allocation.matched_at)).where(pays_bill).scalar_subquery()
-    last_payment_id = (
-        select(Payment.id)
-        .join(Allocation, Allocation.credit_id == Payment.id)
-        .where(pays_bill)
-        .order_by(Payment.paid_at.desc(), Payment.id)
-        .limit(1)
-        .scalar_subquery()
+    """Sum in Python, since a subquery for each row is planned badly after a large insert."""
+    allocations_by_record: dict[UUID, list[Any]] = {key: [] for key in credit_ids | debit_ids}
+    for allocation in list_allocations(Allocation.credit_id, credit_ids):
+        allocations_by_record[allocation.credit_id].append(allocation)
+    for allocation in list_allocations(Allocation.debit_id, debit_ids):
+        allocations_by_record[allocation.debit_id].append(allocation)
+
+    bills = db.session.execute(select(Bill.id, Bill.amount).where(match_ids(Bill.id, debit_ids)))
+    update_rows(
+        Bill, [build_bill_row(key, amount, allocations_by_record.pop(key)) for key, amount in bills]
     )
-    uses_payment = Allocation.credit_id == Payment.id
-    uses_adjustment = or_(
-        Allocation.credit_id == Adjustment.id, Allocation.debit_id == Adjustment.id
-    )
-    statements = [
-        update(Bill)
-        .where(match_ids(Bill.id, debit_ids))
-        .values(
-            paid_amount=paid_amount,
-            paid_at=case((is_covered, paid_at)),
-            payment_id=case((is_covered, last_payment_id)),
-        ),
-        update(Payment)
-        .where(match_ids(Payment.id, credit_ids))
-        .values(allocated_amount=select_allocated_amount(uses_payment)),
-        update(Adjustment)
-        .where(match_ids(Adjustment.id, credit_ids | debit_ids))
-        .values(allocated_amount=select_allocated_amount(uses_adjustment)),
+    # Each remaining id is in one of these two tables.
+    rows = [
+        {"id": key, "allocated_amount": sum(allocation.amount for allocation in allocations)}
+        for key, allocations in allocations_by_record.items()
     ]
-    for statement in statements:
-        db.session.execute(statement.execution_options(synchronize_session=False))
+    update_rows(Payment, rows)
+    update_rows(Adjustment, rows)
 
 
 def release_allocations(household_ids: Collection[UUID], since: datetime) -> None:
