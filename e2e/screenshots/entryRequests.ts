@@ -12,8 +12,11 @@ defineScreenshots('entryRequests', [
     name: 'unanswered',
     login: 'guard',
     path: createRequestPath,
-    prepare: ({ phone }) => phone.page.clock.setFixedTime(Date.now() + 70_000),
-    states: ['offline', 'loading'],
+    // Offline, the call is offered at once.
+    async prepare({ phone, texts }) {
+      await phone.getButton(texts.entryRequests.cancel.action).waitFor();
+      await phone.setOffline(true);
+    },
   },
   {
     name: 'approved',

@@ -5,6 +5,7 @@ export type Resource =
   | 'bills'
   | 'bookings'
   | 'cameras'
+  | 'cars'
   | 'comments'
   | 'contacts'
   | 'devices'
@@ -13,6 +14,7 @@ export type Resource =
   | 'entryRequests'
   | 'events'
   | 'faq'
+  | 'handoverNotes'
   | 'home'
   | 'houses'
   | 'incidents'
@@ -69,6 +71,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'booking:changed': { priority: 'town', records: ['bookings'] },
   'borrow:changed': { priority: 'town', related: ['sharing', 'home'] },
   'camera:changed': { priority: 'town', records: ['cameras'], related: ['home'] },
+  'car:changed': { priority: 'direct', related: ['cars'] },
   'comment:changed': {
     priority: 'town',
     records: ['comments'],
@@ -84,7 +87,11 @@ export const EVENT_RULES: Record<string, EventRule> = {
   },
   'event:changed': { priority: 'town', records: ['events'], related: ['home'] },
   'faq:changed': { priority: 'town', related: ['faq'] },
-  'house:changed': { priority: 'town', related: ['houses', 'profile', 'passes', 'home', 'audit'] },
+  'handover:changed': { priority: 'direct', related: ['handoverNotes'] },
+  'house:changed': {
+    priority: 'town',
+    related: ['houses', 'cars', 'profile', 'passes', 'home', 'audit'],
+  },
   'incident:changed': { priority: 'immediate', records: ['incidents'], related: ['alarm', 'home'] },
   'member:changed': {
     priority: 'direct',
@@ -96,7 +103,8 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'notification:removed': { priority: 'town', related: ['notifications', 'home'] },
   'order:changed': { priority: 'direct', records: ['orders'], related: ['home'] },
   'outage:changed': { priority: 'town', records: ['outages'], related: ['home'] },
-  'pass:changed': { priority: 'direct', records: ['passes'], related: ['passEntries', 'home'] },
+  'pass-entry:changed': { priority: 'direct', related: ['passEntries', 'home'] },
+  'pass:changed': { priority: 'direct', records: ['passes'], related: ['home'] },
   'poll:changed': { priority: 'town', records: ['polls'] },
   'post:changed': { priority: 'town', records: ['posts'], related: ['moderation', 'home'] },
   'post:new': { priority: 'town', records: ['posts'], related: ['home'] },

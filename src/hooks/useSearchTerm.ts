@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const DEBOUNCE_DELAY_MS = 250;
 
 /** Returns the trimmed `inputText` once typing pauses. Clearing the input takes effect at once. */
-export function useSearchTerm(inputText: string): string {
+export function useSearchTerm(inputText: string, delayMs = DEBOUNCE_DELAY_MS): string {
   const typedTerm = inputText.trim();
   const [appliedTerm, setAppliedTerm] = useState(typedTerm);
   if (appliedTerm && !typedTerm) {
@@ -11,9 +11,9 @@ export function useSearchTerm(inputText: string): string {
   }
 
   useEffect(() => {
-    const debounceTimer = setTimeout(setAppliedTerm, DEBOUNCE_DELAY_MS, typedTerm);
+    const debounceTimer = setTimeout(setAppliedTerm, delayMs, typedTerm);
     return () => clearTimeout(debounceTimer);
-  }, [typedTerm]);
+  }, [typedTerm, delayMs]);
 
   return appliedTerm;
 }

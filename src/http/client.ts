@@ -5,6 +5,7 @@ import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { useAppVersionStore } from '@/stores/useAppVersionStore';
 import { setServerReachable } from '@/stores/useConnectionStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
+import { recordServerTime } from '@/stores/useServerClockStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 
 import { replaceUnknownEnumValues } from './enums';
@@ -125,6 +126,7 @@ export async function sendRequest<Result>(
   }
   setServerReachable(true);
   const { headers } = outcome.value;
+  recordServerTime(headers.date, Date.now() - startedAt);
   useAppVersionStore.setState({ isUpdateRequired: headers['app-update-required'] === 'true' });
   const data = replaceUnknownEnumValues(`${config.method} ${config.url}`, outcome.value.data);
   if (data && headers['idempotent-replayed'] === 'true') {

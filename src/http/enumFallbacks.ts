@@ -19,6 +19,8 @@ export const ENUM_FALLBACKS = {
   BookingStatus: 'booked',
   BorrowStatus: 'requested',
   CameraZone: 'public',
+  CarColumnMeaning: 'ignored',
+  EntryReason: 'other',
   // A guard must not admit anyone on a status that the app cannot read.
   EntryRequestStatus: 'expired',
   EntryType: 'adjustment',
@@ -33,6 +35,7 @@ export const ENUM_FALLBACKS = {
   OutageKind: 'other',
   // getOutageStatus advances it by the outage's times.
   OutageStatus: 'planned',
+  PassKind: 'guest',
   PassRefusalReason: 'revoked',
   PassStatus: 'revoked',
   PassType: 'one_time',

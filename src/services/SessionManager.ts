@@ -12,6 +12,7 @@ import { queryClient } from '@/http/queryClient';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { closeDialog } from '@/stores/useDialogStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
+import { useServerClockStore } from '@/stores/useServerClockStore';
 import { isSelectedMembership, useSessionStore } from '@/stores/useSessionStore';
 import { showToast } from '@/stores/useToastStore';
 import { useUploadStore } from '@/stores/useUploadStore';
@@ -62,6 +63,7 @@ export class SessionManager {
     const [database] = await Promise.all([
       services.openDatabase(),
       usePreferencesStore.persist.rehydrate(),
+      useServerClockStore.persist.rehydrate(),
     ]);
     await migrateDatabase(database);
     if (!usePreferencesStore.getState().hasLaunched) {
@@ -134,6 +136,9 @@ export class SessionManager {
     await this.services.secureStorage
       .setItem(SESSION_STORAGE_KEY, JSON.stringify({ token, user }))
       .catch(reportError);
+    await this.queue?.adoptGateRecords(user);
+    await this.queue?.loadItems();
+    void this.queue?.flushQueue();
     return true;
   }
 
@@ -203,6 +208,7 @@ export class SessionManager {
     queryClient.setQueryData<UserResponse>(PROFILE_QUERY_KEY, user, { updatedAt: 0 });
     await Promise.all([user.id, ACCOUNT_CACHE_ID].map((id) => restoreQueries(this.database, id)));
     const membershipIds = [...new Set([...getCachedMemberships().map(({ id }) => id), user.id])];
+    await queue.adoptGateRecords(user);
     await queue.loadItems(membershipIds);
     this.queue = queue;
     SessionManager.runningManager = this;

@@ -41,6 +41,21 @@ const MIGRATIONS = [
      FROM cached_queries
      WHERE json_valid(data);
    DROP TABLE cached_queries;`,
+  // Converts each queued entry to a gate record, and gives the cached walk-ins their `reason`.
+  `UPDATE queue_items
+     SET kind = 'gateRecord', payload = json_set(
+       json_remove(payload, '$.enteredAt'),
+       '$.type', 'passEntry',
+       '$.recordedAt', json_extract(payload, '$.enteredAt'),
+       '$.guardId', user_id,
+       '$.townId', (
+         SELECT json_extract(value, '$.state.data.townId') FROM cache_entries
+         WHERE cache_entries.user_id = queue_items.user_id AND key = 'tanstack-query-["profile"]'
+       )
+     )
+     WHERE kind = 'passEntry';
+   UPDATE cache_entries
+     SET value = replace(value, '"passType":null', '"passType":null,"reason":"app_approval"');`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

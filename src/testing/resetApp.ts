@@ -6,6 +6,7 @@ import { useAppVersionStore } from '@/stores/useAppVersionStore';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useDialogStore } from '@/stores/useDialogStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
+import { useServerClockStore } from '@/stores/useServerClockStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { useSignInStore } from '@/stores/useSignInStore';
 import { useToastStore } from '@/stores/useToastStore';
@@ -33,6 +34,7 @@ export async function resetApp(): Promise<void> {
   useAppVersionStore.setState({ isUpdateRequired: false });
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useDialogStore.setState({ dialog: null });
+  useServerClockStore.setState({ offsetMs: 0 });
   useSessionStore.setState(useSessionStore.getInitialState());
   useSignInStore.setState(useSignInStore.getInitialState());
   useToastStore.setState({ toast: null });

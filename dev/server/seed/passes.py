@@ -35,6 +35,7 @@ def add_pass(
 def add_entry(sample: SampleTown, guest_pass: Pass, entered_at: datetime) -> PassEntry:
     if guest_pass.type is PassType.ONE_TIME and guest_pass.used_at is None:
         guest_pass.status, guest_pass.used_at = PassStatus.USED, entered_at
+    is_inside = entered_at > get_past_instant(hours=3)
     return add_record(
         PassEntry(
             town_id=guest_pass.town_id,
@@ -46,6 +47,8 @@ def add_entry(sample: SampleTown, guest_pass: Pass, entered_at: datetime) -> Pas
             guest_name=guest_pass.guest_name,
             plate=guest_pass.plate,
             entered_at=entered_at,
+            is_inside=is_inside,
+            exited_at=None if is_inside else entered_at + timedelta(minutes=50),
             created_at=entered_at,
         )
     )
@@ -64,6 +67,7 @@ def seed_owner_passes(sample: SampleTown) -> None:
 
     nanny_name = choose_text("Надія Романюк, няня", "Nadiia Romaniuk, nanny")
     nanny = add_pass(sample, "owner", nanny_name, "730264", 700, pass_type=PassType.PERMANENT)
+    nanny.schedule = {"weekdays": [1, 2, 3, 4, 5], "startTime": "08:00", "endTime": "19:00"}
     for hours_ago in (2, 26, 50):
         add_entry(sample, nanny, get_past_instant(hours=hours_ago))
 
@@ -115,5 +119,12 @@ def seed_neighbour_passes(sample: SampleTown) -> None:
 
 
 def seed_feature(sample: SampleTown) -> None:
+    sample.town.address = sample.choose_text(
+        "Київська обл., с. Лісники, вул. Соснова, 1", "1 Sosnova St, Lisnyky, Kyiv region"
+    )
+    sample.town.directions = sample.choose_text(
+        "З траси поверніть праворуч після заправки. Ворота за 400 м.",
+        "Turn right off the highway after the petrol station. The gate is 400 m on.",
+    )
     seed_owner_passes(sample)
     seed_neighbour_passes(sample)

@@ -5,6 +5,7 @@ from datetime import UTC, date, datetime
 from typing import Annotated, Any
 from uuid import uuid4
 
+from flask_babel import gettext as _
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -88,6 +89,11 @@ Phone = Annotated[str, StringConstraints(strip_whitespace=True, pattern=PHONE_PA
 OptionalPhone = Annotated[Phone | None, BlankAsNone]
 Kopecks = Annotated[int, Field(gt=0, le=MAX_AMOUNT_KOPECKS)]
 Day = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2100, 1, 1))]
+TimeOfDay = Annotated[
+    str,
+    Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$"),
+    explain_pattern(lambda: _("Enter a time, such as 08:30.")),
+]
 Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC)),

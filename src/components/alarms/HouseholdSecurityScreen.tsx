@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { WaitingVisitors } from '@/components/entryRequests/WaitingVisitors';
 import { TabScreen } from '@/components/ui/screens/TabScreen';
 
 import { AlarmCard } from './AlarmCard';
@@ -16,6 +17,7 @@ export function HouseholdSecurityScreen() {
         <PolledIncidentBanner />
         <AlarmCard />
         <PanicButton />
+        <WaitingVisitors />
         <SecurityTiles />
       </SecurityHistory>
     </TabScreen>

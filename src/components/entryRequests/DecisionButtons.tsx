@@ -7,10 +7,10 @@ import { useDecideEntryRequest } from '@/hooks/entryRequests/useEntryRequests';
 
 interface DecisionButtonsProps {
   requestId: string;
-  isApprovalDisabled?: boolean;
+  isDisabled?: boolean;
 }
 
-export function DecisionButtons({ requestId, isApprovalDisabled }: DecisionButtonsProps) {
+export function DecisionButtons({ requestId, isDisabled }: DecisionButtonsProps) {
   const { t } = useTranslation();
   const { mutate, isPending, variables } = useDecideEntryRequest(requestId);
   const pendingDecision = isPending ? variables : undefined;
@@ -20,7 +20,7 @@ export function DecisionButtons({ requestId, isApprovalDisabled }: DecisionButto
         label={t('entryRequests.decline')}
         variant="secondary"
         isLoading={pendingDecision === 'declined'}
-        isDisabled={pendingDecision === 'approved'}
+        isDisabled={isDisabled || pendingDecision === 'approved'}
         requiresNetwork
         onPress={() => mutate('declined')}
         className="grow"
@@ -29,7 +29,7 @@ export function DecisionButtons({ requestId, isApprovalDisabled }: DecisionButto
         label={t('entryRequests.approve')}
         icon={Check}
         isLoading={pendingDecision === 'approved'}
-        isDisabled={isApprovalDisabled || pendingDecision === 'declined'}
+        isDisabled={isDisabled || pendingDecision === 'declined'}
         requiresNetwork
         onPress={() => mutate('approved')}
         className="grow-[2]"

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 
 import { GuestHeading } from '@/components/passes/GuestHeading';
@@ -5,8 +7,13 @@ import { Button } from '@/components/ui/actions/Button';
 import { Card } from '@/components/ui/content/Card';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
-import { useCancelEntryRequest, useWaitingTime } from '@/hooks/entryRequests/useEntryRequests';
+import {
+  expireRequest,
+  useCancelEntryRequest,
+  useWaitingTime,
+} from '@/hooks/entryRequests/useEntryRequests';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useSession';
 import type { EntryRequestResponse } from '@/http/generated/api.schemas';
 import { goBack } from '@/services/navigation';
@@ -22,13 +29,26 @@ interface EntryRequestDetailProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function EntryRequestDetail({ request, onRefresh }: EntryRequestDetailProps) {
+export function EntryRequestDetail({
+  request: fetchedRequest,
+  onRefresh,
+}: EntryRequestDetailProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const isGuard = useUser().role === 'guard';
+  const request = expireRequest(fetchedRequest, useServerNow(1000));
   const cancellation = useCancelEntryRequest(request.id);
   const { elapsedTime, isCallOffered } = useWaitingTime(request);
   const isPending = request.status === 'pending';
+  const isUnanswered = isPending ? isCallOffered : request.status === 'expired' && !request.entryId;
+
+  function openManualEntry(): void {
+    const { id: entryRequestId, houseId, guestName, plate } = request;
+    router.push({
+      pathname: '/pass-entries/new',
+      params: { entryRequestId, houseId, guestName, plate: plate ?? '' },
+    });
+  }
 
   function confirmCancellation(): void {
     showConfirmation({
@@ -57,11 +77,28 @@ export function EntryRequestDetail({ request, onRefresh }: EntryRequestDetailPro
   return (
     <StackScreen
       title={t('entryRequests.title')}
-      footer={isPending ? pendingFooter : <Button label={t('common.done')} onPress={goBack} />}
+      footer={
+        isPending ? (
+          pendingFooter
+        ) : (
+          <Button
+            label={t('common.done')}
+            variant={isGuard && isUnanswered ? 'secondary' : 'primary'}
+            onPress={goBack}
+          />
+        )
+      }
     >
       <ScrollContent onRefresh={onRefresh}>
         <StatusPanel request={request} elapsedTime={elapsedTime} />
-        {isGuard && isPending && isCallOffered && <HouseholdContacts contacts={request.contacts} />}
+        {isGuard && isUnanswered && (
+          <>
+            {(isPending || request.contacts.length > 0) && (
+              <HouseholdContacts contacts={request.contacts} />
+            )}
+            <Button label={t('gate.entry.title')} icon={NotebookPen} onPress={openManualEntry} />
+          </>
+        )}
         <Card>
           <GuestHeading
             guest={request}

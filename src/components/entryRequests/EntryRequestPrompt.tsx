@@ -26,8 +26,8 @@ import { formatMembership } from '@/services/memberships';
 import { DecisionButtons } from './DecisionButtons';
 
 const SCREEN_MARGIN = 8;
-// Approval is enabled after this delay, to ignore a tap aimed at what the card has just covered.
-const APPROVAL_DELAY_MS = 1000;
+// Answers are enabled after this delay, to ignore a tap aimed at the screen or card that was here.
+const ANSWER_DELAY_MS = 1000;
 
 interface EntryRequestPromptProps {
   request: EntryRequestResponse;
@@ -38,8 +38,8 @@ interface EntryRequestPromptProps {
 export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { elapsedTime, hasExpiredOffline } = useWaitingTime(request);
-  const [isApprovalDisabled, setIsApprovalDisabled] = useState(true);
+  const { elapsedTime, hasExpired } = useWaitingTime(request);
+  const [isAnswerDisabled, setIsAnswerDisabled] = useState(true);
   const title = t('entryRequests.prompt');
   const user = useUser();
   const hasSeveralMemberships = useHasSeveralMemberships();
@@ -52,7 +52,7 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
       : { top: insets.top + SCREEN_MARGIN };
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsApprovalDisabled(false), APPROVAL_DELAY_MS);
+    const timer = setTimeout(() => setIsAnswerDisabled(false), ANSWER_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -61,7 +61,7 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
     notificationAsync(NotificationFeedbackType.Warning).catch(() => undefined);
   }, [title, request.guestName]);
 
-  if (hasExpiredOffline) {
+  if (hasExpired) {
     return null;
   }
   return (
@@ -96,7 +96,7 @@ export function EntryRequestPrompt({ request, onDismiss }: EntryRequestPromptPro
           <GuestHeading guest={request} meta={t('entryRequests.waitingFor', { elapsedTime })} />
         </View>
         {hasSeveralMemberships && <Notice icon={House} message={formatMembership(user)} />}
-        <DecisionButtons requestId={request.id} isApprovalDisabled={isApprovalDisabled} />
+        <DecisionButtons requestId={request.id} isDisabled={isAnswerDisabled} />
       </View>
     </Animated.View>
   );

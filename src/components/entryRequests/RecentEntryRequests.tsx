@@ -8,7 +8,7 @@ import { useRecentEntryRequests } from '@/hooks/entryRequests/useEntryRequests';
 import { usePassText } from '@/hooks/passes/usePassText';
 import { joinMeta } from '@/utils/text';
 
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { getOutcome, STATUS_APPEARANCE } from './statusAppearance';
 
 export function RecentEntryRequests() {
   const { t } = useTranslation();
@@ -19,13 +19,13 @@ export function RecentEntryRequests() {
       {requests.map((request) => (
         <Row
           key={request.id}
-          {...STATUS_APPEARANCE[request.status]}
+          {...STATUS_APPEARANCE[getOutcome(request)]}
           title={getGuestName(request)}
           meta={joinMeta(
             t('common.house', { number: request.houseNumber }),
-            t(`entryRequests.statuses.${request.status}`),
+            t(`entryRequests.statuses.${getOutcome(request)}`),
           )}
-          metaColor={TONE_COLORS[STATUS_APPEARANCE[request.status].tone].text}
+          metaColor={TONE_COLORS[STATUS_APPEARANCE[getOutcome(request)].tone].text}
           onPress={() => router.push(`/entry-requests/${request.id}`)}
         />
       ))}

@@ -7,14 +7,15 @@ import { TONE_COLORS } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import type { EntryRequestResponse } from '@/http/generated/api.schemas';
 
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { getOutcome, STATUS_APPEARANCE } from './statusAppearance';
 
 interface StatusPanelProps {
   request: EntryRequestResponse;
   elapsedTime: string;
 }
 
-export function StatusPanel({ request: { status, decidedByName }, elapsedTime }: StatusPanelProps) {
+export function StatusPanel({ request, elapsedTime }: StatusPanelProps) {
+  const status = getOutcome(request);
   const { t } = useTranslation();
   const palette = usePalette();
   const { icon, tone } = STATUS_APPEARANCE[status];
@@ -42,7 +43,7 @@ export function StatusPanel({ request: { status, decidedByName }, elapsedTime }:
       )}
       <Text color={color} className="max-w-full text-center">
         {t(`entryRequests.statusNotes.${status}`, {
-          name: decidedByName || t('common.roles.resident'),
+          name: request.decidedByName || t('common.roles.resident'),
         })}
       </Text>
     </View>

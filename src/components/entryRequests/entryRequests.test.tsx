@@ -3,11 +3,12 @@ import { screen } from '@testing-library/react-native';
 import type { EntryRequestResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
 import { createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
-import { advanceTime, renderScreen } from '@/testing/renderScreen';
+import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 
 import { EntryRequestFormScreen } from './EntryRequestFormScreen';
 import { EntryRequestOverlay } from './EntryRequestOverlay';
 import { EntryRequestScreen } from './EntryRequestScreen';
+import { WaitingVisitors } from './WaitingVisitors';
 
 const REQUEST: EntryRequestResponse = {
   id: 'request-1',
@@ -18,6 +19,7 @@ const REQUEST: EntryRequestResponse = {
   status: 'pending',
   decidedByName: null,
   decidedAt: null,
+  entryId: null,
   contacts: [{ displayName: 'Olena', phone: '+380501112233' }],
   createdAt: '2027-05-10T09:00:00Z',
   callOfferedAt: '2027-05-10T09:01:00Z',
@@ -49,6 +51,16 @@ describe('guard', () => {
     expect(screen.getByText('Call Olena')).toBeVisible();
   });
 
+  test('sees a request expire offline, with its phones and a way to log the entry', async () => {
+    await renderRequest();
+    await setOffline(true);
+    await advanceTime(10 * 60_000);
+
+    expect(screen.getByText('Nobody answered')).toBeVisible();
+    expect(screen.getByText('Call Olena')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Log an entry' })).toBeEnabled();
+  });
+
   test('receives the answer by polling when no socket event arrives', async () => {
     await renderRequest();
     mockApi({ 'GET /entry-requests/request-1': { ...REQUEST, status: 'declined' } });
@@ -70,18 +82,28 @@ describe('household', () => {
       ),
     });
     await renderScreen(EntryRequestOverlay);
+    await screen.findByText('Courier');
+    await advanceTime(1000);
     await pressButton('Decline');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  test('cannot approve until the prompt has been visible for a second', async () => {
+  test.each(['Let in', 'Decline'])('cannot press %s in the first second', async (name) => {
     mockApi({ 'GET /entry-requests': createPage([REQUEST]) });
     await renderScreen(EntryRequestOverlay);
-    expect(await screen.findByRole('button', { name: 'Let in' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
 
     await advanceTime(1000);
-    expect(screen.getByRole('button', { name: 'Let in' })).toBeEnabled();
+    expect(screen.getByRole('button', { name })).toBeEnabled();
+  });
+
+  test('can return to a visitor after Answer later', async () => {
+    mockApi({ 'GET /entry-requests': createPage([REQUEST]) });
+    const { getPathname } = await renderScreen(WaitingVisitors);
+    await pressButton(/A visitor is waiting/);
+
+    expect(getPathname()).toBe('/entry-requests/request-1');
   });
 
   test('sees the next visitor after dismissing the longest-waiting one', async () => {

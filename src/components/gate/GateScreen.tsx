@@ -1,21 +1,25 @@
 import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBadge } from '@/components/alarms/ConnectionBadge';
 import { UrgentIncidentCards } from '@/components/alarms/UrgentIncidentCards';
 import { RecentEntryRequests } from '@/components/entryRequests/RecentEntryRequests';
-import { GateSearch } from '@/components/passes/GateSearch';
-import { QueuedEntries } from '@/components/passes/QueuedEntries';
-import { RecentEntries } from '@/components/passes/RecentEntries';
 import { PushNotice } from '@/components/notifications/PushNotice';
+import { QueuedEntries } from '@/components/passes/QueuedEntries';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useActivePasses } from '@/hooks/passes/usePasses';
 import { invalidateResources } from '@/http/queryClient';
+
+import { GateActions } from './GateActions';
+import { GateSearch } from './GateSearch';
+import { LatestHandoverNote } from './LatestHandoverNote';
+import { RecentEntries } from './RecentEntries';
 
 export function GateScreen() {
   const { t } = useTranslation();
@@ -29,17 +33,33 @@ export function GateScreen() {
       <PushNotice className="px-4 pb-3" />
       <ScrollContent
         onRefresh={() =>
-          invalidateResources(['passes', 'passEntries', 'entryRequests', 'incidents'])
+          invalidateResources([
+            'passes',
+            'passEntries',
+            'entryRequests',
+            'incidents',
+            'cars',
+            'houses',
+            'handoverNotes',
+          ])
         }
       >
         <UrgentIncidentCards />
         <GateSearch />
+        <LatestHandoverNote />
+        <GateActions />
+        <RecentEntryRequests />
+        <QueuedEntries />
         <RowGroup>
           <Row
-            icon={UserPlus}
-            title={t('entryRequests.title')}
-            meta={t('entryRequests.form.submit')}
-            onPress={() => router.push('/entry-requests/new')}
+            icon={ClipboardList}
+            title={t('gate.handover.title')}
+            onPress={() => router.push('/handover')}
+          />
+          <Row
+            icon={Wrench}
+            title={t('gate.reportFault')}
+            onPress={() => router.push('/requests/new')}
           />
           <Row
             icon={QrCode}
@@ -48,8 +68,6 @@ export function GateScreen() {
             onPress={() => router.push('/passes')}
           />
         </RowGroup>
-        <RecentEntryRequests />
-        <QueuedEntries />
         <RecentEntries />
       </ScrollContent>
     </TabScreen>

@@ -3,6 +3,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 
 import { ActiveIncidentBanner } from '@/components/alarms/ActiveIncidentBanner';
+import { WaitingVisitors } from '@/components/entryRequests/WaitingVisitors';
+import { QuickPassButtons } from '@/components/passes/QuickPassButtons';
 import { Feed } from '@/components/posts/Feed';
 import { IconButton } from '@/components/ui/actions/IconButton';
 import { TabScreen } from '@/components/ui/screens/TabScreen';
@@ -43,6 +45,7 @@ export function HomeScreen() {
               incident={home?.alarm.activeIncident}
               isOutdated={isError || !isFetchedAfterMount || undefined}
             />
+            <WaitingVisitors />
             {isManager && shortcuts}
             {home ? (
               <HomeSummary home={home} />
@@ -50,6 +53,7 @@ export function HomeScreen() {
               <HomeSummaryPlaceholder hasFailed={isError} onRetry={refetch} />
             )}
             {!isManager && shortcuts}
+            {!isManager && <QuickPassButtons />}
           </>
         }
       />

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useTownForm } from '@/hooks/households/useTownForm';
 import type { TownResponse } from '@/http/generated/api.schemas';
+import { updateTownBodyDirectionsMaxOne } from '@/http/generated/validation';
 
 export function TownFormScreen({ town }: { town: TownResponse }) {
   const { t } = useTranslation();
@@ -38,6 +39,19 @@ export function TownFormScreen({ town }: { town: TownResponse }) {
         hint={t('households.town.guardPhoneHint')}
         placeholder="+380"
         inputMode="tel"
+      />
+      <TextField
+        control={form.control}
+        name="address"
+        label={t('households.town.address')}
+        hint={t('households.town.addressHint')}
+      />
+      <TextField
+        control={form.control}
+        name="directions"
+        label={t('households.town.directions')}
+        multiline
+        lengthLimit={updateTownBodyDirectionsMaxOne}
       />
       <IntegerField
         control={form.control}

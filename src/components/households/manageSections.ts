@@ -1,7 +1,9 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Car from 'lucide-react-native/icons/car';
 import Cctv from 'lucide-react-native/icons/cctv';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Drill from 'lucide-react-native/icons/drill';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -19,6 +21,7 @@ export const MANAGE_SECTIONS = [
     tone: 'info',
     links: [
       { name: 'houses', path: '/houses', icon: House },
+      { name: 'cars', path: '/cars', icon: Car },
       { name: 'staff', path: '/staff', icon: Users },
       { name: 'town', path: '/town', icon: MapPin },
     ],
@@ -46,6 +49,7 @@ export const MANAGE_SECTIONS = [
     name: 'oversight',
     tone: 'neutral',
     links: [
+      { name: 'entryLog', path: '/pass-entries', icon: DoorOpen },
       { name: 'cameras', path: '/cameras', icon: Cctv },
       { name: 'reports', path: '/reports', icon: Flag },
       { name: 'audit', path: '/audit-log', icon: ScrollText },

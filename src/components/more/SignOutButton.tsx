@@ -7,6 +7,9 @@ import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { useSessionManager } from '@/hooks/useSession';
 import { showConfirmation } from '@/stores/useDialogStore';
 
+// The most serious first.
+const WARNED_KINDS = ['panic', 'falseAlarm', 'gateRecord', 'message'] as const;
+
 export function SignOutButton() {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
@@ -14,10 +17,13 @@ export function SignOutButton() {
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   function confirmSignOut(): void {
-    const hasUnsentItems = queue.store.getState().items.length > 0;
+    const kinds = queue.store.getState().items.map(({ kind }) => kind);
+    const warnings = WARNED_KINDS.filter((kind) => kinds.includes(kind)).map((kind) =>
+      t(`more.signOut.unsent.${kind}`, { number: kinds.filter((other) => other === kind).length }),
+    );
     showConfirmation({
       title: t('more.signOut.title'),
-      message: t(hasUnsentItems ? 'more.signOut.unsent' : 'more.signOut.message'),
+      message: warnings.join('\n\n') || t('more.signOut.message'),
       confirmLabel: t('more.signOut.label'),
       isDestructive: true,
       onConfirm: () => {

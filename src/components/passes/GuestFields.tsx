@@ -2,10 +2,12 @@ import type { Control, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/ui/fields/TextField';
-import { createPassBodyGuestNameMax, createPassBodyPlateMaxOne } from '@/http/generated/validation';
+import { createPassBodyGuestNameMax } from '@/http/generated/validation';
+
+import { PlateField } from './PlateField';
 
 interface GuestValues {
-  guestName: string;
+  guestName: string | null;
   plate: string | null;
 }
 
@@ -22,15 +24,7 @@ export function GuestFields<Values extends GuestValues>({ control }: { control: 
         autoCorrect={false}
         lengthLimit={createPassBodyGuestNameMax}
       />
-      <TextField
-        control={control}
-        name={'plate' as Path<Values>}
-        label={t('passes.form.plate')}
-        placeholder="AA 1234 BB"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        lengthLimit={createPassBodyPlateMaxOne}
-      />
+      <PlateField control={control} name={'plate' as Path<Values>} label={t('passes.form.plate')} />
     </>
   );
 }

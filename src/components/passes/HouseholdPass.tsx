@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
+import Car from 'lucide-react-native/icons/car';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/actions/Button';
+import { IconButton } from '@/components/ui/actions/IconButton';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
-import { getPassState, isUsable } from '@/domain/passes/passValidity';
+import { isUsable } from '@/domain/passes/passValidity';
 import { useRevokePass } from '@/hooks/passes/usePasses';
-import { useNow } from '@/hooks/useNow';
+import { usePassState } from '@/hooks/passes/usePassState';
 import { useServices } from '@/hooks/useServices';
 import type { PassResponse } from '@/http/generated/api.schemas';
 import { showErrorToast } from '@/services/i18n';
@@ -18,6 +20,7 @@ import { showConfirmation } from '@/stores/useDialogStore';
 
 import { PassEntries } from './PassEntries';
 import { PassTicket } from './PassTicket';
+import { PlateSheet } from './PlateSheet';
 
 interface HouseholdPassProps {
   pass: PassResponse;
@@ -29,7 +32,8 @@ export function HouseholdPass({ pass, onRefresh }: HouseholdPassProps) {
   const { sharing } = useServices();
   const ticketRef = useRef<View>(null);
   const revocation = useRevokePass(pass.id);
-  const state = getPassState(pass, useNow(1000));
+  const state = usePassState(pass, 1000);
+  const [isPlateOpen, setIsPlateOpen] = useState(false);
 
   function confirmRevocation(): void {
     showConfirmation({
@@ -43,8 +47,7 @@ export function HouseholdPass({ pass, onRefresh }: HouseholdPassProps) {
   }
 
   function openPrefilledForm(): void {
-    const { guestName, plate, type } = pass;
-    router.push({ pathname: '/passes/new', params: { guestName, plate: plate ?? '', type } });
+    router.push({ pathname: '/passes/new', params: { earlierId: pass.id } });
   }
 
   const footer = isUsable(state) ? (
@@ -77,14 +80,36 @@ export function HouseholdPass({ pass, onRefresh }: HouseholdPassProps) {
     <StackScreen
       title={t('passes.passTitle')}
       offlineMessage={isUsable(state) ? t('passes.offline.pass') : undefined}
+      action={
+        isUsable(state) &&
+        !!pass.plate && (
+          <IconButton
+            icon={Car}
+            label={t('passes.plate.change')}
+            requiresNetwork
+            onPress={() => setIsPlateOpen(true)}
+          />
+        )
+      }
       footer={footer}
     >
       <ScrollContent onRefresh={onRefresh}>
+        {isUsable(state) && !pass.plate && (
+          <Button
+            label={t('passes.plate.add')}
+            icon={Car}
+            variant="outline"
+            isCompact
+            requiresNetwork
+            onPress={() => setIsPlateOpen(true)}
+          />
+        )}
         <View ref={ticketRef} collapsable={false} className="bg-background">
           <PassTicket pass={pass} state={state} />
         </View>
         <PassEntries passId={pass.id} />
       </ScrollContent>
+      {isPlateOpen && <PlateSheet pass={pass} onClose={() => setIsPlateOpen(false)} />}
     </StackScreen>
   );
 }

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/lists/Row';
-import { getPassState } from '@/domain/passes/passValidity';
+import { usePassState } from '@/hooks/passes/usePassState';
 import { usePassText } from '@/hooks/passes/usePassText';
-import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
 import type { PassResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
@@ -15,7 +14,7 @@ export function PassRow({ pass }: { pass: PassResponse }) {
   const { t } = useTranslation();
   const { describeState, getGuestName } = usePassText();
   const isGuard = useUser().role === 'guard';
-  const state = getPassState(pass, useNow());
+  const state = usePassState(pass);
   const summary = joinMeta(
     isGuard && t('common.house', { number: pass.houseNumber }),
     t(`passes.types.${pass.type}`),

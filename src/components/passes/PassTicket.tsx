@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/content/Text';
 import { PALETTES } from '@/constants/theme';
 import { isUsable, type PassState } from '@/domain/passes/passValidity';
 import { formatPassCode, usePassText } from '@/hooks/passes/usePassText';
+import { useTown } from '@/hooks/towns/useTown';
 import { useUser } from '@/hooks/useSession';
 import { usePalette } from '@/hooks/useTheme';
 import type { PassResponse } from '@/http/generated/api.schemas';
@@ -26,8 +27,9 @@ const QR_SIZE = 192;
 export function PassTicket({ pass, state }: { pass: PassResponse; state: PassState }) {
   const { t } = useTranslation();
   const { townName } = useUser();
+  const town = useTown().data;
   const palette = usePalette();
-  const { describeState, formatEnd, formatInstant, getGuestName } = usePassText();
+  const { describeState, formatEnd, formatInstant, formatSchedule, getGuestName } = usePassText();
   const { icon, tone } = STATE_APPEARANCE[state];
 
   return (
@@ -109,6 +111,18 @@ export function PassTicket({ pass, state }: { pass: PassResponse; state: PassSta
         label={t('passes.validTo')}
         value={pass.validTo ? formatEnd(pass.validTo) : t('passes.noEnd')}
       />
+      {!!pass.schedule && (
+        <>
+          <Divider />
+          <DetailRow label={t('passes.schedule.label')} value={formatSchedule(pass.schedule)} />
+        </>
+      )}
+      {isUsable(state) && !!town && !!(town.address ?? town.directions) && (
+        <View className="gap-0.5 bg-inset px-4 py-3.5">
+          {!!town.address && <Text variant="label">{town.address}</Text>}
+          {!!town.directions && <Text variant="meta">{town.directions}</Text>}
+        </View>
+      )}
     </Card>
   );
 }

@@ -6,23 +6,47 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
+import type { GateRecord } from '@/domain/passes/gateRecords';
 import { usePassText } from '@/hooks/passes/usePassText';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
 import { useOfflineQueue, useQueueItems } from '@/hooks/useOfflineQueue';
 import { showErrorToast } from '@/services/i18n';
 import type { QueueItem } from '@/services/queue/types';
+import { useIsOffline } from '@/stores/useConnectionStore';
 import { showConfirmation, showMenu } from '@/stores/useDialogStore';
 import { joinMeta } from '@/utils/text';
 
 import { formatPlate } from './passAppearance';
 
-/** The entries recorded on this phone that the server has not acknowledged, newest first. */
+// Online, a record is usually sent within this time, and would only flash on the screen.
+const SENDING_DELAY_MS = 3000;
+
+/** The records made on this phone that the server has not acknowledged, newest first. */
 export function QueuedEntries() {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { getGuestName } = usePassText();
   const queue = useOfflineQueue();
-  const items = [...useQueueItems('passEntry')].reverse();
+  const isOffline = useIsOffline();
+  const now = useNow(SENDING_DELAY_MS);
+  const items = useQueueItems('gateRecord')
+    .filter(
+      ({ createdAt, failureMessage }) =>
+        isOffline || failureMessage || now - Date.parse(createdAt) > SENDING_DELAY_MS,
+    )
+    .reverse();
+
+  function getTitle(record: GateRecord): string {
+    if (record.type === 'note') {
+      return t('gate.handover.title');
+    }
+    const isExit =
+      record.type === 'exit' ||
+      record.type === 'unmatchedExit' ||
+      (record.type === 'carEntry' && record.isExit);
+    return joinMeta(isExit && t('passes.entries.exit'), getGuestName(record));
+  }
 
   function confirmRemoval(item: QueueItem): void {
     showConfirmation({
@@ -34,8 +58,8 @@ export function QueuedEntries() {
     });
   }
 
-  function showFailureMenu(item: QueueItem<'passEntry'>): void {
-    showMenu(getGuestName(item.payload), [
+  function showFailureMenu(item: QueueItem<'gateRecord'>): void {
+    showMenu(getTitle(item.payload), [
       {
         label: t('common.retry'),
         icon: RefreshCw,
@@ -54,17 +78,17 @@ export function QueuedEntries() {
     <RowGroup label={t('passes.entries.queued')}>
       {items.map((item) => {
         const { payload, failureMessage } = item;
-        const house = t('common.house', { number: payload.houseNumber });
+        const house = payload.houseNumber && t('common.house', { number: payload.houseNumber });
         return (
           <Row
             key={item.clientId}
             icon={failureMessage ? CloudAlert : CloudUpload}
             tone={failureMessage ? 'danger' : 'warning'}
-            title={getGuestName(payload)}
+            title={getTitle(payload)}
             titleLines={2}
             meta={joinMeta(house, formatPlate(payload.plate), failureMessage)}
             metaColor={failureMessage ? 'danger' : 'muted'}
-            value={calendar.formatTime(payload.enteredAt)}
+            value={calendar.formatTime(payload.recordedAt)}
             onPress={failureMessage ? () => showFailureMenu(item) : undefined}
           />
         );

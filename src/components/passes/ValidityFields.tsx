@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { DayField } from '@/components/ui/fields/DayField';
 import { InstantField } from '@/components/ui/fields/InstantField';
-import { MAX_DAYS_AHEAD, type PassFormValues } from '@/hooks/passes/usePassForm';
+import { MAX_DAYS_AHEAD } from '@/domain/passes/passRepetition';
+import type { PassFormValues } from '@/hooks/passes/usePassForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import { PassType } from '@/http/generated/api.schemas';
+
+import { ScheduleFields } from './ScheduleFields';
 
 export function ValidityFields({ control }: { control: Control<PassFormValues> }) {
   const { t } = useTranslation();
@@ -62,6 +65,7 @@ export function ValidityFields({ control }: { control: Control<PassFormValues> }
           <InstantField {...dateProps} name="validTo" label={t('passes.validTo')} />
         </>
       )}
+      {!isOneTime && <ScheduleFields control={control} />}
     </>
   );
 }

@@ -66,6 +66,24 @@ describe('form', () => {
     });
   });
 
+  test('sends the weekdays and hours of a permanent pass', async () => {
+    expect(await submitForm('Permanent', 'On a schedule')).toMatchObject({
+      schedule: { weekdays: [1, 2, 3, 4, 5], startTime: '08:00', endTime: '19:00' },
+    });
+  });
+
+  test('invites a recent guest again in one tap', async () => {
+    const pastPass = buildPass({ status: 'used' });
+    mockApi({
+      'GET /passes': ({ params }) => createPage(params.state === 'past' ? [pastPass] : []),
+      'POST /passes': PASS,
+    });
+    await renderScreen(PassFormScreen);
+    await pressButton(/Taras Melnyk/);
+
+    expect(listCalls('POST /passes')[0]?.body).toMatchObject({ plate: pastPass.plate });
+  });
+
   test('drops the validity of a type that is no longer selected', async () => {
     expect(await submitForm('Exact hours', 'Permanent')).not.toHaveProperty('validTo');
   });
@@ -83,6 +101,14 @@ describe('pass', () => {
     await renderPass(PASS);
 
     expect(screen.getByText('10 May, 23:59')).toBeVisible();
+  });
+
+  test('carries the town’s address and directions', async () => {
+    mockApi({ 'GET /town': { address: '1 Sosnova St', directions: 'Turn right' } });
+    await renderPass(PASS);
+
+    expect(await screen.findByText('1 Sosnova St')).toBeVisible();
+    expect(screen.getByText('Turn right')).toBeVisible();
   });
 
   test('is shared as a picture, also offline', async () => {

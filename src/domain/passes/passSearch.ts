@@ -1,73 +1,75 @@
-import type { PassResponse } from '@/http/generated/api.schemas';
 import { normalizeSearchText } from '@/utils/search';
 
-const CYRILLIC_HOMOGLYPHS = 'АВЕІКМНОРСТХУ';
-const LATIN_HOMOGLYPHS = 'ABEIKMHOPCTXY';
-const HOMOGLYPH_PATTERN = new RegExp(`[${CYRILLIC_HOMOGLYPHS}]`, 'g');
+// The Latin letter O also stands for the digit 0, which a guard cannot tell from it on a plate.
+const HOMOGLYPHS = 'АВЕІКМНОРСТХУO';
+const REPLACEMENTS = 'ABEIKMH0PCTXY0';
+const HOMOGLYPH_PATTERN = new RegExp(`[${HOMOGLYPHS}]`, 'g');
 
-interface SearchRecord {
-  pass: PassResponse;
-  /** The guest's name and the house's address, whose words match in any order. */
-  phrase: string;
+/** A pass, a car, a visitor or a house. */
+export interface Searchable {
+  /** The number, followed by a comma and the street if there is one. */
+  houseNumber: string | null;
+  guestName?: string;
+  plate?: string | null;
+  code?: string;
+}
+
+export type SearchIndex<Item> = {
+  item: Item;
+  /** The guest's name and the house's address. */
+  words: string;
   houseNumber: string;
   plate: string;
-}
-
-export interface PassIndex {
-  records: SearchRecord[];
-  passesByToken: Map<string, PassResponse>;
-}
+}[];
 
 /** Folds letter case, alphabet and separators in a code, plate or house number. Keeps `/`. */
 function normalizeIdentifier(text: string): string {
   return text
     .toUpperCase()
     .replace(/[\s.–—-]/g, '')
-    .replace(HOMOGLYPH_PATTERN, (letter) =>
-      LATIN_HOMOGLYPHS.charAt(CYRILLIC_HOMOGLYPHS.indexOf(letter)),
-    );
+    .replace(HOMOGLYPH_PATTERN, (letter) => REPLACEMENTS.charAt(HOMOGLYPHS.indexOf(letter)));
 }
 
 /** Returns the six digits in `text`, or undefined if it is not a whole pass code. */
 export function parsePassCode(text: string): string | undefined {
-  return /^\d{6}$/.exec(normalizeIdentifier(text))?.[0];
+  return /^\d{6}$/.exec(text.replace(/[\s.–—-]/g, ''))?.[0];
 }
 
-/** Normalizes each pass once, so that a keystroke only compares strings. */
-export function buildPassIndex(passes: PassResponse[]): PassIndex {
-  return {
-    records: passes.map((pass) => ({
-      pass,
-      phrase: normalizeSearchText(`${pass.guestName} ${pass.houseNumber}`),
-      houseNumber: normalizeIdentifier(pass.houseNumber.replace(/, .*/, '')),
-      plate: normalizeIdentifier(pass.plate ?? ''),
-    })),
-    passesByToken: new Map(passes.map((pass) => [pass.token, pass])),
-  };
+/** Normalizes each item once, so that a keystroke only compares strings. */
+export function buildSearchIndex<Item extends Searchable>(items: Item[]): SearchIndex<Item> {
+  return items.map((item) => {
+    const [number = '', street] = (item.houseNumber ?? '').split(', ');
+    return {
+      item,
+      words: normalizeSearchText(`${item.guestName ?? ''} ${street ? item.houseNumber : ''}`),
+      houseNumber: normalizeIdentifier(number),
+      plate: normalizeIdentifier(item.plate ?? ''),
+    };
+  });
 }
 
-/** Returns the passes that match `text`, those with exactly that code or house number first. */
-export function searchPasses(index: PassIndex, text: string): PassResponse[] {
+/** Returns the items that match `text`, those with exactly that code or house number first. */
+export function searchIndex<Item extends Searchable>(
+  index: SearchIndex<Item>,
+  text: string,
+): Item[] {
   const identifier = normalizeIdentifier(text);
   if (!identifier) {
     return [];
   }
-  const words = normalizeSearchText(text)
-    .split(/[ ,]+/)
-    // A number matches only at the start of a word, so that `2` does not find house 12.
-    .map((word) => word.replace(/^(?=\d)/, ' '));
-  const exactMatches: PassResponse[] = [];
-  const partialMatches: PassResponse[] = [];
-  for (const { pass, phrase, houseNumber, plate } of index.records) {
-    if (pass.code === identifier || houseNumber === identifier) {
-      exactMatches.push(pass);
+  const typedWords = normalizeSearchText(text).split(' ');
+  const exactMatches: Item[] = [];
+  const partialMatches: Item[] = [];
+  for (const { item, words, houseNumber, plate } of index) {
+    if (item.code === identifier || houseNumber === identifier) {
+      exactMatches.push(item);
     } else if (
-      pass.code.startsWith(identifier) ||
+      item.code?.startsWith(identifier) ||
       houseNumber.startsWith(identifier) ||
       plate.includes(identifier) ||
-      words.every((word) => phrase.includes(word))
+      typedWords.every((word) => words.includes(word))
     ) {
-      partialMatches.push(pass);
+      partialMatches.push(item);
     }
   }
   return exactMatches.concat(partialMatches);

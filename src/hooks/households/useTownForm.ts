@@ -20,6 +20,8 @@ export function useTownForm(town: TownResponse) {
       name: town.name,
       officePhone: town.officePhone,
       guardPhone: town.guardPhone,
+      address: town.address,
+      directions: town.directions,
       normalRequestHours: town.normalRequestHours,
       urgentRequestHours: town.urgentRequestHours,
     },

@@ -2,17 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPassState } from '@/domain/passes/passValidity';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useNow } from '@/hooks/useNow';
-import { useOfflineQueue } from '@/hooks/useOfflineQueue';
+import { useQueueItems } from '@/hooks/useOfflineQueue';
 import { isTemporaryError } from '@/http/errors';
 import { createPassEntry, getPass } from '@/http/generated/api';
 import type { PassResponse } from '@/http/generated/api.schemas';
+import { storeEndedPass } from '@/services/gateLists';
 import { useIsOffline } from '@/stores/useConnectionStore';
+import { getServerTime } from '@/stores/useServerClockStore';
 import { showToast } from '@/stores/useToastStore';
 
-import { storeEndedPass, useEndedPasses } from './useEndedPasses';
+import { useEndedPasses } from './useEndedPasses';
+import { useGateRecorder } from './useGateRecorder';
+import { usePassState } from './usePassState';
 
 // Shorter than the default timeout, so that a slow request falls back to the offline queue.
 const ENTRY_TIMEOUT_MS = 5000;
@@ -39,23 +41,33 @@ async function sendEntry(passId: string, clientId: string): Promise<boolean> {
   }
 }
 
+/** Returns `pass` as ended if this phone knows that, or holds any guard's unsent entry on it. */
+function useLocalPass(pass: PassResponse): PassResponse {
+  const endedPass = useEndedPasses()?.find(({ id }) => id === pass.id);
+  const queuedEntry = useQueueItems('gateRecord').find(
+    ({ payload }) => payload.type === 'passEntry' && payload.passId === pass.id,
+  );
+  if (!endedPass && queuedEntry && pass.type === 'one_time') {
+    return { ...pass, status: 'used', usedAt: queuedEntry.payload.recordedAt };
+  }
+  return endedPass ?? pass;
+}
+
 /** Checks `listedPass` against the clock and this phone's entries, and records one entry on it. */
 export function useAdmission(listedPass: PassResponse) {
   const { t } = useTranslation();
-  const queue = useOfflineQueue();
+  const storeRecord = useGateRecorder();
   const isOffline = useIsOffline();
   const [clientId] = useState(() => randomUUID());
-  const now = useNow(1000);
-  const pass = useEndedPasses()?.find(({ id }) => id === listedPass.id) ?? listedPass;
+  const pass = useLocalPass(listedPass);
 
   async function recordEntry(): Promise<'sent' | 'queued'> {
     const { id: passId, guestName, houseNumber, plate } = pass;
-    const enteredAt = new Date().toISOString();
+    const enteredAt = new Date(getServerTime()).toISOString();
     const isSent = !isOffline && (await sendEntry(passId, clientId));
     if (!isSent) {
-      const payload = { passId, enteredAt, guestName, houseNumber, plate };
       // The same clientId, because the failed request may have been saved.
-      await queue.enqueueItem('passEntry', payload, clientId);
+      await storeRecord({ type: 'passEntry', passId, guestName, houseNumber, plate }, clientId);
     }
     if (pass.type === 'one_time') {
       storeEndedPass({ ...pass, status: 'used', usedAt: enteredAt });
@@ -68,5 +80,5 @@ export function useAdmission(listedPass: PassResponse) {
     invalidates: ['passes', 'passEntries'],
     onSuccess: (outcome) => showToast(t(`passes.gate.outcomes.${outcome}`)),
   });
-  return { pass, state: getPassState(pass, now), mutation };
+  return { pass, state: usePassState(pass, 1000), mutation };
 }

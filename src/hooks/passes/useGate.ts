@@ -1,12 +1,7 @@
 import { skipToken } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import {
-  buildPassIndex,
-  parsePassCode,
-  type PassIndex,
-  searchPasses,
-} from '@/domain/passes/passSearch';
+import { parsePassCode } from '@/domain/passes/passSearch';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { hasErrorCode } from '@/http/errors';
 import { lookUpPass } from '@/http/generated/api';
@@ -14,6 +9,7 @@ import type { PassLookup, PassResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 import { useEndedPasses } from './useEndedPasses';
+import { useMatches } from './useMatches';
 import { useActivePasses } from './usePasses';
 
 /** The reason that a search or a scan returned no pass. */
@@ -22,14 +18,14 @@ export interface MissingPass {
   retry: () => void;
 }
 
-/** Indexes the cached list, followed by the passes that this phone knows have ended. */
-function usePassIndex(): PassIndex {
+/** The cached list, followed by the passes that this phone knows have ended. */
+function useKnownPasses(): PassResponse[] {
   const activePasses = useActivePasses().data;
   const endedPasses = useEndedPasses();
   return useMemo(() => {
     const endedIds = new Set(endedPasses?.map(({ id }) => id));
     const remainingPasses = activePasses?.filter(({ id }) => !endedIds.has(id)) ?? [];
-    return buildPassIndex(remainingPasses.concat(endedPasses ?? []));
+    return remainingPasses.concat(endedPasses ?? []);
   }, [activePasses, endedPasses]);
 }
 
@@ -59,8 +55,7 @@ function usePassLookup(lookup: PassLookup | undefined) {
 /** Searches the cached list. If a complete code matches no active pass, calls the lookup API. */
 export function usePassSearch(text: string): { passes: PassResponse[]; missingPass: MissingPass } {
   const hasList = !!useActivePasses().data;
-  const index = usePassIndex();
-  const matches = useMemo(() => searchPasses(index, text), [index, text]);
+  const matches = useMatches(useKnownPasses(), text);
   const code = parsePassCode(text);
   const isListed = matches.some((pass) => pass.code === code && pass.status === 'active');
   const { pass, missingPass } = usePassLookup(code && !isListed ? { code } : undefined);
@@ -72,7 +67,7 @@ export function usePassSearch(text: string): { passes: PassResponse[]; missingPa
 }
 
 export function useScannedPass(token: string | undefined) {
-  const listedPass = usePassIndex().passesByToken.get(token ?? '');
+  const listedPass = useKnownPasses().find((pass) => pass.token === token);
   const { pass, missingPass } = usePassLookup(token && !listedPass ? { token } : undefined);
   return { pass: listedPass ?? pass, missingPass };
 }

@@ -1,15 +1,27 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { repeatPeriod } from '@/domain/passes/passRepetition';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import { createPass } from '@/http/generated/api';
-import type { PassCreate, PassType } from '@/http/generated/api.schemas';
+import type {
+  PassCreate,
+  PassResponse,
+  PassSchedule,
+  PassType,
+} from '@/http/generated/api.schemas';
 import { createPassBody } from '@/http/generated/validation';
+import { queryClient } from '@/http/queryClient';
+import { getServerTime } from '@/stores/useServerClockStore';
 import type { TownCalendar } from '@/utils/dates';
 
-import { cacheCreatedPass } from './usePasses';
+import { cachePass } from './usePasses';
 
-export const MAX_DAYS_AHEAD = 365;
+const WORKING_HOURS: PassSchedule = {
+  weekdays: [1, 2, 3, 4, 5],
+  startTime: '08:00',
+  endTime: '19:00',
+};
 
 export interface PassFormValues {
   type: PassType;
@@ -20,6 +32,8 @@ export interface PassFormValues {
   validFrom: string;
   validTo: string;
   validThrough: string;
+  hours: 'always' | 'weekly';
+  schedule: PassSchedule;
 }
 
 /** Returns the request fields of the chosen validity. If there are none, the server applies its default. */
@@ -37,32 +51,51 @@ function buildValidity(values: PassFormValues, calendar: TownCalendar): Partial<
   }
 }
 
-/** "Invite again" prefills the form through the route's `guestName`, `plate` and `type`. */
+function buildDefaultValues(
+  earlier: PassResponse | undefined,
+  calendar: TownCalendar,
+): PassFormValues {
+  const now = getServerTime();
+  const currentHour = calendar.getMoment(now).startOf('hour');
+  const period = earlier ? repeatPeriod(earlier, calendar, now) : {};
+  return {
+    type: earlier?.type ?? 'one_time',
+    guestName: earlier?.guestName ?? '',
+    plate: earlier?.plate ?? '',
+    oneTimeValidity: period.validTo ? 'range' : 'default',
+    permanentValidity: period.validThrough ? 'through' : 'default',
+    validFrom: period.validFrom ?? currentHour.toISOString(),
+    validTo: period.validTo ?? currentHour.clone().add(4, 'hours').toISOString(),
+    validThrough: period.validThrough ?? calendar.addDays(calendar.getDay(now), 1),
+    hours: earlier?.schedule ? 'weekly' : 'always',
+    schedule: earlier?.schedule ?? WORKING_HOURS,
+  };
+}
+
+/** "Invite again" prefills the form from the open pass that the route's `earlierId` names. */
 export function usePassForm() {
   const calendar = useCalendar();
-  const params = useLocalSearchParams<{ guestName?: string; plate?: string; type?: string }>();
-  const currentHour = calendar.getMoment().startOf('hour');
-  const defaultValues: PassFormValues = {
-    type: params.type === 'permanent' ? 'permanent' : 'one_time',
-    guestName: params.guestName ?? '',
-    plate: params.plate ?? '',
-    oneTimeValidity: 'default',
-    permanentValidity: 'default',
-    validFrom: currentHour.toISOString(),
-    validTo: currentHour.clone().add(4, 'hours').toISOString(),
-    validThrough: calendar.addDays(calendar.getDay(), 1),
-  };
-  return useApiForm({
+  const { earlierId } = useLocalSearchParams<{ earlierId?: string }>();
+  const earlierPass = queryClient.getQueryData<PassResponse>(['passes', 'detail', earlierId]);
+  const form = useApiForm({
     schema: createPassBody,
-    defaultValues,
+    defaultValues: buildDefaultValues(earlierPass, calendar),
     submit: (values) => {
-      const { clientId, type, guestName, plate } = values;
-      return createPass({ clientId, type, guestName, plate, ...buildValidity(values, calendar) });
+      const { clientId, type, guestName, plate, hours, schedule } = values;
+      return createPass({
+        clientId,
+        type,
+        guestName,
+        plate,
+        ...buildValidity(values, calendar),
+        ...(type === 'permanent' && hours === 'weekly' && { schedule }),
+      });
     },
     invalidates: ['passes', 'home'],
     onSuccess: (pass) => {
-      cacheCreatedPass(pass);
+      cachePass(pass);
       router.replace(`/passes/${pass.id}`);
     },
   });
+  return { form, isPrefilled: !!earlierId };
 }

@@ -1,29 +1,19 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useIsManager } from '@/hooks/useSession';
-import { getPass, listPasses, revokePass } from '@/http/generated/api';
+import { getPass, listPasses, revokePass, updatePass } from '@/http/generated/api';
 import type { PassResponse } from '@/http/generated/api.schemas';
-import { cacheDetail, getInitialItemOptions, PERSISTED, queryClient } from '@/http/queryClient';
-import { mergePasses, type SyncedPasses, syncPasses } from '@/services/passSync';
+import { updatePassBody } from '@/http/generated/validation';
+import { cacheDetail, getInitialItemOptions } from '@/http/queryClient';
+import { ACTIVE_PASSES } from '@/services/gateLists';
+import { cacheListItem, getSyncedList, getSyncedQueryOptions } from '@/services/listSync';
 
-const ACTIVE_PASSES_KEY = ['passes', 'synced'] as const;
-
-function getSyncedPasses(): SyncedPasses | undefined {
-  return queryClient.getQueryData(ACTIVE_PASSES_KEY);
-}
-
-const ACTIVE_PASSES_QUERY = queryOptions({
-  queryKey: ACTIVE_PASSES_KEY,
-  queryFn: () => syncPasses(getSyncedPasses()),
-  select: ({ items }) => items,
-  // It would compare thousands of passes by position after each insertion.
-  structuralSharing: false,
-  meta: PERSISTED,
-});
+const ACTIVE_PASSES_QUERY = getSyncedQueryOptions(ACTIVE_PASSES);
 
 /** Every active pass of the household, or of the town for a guard. */
 export function useActivePasses() {
@@ -35,11 +25,9 @@ export function useActivePassSync(): void {
   useQuery({ ...ACTIVE_PASSES_QUERY, enabled: !useIsManager(), notifyOnChangeProps: [] });
 }
 
-export function cacheCreatedPass(pass: PassResponse): void {
-  queryClient.setQueryData(
-    ACTIVE_PASSES_QUERY.queryKey,
-    (passes) => passes && { ...passes, items: mergePasses(passes.items, [pass]) },
-  );
+export function cachePass(pass: PassResponse): void {
+  cacheListItem(ACTIVE_PASSES, pass);
+  cacheDetail('passes', pass);
 }
 
 export function usePastPasses() {
@@ -52,7 +40,7 @@ export function usePastPasses() {
 
 export function usePass(passId: string) {
   const findPastPass = getInitialItemOptions<PassResponse>('passes', passId).initialData;
-  const findActivePass = () => getSyncedPasses()?.items.find(({ id }) => id === passId);
+  const findActivePass = () => getSyncedList(ACTIVE_PASSES)?.items.find(({ id }) => id === passId);
   return useScreenQuery({
     queryKey: ['passes', 'detail', passId],
     queryFn: () => getPass(passId),
@@ -70,5 +58,18 @@ export function useRevokePass(passId: string) {
     invalidates: ['passes', 'home'],
     successMessage: t('passes.revoke.done'),
     onSuccess: (pass) => cacheDetail('passes', pass),
+  });
+}
+
+export function usePlateForm(pass: PassResponse, onSaved: () => void) {
+  return useApiForm({
+    schema: updatePassBody,
+    defaultValues: { plate: pass.plate },
+    submit: (_values, changes) => updatePass(pass.id, changes),
+    invalidates: ['passes'],
+    onSuccess: (updatedPass) => {
+      cachePass(updatedPass);
+      onSaved();
+    },
   });
 }

@@ -4,12 +4,14 @@ import audit from './audit.json';
 import bills from './bills.json';
 import bookings from './bookings.json';
 import cameras from './cameras.json';
+import cars from './cars.json';
 import common from './common.json';
 import debtors from './debtors.json';
 import entryRequests from './entryRequests.json';
 import events from './events.json';
 import faq from './faq.json';
 import files from './files.json';
+import gate from './gate.json';
 import home from './home.json';
 import households from './households.json';
 import invoices from './invoices.json';
@@ -38,12 +40,14 @@ export const en = {
   bills,
   bookings,
   cameras,
+  cars,
   common,
   debtors,
   entryRequests,
   events,
   faq,
   files,
+  gate,
   home,
   households,
   invoices,

@@ -126,6 +126,7 @@ test('a pass entry stored by version 1 is sent after an update', async () => {
   expect(listCalls('POST /passes/p1/entries')[0]?.body).toEqual({
     clientId: 'c1',
     enteredAt: '2027-01-10T09:00:00Z',
+    guardId: 'owner',
     isOffline: true,
   });
 });

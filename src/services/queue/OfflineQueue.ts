@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import { ApiError, isTemporaryError } from '@/http/errors';
+import type { UserResponse } from '@/http/generated/api.schemas';
 
 import { reportError } from '../crashReports';
 import { getErrorMessage } from '../i18n';
@@ -63,6 +64,21 @@ export class OfflineQueue {
     });
   }
 
+  /**
+   * Hands the unsent records of a town's gate to the guard `user`, whoever made them. Each is tried
+   * again, because it may have been refused only to its previous sender. Call `loadItems` next.
+   */
+  async adoptGateRecords({ id, role, townId }: UserResponse): Promise<void> {
+    if (role === 'guard') {
+      await this.database.runAsync(
+        `UPDATE queue_items SET user_id = ?, failure_message = NULL
+         WHERE kind = 'gateRecord' AND user_id != ?
+           AND coalesce(json_extract(payload, '$.townId'), ?) = ?`,
+        [id, id, townId, townId],
+      );
+    }
+  }
+
   /** Resolves once the item is stored. Pass `clientId` if a direct attempt already used one. */
   async enqueueItem<Kind extends QueueKind>(
     kind: Kind,
@@ -109,8 +125,11 @@ export class OfflineQueue {
     await getHandler(item).releaseItem?.(item, this.services);
   }
 
+  /** Gate records stay, for the town's next guard. */
   async removeMembershipItems(membershipId: string): Promise<void> {
-    const items = this.store.getState().items.filter((item) => item.membershipId === membershipId);
+    const items = this.store
+      .getState()
+      .items.filter((item) => item.membershipId === membershipId && item.kind !== 'gateRecord');
     await Promise.all(items.map((item) => this.removeItem(item)));
   }
 

@@ -1,12 +1,12 @@
 import { falseAlarmHandler } from './falseAlarmHandler';
+import { gateRecordHandler } from './gateRecordHandler';
 import { messageHandler } from './messageHandler';
 import { panicHandler } from './panicHandler';
-import { passEntryHandler } from './passEntryHandler';
 import type { QueueHandler, QueueKind } from './types';
 
 export const QUEUE_HANDLERS: { [Kind in QueueKind]: QueueHandler<Kind> } = {
   message: messageHandler,
   panic: panicHandler,
   falseAlarm: falseAlarmHandler,
-  passEntry: passEntryHandler,
+  gateRecord: gateRecordHandler,
 };

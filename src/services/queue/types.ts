@@ -1,3 +1,4 @@
+import type { GateRecord } from '@/domain/passes/gateRecords';
 import type { RequestStatus } from '@/http/generated/api.schemas';
 
 import type { LocalAttachment } from '../attachments';
@@ -14,20 +15,14 @@ export interface QueuePayloads {
   };
   panic: { pressedAt: string };
   falseAlarm: { panicClientId: string; panic: QueuePayloads['panic'] };
-  passEntry: {
-    passId: string;
-    enteredAt: string;
-    guestName: string;
-    houseNumber: string;
-    plate: string | null;
-  };
+  gateRecord: GateRecord;
 }
 
 export type QueueKind = keyof QueuePayloads;
 
 export interface QueueItem<Kind extends QueueKind = QueueKind> {
   clientId: string;
-  /** The membership that the item was made in, and is sent as. */
+  /** The membership that the item is sent as: its maker, or the guard who adopted it. */
   membershipId: string;
   kind: Kind;
   channel: string;

@@ -19,7 +19,7 @@ from sadyba.core.text.i18n import render_in_all_languages
 # Stands for the name of the entry's member in a sentence, and is replaced on each read.
 MEMBER_PLACEHOLDER = "\N{OBJECT REPLACEMENT CHARACTER}"
 # Fields of `before` and `after` that an account deletion erases.
-PERSONAL_FIELDS = frozenset({"contactName", "contactPhone", "payerName"})
+PERSONAL_FIELDS = frozenset({"contactName", "contactPhone", "payerName", "search"})
 
 
 class AuditEntry(TownRecord):

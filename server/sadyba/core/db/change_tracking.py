@@ -4,19 +4,27 @@ A timestamp or a sequence would miss a transaction that started before that read
 after it. The sync token is the oldest transaction still running at the read, so it cannot.
 """
 
-from typing import NamedTuple
+from typing import Annotated, NamedTuple
 
 from sqlalchemy import (
+    BigInteger,
     ColumnElement,
     SQLColumnExpression,
     and_,
     text,
 )
+from sqlalchemy.orm import mapped_column
 
 from sadyba.core.db.database import db
 
-# The default and the `onupdate` value of a column that tracks changes.
 CURRENT_TRANSACTION_ID = text("pg_current_xact_id()::text::bigint")
+# The last transaction that changed the row.
+TransactionId = Annotated[
+    int,
+    mapped_column(
+        BigInteger, server_default=CURRENT_TRANSACTION_ID, onupdate=CURRENT_TRANSACTION_ID
+    ),
+]
 
 
 class Snapshot(NamedTuple):

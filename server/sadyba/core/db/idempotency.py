@@ -22,13 +22,16 @@ def add_replay_header(response: Response) -> Response:
     return response
 
 
-def claim_record_id(model: type[Record], actor: Actor, client_id: str) -> RecordClaim:
+def claim_record_id(
+    model: type[Record], actor: Actor, client_id: str, *, creator_id: UUID | None = None
+) -> RecordClaim:
     """Derive a record's id from `actor`, `model` and `client_id`. Call it before any rule check.
 
     A concurrent request with the same `client_id` blocks here until this transaction ends.
     If the record exists, the response gets REPLAY_HEADER, since the request body is not applied.
+    `creator_id` replaces the id of an `actor` who sends a record that another user made.
     """
-    record_id = uuid5(actor.id, f"{model.__tablename__}:{client_id}")
+    record_id = uuid5(creator_id or actor.id, f"{model.__tablename__}:{client_id}")
     acquire_lock(str(record_id))
     is_retry = db.session.scalar(select(exists().where(model.id == record_id)))
     if is_retry:

@@ -35,6 +35,11 @@ def normalize_code(code: str) -> str:
     return "".join(filter(str.isalnum, characters))
 
 
+def normalize_plate(plate: str) -> str:
+    """Like `normalize_code`, and the letter O equals the digit 0."""
+    return normalize_code(plate).replace("O", "0")
+
+
 def truncate_text(text: str, max_length: int) -> str:
     """Return `text` on one line, ending in an ellipsis if it exceeds `max_length`."""
     line = " ".join(text.split())

@@ -2,7 +2,6 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from flask_babel import gettext as _
 from pydantic import Field
 
 from sadyba.core.db.pagination import PageQuery
@@ -13,16 +12,11 @@ from sadyba.core.schemas import (
     Name,
     OptionalName,
     Schema,
-    explain_pattern,
+    TimeOfDay,
 )
 from sadyba.features.bookings.models import BookingKind, BookingStatus
 
 SlotMinutes = Annotated[int, Field(ge=15, le=24 * 60)]
-TimeOfDay = Annotated[
-    str,
-    Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$"),
-    explain_pattern(lambda: _("Enter a time, such as 08:30.")),
-]
 
 
 class FacilityCreate(CreateSchema):

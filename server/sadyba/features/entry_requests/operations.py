@@ -23,8 +23,8 @@ from sadyba.features.notifications.operations import (
     mark_path_read,
     notify_users,
 )
-from sadyba.features.passes.admission import describe_guest
-from sadyba.features.passes.models import PassEntry
+from sadyba.features.passes.entries import add_entry, describe_guest, erase_entry_guests
+from sadyba.features.passes.models import EntryReason, PassEntry
 from sadyba.features.passes.operations import get_gate_rooms
 from sadyba.features.passes.queries import build_gate_scope
 from sadyba.features.towns.models import House
@@ -100,14 +100,13 @@ def record_entry(request: EntryRequest) -> UUID:
         town_id=request.town_id,
         house_id=request.house_id,
         household_id=request.household_id,
+        reason=EntryReason.APP_APPROVAL,
         guard_id=request.guard_id,
         guest_name=request.guest_name,
         plate=request.plate,
         entered_at=request.decided_at,
     )
-    db.session.add(entry)
-    db.session.flush()
-    return entry.id
+    return add_entry(entry)
 
 
 def notify_guard(actor: Actor, request: EntryRequest) -> None:
@@ -151,14 +150,18 @@ def cancel_entry_request(actor: Actor, request_id: UUID) -> None:
     publish_request_change(request)
 
 
+def end_unanswered_request(request: EntryRequest, entry_id: UUID) -> None:
+    """Link the entry that the guard logged without an answer, and withdraw the question."""
+    request.entry_id = entry_id
+    if request.current_status is EntryRequestStatus.PENDING:
+        request.status = EntryRequestStatus.CANCELLED
+    publish_request_change(request)
+
+
 def erase_member_entry_requests(user_id: UUID) -> None:
     """Erase the visitors' names and plates from the requests that `user_id` answered."""
     is_decider = EntryRequest.decided_by == user_id
-    db.session.execute(
-        update(PassEntry)
-        .where(PassEntry.id.in_(select(EntryRequest.entry_id).where(is_decider)))
-        .values(guest_name="", plate=None)
-    )
+    erase_entry_guests(PassEntry.id.in_(select(EntryRequest.entry_id).where(is_decider)))
     request_ids = db.session.scalars(
         update(EntryRequest)
         .where(is_decider)

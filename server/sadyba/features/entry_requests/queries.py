@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
@@ -18,16 +18,19 @@ from sadyba.features.entry_requests.schemas import EntryRequestListQuery, EntryR
 from sadyba.features.passes.queries import build_gate_scope
 from sadyba.features.towns.models import House
 
+DECIDER = aliased(User)
 CALL_OFFER_DELAY = timedelta(seconds=60)
+# From the request. It outlasts the expiry, because the visitor is still at the gate.
+CONTACTS_DURATION = timedelta(minutes=30)
 
 
 def select_requests(actor: Actor) -> AnySelect:
-    decider = aliased(User)
-    contacts = select_household_contacts(
-        EntryRequest,
-        EntryRequest.current_status == EntryRequestStatus.PENDING,
-        name_key="display_name",
+    is_unanswered = and_(
+        EntryRequest.status.in_([EntryRequestStatus.PENDING, EntryRequestStatus.EXPIRED]),
+        EntryRequest.entry_id.is_(None),
+        EntryRequest.created_at > get_now() - CONTACTS_DURATION,
     )
+    contacts = select_household_contacts(EntryRequest, is_unanswered, name_key="display_name")
     return (
         select(
             EntryRequest.id,
@@ -36,15 +39,16 @@ def select_requests(actor: Actor) -> AnySelect:
             EntryRequest.guest_name,
             EntryRequest.plate,
             EntryRequest.current_status.label("status"),
-            decider.display_name.label("decided_by_name"),
+            DECIDER.display_name.label("decided_by_name"),
             EntryRequest.decided_at,
+            EntryRequest.entry_id,
             (contacts if actor.role is Role.GUARD else NO_CONTACTS).label("contacts"),
             (EntryRequest.created_at + CALL_OFFER_DELAY).label("call_offered_at"),
             EntryRequest.expires_at,
             EntryRequest.created_at,
         )
         .join_from(EntryRequest, House)
-        .outerjoin(decider, decider.id == EntryRequest.decided_by)
+        .outerjoin(DECIDER, DECIDER.id == EntryRequest.decided_by)
         .where(EntryRequest.town_id == actor.town_id, build_gate_scope(EntryRequest, actor))
     )
 

@@ -37,8 +37,9 @@ class EntryRequestResponse(Schema):
     status: EntryRequestStatus
     decided_by_name: str | None
     decided_at: datetime | None
+    entry_id: UUID | None = Field(description="Set once the visitor is in the entry log.")
     contacts: list[EntryRequestContact] = Field(
-        description="The household's phones, owner first. Only for a guard, and while pending."
+        description="The household's phones, owner first. Only for a guard, while unanswered."
     )
     call_offered_at: datetime = Field(description="When the guard is offered the call button.")
     expires_at: datetime

@@ -8,6 +8,7 @@ from sadyba.core.db.audit import AuditEntry, erase_personal_values
 from sadyba.core.db.database import db
 from sadyba.features.accounts.models import User
 from sadyba.features.bookings.operations import end_member_bookings
+from sadyba.features.cars.operations import end_member_cars, erase_member_cars
 from sadyba.features.entry_requests.operations import erase_member_entry_requests
 from sadyba.features.events.operations import end_member_attendances
 from sadyba.features.files.attachments import delete_unattached_files
@@ -25,6 +26,7 @@ from sadyba.features.sharing.operations import end_member_borrows, erase_member_
 
 def end_member_records(user_ids: list[UUID]) -> None:
     end_member_passes(user_ids)
+    end_member_cars(user_ids)
     end_member_bookings(user_ids)
     end_member_borrows(user_ids)
     end_member_orders(user_ids)
@@ -52,6 +54,7 @@ def erase_member_data(user: User) -> None:
     erase_member_orders(user.id)
     erase_member_borrows(user.id)
     erase_member_passes(user.id)
+    erase_member_cars(user.id)
     erase_member_entry_requests(user.id)
     erase_member_meter_photos(user.id)
     # Last, because the calls above detach the photos of the records that they erase.

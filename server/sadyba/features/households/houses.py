@@ -16,6 +16,7 @@ from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.invites import build_invite, revoke_invites
 from sadyba.features.accounts.models import Invite
 from sadyba.features.alarms.models import AlarmState
+from sadyba.features.cars.operations import mark_house_cars_changed, remove_house_cars
 from sadyba.features.households import house_audit
 from sadyba.features.households.queries import (
     HAS_OWNER,
@@ -86,6 +87,7 @@ def reset_alarm_states(houses: list[House]) -> None:
 def publish_house_changes(town_id: UUID, edited_houses: list[House]) -> None:
     """Tell the staff that the register changed, and each household that its house did."""
     mark_house_passes_changed([house.id for house in edited_houses])
+    mark_house_cars_changed([house.id for house in edited_houses])
     rooms = [get_role_room(town_id, role) for role in Role if role not in HOUSEHOLD]
     rooms += [get_household_room(house.household_id) for house in edited_houses]
     publish_event("house:changed", rooms)
@@ -136,6 +138,7 @@ def archive_house(actor: Actor, house_id: UUID) -> None:
         message = _("This house still has members. Remove them or transfer the house first.")
         raise ConflictError("house_has_members", message)
     house.archived_at = get_now()
+    remove_house_cars(house)
     revoke_invites(Invite.house_id == house.id)
     record_change(actor, house_audit.describe_archiving(house))
     publish_house_changes(actor.town_id, [])

@@ -31,6 +31,7 @@ from sadyba.features.accounts.models import (
     User,
 )
 from sadyba.features.accounts.queries import IS_MEMBER
+from sadyba.features.cars.operations import remove_house_cars
 from sadyba.features.households.cleanup import end_member_records, erase_member_data
 from sadyba.features.households.house_audit import describe_transfer
 from sadyba.features.households.queries import build_member_scope
@@ -97,6 +98,7 @@ def check_departure(member: User, reason: EndReason) -> None:
 def vacate_house(house: House) -> None:
     """Keep the household and its balance until the next invite says who comes; see vacancies.py."""
     revoke_invites(Invite.house_id == house.id)
+    remove_house_cars(house)
     house.vacated_at = get_now()
 
 
@@ -156,6 +158,7 @@ def transfer_house(actor: Actor, house_id: UUID, fields: HouseTransfer) -> None:
     departures = [describe_departure(member, EndReason.HOUSE_SOLD) for member in members]
     record_changes(actor.town_id, actor.id, [*departures, describe_transfer(house)])
     house.contact_name = house.contact_phone = None
+    remove_house_cars(house)
     end_memberships([member.id for member in members], EndReason.HOUSE_SOLD)
     revoke_invites(Invite.house_id == house.id)
     publish_member_change(actor.town_id, house.household_id)

@@ -1,44 +1,44 @@
-"""Checks passes at the gate and records entries."""
+"""Checks passes at the gate and records the entries on them."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from flask_babel import gettext as _
 from sqlalchemy import or_
 
 from sadyba.core.access import GUARDS, Actor
-from sadyba.core.db.database import db
-from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from sadyba.core.text.formatting import format_instant
 from sadyba.core.text.normalization import normalize_code
 from sadyba.core.time.clock import get_now
 from sadyba.features.notifications.audiences import match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
 from sadyba.features.passes import queries
-from sadyba.features.passes.models import Pass, PassEntry, PassRefusalReason, PassStatus, PassType
+from sadyba.features.passes.entries import (
+    add_entry,
+    claim_gate_record,
+    compute_record_time,
+    describe_entry,
+)
+from sadyba.features.passes.models import (
+    EntryReason,
+    Pass,
+    PassEntry,
+    PassRefusalReason,
+    PassStatus,
+    PassType,
+)
 from sadyba.features.passes.operations import get_pass_path, load_pass, publish_pass_change
-from sadyba.features.passes.schemas import PassEntryCreate, PassLookup, PassLookupResponse
+from sadyba.features.passes.schemas import (
+    PassEntryCreate,
+    PassLookup,
+    PassLookupResponse,
+    PassResponse,
+)
+from sadyba.features.passes.validity import describe_refusal, find_refusal_reason
 
 
-def describe_refusal(actor: Actor, validity: PassLookupResponse) -> str:
-    """Explain `validity.refusal_reason`, which must not be None."""
-
-    def format_time(instant: datetime) -> str:
-        return format_instant(instant, actor.timezone)
-
-    if validity.used_at:
-        return _("This pass was already used on %(time)s.", time=format_time(validity.used_at))
-    if validity.revoked_at:
-        return _("This pass was revoked on %(time)s.", time=format_time(validity.revoked_at))
-    if validity.valid_to and validity.refusal_reason is PassRefusalReason.EXPIRED:
-        last_valid_instant = validity.valid_to - timedelta(microseconds=1)
-        return _("This pass expired on %(time)s.", time=format_time(last_valid_instant))
-    return _("This pass isn't valid until %(time)s.", time=format_time(validity.valid_from))
-
-
-def find_pass(actor: Actor, lookup: PassLookup) -> PassLookupResponse:
+def find_pass(actor: Actor, lookup: PassLookup) -> PassResponse:
     try:
         if lookup.token:
             return queries.get_pass_by_token(actor, lookup.token)
@@ -50,31 +50,27 @@ def find_pass(actor: Actor, lookup: PassLookup) -> PassLookupResponse:
 
 
 def look_up_pass(actor: Actor, lookup: PassLookup) -> PassLookupResponse:
-    validity = find_pass(actor, lookup)
-    if validity.refusal_reason:
-        validity.refusal_message = describe_refusal(actor, validity)
-    return validity
+    guest_pass = find_pass(actor, lookup)
+    reason = find_refusal_reason(guest_pass, get_now(), actor.timezone)
+    message = describe_refusal(guest_pass, reason, actor.timezone) if reason else None
+    return PassLookupResponse(**dict(guest_pass), refusal_reason=reason, refusal_message=message)
 
 
-def compute_entry_time(fields: PassEntryCreate) -> datetime:
-    """Use the phone's time only for an offline entry, and never one in the future."""
-    now = get_now()
-    return min(fields.entered_at, now) if fields.is_offline and fields.entered_at else now
-
-
-def describe_guest(guest_name: str, plate: str | None) -> str:
-    return f"{guest_name} ({plate})" if plate else guest_name
-
-
-def describe_entry(actor: Actor, entry: PassEntry) -> str:
-    guest = describe_guest(entry.guest_name, entry.plate)
-    return f"{guest} · {format_instant(entry.entered_at, actor.timezone)}"
-
-
-def notify_entry(actor: Actor, entry: PassEntry, validity: PassLookupResponse) -> None:
-    household = match_household(entry.house_id, entry.household_id)
-    path = get_pass_path(validity.id)
-    if entry.flag_reason is None:
+def notify_entry(actor: Actor, guest_pass: Pass, entry: PassEntry, details: PassResponse) -> None:
+    household = match_household(guest_pass.house_id, guest_pass.household_id)
+    path = get_pass_path(guest_pass.id)
+    if reason := entry.flag_reason:
+        content = NotificationContent(
+            NotificationCategory.GUESTS,
+            path,
+            lambda: _("Check an offline entry to house %(number)s", number=details.house_number),
+            lambda: (
+                f"{describe_entry(actor, entry)}. "
+                f"{describe_refusal(details, reason, actor.timezone)}"
+            ),
+        )
+        notify_users(actor.town_id, or_(household, match_roles(GUARDS)), content)
+    else:
         content = NotificationContent(
             NotificationCategory.GUESTS,
             path,
@@ -82,49 +78,46 @@ def notify_entry(actor: Actor, entry: PassEntry, validity: PassLookupResponse) -
             lambda: describe_entry(actor, entry),
         )
         notify_users(actor.town_id, household, content)
-    else:
-        content = NotificationContent(
-            NotificationCategory.GUESTS,
-            path,
-            lambda: _("Check an offline entry to house %(number)s", number=validity.house_number),
-            lambda: f"{describe_entry(actor, entry)}. {describe_refusal(actor, validity)}",
-        )
-        notify_users(actor.town_id, or_(household, match_roles(GUARDS)), content)
 
 
-def consume_one_time_pass(guest_pass: Pass, entered_at: datetime) -> None:
-    is_unused = guest_pass.status in (PassStatus.ACTIVE, PassStatus.EXPIRED)
-    if guest_pass.type is PassType.ONE_TIME and is_unused:
+def consume_one_time_pass(
+    guest_pass: Pass, entered_at: datetime, reason: PassRefusalReason | None
+) -> None:
+    has_ended = reason in (PassRefusalReason.USED, PassRefusalReason.REVOKED)
+    if guest_pass.type is PassType.ONE_TIME and not has_ended:
         guest_pass.status = PassStatus.USED
         guest_pass.used_at = entered_at
+        publish_pass_change(guest_pass)
 
 
 def create_entry(actor: Actor, pass_id: UUID, fields: PassEntryCreate) -> UUID:
     """Record an entry. An offline one has already happened, so it is flagged, never refused."""
     guest_pass = load_pass(actor, pass_id, lock=True)
-    claim = claim_record_id(PassEntry, actor, fields.client_id)
+    claim = claim_gate_record(PassEntry, actor, fields)
     if claim.is_retry:
         return claim.record_id
-    entered_at = compute_entry_time(fields)
-    validity = queries.get_pass_validity(actor, pass_id, entered_at)
-    if validity.refusal_reason and not fields.is_offline:
-        raise ConflictError(f"pass_{validity.refusal_reason}", describe_refusal(actor, validity))
+    entered_at = compute_record_time(fields, fields.entered_at)
+    details = queries.get_pass(actor, pass_id)
+    reason = find_refusal_reason(details, entered_at, actor.timezone)
+    if reason and not fields.is_offline:
+        raise ConflictError(f"pass_{reason}", describe_refusal(details, reason, actor.timezone))
     entry = PassEntry(
         id=claim.record_id,
+        client_id=fields.client_id,
         town_id=guest_pass.town_id,
         house_id=guest_pass.house_id,
         household_id=guest_pass.household_id,
+        reason=EntryReason.PASS,
         pass_id=guest_pass.id,
         pass_type=guest_pass.type,
-        guard_id=actor.id,
+        guard_id=claim.guard_id,
         guest_name=guest_pass.guest_name,
         plate=guest_pass.plate,
         entered_at=entered_at,
         is_offline=fields.is_offline,
-        flag_reason=validity.refusal_reason,
+        flag_reason=reason,
     )
-    db.session.add(entry)
-    consume_one_time_pass(guest_pass, entered_at)
-    publish_pass_change(guest_pass)
-    notify_entry(actor, entry, validity)
+    add_entry(entry)
+    consume_one_time_pass(guest_pass, entered_at, reason)
+    notify_entry(actor, guest_pass, entry, details)
     return entry.id

@@ -14,18 +14,31 @@ from sadyba.core.db.change_tracking import CURRENT_TRANSACTION_ID
 from sadyba.core.db.database import HouseholdRecord, acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import load_record, select_count
+from sadyba.core.db.updates import apply_changes
 from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
 from sadyba.core.time.clock import get_day_start, get_now, get_today
 from sadyba.features.notifications.operations import delete_notifications
-from sadyba.features.passes.models import ACTIVE_ROWS, Pass, PassEntry, PassStatus, PassType
+from sadyba.features.passes.entries import erase_entry_guests
+from sadyba.features.passes.models import (
+    ACTIVE_ROWS,
+    Pass,
+    PassEntry,
+    PassKind,
+    PassStatus,
+    PassType,
+)
 from sadyba.features.passes.queries import (
     build_gate_scope,
     match_active_passes,
 )
-from sadyba.features.passes.schemas import PassCreate
+from sadyba.features.passes.schemas import PassCreate, PassUpdate
 
-ONE_TIME_DURATION = timedelta(hours=24)
+ONE_TIME_DURATIONS = {
+    PassKind.GUEST: timedelta(hours=24),
+    PassKind.TAXI: timedelta(hours=2),
+    PassKind.COURIER: timedelta(hours=4),
+}
 MAX_DAYS_AHEAD = 365
 MAX_ACTIVE_PASSES = 500
 MAX_CODE_ATTEMPTS = 20
@@ -63,7 +76,7 @@ def compute_valid_to(actor: Actor, fields: PassCreate, valid_from: datetime) -> 
     if fields.valid_through:
         return get_day_start(fields.valid_through + timedelta(days=1), actor.timezone)
     if fields.valid_to is None and fields.type is PassType.ONE_TIME:
-        return valid_from + ONE_TIME_DURATION
+        return valid_from + ONE_TIME_DURATIONS[fields.kind]
     return fields.valid_to
 
 
@@ -111,6 +124,8 @@ def create_pass(actor: Actor, fields: PassCreate) -> UUID:
     claim = claim_record_id(Pass, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
+    if fields.schedule and fields.type is not PassType.PERMANENT:
+        raise InvalidFieldError("schedule", _("Only a permanent pass can have days and hours."))
     valid_from = fields.valid_from or get_now()
     valid_to = compute_valid_to(actor, fields, valid_from)
     end_field = "validThrough" if fields.valid_through else "validTo"
@@ -123,13 +138,23 @@ def create_pass(actor: Actor, fields: PassCreate) -> UUID:
         household_id=actor.household_id,
         created_by=actor.id,
         type=fields.type,
+        kind=fields.kind,
         guest_name=fields.guest_name,
         plate=fields.plate,
         valid_from=valid_from,
         valid_to=valid_to,
+        schedule=fields.schedule.model_dump() if fields.schedule else None,
     )
     publish_pass_change(guest_pass)
     return guest_pass.id
+
+
+def update_pass(actor: Actor, pass_id: UUID, changes: PassUpdate) -> None:
+    guest_pass = load_pass(actor, pass_id, lock=True)
+    if guest_pass.current_status is not PassStatus.ACTIVE:
+        raise ConflictError("pass_not_active", _("This pass no longer works."))
+    apply_changes(guest_pass, changes)
+    publish_pass_change(guest_pass)
 
 
 def mark_pass_revoked(guest_pass: Pass) -> None:
@@ -165,11 +190,6 @@ def erase_member_passes(user_id: UUID) -> None:
     """Erase the guests' names and plates from the passes of `user_id` and from their entries."""
     is_issuer = Pass.created_by == user_id
     db.session.execute(update(Pass).where(is_issuer).values(guest_name="", plate=None))
-    entered_pass_ids = db.session.scalars(
-        update(PassEntry)
-        .where(PassEntry.pass_id.in_(select(Pass.id).where(is_issuer)))
-        .values(guest_name="", plate=None)
-        .returning(PassEntry.pass_id)
-    )
+    entered_pass_ids = erase_entry_guests(PassEntry.pass_id.in_(select(Pass.id).where(is_issuer)))
     for pass_id in set(filter(None, entered_pass_ids)):
         delete_notifications(get_pass_path(pass_id))

@@ -1,35 +1,27 @@
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    and_,
-    case,
-    or_,
-    select,
-)
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, false, or_, select, true
+from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
-from sadyba.core.db.change_tracking import take_snapshot
 from sadyba.core.db.database import HouseholdRecord
-from sadyba.core.db.pagination import Page, SortKeys, fetch_page
-from sadyba.core.db.queries import (
-    AnySelect,
-    fetch_one,
-)
+from sadyba.core.db.queries import AnySelect, fetch_one
+from sadyba.core.db.sync_pages import fetch_sync_page
+from sadyba.core.text.normalization import normalize_plate
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User
-from sadyba.features.passes.models import Pass, PassEntry, PassRefusalReason, PassStatus
+from sadyba.features.passes.models import EntryReason, Pass, PassEntry, PassStatus
 from sadyba.features.passes.schemas import (
-    PassEntryListQuery,
     PassEntryResponse,
     PassListQuery,
     PassListState,
-    PassLookupResponse,
     PassPage,
     PassResponse,
 )
+from sadyba.features.towns.house_matching import load_house_matcher
 from sadyba.features.towns.models import House
+
+EXIT_GUARD = aliased(User)
 
 
 def match_active_passes() -> ColumnElement[bool]:
@@ -52,12 +44,14 @@ def select_passes(actor: Actor) -> AnySelect:
             House.address.label("house_number"),
             Pass.created_by,
             Pass.type,
+            Pass.kind,
             Pass.guest_name,
             Pass.plate,
             Pass.code,
             Pass.token,
             Pass.valid_from,
             Pass.valid_to,
+            Pass.schedule,
             Pass.current_status.label("status"),
             Pass.used_at,
             Pass.revoked_at,
@@ -69,24 +63,18 @@ def select_passes(actor: Actor) -> AnySelect:
 
 
 def list_passes(actor: Actor, query: PassListQuery) -> PassPage:
-    snapshot = take_snapshot()
-    statement = select_passes(actor)
-    is_delta = False
-    if query.changed_since is not None and snapshot.is_valid_token(query.changed_since):
-        is_delta = True
-        statement = statement.where(
-            snapshot.match_changes(Pass.transaction_id, query.changed_since)
-        )
-    elif actor.role is Role.GUARD or query.state is PassListState.ACTIVE:
-        statement = statement.where(match_active_passes())
+    is_listed: ColumnElement[bool] = true()
+    if actor.role is Role.GUARD or query.state is PassListState.ACTIVE:
+        is_listed = match_active_passes()
     elif query.state is PassListState.PAST:
-        statement = statement.where(~match_active_passes())
-    page = fetch_page(Page[PassResponse], statement, [Pass.created_at, Pass.id], query)
-    return PassPage(
-        items=page.items,
-        next_cursor=page.next_cursor,
-        sync_token=None if query.cursor else snapshot.sync_token,
-        is_delta=is_delta,
+        is_listed = ~match_active_passes()
+    return fetch_sync_page(
+        PassPage,
+        select_passes(actor),
+        [Pass.created_at, Pass.id],
+        query,
+        is_listed=is_listed,
+        transaction_id=Pass.transaction_id,
     )
 
 
@@ -94,41 +82,53 @@ def get_pass(actor: Actor, pass_id: UUID) -> PassResponse:
     return fetch_one(PassResponse, select_passes(actor).where(Pass.id == pass_id))
 
 
-def select_lookups(actor: Actor, instant: datetime) -> AnySelect:
-    """Select the passes with the reason for which the gate refuses each at `instant`."""
-    refusal_reason = case(
-        (Pass.status == PassStatus.USED, PassRefusalReason.USED.value),
-        (Pass.status == PassStatus.REVOKED, PassRefusalReason.REVOKED.value),
-        (Pass.valid_to <= instant, PassRefusalReason.EXPIRED.value),
-        (Pass.valid_from > instant, PassRefusalReason.NOT_YET_VALID.value),
-    )
-    return select_passes(actor).add_columns(refusal_reason.label("refusal_reason"))
+def get_pass_by_token(actor: Actor, token: str) -> PassResponse:
+    return fetch_one(PassResponse, select_passes(actor).where(Pass.token == token))
 
 
-def get_pass_validity(actor: Actor, pass_id: UUID, instant: datetime) -> PassLookupResponse:
-    return fetch_one(PassLookupResponse, select_lookups(actor, instant).where(Pass.id == pass_id))
-
-
-def get_pass_by_token(actor: Actor, token: str) -> PassLookupResponse:
-    statement = select_lookups(actor, get_now()).where(Pass.token == token)
-    return fetch_one(PassLookupResponse, statement)
-
-
-def get_pass_by_code(actor: Actor, code: str) -> PassLookupResponse:
+def get_pass_by_code(actor: Actor, code: str) -> PassResponse:
     """Return the active pass with `code`, or else the last pass that had it."""
     statement = (
-        select_lookups(actor, get_now())
+        select_passes(actor)
         .where(Pass.code == code)
         .order_by(Pass.status != PassStatus.ACTIVE, Pass.created_at.desc())
         .limit(1)
     )
-    return fetch_one(PassLookupResponse, statement)
+    return fetch_one(PassResponse, statement)
+
+
+def match_plate(normalized_plate: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
+    plate = normalize_plate(search)
+    return normalized_plate.contains(plate) if plate else false()
+
+
+def match_house_address(
+    actor: Actor, house_id: SQLColumnExpression[UUID | None], search: str
+) -> ColumnElement[bool]:
+    """Match the houses that `search` names in full, with or without the street."""
+    if not any(map(str.isdigit, search)):
+        return false()
+    houses = load_house_matcher(actor.town_id).match_fields(search).candidates
+    return house_id.in_([house.id for house in houses])
+
+
+def build_entry_scope(actor: Actor) -> ColumnElement[bool]:
+    """A guard reads the town's log, a manager all but the residents' cars, a household its own."""
+    is_in_town = PassEntry.town_id == actor.town_id
+    if actor.role is Role.GUARD:
+        return is_in_town
+    if actor.is_manager:
+        return and_(is_in_town, PassEntry.reason != EntryReason.RESIDENT)
+    # Other staff have no household, and must not match the entries that have none.
+    return PassEntry.household_id == actor.household_id if actor.household_id else false()
 
 
 def select_entries(actor: Actor) -> AnySelect:
     return (
         select(
             PassEntry.id,
+            PassEntry.client_id,
+            PassEntry.reason,
             PassEntry.pass_id,
             PassEntry.pass_type,
             PassEntry.house_id,
@@ -137,24 +137,19 @@ def select_entries(actor: Actor) -> AnySelect:
             PassEntry.plate,
             User.display_name.label("guard_name"),
             PassEntry.entered_at,
+            PassEntry.exited_at,
+            case((EXIT_GUARD.id.is_not(None), EXIT_GUARD.display_name)).label("exit_guard_name"),
+            PassEntry.is_exit_only,
+            PassEntry.is_inside,
             PassEntry.is_offline,
             PassEntry.flag_reason,
             PassEntry.created_at,
         )
-        .join_from(PassEntry, House)
+        .outerjoin_from(PassEntry, House)
         .join(User, User.id == PassEntry.guard_id)
-        .where(PassEntry.town_id == actor.town_id, build_gate_scope(PassEntry, actor))
+        .outerjoin(EXIT_GUARD, EXIT_GUARD.id == PassEntry.exit_guard_id)
+        .where(build_entry_scope(actor))
     )
-
-
-def list_entries(actor: Actor, query: PassEntryListQuery) -> Page[PassEntryResponse]:
-    statement = select_entries(actor)
-    if query.pass_id:
-        statement = statement.where(PassEntry.pass_id == query.pass_id)
-    if query.is_flagged:
-        statement = statement.where(PassEntry.flag_reason.is_not(None))
-    sort_keys: SortKeys = [PassEntry.entered_at, PassEntry.id]
-    return fetch_page(Page[PassEntryResponse], statement, sort_keys, query)
 
 
 def get_entry(actor: Actor, entry_id: UUID) -> PassEntryResponse:

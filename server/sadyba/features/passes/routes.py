@@ -1,20 +1,19 @@
 from uuid import UUID
 
 from sadyba.core.access import GUARDS, HOUSEHOLD, Actor
-from sadyba.core.db.pagination import Page
 from sadyba.core.http.router import Router
 from sadyba.features.passes import admission, operations, queries
 from sadyba.features.passes.operations import load_pass
 from sadyba.features.passes.schemas import (
     PassCreate,
     PassEntryCreate,
-    PassEntryListQuery,
     PassEntryResponse,
     PassListQuery,
     PassLookup,
     PassLookupResponse,
     PassPage,
     PassResponse,
+    PassUpdate,
 )
 
 READERS = HOUSEHOLD | GUARDS
@@ -44,6 +43,13 @@ def get_pass(actor: Actor, pass_id: UUID) -> PassResponse:
     return queries.get_pass(actor, pass_id)
 
 
+@routes.patch("/passes/<uuid:pass_id>", access=HOUSEHOLD, scope=load_pass)
+def update_pass(actor: Actor, pass_id: UUID, json: PassUpdate) -> PassResponse:
+    """Sets the plate of an active pass."""
+    operations.update_pass(actor, pass_id, json)
+    return queries.get_pass(actor, pass_id)
+
+
 @routes.post("/passes/<uuid:pass_id>/revoke", access=HOUSEHOLD, scope=load_pass)
 def revoke_pass(actor: Actor, pass_id: UUID) -> PassResponse:
     operations.revoke_pass(actor, pass_id)
@@ -54,9 +60,3 @@ def revoke_pass(actor: Actor, pass_id: UUID) -> PassResponse:
 def create_pass_entry(actor: Actor, pass_id: UUID, json: PassEntryCreate) -> PassEntryResponse:
     """An invalid pass is a 409, unless `isOffline` is set: that entry is recorded and flagged."""
     return queries.get_entry(actor, admission.create_entry(actor, pass_id, json))
-
-
-@routes.get("/pass-entries", access=READERS)
-def list_pass_entries(actor: Actor, query: PassEntryListQuery) -> Page[PassEntryResponse]:
-    """The entry log, latest `enteredAt` first."""
-    return queries.list_entries(actor, query)

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, func, null, select
 from sadyba.core.access import HOUSEHOLD, Actor
 from sadyba.core.db.queries import build_json_object
 from sadyba.core.schemas import Schema
-from sadyba.features.passes.models import Pass, PassEntry
+from sadyba.features.passes.models import EntryReason, Pass, PassEntry
 from sadyba.features.passes.queries import match_active_passes
 
 
@@ -22,7 +22,7 @@ def select_pass_summary(actor: Actor) -> ColumnElement[Any]:
     if actor.role not in HOUSEHOLD:
         return null()
     last_entry_at = select(func.max(PassEntry.entered_at)).where(
-        PassEntry.household_id == actor.household_id
+        PassEntry.household_id == actor.household_id, PassEntry.reason != EntryReason.RESIDENT
     )
     return build_json_object(
         select(

@@ -30,6 +30,9 @@ class Town(Record):
     timezone: Mapped[str]
     office_phone: Mapped[str | None]
     guard_phone: Mapped[str | None]
+    # Both are printed on a shared pass.
+    address: Mapped[str | None]
+    directions: Mapped[str | None]
     # The hours that a new request of each priority has until its deadline.
     normal_request_hours: Mapped[int] = mapped_column(server_default="72")
     urgent_request_hours: Mapped[int] = mapped_column(server_default="4")

@@ -15,5 +15,7 @@ def get_town(actor: Actor) -> TownResponse:
         Town.guard_phone,
         Town.normal_request_hours,
         Town.urgent_request_hours,
+        Town.address,
+        Town.directions,
     )
     return fetch_one(TownResponse, statement.where(Town.id == actor.town_id))

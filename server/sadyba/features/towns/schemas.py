@@ -5,7 +5,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, BaseModel, Field
 
 from sadyba.config import BaseUrl, Url
-from sadyba.core.schemas import Name, OptionalPhone, Schema
+from sadyba.core.schemas import BlankAsNone, Name, OptionalName, OptionalPhone, Schema, limit_text
 
 RequestHours = Annotated[int, Field(ge=1, le=365 * 24)]
 
@@ -39,6 +39,8 @@ class TownUpdate(Schema):
     guard_phone: OptionalPhone = None
     normal_request_hours: RequestHours | None = None
     urgent_request_hours: RequestHours | None = None
+    address: OptionalName = None
+    directions: Annotated[Annotated[str, limit_text(500)] | None, BlankAsNone] = None
 
 
 class TownResponse(Schema):
@@ -49,3 +51,5 @@ class TownResponse(Schema):
     guard_phone: str | None
     normal_request_hours: int
     urgent_request_hours: int
+    address: str | None
+    directions: str | None

@@ -186,8 +186,15 @@ def test_offline_entry_on_a_pass_used_elsewhere_is_flagged(guard, guest_pass):
 def test_offline_entry_on_a_revoked_pass_is_flagged_and_leaves_it_revoked(owner, guard, guest_pass):
     owner.post(f"/passes/{guest_pass.id}/revoke")
 
-    assert mark_used(guard, guest_pass, **OFFLINE_ENTRY).json["flagReason"] == "revoked"
+    assert mark_used(guard, guest_pass, isOffline=True).json["flagReason"] == "revoked"
     assert get_status(owner, guest_pass) == "revoked"
+
+
+def test_offline_entry_before_the_revocation_is_ordinary(owner, guard, guest_pass):
+    owner.post(f"/passes/{guest_pass.id}/revoke")
+
+    assert mark_used(guard, guest_pass, **OFFLINE_ENTRY).json["flagReason"] is None
+    assert owner.list_items("/notifications")[0]["title"] == "Your guest has arrived"
 
 
 @pytest.mark.parametrize("reader", ["owner", "guard"])

@@ -12,9 +12,10 @@ interface SearchInputProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchInput({ label, value, onChange }: SearchInputProps) {
+export function SearchInput({ label, value, onChange, autoFocus }: SearchInputProps) {
   const { t } = useTranslation();
   return (
     <View className="justify-center">
@@ -23,6 +24,7 @@ export function SearchInput({ label, value, onChange }: SearchInputProps) {
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         maxLength={200}
         autoCorrect={false}
         autoCapitalize="none"

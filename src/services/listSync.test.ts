@@ -1,14 +1,15 @@
 import { createPage, listCalls, mockApi } from '@/testing/mockApi';
 import { buildPass } from '@/testing/passes';
 
-import { syncPasses } from './passSync';
+import { ACTIVE_PASSES } from './gateLists';
+import { syncList } from './listSync';
 
 const PASS = buildPass();
 const NEW_PASS = buildPass({ id: 'pass-2', createdAt: '2027-06-01T00:00:00Z' });
 
 function syncWith(items: (typeof PASS)[], { isDelta = true, loadedAt = Date.now() } = {}) {
   mockApi({ 'GET /passes': { ...createPage(items), syncToken: 8, isDelta } });
-  return syncPasses({ items: [PASS], syncToken: 7, loadedAt });
+  return syncList(ACTIVE_PASSES, { items: [PASS], syncToken: 7, loadedAt });
 }
 
 test('requests the changes since the stored token, and stores the next', async () => {

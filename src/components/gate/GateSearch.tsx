@@ -4,21 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { PassListAge } from '@/components/passes/PassListAge';
 import { IconButton } from '@/components/ui/actions/IconButton';
-import { Text } from '@/components/ui/content/Text';
 import { SearchInput } from '@/components/ui/fields/SearchInput';
-import { usePassSearch } from '@/hooks/passes/useGate';
 
-import { AdmissionCard } from './AdmissionCard';
-import { MissingPassNotice } from './MissingPassNotice';
-import { PassListAge } from './PassListAge';
-
-const MAX_RESULT_COUNT = 8;
+import { SearchResults } from './SearchResults';
 
 export function GateSearch() {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const { passes, missingPass } = usePassSearch(text);
 
   function clearSearch(): void {
     setText('');
@@ -40,15 +34,7 @@ export function GateSearch() {
         />
       </View>
       <PassListAge />
-      {passes.slice(0, MAX_RESULT_COUNT).map((pass) => (
-        <AdmissionCard key={pass.id} pass={pass} onAdmitted={clearSearch} />
-      ))}
-      {passes.length > MAX_RESULT_COUNT && (
-        <Text variant="meta" color="muted" className="text-center">
-          {t('passes.gate.truncated', { shown: MAX_RESULT_COUNT, total: passes.length })}
-        </Text>
-      )}
-      {!!text.trim() && passes.length === 0 && <MissingPassNotice {...missingPass} />}
+      <SearchResults text={text} onRecorded={clearSearch} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useTranslation } from 'react-i18next';
 
+import { EntryRow } from '@/components/passes/EntryRow';
 import { SectionLabel } from '@/components/ui/content/SectionLabel';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
@@ -10,9 +11,7 @@ import { QueryView } from '@/components/ui/states/QueryView';
 import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import { usePassEntries } from '@/hooks/passes/usePassEntries';
 
-import { EntryRow } from './EntryRow';
-
-const ROW_COUNT = 5;
+const ROW_COUNT = 3;
 
 export function RecentEntries() {
   const { t } = useTranslation();

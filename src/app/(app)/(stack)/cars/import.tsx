@@ -1,0 +1,1 @@
+export { CarImportScreen as default } from '@/components/cars/CarImportScreen';

@@ -1,0 +1,1 @@
+export { HandoverFormScreen as default } from '@/components/gate/HandoverFormScreen';

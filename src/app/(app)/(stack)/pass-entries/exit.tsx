@@ -1,0 +1,1 @@
+export { UnmatchedExitScreen as default } from '@/components/gate/UnmatchedExitScreen';

@@ -1,0 +1,1 @@
+export { EntryLogScreen as default } from '@/components/entryLog/EntryLogScreen';

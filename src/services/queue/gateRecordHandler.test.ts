@@ -1,0 +1,94 @@
+import type { GateRecord, VisitorEntry } from '@/domain/passes/gateRecords';
+import type { UserResponse } from '@/http/generated/api.schemas';
+import { createFakeServices } from '@/testing/fakeServices';
+import { listCalls, mockApi, NETWORK_FAILURE } from '@/testing/mockApi';
+import { buildPass } from '@/testing/passes';
+import { createUser, launchApp } from '@/testing/session';
+
+import { isEndedPass } from '../gateLists';
+
+const ENTRY_ROUTE = 'POST /passes/pass-1/entries';
+const ENTRY: VisitorEntry = {
+  type: 'passEntry',
+  passId: 'pass-1',
+  guestName: 'Taras',
+  plate: null,
+  houseNumber: '12',
+  townId: 'town',
+  guardId: 'guard',
+  recordedAt: '2027-01-10T09:00:00Z',
+};
+const NEXT_GUARD = createUser('guard', { id: 'next-guard' });
+
+/** A guard queues `records` offline and signs out. Then `user` signs in online. */
+async function changeShift(records: GateRecord[], user: UserResponse) {
+  mockApi({ [ENTRY_ROUTE]: NETWORK_FAILURE });
+  const manager = await launchApp(createFakeServices(), 'guard');
+  for (const [index, record] of records.entries()) {
+    await manager.queue?.enqueueItem('gateRecord', record, `record-${index}`);
+  }
+  await manager.queue?.flushQueue();
+  await manager.endSession();
+  mockApi({
+    [ENTRY_ROUTE]: { id: 'entry-1', passId: 'pass-1', passType: 'one_time' },
+    'GET /passes/pass-1': buildPass({ status: 'used' }),
+    'POST /pass-entries/entry-1/exit': {},
+  });
+  await manager.signIn({ token: 'next-token', user });
+  await manager.queue?.flushQueue();
+}
+
+function listResentEntries() {
+  return listCalls(ENTRY_ROUTE).filter(({ token }) => token === 'next-token');
+}
+
+test('the next guard sends an entry under the name of its maker', async () => {
+  await changeShift([ENTRY], NEXT_GUARD);
+
+  expect(listResentEntries()).toMatchObject([{ body: { clientId: 'record-0', guardId: 'guard' } }]);
+});
+
+test('the phone refuses the pass after the next guard has sent its entry', async () => {
+  await changeShift([ENTRY], NEXT_GUARD);
+
+  expect(isEndedPass('pass-1')).toBe(true);
+});
+
+test.each([{ ...NEXT_GUARD, townId: 'other-town' }, createUser('owner')])(
+  'the $role of $townId does not send it',
+  async (user) => {
+    await changeShift([ENTRY], user);
+
+    expect(listResentEntries()).toEqual([]);
+  },
+);
+
+test('an exit is sent to the entry that was queued before it', async () => {
+  const entry = { clientId: 'record-0', record: ENTRY };
+  const recordedAt = '2027-01-10T10:00:00Z';
+  await changeShift([ENTRY, { ...ENTRY, type: 'exit', entry, recordedAt }], NEXT_GUARD);
+
+  expect(listCalls('POST /pass-entries/entry-1/exit')).toMatchObject([
+    { body: { exitedAt: recordedAt, isOffline: true } },
+  ]);
+});
+
+test('an entry that version 1 stranded is sent by the next guard', async () => {
+  const services = createFakeServices();
+  const database = await services.openDatabase();
+  await database.execAsync(`
+    CREATE TABLE cached_queries (user_id, query_key, data, updated_at);
+    CREATE TABLE queue_items (sequence INTEGER PRIMARY KEY, user_id, client_id, kind, channel,
+      payload, created_at, failure_message);
+    INSERT INTO queue_items VALUES (1, 'former-guard', 'c1', 'passEntry', 'gate',
+      '{"passId":"pass-1","enteredAt":"2027-01-10T09:00:00Z","guestName":"Olha"}', '', NULL);
+    PRAGMA user_version = 1;`);
+  mockApi({ [ENTRY_ROUTE]: {} });
+
+  const manager = await launchApp(services, 'guard');
+  await manager.queue?.flushQueue();
+
+  expect(listCalls(ENTRY_ROUTE)).toMatchObject([
+    { body: { clientId: 'c1', guardId: 'former-guard', enteredAt: '2027-01-10T09:00:00Z' } },
+  ]);
+});
