@@ -19,9 +19,10 @@ test('a resident orders a service and a manager completes it', async ({ openApp,
   await manager.pressButton('Confirm');
   await expect(owner.getText('Confirmed')).toBeVisible();
   await manager.pressButton('Mark as done');
-  await manager.pressButton('Yes, it’s done');
+  await manager.pressButton('Charge the house’s account');
 
   await expect(owner.getText('Done')).toBeVisible();
+  await expect(owner.getText('Charged to the house’s account')).toBeVisible();
 });
 
 test('a cancelled order moves to Past', async ({ openApp, town }) => {

@@ -91,7 +91,7 @@ test('an assigned request appears under Mine', async ({ openApp, town }) => {
   await phone.pressButton(/Street light is out/);
 
   await phone.pressButton('Actions');
-  await phone.pressButton('Assign a manager');
+  await phone.pressDialogButton('Assign');
   await phone.selectChoice(/You$/);
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   await phone.pressButton('Back');

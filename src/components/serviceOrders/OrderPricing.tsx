@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/ui/content/DetailRow';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { describePrice } from '@/domain/serviceOrders/prices';
 import { isOrderOpen, useCompleteOrder } from '@/hooks/serviceOrders/useOrders';
 import { useIsManager } from '@/hooks/useSession';
 import type { ServiceOrderResponse } from '@/http/generated/api.schemas';
@@ -15,7 +16,6 @@ import { showConfirmation } from '@/stores/useDialogStore';
 import { formatMoney } from '@/utils/money';
 import { joinMeta } from '@/utils/text';
 
-import { describePrice } from '@/domain/serviceOrders/prices';
 import { ProposalSheet } from './ProposalSheet';
 
 /** The money of an order, for its household and managers. */

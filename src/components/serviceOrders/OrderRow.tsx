@@ -6,6 +6,7 @@ import { CallButton } from '@/components/serviceRequests/CallButton';
 import { Touchable } from '@/components/ui/actions/Touchable';
 import { IconTile } from '@/components/ui/content/IconTile';
 import { Text } from '@/components/ui/content/Text';
+import { describePrice } from '@/domain/serviceOrders/prices';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUser } from '@/hooks/useSession';
 import type { ServiceOrderResponse } from '@/http/generated/api.schemas';
@@ -13,7 +14,6 @@ import { joinMeta } from '@/utils/text';
 
 import { SERVICE_APPEARANCE } from './appearance';
 import { OrderStatusBadge } from './OrderStatusBadge';
-import { describePrice } from '@/domain/serviceOrders/prices';
 
 export function OrderRow({ order }: { order: ServiceOrderResponse }) {
   const { t } = useTranslation();

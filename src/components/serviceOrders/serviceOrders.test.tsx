@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import type {
-  ServiceItemResponse,
-  ServiceOrderResponse,
-  ServicesOverviewResponse,
-} from '@/http/generated/api.schemas';
+import type { ServicesOverviewResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
 import { createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
 import { renderScreen, setOffline } from '@/testing/renderScreen';
+import { ORDER, SERVICE } from '@/testing/serviceOrders';
 
 import { CatalogueScreen } from './CatalogueScreen';
 import { EditServiceScreen } from './EditServiceScreen';
@@ -15,43 +12,6 @@ import { NewOrderScreen } from './NewOrderScreen';
 import { OrderScreen } from './OrderScreen';
 import { OrdersScreen } from './OrdersScreen';
 import { ServicesScreen } from './ServicesScreen';
-
-const SERVICE: ServiceItemResponse = {
-  id: 'service-1',
-  category: 'Garden',
-  name: 'Lawn mowing',
-  icon: 'lawn',
-  price: 18_000,
-  unit: 'per hour',
-  active: true,
-};
-
-const ORDER: ServiceOrderResponse = {
-  id: 'order-1',
-  serviceId: SERVICE.id,
-  serviceName: SERVICE.name,
-  serviceIcon: SERVICE.icon,
-  price: SERVICE.price,
-  unit: SERVICE.unit,
-  quantity: 1,
-  total: SERVICE.price,
-  proposedTotal: null,
-  isPaidOnSpot: false,
-  billId: null,
-  assigneeId: null,
-  assigneeName: null,
-  dueAt: '2027-05-11T11:00:00Z',
-  houseId: 'house-12',
-  houseNumber: '12',
-  userId: 'owner',
-  userName: 'Olena Koval',
-  userPhone: null,
-  slotStart: '2027-05-11T07:00:00Z',
-  comment: '',
-  status: 'new',
-  reason: null,
-  createdAt: '2027-05-10T07:00:00Z',
-};
 
 const OVERVIEW: ServicesOverviewResponse = {
   bills: { dueAmount: 1000, dueCount: 3, overdueCount: 0, pendingCount: 0 },

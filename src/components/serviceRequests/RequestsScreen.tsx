@@ -38,7 +38,8 @@ export function RequestsScreen() {
   } = useRequestFilter();
   const requests = useRequestList(params, !isManager && !isFiltered);
   const isTechnician = useUser().role === 'technician';
-  const audience = isManager ? 'manager' : 'household';
+  const otherAudience = isTechnician ? 'technician' : 'household';
+  const audience = isManager ? 'manager' : otherAudience;
   const emptyReason = isFiltered ? 'filtered' : audience;
 
   function openCategoryMenu(): void {

@@ -143,18 +143,19 @@ describe('request detail', () => {
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
 
-  test('offers managers, but not guards, as assignees', async () => {
+  test('offers managers and technicians, but not guards, as assignees', async () => {
     const staff = [
       createUser('manager', { displayName: 'Iryna' }),
+      createUser('technician', { displayName: 'Vasyl' }),
       createUser('guard', { displayName: 'Petro' }),
     ];
     mockApi({ 'GET /members': createPage(staff) });
     await renderRequest('manager');
 
-    await pressButton('Actions');
     await pressButton('Assign');
 
     expect(await screen.findByText('Iryna')).toBeVisible();
+    expect(screen.getByText('Vasyl')).toBeVisible();
     expect(screen.queryByText('Petro')).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
 """The requests and orders on a manager's Home: what is late or urgent, and today's work."""
 
 from datetime import datetime
+from functools import lru_cache
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -43,7 +44,7 @@ class DispatchSummary(Schema):
     today_items: list[WorkItem]
 
 
-def select_open_work(actor: Actor) -> AnySelect:
+def select_open_work(town_id: UUID) -> AnySelect:
     requests = select(
         ServiceRequest.id,
         literal(False).label("is_order"),
@@ -55,7 +56,7 @@ def select_open_work(actor: Actor) -> AnySelect:
         IS_URGENT.label("is_urgent"),
         ServiceRequest.paused_at.is_not(None).label("is_paused"),
     ).where(
-        ServiceRequest.town_id == actor.town_id,
+        ServiceRequest.town_id == town_id,
         ServiceRequest.is_queued,
         ServiceRequest.is_open,
         ServiceRequest.parent_id.is_(None),
@@ -70,26 +71,27 @@ def select_open_work(actor: Actor) -> AnySelect:
         ServiceOrder.is_late,
         literal(False),
         literal(False),
-    ).where(ServiceOrder.town_id == actor.town_id, ServiceOrder.is_open)
+    ).where(ServiceOrder.town_id == town_id, ServiceOrder.is_open)
     return select(union_all(requests, orders).subquery())
 
 
-def select_done_count(actor: Actor, start: datetime, end: datetime) -> ColumnElement[int]:
+def select_done_count(town_id: UUID, start: datetime, end: datetime) -> ColumnElement[int]:
     return select_count(
-        ServiceRequest.town_id == actor.town_id,
+        ServiceRequest.town_id == town_id,
         ServiceRequest.resolved_at >= start,
         ServiceRequest.parent_id.is_(None),
     ) + select_count(
-        ServiceOrder.town_id == actor.town_id,
+        ServiceOrder.town_id == town_id,
         ServiceOrder.status == ServiceOrderStatus.DONE,
         ServiceOrder.slot_start >= start,
         ServiceOrder.slot_start < end,
     )
 
 
-def select_dispatch_summary(actor: Actor) -> ColumnElement[Any]:
-    start, end = get_day_bounds(actor.today, actor.timezone)
-    work = select_open_work(actor).cte("open_work")
+# Building this column takes longer than running it.
+@lru_cache(maxsize=256)
+def build_summary_column(town_id: UUID, start: datetime, end: datetime) -> ColumnElement[Any]:
+    work = select_open_work(town_id).cte("open_work")
     is_priority = work.c.is_late | work.c.is_urgent
     is_today = and_(~is_priority, ~work.c.is_paused, work.c.at < end)
 
@@ -116,8 +118,12 @@ def select_dispatch_summary(actor: Actor) -> ColumnElement[Any]:
             func.count()
             .filter(work.c.assignee_id.is_(None), ~work.c.is_order)
             .label("unassigned_count"),
-            select_done_count(actor, start, end).label("done_today_count"),
+            select_done_count(town_id, start, end).label("done_today_count"),
             select_items(is_priority).label("priority_items"),
             select_items(is_today).label("today_items"),
         ).select_from(work)
     )
+
+
+def select_dispatch_summary(actor: Actor) -> ColumnElement[Any]:
+    return build_summary_column(actor.town_id, *get_day_bounds(actor.today, actor.timezone))

@@ -5,15 +5,15 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Date, Float, and_, case, cast, extract, func, select
+from sqlalchemy import Date, Float, case, cast, extract, func, select
 
 from sadyba.core.access import Actor
 from sadyba.core.db.queries import AnySelect, fetch_rows, require_row
 from sadyba.core.schemas import Schema
-from sadyba.core.time.clock import get_day_start, get_now
+from sadyba.core.time.clock import get_day_start
 from sadyba.core.time.months import Period, get_current_period, shift_period
 from sadyba.features.service_requests.models import RequestCategory, ServiceRequest
-from sadyba.features.service_requests.queries import IS_OWN_JOB, Assignee, Job
+from sadyba.features.service_requests.queries import IS_OVERDUE, IS_OWN_JOB, Assignee, Job
 
 
 class RequestReportQuery(Schema):
@@ -64,7 +64,6 @@ def list_days(period: str) -> list[date]:
 
 
 def select_figures(actor: Actor, period: str) -> AnySelect:
-    is_overdue = and_(ServiceRequest.is_open, Job.due_at <= func.coalesce(Job.paused_at, get_now()))
     hours = extract("epoch", ServiceRequest.resolved_at - ServiceRequest.created_at) / 3600
     start = get_day_start(get_first_day(period), actor.timezone)
     end = get_day_start(get_first_day(shift_period(period, 1)), actor.timezone)
@@ -74,7 +73,7 @@ def select_figures(actor: Actor, period: str) -> AnySelect:
             func.count(ServiceRequest.resolved_at).label("resolved_count"),
             func.count().filter(ServiceRequest.resolved_at <= Job.due_at).label("on_time_count"),
             func.count()
-            .filter((ServiceRequest.resolved_at > Job.due_at) | is_overdue)
+            .filter((ServiceRequest.resolved_at > Job.due_at) | IS_OVERDUE)
             .label("late_count"),
             func.percentile_cont(0.5)
             .within_group(cast(hours, Float))

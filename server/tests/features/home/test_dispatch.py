@@ -43,3 +43,9 @@ def test_todays_order_is_listed_with_its_house(dispatch):
     [item] = dispatch["todayItems"]
 
     assert (item["isOrder"], item["houseNumber"], item["assigneeName"]) == (True, "12", None)
+
+
+def test_work_becomes_late_between_two_reads_of_one_day(dispatch, manager, time_machine):
+    time_machine.shift(timedelta(hours=11))
+
+    assert manager.get("/home").json["dispatch"]["lateCount"] == dispatch["lateCount"] + 2

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from sadyba.core.time.clock import get_now
 from sadyba.features.service_requests.tasks import close_resolved_requests
 from tests.features.service_requests.factories import (
     get_field,
@@ -27,7 +28,7 @@ def test_unanswered_message_keeps_the_request_in_the_queue(
 ):
     send_message(owner, resolved_request, "Still leaking")
 
-    time_machine.shift(timedelta(days=8))
+    time_machine.move_to(get_now() + timedelta(days=8))
     run_periodic_task(close_resolved_requests)
 
     assert [item["status"] for item in manager.list_items("/requests", isOpen="true")] == [
@@ -40,7 +41,7 @@ def test_answer_lets_the_request_close(resolved_request, owner, manager, time_ma
     send_message(manager, resolved_request)
     assert list_numbers(manager, isOpen="true") == []
 
-    time_machine.shift(timedelta(days=7))
+    time_machine.move_to(get_now() + timedelta(days=7))
 
     assert get_field(owner, resolved_request, "status") == "closed"
 
