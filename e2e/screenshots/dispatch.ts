@@ -14,7 +14,7 @@ defineScreenshots('dispatch', [
     name: 'staff-note',
     login: 'manager',
     path: lateJobPath,
-    prepare: ({ phone, texts }) => phone.selectTab(texts.serviceRequests.chat.note),
+    prepare: ({ phone, texts }) => phone.selectTab(texts.serviceRequests.chat.modes.note),
   },
   { name: 'phone-request', login: 'manager', path: '/requests/new' },
   { name: 'report', login: 'manager', path: '/requests/report', states: ['loading', 'empty'] },

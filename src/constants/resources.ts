@@ -90,7 +90,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'handover:changed': { priority: 'direct', related: ['handoverNotes'] },
   'house:changed': {
     priority: 'town',
-    related: ['houses', 'cars', 'profile', 'passes', 'home', 'audit'],
+    related: ['houses', 'cars', 'profile', 'passes', 'requests', 'home', 'audit'],
   },
   'incident:changed': { priority: 'immediate', records: ['incidents'], related: ['alarm', 'home'] },
   'member:changed': {

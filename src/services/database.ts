@@ -20,6 +20,7 @@ const MIGRATIONS = [
      failure_message TEXT
    );`,
   // Converts each cached query to an entry of TanStack's persister, and the pass list to its synced form.
+  // Cached requests are dropped, because they have no deadline.
   `UPDATE cached_queries
      SET data = json_object('items', json(data), 'syncToken', NULL, 'loadedAt', 0)
      WHERE query_key = '["passes","active"]' AND json_valid(data);
@@ -39,7 +40,7 @@ const MIGRATIONS = [
        'state', json_object('data', json(data), 'dataUpdatedAt', updated_at)
      )
      FROM cached_queries
-     WHERE json_valid(data);
+     WHERE json_valid(data) AND query_key NOT LIKE '["requests"%';
    DROP TABLE cached_queries;`,
   // Converts each queued entry to a gate record, and gives the cached walk-ins their `reason`.
   `UPDATE queue_items

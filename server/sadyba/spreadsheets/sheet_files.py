@@ -143,10 +143,7 @@ def convert_xls_cell(cell: xlrd.sheet.Cell, date_mode: int) -> object:
 
 
 def convert_xls_sheet(sheet: xlrd.sheet.Sheet, date_mode: int) -> Sheet:
-    records = (
-        [convert_xls_cell(cell, date_mode) for cell in cells]
-        for cells in sheet.get_rows()
-    )
+    records = ([convert_xls_cell(cell, date_mode) for cell in cells] for cells in sheet.get_rows())
     markup = SheetMarkup(
         hidden_row_indexes={index for index, row in sheet.rowinfo_map.items() if row.hidden},
         hidden_column_indexes={index for index, item in sheet.colinfo_map.items() if item.hidden},
@@ -168,7 +165,11 @@ def read_xls_workbook(content: bytes) -> list[Sheet]:
             ragged_rows=True,
             logfile=StringIO(),
         )
-        return [convert_xls_sheet(sheet, workbook.datemode) for sheet in workbook.sheets() if not sheet.visibility]
+        return [
+            convert_xls_sheet(sheet, workbook.datemode)
+            for sheet in workbook.sheets()
+            if not sheet.visibility
+        ]
     except SheetTooLargeError:
         raise
     # For a damaged file, xlrd raises anything from AssertionError to struct.error.

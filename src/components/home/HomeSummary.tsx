@@ -17,9 +17,9 @@ export function HomeSummary({ home }: { home: HomeResponse }) {
   const isSettingUp = !!setup && !isTownSetUp(setup);
   return (
     <>
-      <OutageNotices outages={outages} />
       <RefusedMessagesNotice />
       {home.queues && <ManagerDashboard home={home} isSettingUp={isSettingUp} />}
+      <OutageNotices outages={outages} />
       {/* Part of a manager's checklist, but shown after the town is set up too. */}
       {setup && <PushNotice />}
       {setup && <UnreachableGuardsNotice />}

@@ -29,7 +29,7 @@ const CATEGORIES_BY_ROLE: Record<Role, NotificationCategory[]> = {
   owner: Object.values(NotificationCategory),
   resident: Object.values(NotificationCategory),
   manager: ['news', 'requests', 'bills', 'orders', 'events', 'polls', 'reservations'],
-  guard: ['security', 'entry_requests', 'guests', 'outages'],
+  guard: ['security', 'entry_requests', 'guests', 'outages', 'requests'],
   accountant: ['bills'],
   technician: ['requests', 'orders'],
 };

@@ -65,7 +65,10 @@ export function MessageComposer({ request }: { request: RequestDetailResponse })
         <SegmentedControl
           value={mode}
           onChange={setMode}
-          options={MODES.map((value) => ({ value, label: t(`serviceRequests.chat.${value}`) }))}
+          options={MODES.map((value) => ({
+            value,
+            label: t(`serviceRequests.chat.modes.${value}`),
+          }))}
         />
       )}
       <View className={mergeClasses('gap-2', isInternal && 'rounded-2xl bg-warning-tint p-2')}>

@@ -62,7 +62,7 @@ export function RequestReport({ report }: { report: RequestReportResponse }) {
           icon={CircleCheck}
           label={t('serviceRequests.report.onTime')}
           value={formatOnTimeShare(total) ?? NO_VALUE}
-          note={t('home.work.late', { count: total.lateCount })}
+          note={t('serviceRequests.report.late', { count: total.lateCount })}
           noteColor={total.lateCount > 0 ? 'danger' : 'muted'}
         />
         <StatCard
