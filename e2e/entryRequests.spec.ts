@@ -12,7 +12,7 @@ test('the first answer to a walk-in reaches the guard and the entry log', async 
   await guard.page.getByRole('dialog').getByText('House 12', { exact: true }).click();
   await guard.getInput('Guest’s name').fill('Flower delivery');
   await guard.pressButton('Ask the household');
-  await expect(owner.getText('Flower delivery')).toBeVisible();
+  await expect(owner.getText('Flower delivery').last()).toBeVisible();
 
   await resident.pressButton('Let in');
 
