@@ -15,6 +15,17 @@ defineScreenshots('bookings', [
       await context.phone.selectChoice('12:00');
     },
   },
+  {
+    name: 'booking-toast',
+    login: 'neighbour',
+    path: '/bookings',
+    async prepare(context) {
+      await selectTomorrow(context);
+      await context.phone.selectChoice('12:00');
+      await context.phone.pressButton(/12:00–/);
+      await context.phone.getText(context.texts.bookings.booked).waitFor();
+    },
+  },
   { name: 'my-bookings', login: 'owner', path: '/bookings?section=upcoming', states: ['empty'] },
   { name: 'past-bookings', login: 'owner', path: '/bookings?section=past' },
   {

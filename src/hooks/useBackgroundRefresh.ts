@@ -1,3 +1,4 @@
+import { CONTACTS_QUERY } from './contacts/useContacts';
 import { useEffect, useRef } from 'react';
 
 import { canOpenScreen } from '@/domain/accounts/screenAccess';
@@ -18,6 +19,7 @@ const COPY_CHECK_INTERVAL_MS = 60_000;
 /** With `staleTime: 'static'` it fetches what is missing; with `Infinity`, also what is invalid. */
 function prefetchOfflineCopies(role: Role, staleTime: 'static' | number): void {
   void queryClient.prefetchQuery({ ...TOWN_QUERY, staleTime });
+  void queryClient.prefetchQuery({ ...CONTACTS_QUERY, staleTime });
   if (canOpenScreen(role, '(stack)/faq/index')) {
     void queryClient.prefetchQuery({ ...FAQ_QUERY, staleTime });
   }

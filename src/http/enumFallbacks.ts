@@ -19,6 +19,7 @@ export const ENUM_FALLBACKS = {
   BookingStatus: 'booked',
   BorrowStatus: 'requested',
   CameraZone: 'public',
+  DocumentGroup: 'other',
   CarColumnMeaning: 'ignored',
   EntryReason: 'other',
   // A guard must not admit anyone on a status that the app cannot read.

@@ -1,3 +1,5 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Car from 'lucide-react-native/icons/car';
 import Cctv from 'lucide-react-native/icons/cctv';
@@ -42,6 +44,8 @@ export const MANAGE_SECTIONS = [
       { name: 'catalogue', path: '/catalogue', icon: ConciergeBell },
       { name: 'facilities', path: '/facilities', icon: CalendarCheck },
       { name: 'sharing', path: '/sharing', icon: Drill },
+      { name: 'documents', path: '/documents', icon: FolderOpen },
+      { name: 'contacts', path: '/contacts', icon: BookUser },
       { name: 'faq', path: '/faq', icon: CircleQuestionMark },
     ],
   },

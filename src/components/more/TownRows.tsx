@@ -1,9 +1,9 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { router } from 'expo-router';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Inbox from 'lucide-react-native/icons/inbox';
-import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings-2';
-import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import ZapOff from 'lucide-react-native/icons/zap-off';
@@ -12,14 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { canOpenScreen } from '@/domain/accounts/screenAccess';
-import { useTown } from '@/hooks/towns/useTown';
 import { useUser } from '@/hooks/useSession';
-import { callPhone } from '@/services/phone';
 
 export function TownRows() {
   const { t } = useTranslation();
   const { role, townName } = useUser();
-  const { officePhone, guardPhone } = useTown().data ?? {};
   return (
     <RowGroup label={townName}>
       {role === 'manager' && (
@@ -50,27 +47,24 @@ export function TownRows() {
       {!canOpenScreen(role, '(tabs)/index') && (
         <Row icon={Inbox} title={t('more.inbox')} onPress={() => router.push('/notifications')} />
       )}
+      <Row
+        icon={BookUser}
+        title={t('contacts.title')}
+        meta={t('contacts.hint')}
+        onPress={() => router.push('/contacts')}
+      />
+      {canOpenScreen(role, '(stack)/documents/index') && (
+        <Row
+          icon={FolderOpen}
+          title={t('documents.listTitle')}
+          onPress={() => router.push('/documents')}
+        />
+      )}
       {canOpenScreen(role, '(stack)/faq/index') && (
         <Row icon={CircleHelp} title={t('more.faq')} onPress={() => router.push('/faq')} />
       )}
       {canOpenScreen(role, '(stack)/outages/index') && (
         <Row icon={ZapOff} title={t('more.outages')} onPress={() => router.push('/outages')} />
-      )}
-      {!!officePhone && role !== 'manager' && (
-        <Row
-          icon={Phone}
-          title={t('more.callOffice')}
-          meta={officePhone}
-          onPress={() => callPhone(officePhone)}
-        />
-      )}
-      {!!guardPhone && role !== 'guard' && (
-        <Row
-          icon={Shield}
-          title={t('more.callGuard')}
-          meta={guardPhone}
-          onPress={() => callPhone(guardPhone)}
-        />
       )}
     </RowGroup>
   );

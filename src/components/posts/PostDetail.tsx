@@ -1,3 +1,8 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +27,8 @@ import { PostMenuButton } from './PostMenuButton';
 export function PostDetail({ post }: { post: PostResponse }) {
   const { t } = useTranslation();
   const comments = useComments(post.id);
+  const [newCommentId, setNewCommentId] = useState<string>();
+  const { document } = post;
   useMarkPostReadOnMount(post.id);
 
   return (
@@ -29,10 +36,11 @@ export function PostDetail({ post }: { post: PostResponse }) {
       isChat
       title={t('posts.title')}
       action={<PostMenuButton post={post} />}
-      footer={<CommentComposer postId={post.id} />}
+      footer={<CommentComposer postId={post.id} onCreated={setNewCommentId} />}
     >
       <PagedList
         query={comments}
+        scrollToFirstItemKey={newCommentId}
         renderItem={(comment) => <CommentItem comment={comment} />}
         skeleton={<RowsSkeleton rowCount={2} />}
         empty={<Text color="muted">{t('posts.noComments')}</Text>}
@@ -51,6 +59,17 @@ export function PostDetail({ post }: { post: PostResponse }) {
             <Text selectable className="text-[16px] leading-[24px]">
               {post.body}
             </Text>
+            {document && (
+              <RowGroup>
+                <Row
+                  icon={FileText}
+                  tone="info"
+                  title={document.title}
+                  meta={t('documents.title')}
+                  onPress={() => router.push(`/documents/${document.id}`)}
+                />
+              </RowGroup>
+            )}
             <SectionLabel label={t('posts.comments')} />
           </>
         }

@@ -1,3 +1,7 @@
+import PinOff from 'lucide-react-native/icons/pin-off';
+import { DocumentField } from '@/components/documents/DocumentField';
+import { Notice } from '@/components/ui/states/Notice';
+import { useIsManager } from '@/hooks/useSession';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentField } from '@/components/files/AttachmentField';
@@ -13,6 +17,7 @@ import {
 
 export function PostFormScreen({ post }: { post?: PostResponse }) {
   const { t } = useTranslation();
+  const isManager = useIsManager();
   const form = usePostForm(post);
   return (
     <FormScreen
@@ -20,6 +25,9 @@ export function PostFormScreen({ post }: { post?: PostResponse }) {
       title={post ? t('posts.edit') : t('posts.create')}
       submitLabel={post ? t('common.save') : t('posts.publish')}
     >
+      {post?.pinned && !isManager && (
+        <Notice icon={PinOff} tone="warning" message={t('posts.form.unpinNotice')} />
+      )}
       <TextField
         control={form.control}
         name="title"
@@ -42,6 +50,9 @@ export function PostFormScreen({ post }: { post?: PostResponse }) {
         label={t('posts.form.photos')}
         maxCount={createPostBodyFileIdsMax}
       />
+      {isManager && (
+        <DocumentField control={form.control} name="documentId" label={t('posts.form.document')} />
+      )}
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { ReferenceLinks } from './ReferenceLinks';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,14 @@ export function ServicesScreen() {
         )
       }
     >
-      <CatalogueList header={<ServiceTiles />} />
+      <CatalogueList
+        header={
+          <>
+            <ServiceTiles />
+            <ReferenceLinks />
+          </>
+        }
+      />
     </TabScreen>
   );
 }

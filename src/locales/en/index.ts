@@ -6,6 +6,8 @@ import bookings from './bookings.json';
 import cameras from './cameras.json';
 import cars from './cars.json';
 import common from './common.json';
+import contacts from './contacts.json';
+import documents from './documents.json';
 import debtors from './debtors.json';
 import entryRequests from './entryRequests.json';
 import events from './events.json';
@@ -42,6 +44,8 @@ export const en = {
   cameras,
   cars,
   common,
+  contacts,
+  documents,
   debtors,
   entryRequests,
   events,

@@ -1,0 +1,1 @@
+export { ContactOrderScreen as default } from '@/components/contacts/ContactOrderScreen';

@@ -1,0 +1,33 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useTranslation } from 'react-i18next';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/content/Card';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+
+const LINKS = [
+  { labelKey: 'contacts.title', icon: BookUser, path: '/contacts' },
+  { labelKey: 'documents.listTitle', icon: FolderOpen, path: '/documents' },
+] as const;
+
+export function ReferenceLinks() {
+  const { t } = useTranslation();
+  return (
+    <View className="-mt-1 flex-row flex-wrap gap-2">
+      {LINKS.map(({ labelKey, icon, path }) => (
+        <Card
+          key={path}
+          onPress={() => router.push(path)}
+          className="min-h-12 grow basis-2/5 flex-row items-center gap-2.5 px-3.5 py-2"
+        >
+          <Icon icon={icon} />
+          <Text variant="label" className="shrink">
+            {t(labelKey)}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
