@@ -15,7 +15,7 @@ async function renderPdf(platform: 'ios' | 'android', content: string) {
   jest.mocked(PdfRendererView).mockClear();
   mockReadBytes.mockResolvedValue(Uint8Array.from(content, (letter) => letter.charCodeAt(0)));
   const onError = jest.fn();
-  await render(<PdfView uri={encodeURI(PATH)} onError={onError} />);
+  render(<PdfView uri={encodeURI(PATH)} onError={onError} />);
   await act(() => Promise.resolve());
   return onError;
 }

@@ -134,7 +134,8 @@ def test_repeated_change_succeeds_and_notifies_once(owner, manager, create_order
     set_status(manager, order, "done")
 
     assert set_status(manager, order, "done").status_code == 200
-    assert len(owner.list_items("/notifications")) == 1
+    titles = sorted(item["title"] for item in owner.list_items("/notifications"))
+    assert titles == ["A bill for your order", "Order completed"]
 
 
 def test_one_of_concurrent_completion_and_cancellation_wins(owner, manager, create_order):
