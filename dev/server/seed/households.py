@@ -1,16 +1,16 @@
 from decimal import Decimal
 
 from dev.server.sample_town import SampleTown, get_past_instant
-from sadyba.core.db.audit import AuditChange, build_entry
+from sadyba.core.db.audit import AuditChange, AuditEntry, build_entry_rows
+from sadyba.core.db.bulk import insert_rows
 from sadyba.core.db.database import db
 from sadyba.features.accounts.audit import describe_joining
 from sadyba.features.households import house_audit
 
 
 def add_entry(sample: SampleTown, login: str, change: AuditChange, hours_ago: int) -> None:
-    entry = build_entry(sample.town.id, sample.users[login].id, change)
-    entry.created_at = get_past_instant(hours=hours_ago)
-    db.session.add(entry)
+    [row] = build_entry_rows(sample.town.id, sample.users[login].id, [change])
+    insert_rows(AuditEntry, [{**row, "created_at": get_past_instant(hours=hours_ago)}])
 
 
 def seed_feature(sample: SampleTown) -> None:

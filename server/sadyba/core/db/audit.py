@@ -4,17 +4,19 @@ from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from flask_babel import format_decimal
+from flask_babel import force_locale, format_decimal
 from pydantic_core import to_jsonable_python
 from sqlalchemy import ColumnElement, ForeignKey, Index, update
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.access import Actor
+from sadyba.core.db.bulk import Rows, insert_rows
 from sadyba.core.db.database import TownRecord, db
-from sadyba.core.text.i18n import render_in_all_languages
+from sadyba.core.text.i18n import Language
+from sadyba.core.time.clock import get_now
 
 # Stands for the name of the entry's member in a sentence, and is replaced on each read.
 MEMBER_PLACEHOLDER = "\N{OBJECT REPLACEMENT CHARACTER}"
@@ -72,28 +74,40 @@ def filter_values(values: Mapping[str, object], *, is_personal: bool) -> dict[st
     }
 
 
-def build_entry(town_id: UUID, actor_id: UUID | None, change: AuditChange) -> AuditEntry:
+def build_row(change: AuditChange) -> dict[str, Any]:
     personal_values = {
         "before": filter_values(change.before, is_personal=True),
         "after": filter_values(change.after, is_personal=True),
     }
-    return AuditEntry(
-        town_id=town_id,
-        actor_id=actor_id,
-        member_id=change.member_id,
-        action=change.action,
-        record_id=change.record_id,
-        house_id=change.house_id,
-        before=filter_values(change.before, is_personal=False),
-        after=filter_values(change.after, is_personal=False),
-        personal_values=personal_values if any(personal_values.values()) else None,
-        text=render_in_all_languages(change.render_text),
-    )
+    return {
+        "id": uuid4(),
+        "created_at": get_now(),
+        "member_id": change.member_id,
+        "action": change.action,
+        "record_id": change.record_id,
+        "house_id": change.house_id,
+        "before": filter_values(change.before, is_personal=False),
+        "after": filter_values(change.after, is_personal=False),
+        "personal_values": personal_values if any(personal_values.values()) else None,
+        "text": {},
+    }
+
+
+def build_entry_rows(town_id: UUID, actor_id: UUID | None, changes: Iterable[AuditChange]) -> Rows:
+    """An import records thousands at once, so each language is selected only once."""
+    rows = [
+        (change, {"town_id": town_id, "actor_id": actor_id, **build_row(change)})
+        for change in changes
+    ]
+    for language in Language:
+        with force_locale(language):
+            for change, row in rows:
+                row["text"][language.value] = change.render_text()
+    return [row for _change, row in rows]
 
 
 def record_changes(town_id: UUID, actor_id: UUID | None, changes: Iterable[AuditChange]) -> None:
-    entries = [build_entry(town_id, actor_id, change) for change in changes]
-    db.session.add_all(entries)
+    insert_rows(AuditEntry, build_entry_rows(town_id, actor_id, changes))
 
 
 def record_change(actor: Actor, change: AuditChange) -> None:

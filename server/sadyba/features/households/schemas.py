@@ -122,8 +122,8 @@ class HouseDetailResponse(HouseResponse):
     debt_amount: Annotated[int | None, Field(description="What is past due.")] = None
     overdue_amount: Annotated[int | None, Field(description="The same as `debtAmount`.")] = None
     is_vacated: Annotated[
-        bool, Field(description="The next invite should say `isSameHousehold`.")
-    ] = False
+        bool | None, Field(description="The next invite should say `isSameHousehold`.")
+    ] = None
     open_request_count: int | None = None
     is_deletable: Annotated[bool | None, Field(description="The house has no history.")] = None
 

@@ -108,13 +108,16 @@ def load_live_bills(actor: Actor, bill_ids: Iterable[UUID]) -> Sequence[Bill]:
     return db.session.scalars(statement.execution_options(populate_existing=True)).all()
 
 
-def write_bills(actor: Actor, bills: Sequence[Bill], rows: Rows) -> None:
-    """Apply `rows` to `bills`, and allocate again everything since the oldest of them."""
+def write_bills(
+    actor: Actor, bills: Sequence[Bill], rows: Rows, replayed_bills: Sequence[Bill]
+) -> None:
+    """Apply `rows` to `bills`, and allocate again from the oldest of `replayed_bills` on."""
+    if replayed_bills:
+        household_ids = {bill.household_id for bill in replayed_bills}
+        release_allocations(household_ids, min(bill.created_at for bill in replayed_bills))
     if bills:
-        household_ids = {bill.household_id for bill in bills}
-        release_allocations(household_ids, min(bill.created_at for bill in bills))
         update_rows(Bill, rows)
-        allocate_credit(actor.town_id, household_ids)
+        allocate_credit(actor.town_id, {bill.household_id for bill in bills})
 
 
 def build_corrected_row(bill: Bill, correction: ChargeCorrection) -> dict[str, Any]:
@@ -157,7 +160,7 @@ def correct_charges(actor: Actor, corrections: Mapping[UUID, ChargeCorrection]) 
             rows.append(row)
             changes.append(build_correction_change(bill, values))
     record_changes(actor.town_id, actor.id, changes)
-    write_bills(actor, bills, rows)
+    write_bills(actor, bills, rows, bills)
     return [bill.id for bill in bills]
 
 
@@ -180,4 +183,6 @@ def void_charges(actor: Actor, bill_ids: Iterable[UUID]) -> None:
     bills = load_live_bills(actor, bill_ids)
     values = {"voided_at": get_now(), "voided_by": actor.id, "pending_until": None}
     record_changes(actor.town_id, actor.id, map(build_void_change, bills))
-    write_bills(actor, bills, [{"id": bill.id, **values} for bill in bills])
+    # A bill that nothing has paid takes no part in any allocation.
+    paid_bills = [bill for bill in bills if bill.paid_amount]
+    write_bills(actor, bills, [{"id": bill.id, **values} for bill in bills], paid_bills)
