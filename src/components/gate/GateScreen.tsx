@@ -46,8 +46,8 @@ export function GateScreen() {
       >
         <UrgentIncidentCards />
         <GateSearch />
-        <LatestHandoverNote />
         <GateActions />
+        <LatestHandoverNote />
         <RecentEntryRequests />
         <QueuedEntries />
         <RowGroup>
