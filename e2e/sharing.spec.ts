@@ -42,7 +42,7 @@ test(
   },
 );
 
-test('a borrow is requested, approved and returned', async ({ openApp, town }) => {
+test('a borrow is requested and approved', async ({ openApp, town }) => {
   await createVan(town);
   const owner = await openApp('owner', '/sharing');
   const manager = await openApp('manager', '/borrows');
@@ -54,6 +54,15 @@ test('a borrow is requested, approved and returned', async ({ openApp, town }) =
   await manager.pressButton(/Electric van.*Olena Koval/);
   await manager.pressButton('Approve');
   await expect(owner.getText('Approved')).toBeVisible();
+});
+
+test('a borrow that has begun is returned', async ({ openApp, town }) => {
+  const itemId = await createVan(town);
+  const interval = { start: moment().toISOString(), end: moment().add(2, 'hours').toISOString() };
+  const borrow = await town.callApi('owner', 'POST', '/borrows', { itemId, ...interval });
+  await town.callApi('manager', 'PUT', `/borrows/${borrow.id}/status`, { status: 'approved' });
+  const owner = await openApp('owner', `/borrows/${borrow.id}`);
+  const manager = await openApp('manager', `/borrows/${borrow.id}`);
 
   await manager.pressButton('Mark returned');
   await manager.pressDialogButton('Mark returned');

@@ -1,4 +1,3 @@
-import { CONTACTS_QUERY } from './contacts/useContacts';
 import { useEffect, useRef } from 'react';
 
 import { canOpenScreen } from '@/domain/accounts/screenAccess';
@@ -7,6 +6,7 @@ import { queryClient } from '@/http/queryClient';
 import { scheduleRefresh } from '@/services/freshness';
 
 import { BILL_OVERVIEW_QUERY, HOUSEHOLD_BILLS_QUERY } from './bills/useBills';
+import { CONTACTS_QUERY } from './contacts/useContacts';
 import { FAQ_QUERY } from './faq/useFaq';
 import { TOWN_QUERY } from './towns/useTown';
 import { useCalendar } from './useCalendar';

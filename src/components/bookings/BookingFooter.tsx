@@ -1,5 +1,4 @@
 import { useIsFocused } from 'expo-router';
-import { useToastClearance } from '@/hooks/useToastClearance';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import type { SlotResponse } from '@/http/generated/api.schemas';
 import { useIsOffline } from '@/stores/useConnectionStore';
 

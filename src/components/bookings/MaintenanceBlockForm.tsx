@@ -1,18 +1,19 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Notice } from '@/components/ui/states/Notice';
-import { formatBookingUser, formatDuration, formatSlot } from './formatBooking';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { IntervalFields } from '@/components/ui/fields/IntervalFields';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { useMaintenanceBlockForm } from '@/hooks/bookings/useMaintenanceBlockForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { FacilityResponse } from '@/http/generated/api.schemas';
 import { createMaintenanceBlockBodyReasonMax } from '@/http/generated/validation';
+
+import { formatBookingUser, formatDuration, formatSlot } from './formatBooking';
 
 interface MaintenanceBlockFormProps {
   facilities: FacilityResponse[];

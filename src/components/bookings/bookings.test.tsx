@@ -1,9 +1,9 @@
-import { invalidateResources } from '@/http/queryClient';
-import { useToastStore } from '@/stores/useToastStore';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { BookingResponse, FacilityResponse, SlotResponse } from '@/http/generated/api.schemas';
+import { invalidateResources } from '@/http/queryClient';
+import { useToastStore } from '@/stores/useToastStore';
 import { getSocket } from '@/testing/fakeSocket';
 import { chooseTime, pressButton, typeText } from '@/testing/interactions';
 import {

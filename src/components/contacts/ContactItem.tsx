@@ -1,15 +1,16 @@
-import Phone from 'lucide-react-native/icons/phone';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsManager } from '@/hooks/useSession';
-import { callPhone } from '@/services/phone';
-import { showConfirmation } from '@/stores/useDialogStore';
-import { useDeleteContact } from '@/hooks/contacts/useContacts';
+
 import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { Row } from '@/components/ui/lists/Row';
+import { useDeleteContact } from '@/hooks/contacts/useContacts';
+import { useIsManager } from '@/hooks/useSession';
 import type { TownContactResponse } from '@/http/generated/api.schemas';
+import { callPhone } from '@/services/phone';
+import { showConfirmation } from '@/stores/useDialogStore';
 
 interface ContactItemProps {
   contact: TownContactResponse;

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { updateContactOrder } from '@/http/generated/api';
-import { useContacts } from '@/hooks/contacts/useContacts';
+
 import { QueryScreen } from '@/components/ui/screens/QueryScreen';
 import { ReorderScreen } from '@/components/ui/screens/ReorderScreen';
 import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
+import { useContacts } from '@/hooks/contacts/useContacts';
+import { updateContactOrder } from '@/http/generated/api';
 
 export function ContactOrderScreen() {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useContactForm } from '@/hooks/contacts/useContacts';
-import { createContactBodyNameMax, createContactBodyNoteMax } from '@/http/generated/validation';
+
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormSheet } from '@/components/ui/overlays/FormSheet';
+import { useContactForm } from '@/hooks/contacts/useContacts';
 import type { TownContactResponse } from '@/http/generated/api.schemas';
+import { createContactBodyNameMax, createContactBodyNoteMax } from '@/http/generated/validation';
 
 interface ContactSheetProps {
   /** Without it, the sheet adds a contact. */

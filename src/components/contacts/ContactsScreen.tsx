@@ -1,24 +1,26 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Shield from 'lucide-react-native/icons/shield';
+import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Building from 'lucide-react-native/icons/building';
-import { useTranslation } from 'react-i18next';
+import Plus from 'lucide-react-native/icons/plus';
+import Shield from 'lucide-react-native/icons/shield';
 import { useState } from 'react';
-import { router } from 'expo-router';
-import { useIsManager } from '@/hooks/useSession';
-import { useTown } from '@/hooks/towns/useTown';
-import { callPhone } from '@/services/phone';
-import { useContacts } from '@/hooks/contacts/useContacts';
+import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '@/components/ui/actions/IconButton';
 import { PagedList } from '@/components/ui/lists/PagedList';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
-import { ContactSheet } from './ContactSheet';
-import { ContactItem } from './ContactItem';
+import { useContacts } from '@/hooks/contacts/useContacts';
+import { useTown } from '@/hooks/towns/useTown';
+import { useIsManager } from '@/hooks/useSession';
 import type { TownContactResponse } from '@/http/generated/api.schemas';
+import { callPhone } from '@/services/phone';
+
+import { ContactItem } from './ContactItem';
+import { ContactSheet } from './ContactSheet';
 
 export function ContactsScreen() {
   const { t } = useTranslation();

@@ -1,16 +1,11 @@
-import { GROUP_APPEARANCE } from './groupAppearance';
-import Lock from 'lucide-react-native/icons/lock';
 import History from 'lucide-react-native/icons/history';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsManager } from '@/hooks/useSession';
-import { useCalendar } from '@/hooks/useCalendar';
-import { joinMeta } from '@/utils/text';
-import { openFileViewer } from '@/services/fileViewer';
-import { isImage } from '@/services/attachments';
+
 import { Button } from '@/components/ui/actions/Button';
-import { Card } from '@/components/ui/content/Card';
 import { Badge } from '@/components/ui/content/Badge';
+import { Card } from '@/components/ui/content/Card';
 import { IconTile } from '@/components/ui/content/IconTile';
 import { Text } from '@/components/ui/content/Text';
 import { Row } from '@/components/ui/lists/Row';
@@ -18,8 +13,15 @@ import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { Notice } from '@/components/ui/states/Notice';
-import { DocumentMenuButton } from './DocumentMenuButton';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useIsManager } from '@/hooks/useSession';
 import type { DocumentResponse } from '@/http/generated/api.schemas';
+import { isImage } from '@/services/attachments';
+import { openFileViewer } from '@/services/fileViewer';
+import { joinMeta } from '@/utils/text';
+
+import { DocumentMenuButton } from './DocumentMenuButton';
+import { GROUP_APPEARANCE } from './groupAppearance';
 
 interface DocumentDetailProps {
   document: DocumentResponse;

@@ -1,10 +1,11 @@
+import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showMenu } from '@/stores/useDialogStore';
-import { useDocuments } from '@/hooks/documents/useDocuments';
+
 import { Field } from '@/components/ui/fields/Field';
 import { SelectBox } from '@/components/ui/fields/SelectBox';
-import { type FieldValues, useController } from 'react-hook-form';
 import type { FormFieldProps } from '@/components/ui/types';
+import { useDocuments } from '@/hooks/documents/useDocuments';
+import { showMenu } from '@/stores/useDialogStore';
 
 /** Holds the id of a document for the whole town, or null. A town with none gets no field. */
 export function DocumentField<Values extends FieldValues>({

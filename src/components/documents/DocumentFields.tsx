@@ -1,10 +1,11 @@
+import type { Control, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createDocumentBodyTitleMax } from '@/http/generated/validation';
+
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { DayField } from '@/components/ui/fields/DayField';
 import { TextField } from '@/components/ui/fields/TextField';
-import type { Control, Path } from 'react-hook-form';
 import { DocumentGroup } from '@/http/generated/api.schemas';
+import { createDocumentBodyTitleMax } from '@/http/generated/validation';
 
 interface DocumentValues {
   title: string;

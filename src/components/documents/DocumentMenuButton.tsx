@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import FileUp from 'lucide-react-native/icons/file-up';
-import { useTranslation } from 'react-i18next';
 import { useState } from 'react';
-import { router } from 'expo-router';
-import { showConfirmation } from '@/stores/useDialogStore';
-import { useDeleteDocument } from '@/hooks/documents/useDocuments';
+import { useTranslation } from 'react-i18next';
+
 import { MenuButton } from '@/components/ui/actions/MenuButton';
-import { DocumentVersionSheet } from './DocumentVersionSheet';
+import { useDeleteDocument } from '@/hooks/documents/useDocuments';
 import type { DocumentResponse } from '@/http/generated/api.schemas';
+import { showConfirmation } from '@/stores/useDialogStore';
+
+import { DocumentVersionSheet } from './DocumentVersionSheet';
+
 
 export function DocumentMenuButton({ document }: { document: DocumentResponse }) {
   const { t } = useTranslation();

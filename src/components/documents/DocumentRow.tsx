@@ -1,10 +1,12 @@
-import { GROUP_APPEARANCE } from './groupAppearance';
-import { useTranslation } from 'react-i18next';
 import { router } from 'expo-router';
-import { useCalendar } from '@/hooks/useCalendar';
-import { joinMeta } from '@/utils/text';
+import { useTranslation } from 'react-i18next';
+
 import { Row } from '@/components/ui/lists/Row';
+import { useCalendar } from '@/hooks/useCalendar';
 import type { DocumentResponse } from '@/http/generated/api.schemas';
+import { joinMeta } from '@/utils/text';
+
+import { GROUP_APPEARANCE } from './groupAppearance';
 
 export function DocumentRow({ document }: { document: DocumentResponse }) {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { useDocumentVersionForm } from '@/hooks/documents/useDocuments';
 import { DayField } from '@/components/ui/fields/DayField';
 import { FormSheet } from '@/components/ui/overlays/FormSheet';
+import { useDocumentVersionForm } from '@/hooks/documents/useDocuments';
 
 interface DocumentVersionSheetProps {
   documentId: string;

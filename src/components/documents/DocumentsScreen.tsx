@@ -1,21 +1,23 @@
+import { router } from 'expo-router';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useTranslation } from 'react-i18next';
 import { useState } from 'react';
-import { router } from 'expo-router';
-import { useIsManager } from '@/hooks/useSession';
-import { joinMeta } from '@/utils/text';
-import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '@/components/ui/actions/IconButton';
 import { SearchInput } from '@/components/ui/fields/SearchInput';
 import { PagedList } from '@/components/ui/lists/PagedList';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
-import { DocumentRow } from './DocumentRow';
-import type { DocumentResponse } from '@/http/generated/api.schemas';
 import { getDocumentSection, sortDocuments } from '@/domain/documents/sections';
+import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useIsManager } from '@/hooks/useSession';
+import type { DocumentResponse } from '@/http/generated/api.schemas';
 import { matchesSearch } from '@/utils/search';
+import { joinMeta } from '@/utils/text';
+
+import { DocumentRow } from './DocumentRow';
 
 export function DocumentsScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useEditDocumentForm } from '@/hooks/documents/useDocuments';
+
 import { FormScreen } from '@/components/ui/screens/FormScreen';
-import { DocumentFields } from './DocumentFields';
+import { useEditDocumentForm } from '@/hooks/documents/useDocuments';
 import type { DocumentResponse } from '@/http/generated/api.schemas';
+
+import { DocumentFields } from './DocumentFields';
+
 
 export function EditDocumentForm({ document }: { document: DocumentResponse }) {
   const { t } = useTranslation();

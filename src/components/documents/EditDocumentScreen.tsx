@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useRouteId } from '@/hooks/useRouteId';
-import { useDocument } from '@/hooks/documents/useDocuments';
+
 import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { useDocument } from '@/hooks/documents/useDocuments';
+import { useRouteId } from '@/hooks/useRouteId';
+
 import { EditDocumentForm } from './EditDocumentForm';
 
 export function EditDocumentScreen() {

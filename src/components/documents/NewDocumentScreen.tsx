@@ -1,11 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import { AttachmentField } from '@/components/files/AttachmentField';
 import { HouseField } from '@/components/households/HouseField';
-import { useNewDocumentForm } from '@/hooks/documents/useDocuments';
 import { SwitchField } from '@/components/ui/fields/SwitchField';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { useNewDocumentForm } from '@/hooks/documents/useDocuments';
+
 import { DocumentFields } from './DocumentFields';
 
 export function NewDocumentScreen() {

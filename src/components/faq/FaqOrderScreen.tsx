@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/ui/screens/QueryScreen';
-import { useFaqEntries } from '@/hooks/faq/useFaq';
-
 import { ReorderScreen } from '@/components/ui/screens/ReorderScreen';
+import { useFaqEntries } from '@/hooks/faq/useFaq';
 import { updateFaqOrder } from '@/http/generated/api';
+
 import { FaqSkeleton } from './FaqSkeleton';
 
 export function FaqOrderScreen() {

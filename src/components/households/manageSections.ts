@@ -1,5 +1,4 @@
 import BookUser from 'lucide-react-native/icons/book-user';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Car from 'lucide-react-native/icons/car';
 import Cctv from 'lucide-react-native/icons/cctv';
@@ -8,6 +7,7 @@ import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Drill from 'lucide-react-native/icons/drill';
 import Flag from 'lucide-react-native/icons/flag';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Gauge from 'lucide-react-native/icons/gauge';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';

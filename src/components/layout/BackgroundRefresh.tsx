@@ -1,5 +1,5 @@
-import { useAutomaticReading } from '@/hooks/notifications/useAutomaticReading';
 import { useGateCopies } from '@/hooks/gate/useGateLists';
+import { useAutomaticReading } from '@/hooks/notifications/useAutomaticReading';
 import { useActivePassSync } from '@/hooks/passes/usePasses';
 import { useMidnightRefresh, useOfflineCopies } from '@/hooks/useBackgroundRefresh';
 

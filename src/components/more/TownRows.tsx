@@ -1,7 +1,7 @@
-import BookUser from 'lucide-react-native/icons/book-user';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { router } from 'expo-router';
+import BookUser from 'lucide-react-native/icons/book-user';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Users from 'lucide-react-native/icons/users';

@@ -1,5 +1,4 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Notice } from '@/components/ui/states/Notice';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { isActiveStatus } from '@/domain/outages/outageStatus';
 import { useTown } from '@/hooks/towns/useTown';
 import { useCalendar } from '@/hooks/useCalendar';

@@ -1,4 +1,3 @@
-import { StreetsField } from './StreetsField';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import type { OutageResponse } from '@/http/generated/api.schemas';
 import { createOutageBodyDescriptionMax } from '@/http/generated/validation';
 
 import { OUTAGE_KINDS } from './describeOutage';
+import { StreetsField } from './StreetsField';
 
 export function OutageFormScreen({ outage }: { outage?: OutageResponse }) {
   const { t } = useTranslation();

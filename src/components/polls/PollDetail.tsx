@@ -1,5 +1,5 @@
-import Scale from 'lucide-react-native/icons/scale';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,12 +1,12 @@
-import Scale from 'lucide-react-native/icons/scale';
-import { getMissingVoteCount } from '@/domain/polls/pollResults';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Scale from 'lucide-react-native/icons/scale';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { getMissingVoteCount } from '@/domain/polls/pollResults';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PollResponse, PollStatus } from '@/http/generated/api.schemas';
 

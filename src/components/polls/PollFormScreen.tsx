@@ -1,6 +1,6 @@
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { InstantField } from '@/components/ui/fields/InstantField';
 import { SwitchField } from '@/components/ui/fields/SwitchField';
 import { TextField } from '@/components/ui/fields/TextField';

@@ -1,5 +1,5 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';

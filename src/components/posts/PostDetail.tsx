@@ -1,14 +1,14 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { Row } from '@/components/ui/lists/Row';
-import { RowGroup } from '@/components/ui/lists/RowGroup';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '@/components/ui/content/SectionLabel';
 import { Text } from '@/components/ui/content/Text';
 import { PagedList } from '@/components/ui/lists/PagedList';
+import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { Notice } from '@/components/ui/states/Notice';
 import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';

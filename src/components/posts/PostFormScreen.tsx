@@ -1,13 +1,13 @@
 import PinOff from 'lucide-react-native/icons/pin-off';
-import { DocumentField } from '@/components/documents/DocumentField';
-import { Notice } from '@/components/ui/states/Notice';
-import { useIsManager } from '@/hooks/useSession';
 import { useTranslation } from 'react-i18next';
 
+import { DocumentField } from '@/components/documents/DocumentField';
 import { AttachmentField } from '@/components/files/AttachmentField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { Notice } from '@/components/ui/states/Notice';
 import { usePostForm } from '@/hooks/posts/usePosts';
+import { useIsManager } from '@/hooks/useSession';
 import type { PostResponse } from '@/http/generated/api.schemas';
 import {
   createPostBodyBodyMax,

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
-import { router } from 'expo-router';
 import { View } from 'react-native';
+
 import { Card } from '@/components/ui/content/Card';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';

@@ -1,4 +1,3 @@
-import { ReferenceLinks } from './ReferenceLinks';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useIsManager } from '@/hooks/useSession';
 
 import { CatalogueList } from './CatalogueList';
+import { ReferenceLinks } from './ReferenceLinks';
 import { ServiceTiles } from './ServiceTiles';
 
 export function ServicesScreen() {

@@ -1,5 +1,3 @@
-import { useNow } from '@/hooks/useNow';
-import { formatBusyInterval } from './formatBusyInterval';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { useWatch } from 'react-hook-form';
@@ -15,9 +13,11 @@ import { listBusyIntervals, MAX_BORROW_HOURS } from '@/domain/sharing/intervals'
 import { useBorrowForm } from '@/hooks/sharing/useBorrows';
 import { useBusyIntervals } from '@/hooks/sharing/useSharedItems';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
 import type { SharedItemResponse } from '@/http/generated/api.schemas';
 import { createBorrowBodyCommentMax } from '@/http/generated/validation';
 
+import { formatBusyInterval } from './formatBusyInterval';
 import { ItemPhoto } from './ItemPhoto';
 
 export function BorrowForm({ item, day }: { item: SharedItemResponse; day?: string }) {

@@ -1,5 +1,3 @@
-import { useNow } from '@/hooks/useNow';
-import { formatBusyInterval } from './formatBusyInterval';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,10 +8,12 @@ import { Card } from '@/components/ui/content/Card';
 import { Text } from '@/components/ui/content/Text';
 import { listBusyIntervals, getDayInterval, listCalendarDays } from '@/domain/sharing/intervals';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
 import type { BusyPeriodResponse } from '@/http/generated/api.schemas';
 import { capitalizeText, MONTH_FORMAT } from '@/utils/dates';
 
 import { BusyCalendarDay } from './BusyCalendarDay';
+import { formatBusyInterval } from './formatBusyInterval';
 
 const COLUMN_STYLE = { width: '14.28%' } as const;
 

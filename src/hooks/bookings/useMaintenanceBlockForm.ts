@@ -20,6 +20,14 @@ interface MaintenanceBlockValues {
   bookingIds?: string[];
 }
 
+function fetchDisplacedBookings({ facilityId, start, end }: MaintenanceBlockValues) {
+  // A block starts no earlier than now, so it leaves the bookings that have ended.
+  const endsAfter = new Date(Math.max(Date.parse(start), Date.now())).toISOString();
+  return fetchAllItems((page) =>
+    listBookings({ ...page, facilityId, endsAfter, startsBefore: end }),
+  );
+}
+
 /** By default, blocks the opening hours of the chosen facility on `day`. */
 export function useMaintenanceBlockForm(
   initialFacility: FacilityResponse,
@@ -39,12 +47,7 @@ export function useMaintenanceBlockForm(
 
   /** The server cancels only the listed bookings, and refuses again if there is a newer one. */
   async function confirmCancellations(): Promise<void> {
-    const { facilityId, start, end } = form.getValues();
-    // A block starts no earlier than now, so it leaves the bookings that have ended.
-    const endsAfter = new Date(Math.max(Date.parse(start), Date.now())).toISOString();
-    const bookings = await fetchAllItems((page) =>
-      listBookings({ ...page, facilityId, endsAfter, startsBefore: end }),
-    );
+    const bookings = await fetchDisplacedBookings(form.getValues());
     showConfirmation({
       title: t('bookings.block.conflictTitle'),
       message: [

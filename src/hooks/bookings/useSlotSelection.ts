@@ -1,5 +1,3 @@
-import { isTemporaryError } from '@/http/errors';
-import { showToast } from '@/stores/useToastStore';
 import { skipToken } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +8,10 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
 import { useNow } from '@/hooks/useNow';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { isTemporaryError } from '@/http/errors';
 import { createBooking, listSlots } from '@/http/generated/api';
 import type { BookingCreate, SlotResponse } from '@/http/generated/api.schemas';
+import { showToast } from '@/stores/useToastStore';
 
 import { useFacilities } from './useFacilities';
 

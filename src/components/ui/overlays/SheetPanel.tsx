@@ -1,4 +1,3 @@
-import { useToastClearance } from '@/hooks/useToastClearance';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { Notice } from '@/components/ui/states/Notice';
 import { MOTION_DURATION_MS } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useSheetDrag } from '@/hooks/useSheetDrag';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { useIsOffline } from '@/stores/useConnectionStore';
 
 export interface SheetProps {

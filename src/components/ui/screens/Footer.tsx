@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useToastClearance } from '@/hooks/useToastClearance';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 /** The bar at the bottom of a screen that holds its main action. */
 export function Footer({ children }: { children: ReactNode }) {

@@ -3,15 +3,16 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 
 import { IconButton } from '@/components/ui/actions/IconButton';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
-import { FormScreen } from './FormScreen';
-import { z } from 'zod';
 import type { Resource } from '@/constants/resources';
 import { useApiForm } from '@/hooks/useApiForm';
 import { goBack } from '@/services/navigation';
+
+import { FormScreen } from './FormScreen';
 
 interface ReorderScreenProps {
   title: string;

@@ -1,5 +1,4 @@
 import { useIsFocused } from 'expo-router';
-import { useToastClearance } from '@/hooks/useToastClearance';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { Touchable } from '@/components/ui/actions/Touchable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 export interface Tab {
   name: string;
