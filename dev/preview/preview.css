@@ -4,11 +4,6 @@ textarea {
   outline: none;
 }
 
-/* Tailwind's reset for browsers overrides `placeholderTextColor`. */
-html ::placeholder {
-  color: var(--muted) !important;
-}
-
 /* A phone's multiline input grows with its text. */
 textarea {
   field-sizing: content;
