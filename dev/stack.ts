@@ -13,7 +13,7 @@ export interface StackOptions {
   /** Names the data directory and the Redis keys, so that two stacks never share state. */
   name: string;
   databaseUrl: string;
-  /** The API's port. The stand-ins, SMTP and the browser preview take the next three. */
+  /** The API's port. The stand-ins, SMTP, the browser preview and DC-09 take the next four. */
   basePort: number;
   /** The address at which phones reach this computer. */
   publicHost: string;
@@ -22,7 +22,13 @@ export interface StackOptions {
 }
 
 export function getPorts(basePort: number) {
-  return { api: basePort, standIns: basePort + 1, smtp: basePort + 2, preview: basePort + 3 };
+  return {
+    api: basePort,
+    standIns: basePort + 1,
+    smtp: basePort + 2,
+    preview: basePort + 3,
+    sia: basePort + 4,
+  };
 }
 
 export function getDataDirectory(name: string): string {
@@ -66,6 +72,7 @@ export function buildEnvironment({
     API_PORT: String(ports.api),
     STAND_IN_PORT: String(ports.standIns),
     PREVIEW_PORT: String(ports.preview),
+    SIA_PUBLIC_PORT: String(ports.sia),
     PUBLIC_HOST: publicHost,
     BIND_HOST: bindHost,
     EXPO_PUBLIC_DEV_BASE_PORT: String(basePort),
@@ -106,6 +113,7 @@ export function listServerCommands(
     worker: `${celery} worker --pool threads --concurrency 8`,
     emergency: `${celery} worker --queues emergency --hostname emergency@%h --pool threads --concurrency 4`,
     beat: `${celery} beat --schedule "${getDataDirectory(options.name)}/beat-schedule"`,
+    sia: `flask sia listen --bind ${options.bindHost}:${getPorts(options.basePort).sia}`,
     'stand-ins': 'dev.server',
   };
   return Object.entries(modules).map(([name, module]) => ({

@@ -113,3 +113,22 @@ test('a Home that crashed works again after a restart', async ({ openApp }) => {
   await expect(resident.getText(/offline/i).first()).toBeVisible();
   await expect(getHeading(resident, 'This screen couldn’t open')).toBeHidden();
 });
+
+test('a manager connects a hub, and its fire alarm reaches the guard', async ({
+  openApp,
+  town,
+}) => {
+  const manager = await openApp('manager', `/houses/${town.houseIds['14']}`);
+  await manager.pressButton(/Alarm hub/);
+  await manager.pressButton('Connect a hub');
+  await expect(manager.page.getByText(/^[0-9A-F]{16}$/)).toBeVisible();
+  const guard = await openApp('guard', '/more');
+
+  await controlStandIn(`/sia-hub/${town.id}/frames`, { houseNumber: '14', code: 'FA', zone: 3 });
+
+  await expect(getHeading(manager, 'Connected')).toBeVisible();
+  const alert = guard.page.getByRole('alertdialog');
+  await expect(alert).toContainText('Fire · House 14');
+  await expect(alert).toContainText('Zone 3');
+  await expect(alert).toContainText('The security company has it');
+});

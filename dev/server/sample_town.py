@@ -112,6 +112,7 @@ def build_town(name: str) -> Town:
         ),
         hub_gateway_url=f"{settings.stand_in_url}/hub-gateway/{town_id}",
         camera_gateway_url=f"{settings.stand_in_url}/camera-gateway/{town_id}",
+        camera_gateway_secret="development-camera-secret",
         security_company_url=f"{settings.stand_in_url}/security-company/{town_id}",
     )
 

@@ -32,7 +32,33 @@ async function showUpdateScreen({ phone, texts }: SceneContext): Promise<void> {
   await phone.getText(texts.common.update.title).waitFor();
 }
 
+async function sendSiaCodes(town: Town, codes: string[]): Promise<void> {
+  await town.callApi('manager', 'POST', `/houses/${town.houseIds['14']}/sia-account`);
+  for (const code of codes) {
+    await controlStandIn(`/sia-hub/${town.id}/frames`, { houseNumber: '14', code, zone: 3 });
+  }
+}
+
 defineScreenshots('alarms', [
+  {
+    name: 'sia-key',
+    login: 'manager',
+    path: (town) => `/houses/${town.houseIds['14']}/hub`,
+    async prepare({ phone, texts }) {
+      await phone.pressButton(texts.alarms.link.connect);
+      await phone.getText(texts.alarms.link.keyShownOnce).waitFor();
+    },
+  },
+  {
+    name: 'sia-household',
+    login: 'neighbour',
+    path: openAfter((town) => sendSiaCodes(town, ['CL', 'WA']), '/security'),
+  },
+  {
+    name: 'sia-guard',
+    login: 'guard',
+    path: openAfter((town) => sendSiaCodes(town, ['FA', 'HA']), '/alarms'),
+  },
   {
     name: 'security',
     login: 'owner',

@@ -23,6 +23,7 @@ from sadyba.core.messaging.realtime import init_realtime
 from sadyba.core.text.i18n import init_i18n
 from sadyba.features import register_features
 from sadyba.features.accounts.authentication import init_authentication
+from sadyba.features.alarms.sia.commands import sia_commands
 from sadyba.integrations.mail import init_mail
 
 
@@ -63,5 +64,6 @@ def create_app(
     app.wsgi_app = trust_proxies(app.wsgi_app, settings.trusted_proxy_count)  # type: ignore[method-assign]
 
     app.cli.add_command(towns_commands)
+    app.cli.add_command(sia_commands)
     app.cli.add_command(export_openapi)
     return app

@@ -17,20 +17,25 @@ from sadyba.features.accounts.invites import create_manager_invite
 from sadyba.features.towns import operations
 from sadyba.features.towns.models import Town
 from sadyba.features.towns.schemas import TownConfiguration
+from sadyba.integrations.dc09.station import STATION_URL_FORMAT
 
 towns_commands = AppGroup("towns", help="Create and configure towns.")
 
-URL_OPTIONS = {
+INTEGRATION_OPTIONS = {
     "--payment-url-template": "The payment page, with {paymentId} and {amount} (kopecks).",
     "--hub-gateway-url": "The alarm hub gateway.",
     "--camera-gateway-url": "The HLS camera gateway.",
-    "--security-company-url": "The endpoint that receives panics and alarms.",
+    "--camera-gateway-secret": "The camera gateway's hlsCDNSecret.",
+    "--security-company-url": (
+        f"Receives panics and alarms: a webhook endpoint, or a station as {STATION_URL_FORMAT}."
+    ),
 }
 
 
-def add_url_options(command: Callable[..., None]) -> Callable[..., None]:
-    for name, description in URL_OPTIONS.items():
-        command = click.option(name, metavar="URL", help=description)(command)
+def add_integration_options(command: Callable[..., None]) -> Callable[..., None]:
+    for name, description in INTEGRATION_OPTIONS.items():
+        metavar = "SECRET" if name.endswith("secret") else "URL"
+        command = click.option(name, metavar=metavar, help=description)(command)
     return command
 
 
@@ -63,7 +68,7 @@ def print_town(town: Town, **extra_fields: Any) -> None:
 @towns_commands.command("create")
 @click.option("--name", required=True)
 @click.option("--timezone", required=True, help="An IANA name, such as Europe/Kyiv.")
-@add_url_options
+@add_integration_options
 def create_town(**options: str | None) -> None:
     """Create a town and print its id, the first manager's invite and the webhook secrets."""
     town = operations.create_town(parse_configuration(options))
@@ -76,9 +81,9 @@ def create_town(**options: str | None) -> None:
 @click.argument("town_id", type=click.UUID)
 @click.option("--name")
 @click.option("--timezone")
-@add_url_options
+@add_integration_options
 def configure_town(town_id: UUID, **options: str | None) -> None:
-    """Change the given settings of a town. An empty URL removes that integration."""
+    """Change the given settings of a town. An empty value removes that setting."""
     town = get_town(town_id)
     operations.configure_town(town, parse_configuration(options))
     commit_transaction()

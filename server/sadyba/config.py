@@ -40,6 +40,9 @@ class Settings(BaseSettings):
     push_gateway_token: str | None = None
     ios_bundle_id: str = "ua.sadyba.app"
     ios_critical_alerts: bool = False
+    sia_public_host: str | None = None
+    sia_public_port: Annotated[int, Field(ge=1, le=65535)] = 7700
+    sia_test_interval_minutes: Annotated[int, Field(ge=1, le=24 * 60)] = 5
     sentry_dsn: Url | None = None
     minimum_app_version: Annotated[str, Field(pattern=r"^\d+\.\d+\.\d+$")] | None = None
     cors_origins: str = ""

@@ -78,3 +78,37 @@ def test_invite_manager_prints_a_new_invite(run_towns_command, town):
 
 def test_unknown_town_is_a_usage_error(run_towns_command):
     assert run_towns_command("invite-manager", uuid4()).exit_code == 2
+
+
+def test_station_key_and_camera_secret_stay_out_of_the_output_and_audit_log(
+    run_towns_command, town, manager
+):
+    secret = "0123456789ABCDEF"
+    url = f"dc09://AAA:{secret}@station.test:7700"
+
+    result = run_towns_command(
+        "configure", town.id, "--security-company-url", url, "--camera-gateway-secret", secret
+    )
+
+    audit_log = manager.get("/audit-entries").text
+    assert "station.test" in audit_log
+    assert secret not in result.output + audit_log
+
+
+@pytest.mark.parametrize(
+    ("url", "expected_message"),
+    [
+        ("dc09://AAA:0123456789ABCDEF@station.test", "HOST:PORT"),
+        ("dc09://AAA:01234567/9ABCDEF@station.test:7700", "percent-encoded"),
+        ("dc09://XYZ:0123456789ABCDEF@station.test:7700", "ACCOUNT must"),
+        ("dc09://AAA:01234567@station.test:7700", "KEY must"),
+        ("dc09://AAA:0123456789ABCDEF@station.test:7700?port=1", "receiver and line"),
+    ],
+)
+def test_invalid_station_is_explained_without_its_key(
+    run_towns_command, town, url, expected_message
+):
+    result = run_towns_command("configure", town.id, "--security-company-url", url)
+
+    assert expected_message in result.output
+    assert "01234567" not in result.output

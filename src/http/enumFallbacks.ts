@@ -19,6 +19,7 @@ export const ENUM_FALLBACKS = {
   BookingStatus: 'booked',
   BorrowStatus: 'requested',
   CameraZone: 'public',
+  CompanyStatus: 'pending',
   DocumentGroup: 'other',
   CarColumnMeaning: 'ignored',
   EntryReason: 'other',
@@ -28,6 +29,8 @@ export const ENUM_FALLBACKS = {
   EventCategory: 'other',
   EventStatus: 'scheduled',
   HouseColumnMeaning: 'ignored',
+  // Reads as the incident's type.
+  IncidentKind: 'other',
   IncidentStatus: 'open',
   InviteStatus: 'expired',
   Language: 'uk',
@@ -57,5 +60,6 @@ export const ENUM_FALLBACKS = {
   ServiceIcon: 'other',
   ServiceOrderStatus: 'new',
   SharedItemKind: 'tool',
+  SiaStatus: 'offline',
   Utility: 'other',
 } as const satisfies EnumFallbacks;

@@ -9,10 +9,13 @@ from sadyba.features.alarms.incidents import EMERGENCY_TYPES
 from sadyba.features.alarms.models import (
     AlarmMode,
     AlarmState,
+    IncidentKind,
     SecurityEvent,
     SecurityEventSource,
     SecurityEventType,
+    SiaAccount,
 )
+from sadyba.features.alarms.sia.accounts import generate_account_number
 
 # House 12, newest first: hours ago, mode, and the login that acted (None for the keypad).
 MODE_CHANGES = [
@@ -49,6 +52,7 @@ def resolve_incident(sample: SampleTown, incident: SecurityEvent, note: str) -> 
     incident.acknowledged_by = incident.resolved_by = sample.users["guard"].id
     incident.resolution_note = note
     if incident.type in EMERGENCY_TYPES:
+        incident.is_for_company = True
         incident.forwarded_at = incident.at + timedelta(seconds=1)
 
 
@@ -84,6 +88,7 @@ def add_mode_changes(sample: SampleTown) -> None:
 def add_past_incidents(sample: SampleTown) -> None:
     choose_text = sample.choose_text
     alarm = add_event(sample, "12", SecurityEventType.ALARM, 51)
+    alarm.kind, alarm.zone = IncidentKind.BURGLARY, 4
     alarm.false_alarm_at = alarm.at + timedelta(minutes=3)
     resolve_incident(
         sample,
@@ -108,7 +113,17 @@ def add_past_incidents(sample: SampleTown) -> None:
     )
 
 
+def add_sia_account(sample: SampleTown) -> None:
+    """The hub of house 47 can also report over DC-09, from the console."""
+    house = sample.houses["47"]
+    number, key = generate_account_number(), "0123456789ABCDEF"
+    db.session.add(
+        SiaAccount(house_id=house.id, household_id=house.household_id, number=number, key=key)
+    )
+
+
 def seed_feature(sample: SampleTown) -> None:
     add_states(sample)
+    add_sia_account(sample)
     add_mode_changes(sample)
     add_past_incidents(sample)

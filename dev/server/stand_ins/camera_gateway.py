@@ -1,15 +1,15 @@
-"""An HLS gateway with MediaMTX's layout, which serves each scene as an endless live stream."""
+"""An HLS gateway that admits readers as MediaMTX 1.18 does. Each scene is an endless stream."""
 
 import time
 from collections import defaultdict
 from enum import StrEnum
 from uuid import UUID
 
-from flask import Blueprint, abort, render_template
+from flask import Blueprint, abort, redirect, render_template, request
 from flask.typing import ResponseReturnValue
 
 from dev.server.camera_footage import SCENES, SEGMENT_SECONDS, render_footage
-from dev.server.stand_in_requests import build_control_response, read_fields
+from dev.server.stand_in_requests import build_control_response, load_town, read_fields
 from dev.server.stand_ins import StandIn
 from sadyba.features.towns.models import Town
 
@@ -44,7 +44,18 @@ blueprint = Blueprint("camera_gateway", __name__, url_prefix="/camera-gateway/<u
 streams: defaultdict[tuple[UUID, str], FakeStream] = defaultdict(FakeStream)
 
 
+def require_cdn_secret(town_id: UUID) -> None:
+    """Anyone else is redirected for a cookie check and then, having no account, refused."""
+    secret = load_town(town_id).camera_gateway_secret
+    if secret and request.headers.get("Authorization") == f"Bearer {secret}":
+        return
+    if request.path.endswith("/index.m3u8") and request.args.get("cookieCheck") != "1":
+        abort(redirect(f"{request.path}?cookieCheck=1"))
+    abort(401)
+
+
 def require_stream(town_id: UUID, stream_name: str) -> FakeStream:
+    require_cdn_secret(town_id)
     stream = streams[town_id, stream_name]
     if stream_name not in SCENES or stream.behaviour is StreamBehaviour.BROKEN:
         abort(404)

@@ -33,6 +33,9 @@ export function ActiveIncidentBanner({ incident, isOutdated }: ActiveIncidentBan
   return (
     <IncidentProgressCard
       type={incident.type}
+      kind={incident.kind}
+      zone={incident.zone}
+      companyStatus={incident.companyStatus}
       at={incident.at}
       step={incident.status}
       note={(isOutdated ?? isDisconnected) ? t('alarms.outdated') : falseAlarmNote}

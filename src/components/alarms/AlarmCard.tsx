@@ -60,7 +60,12 @@ export function AlarmCard() {
           <Notice icon={CircleAlert} tone="danger" message={failureMessage} />
         </View>
       )}
-      {query.data?.hasHub !== false && (
+      {query.data?.canCommand === false && (
+        <Text variant="meta" color="muted" className="text-center">
+          {t('alarms.hub.reportsOnly')}
+        </Text>
+      )}
+      {query.data?.canCommand !== false && (
         <View className="flex-row flex-wrap gap-2">
           {MODES.map((mode) => (
             <ModeButton

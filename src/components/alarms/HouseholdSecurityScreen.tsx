@@ -1,7 +1,10 @@
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useTranslation } from 'react-i18next';
 
 import { WaitingVisitors } from '@/components/entryRequests/WaitingVisitors';
 import { TabScreen } from '@/components/ui/screens/TabScreen';
+import { Notice } from '@/components/ui/states/Notice';
+import { useAlarmState } from '@/hooks/alarms/useAlarm';
 
 import { AlarmCard } from './AlarmCard';
 import { PanicButton } from './PanicButton';
@@ -11,14 +14,22 @@ import { SecurityTiles } from './SecurityTiles';
 
 export function HouseholdSecurityScreen() {
   const { t } = useTranslation();
+  const hasHub = useAlarmState().data?.hasHub !== false;
   return (
     <TabScreen title={t('common.tabs.security')} offlineMessage={t('alarms.offline')}>
       <SecurityHistory>
         <PolledIncidentBanner />
-        <AlarmCard />
+        {hasHub && <AlarmCard />}
         <PanicButton />
         <WaitingVisitors />
         <SecurityTiles />
+        {!hasHub && (
+          <Notice
+            icon={ShieldOff}
+            title={t('alarms.hub.missing')}
+            message={t('alarms.hub.missingNote')}
+          />
+        )}
       </SecurityHistory>
     </TabScreen>
   );

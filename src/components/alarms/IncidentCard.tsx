@@ -17,7 +17,9 @@ import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
 import { CallHouseholdButton } from './CallHouseholdButton';
-import { EVENT_APPEARANCE, formatIncidentTitle } from './eventAppearance';
+import { CompanyBadge } from './CompanyBadge';
+import { DuressNotice } from './DuressNotice';
+import { formatIncidentTitle, formatZone, getEventAppearance } from './eventAppearance';
 import { GuardActionButton } from './GuardActionButton';
 
 interface IncidentCardProps {
@@ -33,7 +35,7 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
   const user = useUser();
   const isGuard = user.role === 'guard';
   const openInMembership = useOpenInMembership();
-  const { icon, tone } = EVENT_APPEARANCE[incident.type];
+  const { icon, tone } = getEventAppearance(incident);
   const isUrgent = isUnanswered(incident) && tone === 'danger';
   const metaColor = isUrgent ? 'danger' : 'muted';
   // Re-renders, so that the age stays current.
@@ -53,7 +55,11 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
             {formatIncidentTitle(incident)}
           </Text>
           <Text variant="meta" color={metaColor}>
-            {joinMeta(calendar.formatTime(incident.at), calendar.formatAge(incident.at))}
+            {joinMeta(
+              formatZone(incident),
+              calendar.formatTime(incident.at),
+              calendar.formatAge(incident.at),
+            )}
           </Text>
           {!!incident.actorName && (
             <Text variant="meta" color={metaColor} numberOfLines={1}>
@@ -63,8 +69,15 @@ export function IncidentCard({ incident, onOpen }: IncidentCardProps) {
         </View>
         <Icon icon={ChevronRight} size={18} color={metaColor} />
       </Touchable>
-      {!!(incident.repeatedAt ?? incident.acknowledgedByName ?? incident.falseAlarmAt) && (
+      <DuressNotice incident={incident} />
+      {!!(
+        incident.repeatedAt ??
+        incident.acknowledgedByName ??
+        incident.falseAlarmAt ??
+        incident.companyStatus
+      ) && (
         <View className="flex-row flex-wrap gap-2">
+          <CompanyBadge status={incident.companyStatus} />
           {!!incident.repeatedAt && (
             <Badge
               tone="warning"

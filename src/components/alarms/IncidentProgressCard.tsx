@@ -8,16 +8,22 @@ import { Card } from '@/components/ui/content/Card';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { IncidentStatus, SecurityEventType } from '@/http/generated/api.schemas';
+import type { CompanyStatus, IncidentStatus } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
+import { CompanyBadge } from './CompanyBadge';
 import { EmergencyCallButtons } from './EmergencyCallButtons';
-import { EVENT_APPEARANCE } from './eventAppearance';
+import {
+  type EventDetails,
+  formatEventName,
+  formatZone,
+  getEventAppearance,
+} from './eventAppearance';
 
 const STEPS = ['queued', 'open', 'acknowledged'] as const;
 
-interface IncidentProgressCardProps {
-  type: SecurityEventType;
+interface IncidentProgressCardProps extends EventDetails {
+  companyStatus?: CompanyStatus | null;
   at: string;
   step: 'queued' | Exclude<IncidentStatus, 'resolved'>;
   /** Replaces the default explanation of `step`. */
@@ -28,21 +34,22 @@ interface IncidentProgressCardProps {
 
 /** Shows a household the status of an incident, with the call buttons. */
 export function IncidentProgressCard({
-  type,
+  companyStatus,
   at,
   step,
   note,
   onPress,
   children,
+  ...event
 }: IncidentProgressCardProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const header = (
     <View className="min-h-11 flex-row items-center gap-3">
-      <Icon icon={EVENT_APPEARANCE[type].icon} size={28} color="danger" />
+      <Icon icon={getEventAppearance(event).icon} size={28} color="danger" />
       <View className="flex-1">
         <Text variant="meta" color="danger" className="font-medium">
-          {joinMeta(t(`alarms.types.${type}`), calendar.formatDateTime(at))}
+          {joinMeta(formatEventName(event), formatZone(event), calendar.formatDateTime(at))}
         </Text>
         <Text variant="heading" color="danger" aria-live="assertive">
           {t(`alarms.progress.${step}`)}
@@ -64,6 +71,11 @@ export function IncidentProgressCard({
         ))}
       </View>
       <Text>{note ?? t(`alarms.progressNotes.${step}`)}</Text>
+      {!!companyStatus && (
+        <View className="flex-row">
+          <CompanyBadge status={companyStatus} />
+        </View>
+      )}
       <EmergencyCallButtons />
       {children}
     </Card>

@@ -19,6 +19,7 @@ import { useUser } from '@/hooks/useSession';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { callPhone } from '@/services/phone';
 
+import { DuressNotice } from './DuressNotice';
 import { EmergencyCallButtons } from './EmergencyCallButtons';
 import { FalseAlarmButton } from './FalseAlarmButton';
 import { GuardActionButton } from './GuardActionButton';
@@ -52,6 +53,7 @@ export function IncidentScreen() {
               <Notice icon={CloudAlert} tone="danger" message={t('alarms.outdated')} />
             )}
             <IncidentHeading incident={incident} />
+            <DuressNotice incident={incident} />
             {!!user.houseId && canReportFalseAlarm(incident) && (
               <FalseAlarmButton incidentId={incident.id} />
             )}

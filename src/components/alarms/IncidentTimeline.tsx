@@ -12,16 +12,16 @@ import { useCalendar } from '@/hooks/useCalendar';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
-import { EVENT_APPEARANCE } from './eventAppearance';
+import { getEventAppearance } from './eventAppearance';
 
 export function IncidentTimeline({ incident }: { incident: SecurityEventResponse }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const isPanic = incident.type === 'panic';
+  const isPanic = incident.type === 'panic' && incident.source === 'app';
   const steps = [
     {
       at: incident.at,
-      icon: EVENT_APPEARANCE[incident.type].icon,
+      icon: getEventAppearance(incident).icon,
       title: t(isPanic ? 'alarms.incident.pressed' : 'alarms.incident.reported'),
       name: incident.actorName,
     },

@@ -8,13 +8,18 @@ import { useUser } from '@/hooks/useSession';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { joinMeta } from '@/utils/text';
 
-import { EVENT_APPEARANCE, formatIncidentTitle } from './eventAppearance';
+import {
+  formatEventName,
+  formatIncidentTitle,
+  formatZone,
+  getEventAppearance,
+} from './eventAppearance';
 
 export function SecurityEventRow({ event }: { event: SecurityEventResponse }) {
   const { t } = useTranslation();
   const time = useCalendar().formatDateTime(event.at);
   const isHouseholdMember = !!useUser().houseId;
-  const { icon, tone } = EVENT_APPEARANCE[event.type];
+  const { icon, tone } = getEventAppearance(event);
 
   if (event.mode) {
     const isNight = event.mode === 'night';
@@ -30,9 +35,10 @@ export function SecurityEventRow({ event }: { event: SecurityEventResponse }) {
     <Row
       icon={icon}
       tone={tone}
-      title={isHouseholdMember ? t(`alarms.types.${event.type}`) : formatIncidentTitle(event)}
+      title={isHouseholdMember ? formatEventName(event) : formatIncidentTitle(event)}
       meta={joinMeta(
         event.actorName,
+        formatZone(event),
         time,
         isHouseholdMember && event.resolved && t('alarms.statuses.resolved'),
       )}

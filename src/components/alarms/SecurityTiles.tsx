@@ -19,10 +19,22 @@ export function SecurityTiles() {
   const calendar = useCalendar();
   const isManager = useIsManager();
   const isOffline = useIsOffline();
-  const passes = useSecurityOverview().data?.passes;
+  const overview = useSecurityOverview().data;
+  const passes = overview?.passes;
   const availabilityQuery = useCameraAvailability();
   const cameras = isOffline || availabilityQuery.isError ? undefined : availabilityQuery.data;
   const zoneNames = cameras?.zones.map((zone) => t(`cameras.zones.${zone}`)).join(', ');
+  const hasCameras = (overview ?? availabilityQuery.data)?.cameraCount !== 0;
+
+  function describeCameras(): string {
+    if (!hasCameras) {
+      return t('alarms.tiles.noCameras');
+    }
+    if (cameras?.onlineCount === 0) {
+      return t('alarms.tiles.noSignal');
+    }
+    return cameras ? t('cameras.online', { number: cameras.onlineCount }) : UNKNOWN_VALUE;
+  }
 
   return (
     <View className="flex-row gap-2">
@@ -41,13 +53,15 @@ export function SecurityTiles() {
           onPress={() => router.push('/passes')}
         />
       )}
-      <StatCard
-        icon={Cctv}
-        label={t('cameras.title')}
-        value={cameras ? t('cameras.online', { number: cameras.onlineCount }) : UNKNOWN_VALUE}
-        note={zoneNames && capitalizeText(zoneNames.toLowerCase())}
-        onPress={() => router.push('/cameras')}
-      />
+      {(hasCameras || isManager) && (
+        <StatCard
+          icon={Cctv}
+          label={t('cameras.title')}
+          value={describeCameras()}
+          note={zoneNames && capitalizeText(zoneNames.toLowerCase())}
+          onPress={() => router.push('/cameras')}
+        />
+      )}
     </View>
   );
 }

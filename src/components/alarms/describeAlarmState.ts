@@ -52,14 +52,6 @@ export function describeAlarmState(
       note: t('alarms.hub.checkingNote'),
     };
   }
-  if (!state.hasHub) {
-    return {
-      icon: ShieldOff,
-      tone: 'neutral',
-      title: t('alarms.hub.missing'),
-      note: t('alarms.hub.missingNote'),
-    };
-  }
   if (state.isOffline) {
     return {
       icon: WifiOff,

@@ -23,6 +23,7 @@ const ARMED_STATE: AlarmStateResponse = {
   mode: 'armed',
   updatedAt: '2027-05-10T05:12:00Z',
   hasHub: true,
+  canCommand: true,
   isOffline: false,
   activeIncident: null,
 };
@@ -281,4 +282,19 @@ test('the Home banner marks its incident as last known while offline', async () 
   await setOffline(true);
 
   expect(screen.getByText(/last known status/)).toBeOnTheScreen();
+});
+
+it('shows the mode without buttons for a hub that takes no commands', async () => {
+  await renderSecurity({ canCommand: false });
+
+  expect(screen.getByText('Armed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Disarm' })).toBeNull();
+});
+
+it('has no camera tile in a town without cameras', async () => {
+  mockApi({ 'GET /cameras/availability': { cameraCount: 0, onlineCount: 0, zones: [] } });
+  await renderSecurity({ hasHub: false, canCommand: false });
+
+  expect(screen.getByText('Passes')).toBeOnTheScreen();
+  expect(screen.queryByText('Cameras')).toBeNull();
 });

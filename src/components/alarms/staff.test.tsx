@@ -201,3 +201,15 @@ test('a resolved incident shows the guard’s note', async () => {
 
   expect(await screen.findByText('All is locked.')).toBeOnTheScreen();
 });
+
+it('tells the guard the kind, the zone and whether the company has it', async () => {
+  mockOpenIncidents([
+    createIncident({ type: 'alarm', kind: 'gas', zone: 3, companyStatus: 'pending' }),
+  ]);
+  await renderScreen(UrgentIncidentCards, { role: 'guard' });
+  await advanceTime(100);
+
+  expect(screen.getByText(/Gas leak/)).toBeOnTheScreen();
+  expect(screen.getByText(/Zone 3/)).toBeOnTheScreen();
+  expect(screen.getByText('Not with the security company yet')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 
+import { HubRow } from '@/components/hubs/HubRow';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { requestBalanceHolder } from '@/hooks/households/householdChoices';
@@ -33,6 +34,7 @@ export function HouseActions({ house }: { house: HouseDetailResponse }) {
         title={t('households.manage.meters.title')}
         onPress={() => router.push(`/meters?houseId=${id}`)}
       />
+      {isManager && !archivedAt && <HubRow houseId={id} />}
       {isManager && !archivedAt && (
         <HouseActionRow
           action="transfer"

@@ -63,6 +63,7 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/handover/new': GUARDS,
   '(stack)/household': HOUSEHOLD,
   '(stack)/houses/[id]/edit': OFFICE,
+  '(stack)/houses/[id]/hub': MANAGERS,
   '(stack)/houses/[id]/index': OFFICE,
   '(stack)/houses/import': OFFICE,
   '(stack)/houses/index': OFFICE,

@@ -10,7 +10,7 @@ from flask_babel import gettext as _
 from sadyba.core.access import GUARDS, Role
 from sadyba.core.db.database import db
 from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
-from sadyba.features.alarms.models import SecurityEvent, SecurityEventType
+from sadyba.features.alarms.models import IncidentKind, SecurityEvent, SecurityEventType
 from sadyba.features.notifications.audiences import match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
@@ -23,8 +23,20 @@ OPEN_PANIC_SILENCE = timedelta(hours=6)
 RESOLVED_PANIC_SILENCE = timedelta(minutes=5)
 
 
-def render_title(incident_type: SecurityEventType, house_number: str) -> str:
-    match incident_type:
+def render_title(incident: SecurityEvent, house_number: str) -> str:
+    match incident.kind or incident.type:
+        case IncidentKind.BURGLARY:
+            return _("Burglary · House %(number)s", number=house_number)
+        case IncidentKind.FIRE:
+            return _("Fire · House %(number)s", number=house_number)
+        case IncidentKind.GAS:
+            return _("Gas leak · House %(number)s", number=house_number)
+        case IncidentKind.LEAK:
+            return _("Water leak · House %(number)s", number=house_number)
+        case IncidentKind.MEDICAL:
+            return _("Medical alert · House %(number)s", number=house_number)
+        case IncidentKind.DURESS:
+            return _("Duress · House %(number)s", number=house_number)
         case SecurityEventType.PANIC:
             return _("Panic · House %(number)s", number=house_number)
         case SecurityEventType.ALARM:
@@ -35,11 +47,21 @@ def render_title(incident_type: SecurityEventType, house_number: str) -> str:
             return _("Hub offline · House %(number)s", number=house_number)
 
 
-def render_description(incident_type: SecurityEventType) -> str:
-    match incident_type:
+def render_cause(incident: SecurityEvent) -> str:
+    match incident.kind or incident.type:
+        case IncidentKind.FIRE:
+            return _("A fire detector has gone off.")
+        case IncidentKind.GAS:
+            return _("A gas detector has gone off.")
+        case IncidentKind.LEAK:
+            return _("A water leak detector has gone off.")
+        case IncidentKind.MEDICAL:
+            return _("Someone needs medical help.")
+        case IncidentKind.DURESS:
+            return _("Silent alarm: someone may be under threat. Don't call the house.")
         case SecurityEventType.PANIC:
             return _("Someone pressed the panic button.")
-        case SecurityEventType.ALARM:
+        case SecurityEventType.ALARM | IncidentKind.BURGLARY:
             return _("The home alarm has gone off.")
         case SecurityEventType.TAMPER:
             return _("Someone may have opened or moved an alarm device.")
@@ -47,12 +69,17 @@ def render_description(incident_type: SecurityEventType) -> str:
             return _("The alarm hub has lost its connection.")
 
 
+def render_description(incident: SecurityEvent) -> str:
+    cause = render_cause(incident)
+    return f"{cause} {_('Zone %(zone)s.', zone=incident.zone)}" if incident.zone else cause
+
+
 def build_content(incident: SecurityEvent, render_body: Callable[[], str]) -> NotificationContent:
     house = db.session.get_one(House, incident.house_id)
     return NotificationContent(
         NotificationCategory.SECURITY,
         f"/incidents/{incident.id}",
-        lambda: render_title(incident.type, house.address),
+        lambda: render_title(incident, house.address),
         render_body,
     )
 
@@ -80,6 +107,8 @@ def notify_household(
     except_user_id: UUID | None = None,
     push_style: PushStyle = PushStyle.URGENT,
 ) -> None:
+    if incident.kind is IncidentKind.DURESS:
+        return
     silence_presser(incident)
     notify_users(
         incident.town_id,
@@ -92,7 +121,7 @@ def notify_household(
 
 def announce_incident(incident: SecurityEvent) -> None:
     """Announce the opening of `incident`. No other announcement sounds the siren."""
-    render_body = partial(render_description, incident.type)
+    render_body = partial(render_description, incident)
     # A power cut takes every hub offline at once, and a guard could miss a panic among the pushes.
     if incident.type is SecurityEventType.OFFLINE:
         notify_household(incident, render_body, push_style=PushStyle.ORDINARY)
@@ -103,8 +132,9 @@ def announce_incident(incident: SecurityEvent) -> None:
 
 def publish_incident_change(incident: SecurityEvent) -> None:
     rooms = [
-        get_household_room(incident.household_id),
         get_role_room(incident.town_id, Role.GUARD),
         get_role_room(incident.town_id, Role.MANAGER),
     ]
+    if incident.kind is not IncidentKind.DURESS:
+        rooms.insert(0, get_household_room(incident.household_id))
     publish_event("incident:changed", rooms, incidentId=incident.id)

@@ -45,21 +45,37 @@ def build_hub_event(house: House, event_type: SecurityEventType, at: datetime) -
     )
 
 
+def lock_gateway_hub(town_id: UUID, hub_id: str | None) -> None:
+    """Serialize the reports about one hub of the gateway, which may also speak DC-09."""
+    if hub_id:
+        acquire_lock(f"alarm_hub:{town_id}:{hub_id}")
+
+
+def publish_state_change(house: House) -> None:
+    publish_event("alarm:state", [get_household_room(house.household_id)], houseId=house.id)
+
+
+def get_reported_mode(house: House) -> AlarmMode:
+    state = db.session.get(AlarmState, house.id, populate_existing=True)
+    return (
+        state.reported_mode if state and state.hub_id == house.alarm_hub_id else AlarmMode.UNKNOWN
+    )
+
+
 def advance_state(house: House, occurred_at: datetime) -> AlarmState | None:
     """Return the state to update, dated `occurred_at`, or None if the stored state is newer."""
     state = db.session.get(AlarmState, house.id, populate_existing=True)
-    if state is None:
-        state = AlarmState(house_id=house.id)
+    if state is None or state.hub_id != house.alarm_hub_id:
+        state = state or AlarmState(house_id=house.id)
         db.session.add(state)
-    if state.hub_id != house.alarm_hub_id:
-        state.hub_id = str(house.alarm_hub_id)
+        state.hub_id = house.alarm_hub_id
         state.reported_mode = AlarmMode.UNKNOWN
         state.is_offline = False
         state.offline_incident_id = None
     elif occurred_at < state.updated_at:
         return None
     state.updated_at = occurred_at
-    publish_event("alarm:state", [get_household_room(house.household_id)], houseId=house.id)
+    publish_state_change(house)
     return state
 
 
@@ -146,7 +162,7 @@ def apply_hub_report(
     town_id: UUID, event_type: HubEventType, report: HubReport, command_id: UUID | None = None
 ) -> None:
     """`command_id` is set when `report` is the gateway's response to that command."""
-    acquire_lock(f"alarm_hub:{town_id}:{report.hub_id}")
+    lock_gateway_hub(town_id, report.hub_id)
     house = db.session.scalar(
         select(House).where(House.town_id == town_id, House.alarm_hub_id == report.hub_id),
         execution_options={"populate_existing": True},

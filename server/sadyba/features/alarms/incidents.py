@@ -43,6 +43,7 @@ def open_incident(incident: SecurityEvent) -> None:
     if incident.type in EMERGENCY_TYPES:
         incident.next_push_at = get_now() + PUSH_REPEAT_INTERVAL
         if db.session.get_one(Town, incident.town_id).security_company_url:
+            incident.is_for_company = True
             enqueue_job(FORWARD_EMERGENCY_JOB, {"incident_id": str(incident.id)})
     announce_incident(incident)
 

@@ -24,6 +24,17 @@ class SecurityEventType(StrEnum):
     OFFLINE = "offline"
 
 
+class IncidentKind(StrEnum):
+    """Refines the type `alarm` or `panic`. Version 0.2.0 of the app cannot read another type."""
+
+    BURGLARY = "burglary"
+    FIRE = "fire"
+    GAS = "gas"
+    LEAK = "leak"
+    MEDICAL = "medical"
+    DURESS = "duress"
+
+
 class SecurityEventSource(StrEnum):
     APP = "app"
     HUB = "hub"
@@ -41,7 +52,8 @@ class AlarmState(Base):
     )
 
     house_id: Mapped[UUID] = mapped_column(ForeignKey("houses.id"), primary_key=True)
-    hub_id: Mapped[str]
+    # Null for a house whose hub reports only over DC-09.
+    hub_id: Mapped[str | None]
     # Kept while the hub is offline, so that reconnecting in the same mode adds no history.
     reported_mode: Mapped[AlarmMode]
     is_offline: Mapped[bool]
@@ -83,6 +95,8 @@ class SecurityEvent(HouseholdRecord):
     )
 
     type: Mapped[SecurityEventType]
+    kind: Mapped[IncidentKind | None]
+    zone: Mapped[int | None]
     source: Mapped[SecurityEventSource]
     # When it happened; `created_at` is when the server learned of it.
     at: Mapped[datetime]
@@ -94,6 +108,7 @@ class SecurityEvent(HouseholdRecord):
     resolved_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     resolution_note: Mapped[str | None]
     false_alarm_at: Mapped[datetime | None]
+    is_for_company: Mapped[bool] = mapped_column(default=False, server_default=false())
     forwarded_at: Mapped[datetime | None]
     repeated_at: Mapped[datetime | None]
     is_repeat_unanswered: Mapped[bool] = mapped_column(default=False, server_default=false())
@@ -118,3 +133,39 @@ class PanicRepeat(Record):
     __tablename__ = "panic_repeats"
 
     incident_id: Mapped[UUID] = mapped_column(ForeignKey("security_events.id", ondelete="CASCADE"))
+
+
+class SiaAccount(Base):
+    """The credentials with which a house's hub reports over DC-09."""
+
+    __tablename__ = "sia_accounts"
+
+    house_id: Mapped[UUID] = mapped_column(
+        ForeignKey("houses.id", ondelete="CASCADE"), primary_key=True
+    )
+    number: Mapped[str] = mapped_column(unique=True)
+    key: Mapped[str]
+    # The key is valid while this household has the house.
+    household_id: Mapped[UUID]
+    # The first message under the current key.
+    first_message_at: Mapped[datetime | None]
+    last_message_at: Mapped[datetime | None]
+    # The timestamp of the newest mode report, by the hub's clock.
+    mode_sent_at: Mapped[datetime | None]
+    is_offline: Mapped[bool] = mapped_column(default=False)
+
+
+class SiaReceipt(Base):
+    """An applied DC-09 message, stored so that its repeat or replay changes nothing."""
+
+    __tablename__ = "sia_receipts"
+    __table_args__ = (Index(None, "house_id", "received_at"),)
+
+    house_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sia_accounts.house_id", ondelete="CASCADE"), primary_key=True
+    )
+    fingerprint: Mapped[bytes] = mapped_column(primary_key=True)
+    sequence: Mapped[str]
+    # The codes and their addresses, such as `FA/3`.
+    summary: Mapped[str]
+    received_at: Mapped[datetime]

@@ -17,6 +17,7 @@ from sadyba.core.text.normalization import truncate_text
 from sadyba.core.time.clock import get_now
 from sadyba.features.alarms.hub_reports import COMMAND_LIFETIME, apply_hub_report
 from sadyba.features.alarms.models import AlarmCommand, AlarmMode
+from sadyba.features.alarms.queries import get_alarm_state
 from sadyba.features.alarms.schemas import CommandMode, HubEventType, HubReport, HubWebhook
 from sadyba.features.towns.models import House, Town
 from sadyba.integrations.hub_gateway import (
@@ -76,9 +77,12 @@ def send_command(actor: Actor, mode: CommandMode) -> None:
     town = db.session.get_one(Town, actor.town_id)
     hub_id = db.session.get_one(House, actor.house_id).alarm_hub_id
     if not hub_id or not town.hub_gateway_url:
-        raise ConflictError(
-            "no_alarm_hub", _("Your house has no alarm hub yet. Ask the management office.")
+        message = (
+            _("This alarm can't be controlled from Sadyba. Use its keypad or its own app.")
+            if get_alarm_state(actor).has_hub
+            else _("Your house has no alarm hub yet. Ask the management office.")
         )
+        raise ConflictError("no_alarm_hub", message)
     command = create_command(actor, hub_id, mode)
     # Releases the database connection for the wait, and shows the command to webhooks.
     commit_transaction()

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, select, union
+from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select, true, union
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sadyba.core.access import HOUSEHOLD, Actor
@@ -14,9 +14,17 @@ from sadyba.core.db.queries import (
 )
 from sadyba.features.accounts.contacts import select_household_contacts
 from sadyba.features.accounts.models import User
-from sadyba.features.alarms.models import AlarmMode, AlarmState, SecurityEvent
+from sadyba.features.accounts.queries import IS_MEMBER
+from sadyba.features.alarms.models import (
+    AlarmMode,
+    AlarmState,
+    IncidentKind,
+    SecurityEvent,
+    SiaAccount,
+)
 from sadyba.features.alarms.schemas import (
     AlarmStateResponse,
+    CompanyStatus,
     IncidentStatus,
     OfflineHubGroupResponse,
     OpenIncidentsResponse,
@@ -28,17 +36,38 @@ from sadyba.features.towns.models import House, Town
 IS_OPEN = SecurityEvent.resolved_at.is_(None)
 IS_OFFLINE_HUB = SecurityEvent.priority == 0
 IS_URGENT = SecurityEvent.priority > 0
-IS_CURRENT_HUB = and_(AlarmState.house_id == House.id, AlarmState.hub_id == House.alarm_hub_id)
+IS_CURRENT_HUB = and_(
+    AlarmState.house_id == House.id, AlarmState.hub_id.is_not_distinct_from(House.alarm_hub_id)
+)
+IS_NOT_DURESS = SecurityEvent.kind.is_distinct_from(IncidentKind.DURESS)
 
 INCIDENT_STATUS = case(
     (~IS_OPEN, IncidentStatus.RESOLVED.value),
     (SecurityEvent.acknowledged_at.is_not(None), IncidentStatus.ACKNOWLEDGED.value),
     else_=IncidentStatus.OPEN.value,
 )
+COMPANY_STATUS = case(
+    (SecurityEvent.forwarded_at.is_not(None), CompanyStatus.DELIVERED.value),
+    (SecurityEvent.is_for_company, CompanyStatus.PENDING.value),
+)
+
+
+def match_town_events(actor: Actor) -> ColumnElement[bool]:
+    """Hide duress from a manager who lives in that house. A guard must see every emergency."""
+    own_house_ids = select(User.house_id).where(
+        User.account_id == actor.account_id, User.house_id.is_not(None), IS_MEMBER
+    )
+    is_visible = or_(IS_NOT_DURESS, SecurityEvent.house_id.not_in(own_house_ids.correlate(None)))
+    return and_(SecurityEvent.town_id == actor.town_id, is_visible if actor.is_manager else true())
+
+
+def match_household_events(actor: Actor) -> ColumnElement[bool]:
+    """Whoever forced a duress code may hold the phone, so a household never sees one."""
+    return and_(SecurityEvent.household_id == actor.household_id, IS_NOT_DURESS)
 
 
 def match_open_incidents(actor: Actor) -> ColumnElement[bool]:
-    return and_(SecurityEvent.town_id == actor.town_id, IS_OPEN)
+    return and_(match_town_events(actor), IS_OPEN)
 
 
 def match_offline_hubs(actor: Actor) -> ColumnElement[bool]:
@@ -59,11 +88,14 @@ def select_active_incident(actor: Actor) -> ColumnElement[Any]:
         select(
             SecurityEvent.id,
             SecurityEvent.type,
+            SecurityEvent.kind,
+            SecurityEvent.zone,
             INCIDENT_STATUS.label("status"),
+            COMPANY_STATUS.label("company_status"),
             SecurityEvent.at,
             SecurityEvent.false_alarm_at,
         )
-        .where(SecurityEvent.household_id == actor.household_id, IS_OPEN, IS_URGENT)
+        .where(match_household_events(actor), IS_OPEN, IS_URGENT)
         .order_by(SecurityEvent.priority.desc(), SecurityEvent.created_at.desc())
         .limit(1)
     )
@@ -71,13 +103,16 @@ def select_active_incident(actor: Actor) -> ColumnElement[Any]:
 
 def get_alarm_state(actor: Actor) -> AlarmStateResponse:
     mode = case((~AlarmState.is_offline, AlarmState.reported_mode), else_=AlarmMode.UNKNOWN.value)
-    has_hub = and_(House.alarm_hub_id.is_not(None), Town.hub_gateway_url.is_not(None))
+    can_command = and_(House.alarm_hub_id.is_not(None), Town.hub_gateway_url.is_not(None))
+    has_account = exists().where(SiaAccount.house_id == House.id)
+    has_hub = or_(can_command, has_account, AlarmState.house_id.is_not(None))
     statement = (
         select(
             House.id.label("house_id"),
             mode.label("mode"),
             AlarmState.updated_at,
             has_hub.label("has_hub"),
+            can_command.label("can_command"),
             AlarmState.is_offline.is_(True).label("is_offline"),
             select_active_incident(actor).label("active_incident"),
         )
@@ -89,10 +124,10 @@ def get_alarm_state(actor: Actor) -> AlarmStateResponse:
 
 
 def build_event_scope(actor: Actor) -> ColumnElement[bool]:
-    """A household sees all its events; staff see the town's incidents and no mode changes."""
+    """A household sees its own events; staff see the town's incidents and no mode changes."""
     if actor.role in HOUSEHOLD:
-        return SecurityEvent.household_id == actor.household_id
-    return and_(SecurityEvent.town_id == actor.town_id, SecurityEvent.is_incident)
+        return match_household_events(actor)
+    return and_(match_town_events(actor), SecurityEvent.is_incident)
 
 
 def select_user_name(user_id: InstrumentedAttribute[UUID | None]) -> ColumnElement[Any]:
@@ -106,6 +141,8 @@ def select_events(actor: Actor) -> AnySelect:
             SecurityEvent.house_id,
             House.address.label("house_number"),
             SecurityEvent.type,
+            SecurityEvent.kind,
+            SecurityEvent.zone,
             SecurityEvent.source,
             SecurityEvent.at,
             SecurityEvent.created_at.label("received_at"),
@@ -121,6 +158,7 @@ def select_events(actor: Actor) -> AnySelect:
             SecurityEvent.false_alarm_at,
             SecurityEvent.repeated_at,
             SecurityEvent.is_repeat_unanswered,
+            COMPANY_STATUS.label("company_status"),
             SecurityEvent.forwarded_at,
         )
         .join_from(SecurityEvent, House, House.id == SecurityEvent.house_id)
@@ -129,7 +167,10 @@ def select_events(actor: Actor) -> AnySelect:
     if actor.role in HOUSEHOLD:
         return statement
     is_other_member = User.id.is_distinct_from(SecurityEvent.actor_id)
-    contacts = select_household_contacts(SecurityEvent, IS_OPEN, is_other_member, name_key="name")
+    # A call would ring in the house, so duress comes without phone numbers.
+    contacts = select_household_contacts(
+        SecurityEvent, IS_OPEN & IS_NOT_DURESS, is_other_member, name_key="name"
+    )
     return statement.add_columns(contacts.label("contacts"))
 
 

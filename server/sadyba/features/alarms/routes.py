@@ -15,7 +15,11 @@ from sadyba.features.alarms.schemas import (
     PanicCreate,
     SecurityEventListQuery,
     SecurityEventResponse,
+    SiaAccountResponse,
+    SiaCredentialsResponse,
 )
+from sadyba.features.alarms.sia import accounts
+from sadyba.features.towns.operations import load_house
 from sadyba.integrations.hub_gateway import HUB_TIMEOUT_SECONDS
 
 STAFF = GUARDS | MANAGERS
@@ -101,6 +105,23 @@ def list_offline_hubs(actor: Actor, query: PageQuery) -> Page[SecurityEventRespo
 @routes.post("/security/offline-hubs/resolve", access=GUARDS)
 def resolve_offline_hubs(actor: Actor, json: IncidentResolution) -> None:
     incidents.resolve_offline_hubs(actor, json.note)
+
+
+@routes.get("/houses/<uuid:house_id>/sia-account", access=MANAGERS, scope=load_house)
+def get_sia_account(actor: Actor, house_id: UUID) -> SiaAccountResponse:
+    """The state of the hub's DC-09 link, and what its installer enters except the key."""
+    return accounts.get_account(actor, house_id)
+
+
+@routes.post("/houses/<uuid:house_id>/sia-account", access=MANAGERS, scope=load_house, status=201)
+def issue_sia_key(actor: Actor, house_id: UUID) -> SiaCredentialsResponse:
+    """A repeat keeps the account and replaces the key."""
+    return accounts.issue_key(actor, house_id)
+
+
+@routes.delete("/houses/<uuid:house_id>/sia-account", access=MANAGERS, scope=load_house)
+def delete_sia_account(actor: Actor, house_id: UUID) -> None:
+    accounts.delete_account(actor, house_id)
 
 
 @routes.post("/webhooks/hubs/<uuid:town_id>", access=Anonymous.SIGNED, status=200)

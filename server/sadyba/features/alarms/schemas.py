@@ -10,7 +10,12 @@ from pydantic import (
 
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.schemas import CreateSchema, Instant, LenientInstant, Name, Schema, limit_text
-from sadyba.features.alarms.models import AlarmMode, SecurityEventSource, SecurityEventType
+from sadyba.features.alarms.models import (
+    AlarmMode,
+    IncidentKind,
+    SecurityEventSource,
+    SecurityEventType,
+)
 
 
 class CommandMode(StrEnum):
@@ -23,6 +28,19 @@ class IncidentStatus(StrEnum):
     OPEN = "open"
     ACKNOWLEDGED = "acknowledged"
     RESOLVED = "resolved"
+
+
+class CompanyStatus(StrEnum):
+    PENDING = "pending"
+    DELIVERED = "delivered"
+
+
+class SiaStatus(StrEnum):
+    NOT_CONNECTED = "not_connected"
+    WAITING = "waiting"
+    ONLINE = "online"
+    OFFLINE = "offline"
+    KEY_REVOKED = "key_revoked"
 
 
 class HubEventType(StrEnum):
@@ -64,7 +82,10 @@ class SecurityEventListQuery(PageQuery):
 class ActiveIncidentResponse(Schema):
     id: UUID
     type: SecurityEventType
+    kind: IncidentKind | None
+    zone: int | None
     status: IncidentStatus
+    company_status: CompanyStatus | None
     at: datetime
     false_alarm_at: datetime | None
 
@@ -74,6 +95,7 @@ class AlarmStateResponse(Schema):
     mode: AlarmMode
     updated_at: datetime | None
     has_hub: bool
+    can_command: bool = Field(description="False for a hub that only reports, as over DC-09.")
     is_offline: bool
     active_incident: ActiveIncidentResponse | None
 
@@ -88,6 +110,8 @@ class SecurityEventResponse(Schema):
     house_id: UUID
     house_number: str
     type: SecurityEventType
+    kind: IncidentKind | None = Field(description="Refines `alarm` or `panic`, if the hub tells.")
+    zone: int | None = Field(description="The number of the hub's zone or device.")
     source: SecurityEventSource
     at: datetime
     received_at: datetime
@@ -103,6 +127,7 @@ class SecurityEventResponse(Schema):
     false_alarm_at: datetime | None
     repeated_at: datetime | None = Field(description="When Panic was last pressed again.")
     is_repeat_unanswered: bool = Field(description="No guard has responded since `repeatedAt`.")
+    company_status: CompanyStatus | None = Field(description="Null unless it goes to a company.")
     forwarded_at: datetime | None = Field(description="When the security company accepted it.")
     contacts: list[IncidentContactResponse] = Field(
         default_factory=list,
@@ -117,3 +142,20 @@ class OfflineHubGroupResponse(Schema):
 
 class OpenIncidentsResponse(Page[SecurityEventResponse]):
     offline_hubs: OfflineHubGroupResponse | None
+
+
+class SiaCredentialsResponse(Schema):
+    account: str
+    key: str = Field(description="No later response holds it.")
+
+
+class SiaAccountResponse(Schema):
+    house_id: UUID
+    house_number: str
+    status: SiaStatus
+    account: str | None
+    first_message_at: datetime | None = Field(description="Under the current key.")
+    last_message_at: datetime | None
+    receiver_host: str
+    receiver_port: int
+    test_interval_minutes: int

@@ -8,19 +8,20 @@ from typing import Generic, TypeVar
 
 from sadyba.core.time.clock import get_now
 
+KeyT = TypeVar("KeyT")
 ValueT = TypeVar("ValueT")
 
 
-class ExpiringCache(Generic[ValueT]):
+class ExpiringCache(Generic[KeyT, ValueT]):
     """Entries are replaced but never evicted, so the set of keys must be small."""
 
-    def __init__(self, load_value: Callable[[str], ValueT], max_age: timedelta) -> None:
+    def __init__(self, load_value: Callable[[KeyT], ValueT], max_age: timedelta) -> None:
         self.load_value = load_value
         self.max_age = max_age
-        self.entries: dict[str, tuple[ValueT, datetime]] = {}
-        self.locks: defaultdict[str, Lock] = defaultdict(Lock)
+        self.entries: dict[KeyT, tuple[ValueT, datetime]] = {}
+        self.locks: defaultdict[KeyT, Lock] = defaultdict(Lock)
 
-    def get_value(self, key: str) -> ValueT:
+    def get_value(self, key: KeyT) -> ValueT:
         with self.locks[key]:
             if key in self.entries:
                 value, loaded_at = self.entries[key]

@@ -16,13 +16,18 @@ from sadyba.features.cameras.models import Camera, CameraZone
 from sadyba.features.cameras.schemas import CameraResponse, CameraRow
 from sadyba.features.cameras.tokens import StreamGrant, encode_stream_token, get_next_expiry
 from sadyba.features.towns.models import Town
-from sadyba.integrations.camera_gateway import INDEX_FILE_NAME
+from sadyba.integrations.camera_gateway import INDEX_FILE_NAME, Stream
 
 
 class CameraSource(NamedTuple):
     zone: CameraZone
     # None while the town has no camera gateway.
     stream_url: str | None
+    secret: str | None
+
+    @property
+    def stream(self) -> Stream | None:
+        return Stream(self.stream_url, self.secret) if self.stream_url else None
 
 
 def build_camera_response(actor: Actor, camera: CameraRow) -> CameraResponse:
@@ -59,7 +64,9 @@ def get_camera(actor: Actor, camera_id: UUID) -> CameraResponse:
 def select_sources(actor: Actor) -> AnySelect:
     stream_url = Town.camera_gateway_url + "/" + Camera.stream_name
     return (
-        select(Camera.zone, stream_url.label("stream_url"))
+        select(
+            Camera.zone, stream_url.label("stream_url"), Town.camera_gateway_secret.label("secret")
+        )
         .join_from(Camera, Town)
         .where(Camera.town_id == actor.town_id)
     )

@@ -6,7 +6,7 @@ import av
 
 from sadyba.core.concurrency import run_in_thread
 from sadyba.features.cameras.liveness import fetch_live_playlist
-from sadyba.integrations.camera_gateway import CameraGatewayError, fetch_latest_segment
+from sadyba.integrations.camera_gateway import CameraGatewayError, Stream, fetch_latest_segment
 
 MAX_SNAPSHOT_SIZE = (960, 960)
 JPEG_QUALITY = 80
@@ -27,10 +27,10 @@ def encode_first_frame(segment: bytes) -> bytes | None:
     return output.getvalue()
 
 
-def capture_snapshot(stream_url: str) -> bytes | None:
+def capture_snapshot(stream: Stream) -> bytes | None:
     """Return None if the stream is unavailable, is frozen or has no decodable frame."""
     try:
-        segment = fetch_latest_segment(stream_url, fetch_live_playlist(stream_url))
+        segment = fetch_latest_segment(stream, fetch_live_playlist(stream))
         return run_in_thread(encode_first_frame, segment)
     except (CameraGatewayError, av.FFmpegError):
         return None

@@ -16,7 +16,7 @@ from sadyba.features.cameras.queries import get_source, list_sources
 from sadyba.features.cameras.schemas import CameraAvailabilityResponse
 from sadyba.features.cameras.snapshots import capture_snapshot
 from sadyba.features.cameras.tokens import decode_stream_token
-from sadyba.integrations.camera_gateway import CameraGatewayError, fetch_file, get_mime_type
+from sadyba.integrations.camera_gateway import CameraGatewayError, Stream, fetch_file, get_mime_type
 
 CACHE_MAX_AGE = timedelta(seconds=10)
 MAX_CONCURRENT_PROBES = 32
@@ -27,9 +27,9 @@ class CameraUnavailableError(UpstreamError):
         super().__init__("camera_unavailable", _("This camera isn't responding."))
 
 
-def probe_stream(stream_url: str) -> bool:
+def probe_stream(stream: Stream) -> bool:
     try:
-        fetch_live_playlist(stream_url)
+        fetch_live_playlist(stream)
     except CameraGatewayError:
         return False
     return True
@@ -40,17 +40,17 @@ snapshot_cache = ExpiringCache(capture_snapshot, CACHE_MAX_AGE)
 probe_cache = ExpiringCache(probe_stream, CACHE_MAX_AGE)
 
 
-def resolve_stream_url(actor: Actor, camera_id: UUID) -> str:
-    """Return the camera's upstream URL and release the database connection."""
-    stream_url = get_source(actor, camera_id).stream_url
+def resolve_stream(actor: Actor, camera_id: UUID) -> Stream:
+    """Return the camera's stream and release the database connection."""
+    stream = get_source(actor, camera_id).stream
     commit_transaction()
-    if stream_url is None:
+    if stream is None:
         raise CameraUnavailableError
-    return stream_url
+    return stream
 
 
 def fetch_snapshot(actor: Actor, camera_id: UUID) -> bytes:
-    snapshot = snapshot_cache.get_value(resolve_stream_url(actor, camera_id))
+    snapshot = snapshot_cache.get_value(resolve_stream(actor, camera_id))
     if snapshot is None:
         raise CameraUnavailableError
     return snapshot
@@ -63,7 +63,7 @@ def fetch_stream_file(token: str, file_name: str) -> bytes:
     if get_mime_type(file_name) is None:
         raise NotFoundError
     try:
-        return fetch_file(resolve_stream_url(actor, grant.camera_id), file_name)
+        return fetch_file(resolve_stream(actor, grant.camera_id), file_name)
     except CameraGatewayError:
         raise CameraUnavailableError from None
 
@@ -71,9 +71,9 @@ def fetch_stream_file(token: str, file_name: str) -> bytes:
 def check_availability(actor: Actor) -> CameraAvailabilityResponse:
     sources = list_sources(actor)
     commit_transaction()
-    stream_urls = [source.stream_url for source in sources if source.stream_url]
+    streams = [source.stream for source in sources if source.stream]
     with ThreadPoolExecutor(MAX_CONCURRENT_PROBES) as executor:
-        online_count = sum(executor.map(probe_cache.get_value, stream_urls))
+        online_count = sum(executor.map(probe_cache.get_value, streams))
     return CameraAvailabilityResponse(
         camera_count=len(sources),
         online_count=online_count,

@@ -14,6 +14,7 @@ from sadyba.core.db.audit import (
 )
 from sadyba.features.towns.models import Town
 
+SECRET_FIELDS = {"cameraGatewaySecret"}
 URL_FIELDS = {"paymentUrlTemplate", "hubGatewayUrl", "cameraGatewayUrl", "securityCompanyUrl"}
 
 
@@ -30,6 +31,7 @@ def get_audited_settings(town: Town) -> dict[str, object]:
         "paymentUrlTemplate": town.payment_url_template,
         "hubGatewayUrl": town.hub_gateway_url,
         "cameraGatewayUrl": town.camera_gateway_url,
+        "cameraGatewaySecret": town.camera_gateway_secret,
         "securityCompanyUrl": town.security_company_url,
     }
 
@@ -47,22 +49,26 @@ def get_setting_labels() -> dict[str, str]:
         "paymentUrlTemplate": _("payment page"),
         "hubGatewayUrl": _("alarm hub gateway"),
         "cameraGatewayUrl": _("camera gateway"),
+        "cameraGatewaySecret": _("camera gateway's secret"),
         "securityCompanyUrl": _("security company"),
     }
 
 
-def redact_urls(settings: Mapping[str, object]) -> dict[str, object]:
-    """Keep only the host of each URL, because the rest can hold a password or a token."""
-    return {
-        name: f"{urlsplit(str(value)).hostname}/…" if value and name in URL_FIELDS else value
-        for name, value in settings.items()
-    }
+def redact_value(name: str, value: object) -> object:
+    """Keep only the host of a URL, because the rest can hold a password, a key or a token."""
+    if value and name in URL_FIELDS:
+        return f"{urlsplit(str(value)).hostname}/…"
+    return "…" if value and name in SECRET_FIELDS else value
+
+
+def redact_settings(settings: Mapping[str, object]) -> dict[str, object]:
+    return {name: redact_value(name, value) for name, value in settings.items()}
 
 
 def record_town_change(town: Town, actor_id: UUID | None, before: Mapping[str, object]) -> None:
     """Record how `town` differs from `before`, which is empty for a new town."""
     is_new = not before
-    before, after = map(redact_urls, select_differences(before, get_audited_settings(town)))
+    before, after = map(redact_settings, select_differences(before, get_audited_settings(town)))
 
     def render_text() -> str:
         if is_new:

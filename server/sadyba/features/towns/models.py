@@ -41,6 +41,8 @@ class Town(Record):
     statement_imported_at: Mapped[datetime | None]
     hub_gateway_url: Mapped[str | None]
     camera_gateway_url: Mapped[str | None]
+    camera_gateway_secret: Mapped[str | None]
+    # An HTTP endpoint, or a DC-09 station with its key.
     security_company_url: Mapped[str | None]
     payments_webhook_secret: Mapped[str] = mapped_column(default=generate_webhook_secret)
     hubs_webhook_secret: Mapped[str] = mapped_column(default=generate_webhook_secret)

@@ -4,8 +4,13 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, BaseModel, Field
 
-from sadyba.config import BaseUrl, Url
+from sadyba.config import BaseUrl, Url, check_url
 from sadyba.core.schemas import BlankAsNone, Name, OptionalName, OptionalPhone, Schema, limit_text
+from sadyba.integrations.dc09.station import (
+    STATION_URL_FORMAT,
+    STATION_URL_PREFIX,
+    parse_station_url,
+)
 
 RequestHours = Annotated[int, Field(ge=1, le=365 * 24)]
 
@@ -22,6 +27,15 @@ def check_payment_url_template(template: str) -> str:
     return template
 
 
+def check_company_url(url: str) -> str:
+    if url.startswith(STATION_URL_PREFIX):
+        parse_station_url(url)
+        return url
+    if not url.startswith(("http://", "https://")):
+        raise ValueError(f"expected an http(s) URL or {STATION_URL_FORMAT}")
+    return check_url(url)
+
+
 class TownConfiguration(BaseModel):
     """The settings that only the operator changes. Only the fields given are applied."""
 
@@ -30,7 +44,8 @@ class TownConfiguration(BaseModel):
     payment_url_template: Annotated[Url, AfterValidator(check_payment_url_template)] | None = None
     hub_gateway_url: BaseUrl | None = None
     camera_gateway_url: BaseUrl | None = None
-    security_company_url: Url | None = None
+    camera_gateway_secret: Annotated[str, Field(pattern=r"^[!-~]+$")] | None = None
+    security_company_url: Annotated[str, AfterValidator(check_company_url)] | None = None
 
 
 class TownUpdate(Schema):

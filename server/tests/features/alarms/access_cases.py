@@ -21,6 +21,10 @@ def connect_hub(community):
     db.session.commit()
 
 
+def get_house(community):
+    return community.house
+
+
 def build_command(_record):
     return {"json": {"mode": "armed"}}
 
@@ -30,6 +34,9 @@ def build_resolution(_incident):
 
 
 CASES = [
+    AccessCase("getSiaAccount", ("manager",), get_house),
+    AccessCase("issueSiaKey", ("manager",), get_house),
+    AccessCase("deleteSiaAccount", ("manager",), get_house),
     AccessCase("getAlarmState", HOUSE_12, create_incident),
     AccessCase("sendAlarmCommand", RESIDENTS, connect_hub, build_request=build_command),
     AccessCase("createPanic", RESIDENTS, build_request=lambda _record: {"json": {}}),

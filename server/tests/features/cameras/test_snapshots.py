@@ -4,6 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from sadyba.core.db.database import db
 from sadyba.core.time.clock import get_now
 from tests.features.cameras.factories import encode_video
 from tests.support.client import run_concurrently
@@ -91,3 +92,11 @@ def test_stream_with_a_new_segment_is_not_frozen(snapshot_path, gateway, owner, 
     time_machine.move_to(get_now() + timedelta(seconds=30))
 
     assert owner.get(snapshot_path).status_code == 200
+
+
+def test_missing_gateway_secret_is_named_in_the_log(gateway, town, camera, owner, caplog):
+    town.camera_gateway_secret = None
+    db.session.commit()
+
+    assert owner.get(f"/cameras/{camera.id}/snapshot").status_code == 502
+    assert "--camera-gateway-secret" in caplog.text
