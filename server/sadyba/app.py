@@ -58,7 +58,7 @@ def create_app(
         CORS(
             app,
             origins=settings.cors_origin_list,
-            expose_headers=[REPLAY_HEADER, UPDATE_HEADER],
+            expose_headers=["Date", REPLAY_HEADER, UPDATE_HEADER],
             max_age=3600,
         )
     app.wsgi_app = trust_proxies(app.wsgi_app, settings.trusted_proxy_count)  # type: ignore[method-assign]
