@@ -49,7 +49,7 @@ test('a link adds a house, and its end returns to the first one', async ({ openA
   const { code } = await town.callApi<{ code: string }>('neighbour', 'POST', '/invites', {
     role: 'resident',
   });
-  const phone = await openApp('resident', `/join?code=${code}`);
+  const phone = await openApp('resident', `/join/${code}`);
 
   await phone.pressButton('Join');
   await expect(phone.getButton(/^Switch · House 14/)).toBeVisible();
@@ -65,7 +65,7 @@ test('a link opened while signed out adds a house after the sign-in', async ({ o
     role: 'resident',
   });
   const { email } = town.logins.resident;
-  const phone = await openApp(null, `/join?code=${code}`);
+  const phone = await openApp(null, `/join/${code}`);
   await phone.getInput('E-mail').fill(email);
   await phone.pressButton('Send code');
   const signInCode = await readSignInCode(phone.page.request, email);

@@ -4,6 +4,7 @@ import { createApp } from '@/createApp';
 import { registerRootComponent } from 'expo';
 
 import { applyTestLogin } from './applyTestLogin';
+import { applyFontScale } from './fontScale';
 import { createPreviewServices } from './services';
 
 // The preview is served three ports above the API; see dev/stack.ts.
@@ -13,4 +14,5 @@ const services = createPreviewServices(
   `http://127.0.0.1:${basePort + 1}`,
 );
 
+applyFontScale();
 void applyTestLogin(services).then(() => registerRootComponent(createApp(services)));

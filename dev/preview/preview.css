@@ -17,3 +17,9 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* `fontScale.ts` sets the class and the variables. */
+.scaled-text [data-font-scale] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

@@ -17,7 +17,12 @@ const VARIANTS = {
   dark: { language: 'uk', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
   // Also lengthens every name and title that the API returns.
   narrow: { language: 'uk', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  // Also sets the phone's text size to LARGE_FONT_SCALE.
+  large: { language: 'uk', colorScheme: 'light', viewport: { width: 390, height: 844 } },
 } as const;
+const DEFAULT_VARIANT_NAMES = ['light', 'dark', 'narrow'] as const;
+const LARGE_FONT_SCALE = 2;
+const IS_LARGE_TEXT_RUN = !!process.env.LARGE_TEXT;
 
 type State = 'loading' | 'error' | 'offline' | 'empty';
 
@@ -67,6 +72,9 @@ const API_HANDLERS: Record<string, ((route: Route) => Promise<void> | void) | un
 async function setUpPage(page: Page, variantOrState: string): Promise<void> {
   const cdpSession = await page.context().newCDPSession(page);
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  if (variantOrState === 'large') {
+    await page.addInitScript(`localStorage.fontScale = ${LARGE_FONT_SCALE}`);
+  }
   const apiHandler = API_HANDLERS[variantOrState];
   if (apiHandler) {
     // The test login needs `/me` in every state.
@@ -132,21 +140,42 @@ function defineScreenshot(
         }
       }
       await page.screenshot({ path: `screenshots/${feature}/${name}.png` });
-      if (variantName !== 'narrow' && !state) {
+      if ((variantName === 'light' || variantName === 'dark') && !state) {
         expect(await findSeriousViolations(phone)).toEqual([]);
       }
     });
   });
 }
 
+/** Captures each scene at 200% text size, and only if LARGE_TEXT is set. */
+export function defineLargeTextScreenshots(feature: string, scenes: Scene[]): void {
+  if (IS_LARGE_TEXT_RUN) {
+    scenes.forEach((scene) => defineScreenshot(feature, scene, 'large'));
+  }
+}
+
 /** Captures each scene in every variant and state, and fails on a serious accessibility finding. */
 export function defineScreenshots(feature: string, scenes: Scene[]): void {
+  defineLargeTextScreenshots(feature, scenes);
   for (const scene of scenes) {
-    defineScreenshot(feature, scene, 'light');
-    defineScreenshot(feature, scene, 'dark');
-    defineScreenshot(feature, scene, 'narrow');
+    DEFAULT_VARIANT_NAMES.forEach((variantName) => defineScreenshot(feature, scene, variantName));
     scene.states?.forEach((state, index) =>
       defineScreenshot(feature, scene, index % 2 ? 'dark' : 'light', state),
     );
+  }
+}
+
+/** Captures the server's own pages. `paths` maps each picture's name to its path. */
+export function definePageScreenshots(feature: string, paths: Record<string, string>): void {
+  for (const [name, path] of Object.entries(paths)) {
+    for (const variantName of DEFAULT_VARIANT_NAMES) {
+      test(`${name}.${variantName}`, async ({ browser }) => {
+        const { language, colorScheme, viewport } = VARIANTS[variantName];
+        const page = await browser.newPage({ locale: language, colorScheme, viewport });
+        await expect(() => page.goto(API_URL + path)).toPass();
+        await page.screenshot({ path: `screenshots/${feature}/${name}.${variantName}.png` });
+        await page.close();
+      });
+    }
   }
 }

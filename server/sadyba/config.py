@@ -19,6 +19,10 @@ def check_url(url: str) -> str:
 
 Url = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(check_url)]
 BaseUrl = Annotated[Url, AfterValidator(lambda url: url.rstrip("/"))]
+FINGERPRINT_PATTERN = r"[0-9A-F]{2}(:[0-9A-F]{2}){31}"
+FingerprintList = Annotated[
+    str, Field(pattern=rf"^{FINGERPRINT_PATTERN}(,{FINGERPRINT_PATTERN})*$")
+]
 
 
 class Settings(BaseSettings):
@@ -49,6 +53,14 @@ class Settings(BaseSettings):
     trusted_proxy_count: Annotated[int, Field(ge=0)] | None = None
     user_requests_per_minute: Annotated[int, Field(gt=0)] = 1200
     redis_key_prefix: str = "sadyba"
+
+    operator_name: str | None = None
+    operator_contact: str | None = None
+    app_store_url: Url | None = None
+    google_play_url: Url | None = None
+    apple_team_id: Annotated[str, Field(pattern=r"^[A-Z0-9]{10}$")] | None = None
+    android_package_name: str = "ua.sadyba.app"
+    android_cert_fingerprints: FingerprintList | None = None
 
     @property
     def cors_origin_list(self) -> list[str]:

@@ -10,7 +10,19 @@ from tests.support.access import EVERYONE
 from tests.support.community import Community
 from tests.support.routes import CASES, ROUTES, build_path_parameters, create_record
 
-PUBLIC_OPERATIONS = {"getHealth", "getJobHealth", "requestSignInCode", "verifySignInCode"}
+PUBLIC_OPERATIONS = {
+    "getHealth",
+    "getJobHealth",
+    "requestSignInCode",
+    "verifySignInCode",
+    "getPrivacyNotice",
+    "getPrivacyPage",
+    "getAccountDeletionPage",
+    "getJoinPage",
+    "getPageAsset",
+    "getAppleAssociation",
+    "getAndroidAssociation",
+}
 
 for_each_case = pytest.mark.parametrize("case", CASES, ids=lambda case: case.operation_id)
 

@@ -2,9 +2,10 @@ import type { TFunction } from 'i18next';
 import { toString as renderQrCode } from 'qrcode';
 
 import { PALETTES } from '@/constants/theme';
+import { buildInviteLink } from '@/domain/households/inviteLinks';
 import type { InviteSheetResponse, OwnerInviteResponse } from '@/http/generated/api.schemas';
 import type { TownCalendar } from '@/utils/dates';
-import { buildInviteLink, formatInviteCode } from '@/utils/inviteCodes';
+import { formatInviteCode } from '@/utils/inviteCodes';
 
 const SLIPS_PER_PAGE = 8;
 const PAGES_PER_BATCH = 20;

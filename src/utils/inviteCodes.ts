@@ -1,7 +1,3 @@
-export function buildInviteLink(code: string): string {
-  return `sadyba://join?code=${code}`;
-}
-
 /** `K7MQ 2XHD`. The server ignores the space. */
 export function formatInviteCode(code: string): string {
   return `${code.slice(0, 4)} ${code.slice(4)}`;

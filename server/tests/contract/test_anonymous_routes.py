@@ -1,4 +1,4 @@
-"""The routes without a session: health, sign-in, streams and webhooks."""
+"""The routes without a session: health, public pages, sign-in, streams and webhooks."""
 
 import json
 from contextvars import Context
@@ -58,6 +58,13 @@ def test_every_anonymous_route_is_covered_here():
         "getJobHealth",
         "requestSignInCode",
         "verifySignInCode",
+        "getPrivacyNotice",
+        "getPrivacyPage",
+        "getAccountDeletionPage",
+        "getJoinPage",
+        "getPageAsset",
+        "getAppleAssociation",
+        "getAndroidAssociation",
         "getStreamFile",
         "receiveHubWebhook",
         "receivePaymentWebhook",
@@ -66,6 +73,24 @@ def test_every_anonymous_route_is_covered_here():
 
 def test_health_conforms(anonymous):
     check_response(SCHEMA.find_operation_by_id("getHealth").Case(), anonymous.get("/health"))
+
+
+@pytest.mark.parametrize(
+    ("operation_id", "path_parameters"),
+    [
+        ("getPrivacyNotice", {}),
+        ("getPrivacyPage", {}),
+        ("getAccountDeletionPage", {}),
+        ("getJoinPage", {"code": "K7MQ2XHD"}),
+        ("getPageAsset", {"name": "pages.css"}),
+        ("getAppleAssociation", {}),
+        ("getAndroidAssociation", {}),
+    ],
+)
+def test_public_page_conforms(anonymous, operation_id, path_parameters):
+    case = SCHEMA.find_operation_by_id(operation_id).Case(path_parameters=path_parameters)
+
+    check_response(case, anonymous.get(case.formatted_path))
 
 
 def test_job_health_conforms(anonymous):

@@ -6,7 +6,10 @@ import { useSessionStore } from '@/stores/useSessionStore';
 import { useSignInStore } from '@/stores/useSignInStore';
 import { buildJoinPath } from '@/utils/inviteCodes';
 
-/** Handles `sadyba://join?code=…`. Signed out, it keeps the code until the sign-in is over. */
+/**
+ * Handles `/join/CODE` and `sadyba://join?code=CODE`. Signed out, it keeps the code until the
+ * sign-in is over.
+ */
 export function InviteLinkScreen() {
   const inviteCode = String(useLocalSearchParams<{ code?: string }>().code ?? '');
   useEffect(() => {

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Cctv from 'lucide-react-native/icons/cctv';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { StatCard } from '@/components/ui/content/StatCard';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { useSecurityOverview } from '@/hooks/alarms/useAlarm';
 import { useCameraAvailability } from '@/hooks/cameras/useCameras';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -37,7 +37,7 @@ export function SecurityTiles() {
   }
 
   return (
-    <View className="flex-row gap-2">
+    <TileRow>
       {!isManager && (
         <StatCard
           icon={QrCode}
@@ -62,6 +62,6 @@ export function SecurityTiles() {
           onPress={() => router.push('/cameras')}
         />
       )}
-    </View>
+    </TileRow>
   );
 }

@@ -1,16 +1,16 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
 
 import { SectionLabel } from '@/components/ui/content/SectionLabel';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { groupSlotsByDayPart } from '@/domain/bookings/slots';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { SlotResponse } from '@/http/generated/api.schemas';
 
 import { SlotButton } from './SlotButton';
-
-const LARGE_FONT_SCALE = 1.2;
 
 interface SlotGridProps {
   slots: SlotResponse[];
@@ -21,7 +21,7 @@ interface SlotGridProps {
 export function SlotGrid({ slots, selectedSlot, onSelect }: SlotGridProps) {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
 
   if (slots.length === 0) {
     return (
@@ -37,10 +37,7 @@ export function SlotGrid({ slots, selectedSlot, onSelect }: SlotGridProps) {
       <SectionLabel label={t(`bookings.dayParts.${group.name}`)} />
       <View className="-mx-1 flex-row flex-wrap">
         {group.slots.map((slot) => (
-          <View
-            key={slot.start}
-            className={fontScale > LARGE_FONT_SCALE ? 'w-1/2 p-1' : 'w-1/4 p-1'}
-          >
+          <View key={slot.start} className={hasLargeText ? 'w-1/2 p-1' : 'w-1/4 p-1'}>
             <SlotButton
               slot={slot}
               isSelected={slot.start === selectedSlot?.start}

@@ -2,12 +2,12 @@ import Car from 'lucide-react-native/icons/car';
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FileCard } from '@/components/spreadsheets/FileCard';
 import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { ImportPreviewView } from '@/components/spreadsheets/ImportPreviewView';
 import { StatCard } from '@/components/ui/content/StatCard';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
@@ -28,10 +28,10 @@ export function CarImportScreen() {
 
   function renderSummary({ newCount, unchangedCount }: CarImportResponse) {
     return (
-      <View className="flex-row gap-2">
+      <TileRow>
         <StatCard icon={Car} label={t('cars.import.new')} value={String(newCount)} />
         <StatCard icon={Check} label={t('cars.import.unchanged')} value={String(unchangedCount)} />
-      </View>
+      </TileRow>
     );
   }
 

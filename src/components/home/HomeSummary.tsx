@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 
 import { EventCard } from '@/components/events/EventCard';
 import { PushNotice } from '@/components/notifications/PushNotice';
 import { UnreachableGuardsNotice } from '@/components/notifications/UnreachableGuardsNotice';
 import { OutageNotices } from '@/components/outages/OutageNotices';
 import { RefusedMessagesNotice } from '@/components/serviceRequests/RefusedMessagesNotice';
+import { TileRow } from '@/components/ui/content/TileRow';
 import type { HomeResponse } from '@/http/generated/api.schemas';
 
 import { BillsCard } from './BillsCard';
@@ -25,10 +25,10 @@ export function HomeSummary({ home }: { home: HomeResponse }) {
       {setup && <UnreachableGuardsNotice />}
       {isSettingUp && <SetupChecklist setup={setup} />}
       {bills && requests && (
-        <View className="flex-row gap-2">
+        <TileRow>
           <BillsCard bills={bills} />
           <RequestsCard requests={requests} />
-        </View>
+        </TileRow>
       )}
       {nextEvent && <EventCard event={nextEvent} />}
     </>

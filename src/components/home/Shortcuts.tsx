@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/ui/actions/Touchable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsManager } from '@/hooks/useSession';
 import { mergeClasses } from '@/utils/classNames';
@@ -33,6 +34,7 @@ const MANAGER_SHORTCUTS = [
 export function Shortcuts({ pendingPollCount }: { pendingPollCount: number }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const shortcuts = useIsManager() ? MANAGER_SHORTCUTS : HOUSEHOLD_SHORTCUTS;
   const pollHint = pendingPollCount > 0 ? t('home.shortcuts.pendingPoll') : undefined;
   return (
@@ -46,6 +48,7 @@ export function Shortcuts({ pendingPollCount }: { pendingPollCount: number }) {
           className={mergeClasses(
             'items-center gap-1.5',
             isNarrow ? 'min-w-[60px] grow' : 'flex-1',
+            hasLargeText && 'w-1/2 px-1',
           )}
         >
           <View className="size-[52px] items-center justify-center rounded-full bg-inset">

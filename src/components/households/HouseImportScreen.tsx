@@ -2,12 +2,12 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FileCard } from '@/components/spreadsheets/FileCard';
 import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { ImportPreviewView } from '@/components/spreadsheets/ImportPreviewView';
 import { StatCard } from '@/components/ui/content/StatCard';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
@@ -36,7 +36,7 @@ export function HouseImportScreen() {
 
   function renderSummary({ newCount, updatedCount, unchangedCount }: HouseImportResponse) {
     return (
-      <View className="flex-row gap-2">
+      <TileRow>
         <StatCard icon={HousePlus} label={t('households.import.new')} value={String(newCount)} />
         <StatCard
           icon={RefreshCw}
@@ -44,7 +44,7 @@ export function HouseImportScreen() {
           value={String(updatedCount)}
           note={t('households.import.unchanged', { houseCount: unchangedCount })}
         />
-      </View>
+      </TileRow>
     );
   }
 

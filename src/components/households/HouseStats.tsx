@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { StatCard } from '@/components/ui/content/StatCard';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { useIsManager } from '@/hooks/useSession';
 import type { HouseDetailResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
@@ -17,7 +17,7 @@ export function HouseStats({ house }: { house: HouseDetailResponse }) {
   const isManager = useIsManager();
   const { id, balance, debtAmount, openRequestCount } = house;
   return (
-    <View className="flex-row gap-2">
+    <TileRow>
       <StatCard
         icon={ReceiptText}
         label={t(balance && balance < 0 ? 'bills.overpayment' : 'bills.toPay')}
@@ -39,6 +39,6 @@ export function HouseStats({ house }: { house: HouseDetailResponse }) {
           onPress={() => router.push(`/requests?houseId=${id}`)}
         />
       )}
-    </View>
+    </TileRow>
   );
 }

@@ -13,13 +13,14 @@ import { Text } from '@/components/ui/content/Text';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { PALETTES } from '@/constants/theme';
+import { buildInviteLink } from '@/domain/households/inviteLinks';
 import { useRevokeInvite, useShareInvite } from '@/hooks/households/useInvites';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { InviteResponse } from '@/http/generated/api.schemas';
 import { showErrorToast } from '@/services/i18n';
 import { showConfirmation } from '@/stores/useDialogStore';
 import { showToast } from '@/stores/useToastStore';
-import { buildInviteLink, formatInviteCode } from '@/utils/inviteCodes';
+import { formatInviteCode } from '@/utils/inviteCodes';
 import { joinMeta } from '@/utils/text';
 
 const QR_SIZE = 168;

@@ -62,7 +62,7 @@ describe('invites', () => {
     await pressButton('Share');
 
     expect(services.sharing.shareText).toHaveBeenCalledWith(
-      expect.stringMatching(/code K7MQ2XHD.*sadyba:\/\/join\?code=K7MQ2XHD/s),
+      expect.stringMatching(/code K7MQ2XHD.*https:\/\/api\.sadyba\.test\/join\/K7MQ2XHD/s),
     );
   });
 

@@ -1,35 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Database from 'lucide-react-native/icons/database';
 import Eye from 'lucide-react-native/icons/eye';
+import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
+import { QueryScreen } from '@/components/ui/screens/QueryScreen';
+import { usePrivacyNotice } from '@/hooks/legal/usePrivacyNotice';
+
 import { LegalDocument } from './LegalDocument';
 
-const SECTIONS = [
-  { name: 'storage', icon: Database },
-  { name: 'visibility', icon: Eye },
-  { name: 'recipients', icon: Send },
-  { name: 'device', icon: Smartphone },
-  { name: 'retention', icon: Clock },
-  { name: 'deletion', icon: Trash },
-  { name: 'contact', icon: Mail },
-] as const;
+const SECTION_ICONS: Record<string, LucideIcon> = {
+  storage: Database,
+  visibility: Eye,
+  recipients: Send,
+  device: Smartphone,
+  retention: Clock,
+  deletion: Trash,
+  contact: Mail,
+};
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const query = usePrivacyNotice();
+  const screenTitle = t('legal.privacy.title');
   return (
-    <LegalDocument
-      title={t('legal.privacy.title')}
-      introduction={t('legal.privacy.introduction')}
-      sections={SECTIONS.map(({ name, icon }) => ({
-        icon,
-        title: t(`legal.privacy.${name}.title`),
-        body: t(`legal.privacy.${name}.body`),
-      }))}
-    />
+    <QueryScreen title={screenTitle} query={query}>
+      {({ introduction, sections }) => (
+        <LegalDocument
+          title={screenTitle}
+          introduction={introduction}
+          sections={sections.map(({ name, title, paragraphs }) => ({
+            icon: SECTION_ICONS[name] ?? Info,
+            title,
+            body: paragraphs.join('\n\n'),
+          }))}
+        />
+      )}
+    </QueryScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { PrivacyScreen } from './PrivacyScreen';
@@ -11,8 +12,15 @@ test('the community rules open signed out', async () => {
   expect(await screen.findByText('Be respectful')).toBeVisible();
 });
 
-test('the privacy notice opens signed out', async () => {
+test('the server’s privacy notice opens signed out', async () => {
+  mockApi({
+    'GET /privacy-notice': {
+      introduction: 'We keep your data to run the town.',
+      sections: [{ name: 'contact', title: 'Your rights', paragraphs: ['Contact: Bir LLC'] }],
+    },
+  });
+
   await renderScreen(PrivacyScreen, { role: null });
 
-  expect(await screen.findByText('What is stored')).toBeVisible();
+  expect(await screen.findByText('Contact: Bir LLC')).toBeVisible();
 });

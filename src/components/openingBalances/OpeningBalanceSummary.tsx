@@ -2,9 +2,9 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { StatCard } from '@/components/ui/content/StatCard';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { Notice } from '@/components/ui/states/Notice';
 import type { OpeningBalanceImportResponse } from '@/http/generated/api.schemas';
 import { formatMoney } from '@/utils/money';
@@ -13,7 +13,7 @@ export function OpeningBalanceSummary({ preview }: { preview: OpeningBalanceImpo
   const { t } = useTranslation();
   return (
     <>
-      <View className="flex-row gap-2">
+      <TileRow>
         <StatCard
           icon={ClockAlert}
           label={t('openingBalances.debts')}
@@ -26,7 +26,7 @@ export function OpeningBalanceSummary({ preview }: { preview: OpeningBalanceImpo
           value={formatMoney(preview.creditAmount)}
           note={t('openingBalances.houseCount', { count: preview.creditCount })}
         />
-      </View>
+      </TileRow>
       {preview.unchangedCount > 0 && (
         <Notice
           icon={CopyCheck}

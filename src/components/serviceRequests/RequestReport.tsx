@@ -3,10 +3,10 @@ import Star from 'lucide-react-native/icons/star';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/content/Avatar';
 import { StatCard } from '@/components/ui/content/StatCard';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import type { RequestFigures, RequestReportResponse } from '@/http/generated/api.schemas';
@@ -57,7 +57,7 @@ export function RequestReport({ report }: { report: RequestReportResponse }) {
   return (
     <>
       <DailyRequestChart report={report} />
-      <View className="flex-row gap-2">
+      <TileRow>
         <StatCard
           icon={CircleCheck}
           label={t('serviceRequests.report.onTime')}
@@ -71,7 +71,7 @@ export function RequestReport({ report }: { report: RequestReportResponse }) {
           value={formatMedian(total) ?? NO_VALUE}
           note={t('serviceRequests.report.resolved', { total: total.resolvedCount })}
         />
-      </View>
+      </TileRow>
       <RowGroup>
         <Row
           icon={Star}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { buildInviteLink } from '@/domain/households/inviteLinks';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate';
@@ -12,7 +13,6 @@ import { fetchAllItems } from '@/http/pagination';
 import { showErrorToast } from '@/services/i18n';
 import { buildInviteSheetHtml } from '@/services/inviteSheet';
 import { showToast } from '@/stores/useToastStore';
-import { buildInviteLink } from '@/utils/inviteCodes';
 
 import type { HouseholdChoice } from './householdChoices';
 import type { MemberFilter } from './useMembers';

@@ -157,6 +157,7 @@ class SocketConnection(Base):
     session_id: Mapped[UUID] = mapped_column(
         ForeignKey("sessions.id", ondelete="CASCADE"), index=True
     )
+    renewed_at: Mapped[datetime] = mapped_column(default=get_now)
 
 
 class SignInCode(Record):

@@ -25,6 +25,7 @@ from sadyba.core.messaging.realtime import (
 )
 from sadyba.features.accounts.authentication import list_actors
 from sadyba.features.accounts.models import SocketConnection
+from sadyba.features.accounts.socket_leases import open_socket_ids, start_renewal_loop
 
 
 def get_socket_id() -> str:
@@ -48,6 +49,8 @@ def handle_connect(auth: object = None) -> None:
         raise SocketRefusedError("unauthorized")
     db.session.add(SocketConnection(socket_id=get_socket_id(), session_id=actors[0].session_id))
     commit_transaction()
+    open_socket_ids.add(get_socket_id())
+    start_renewal_loop()
     for actor in actors:
         join_room(get_user_room(actor.id))
         join_room(get_town_room(actor.town_id))
@@ -59,6 +62,7 @@ def handle_connect(auth: object = None) -> None:
 @socketio.on("disconnect")
 def handle_disconnect(_reason: object = None) -> None:
     socket_id = get_socket_id()
+    open_socket_ids.discard(socket_id)
     db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
     commit_transaction()
 

@@ -14,6 +14,7 @@ from sadyba.features.accounts.codes import SEND_SIGN_IN_MAIL_JOB, derive_code
 from sadyba.features.accounts.email_change import SEND_EMAIL_CHANGE_NOTICE_JOB
 from sadyba.features.accounts.models import EndedSession, SignInCode, SignInFailure, UserSession
 from sadyba.features.accounts.sessions import end_sessions
+from sadyba.features.accounts.socket_leases import delete_expired_leases
 from sadyba.integrations.mail import send_mail
 
 
@@ -65,3 +66,8 @@ def delete_expired_credentials() -> None:
         delete(EndedSession).where(EndedSession.created_at <= now - SESSION_IDLE_TIMEOUT)
     )
     end_sessions(UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT)
+
+
+@run_periodically(timedelta(hours=1))
+def delete_expired_socket_rows() -> None:
+    delete_expired_leases()

@@ -23,39 +23,46 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
   const bottom = getTabBarOffset(insets.bottom);
   const handleLayout = useToastClearance(useIsFocused(), bottom);
   return (
-    <View
-      role="tablist"
-      onLayout={handleLayout}
-      className="absolute inset-x-4 flex-row rounded-full border border-border bg-surface px-2"
-      style={[FLOATING_SHADOW, { height: TAB_BAR_HEIGHT, bottom }]}
-    >
-      {tabs.map(({ name, label, icon }) => {
-        const isActive = state.routes[state.index]?.name === name;
-        const color = isActive ? 'foreground' : 'muted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isActive}
-            // The labels keep their size; iOS shows one enlarged on a long press instead.
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => navigation.navigate(name)}
-            className="min-w-11 grow items-center justify-center gap-0.5"
-          >
-            <Icon icon={icon} size={22} color={color} strokeWidth={isActive ? 2.25 : 1.75} />
-            <Text
-              color={color}
-              allowFontScaling={false}
-              numberOfLines={1}
-              className={`text-[11px] leading-[14px] ${isActive ? 'font-semibold' : 'font-medium'}`}
+    <>
+      {/* Hides what scrolls below the bar. Its upper edge is behind the bar's widest point. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: bottom + TAB_BAR_HEIGHT / 2 }}
+      />
+      <View
+        role="tablist"
+        onLayout={handleLayout}
+        className="absolute inset-x-4 flex-row rounded-full border border-border bg-surface px-2"
+        style={[FLOATING_SHADOW, { height: TAB_BAR_HEIGHT, bottom }]}
+      >
+        {tabs.map(({ name, label, icon }) => {
+          const isActive = state.routes[state.index]?.name === name;
+          const color = isActive ? 'foreground' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              // The labels keep their size; iOS shows one enlarged on a long press instead.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => navigation.navigate(name)}
+              className="min-w-11 grow items-center justify-center gap-0.5"
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon icon={icon} size={22} color={color} strokeWidth={isActive ? 2.25 : 1.75} />
+              <Text
+                color={color}
+                allowFontScaling={false}
+                numberOfLines={1}
+                className={`text-[11px] leading-[14px] ${isActive ? 'font-semibold' : 'font-medium'}`}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }

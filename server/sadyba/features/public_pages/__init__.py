@@ -1,0 +1,1 @@
+"""What anyone may read without the app: the privacy notice, account deletion and invite links."""
