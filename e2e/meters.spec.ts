@@ -39,7 +39,8 @@ test('a lower and unusual reading is accepted after both confirmations', async (
   await phone.pressButton('Submit reading');
   await phone.getInput('Reading').fill('90');
   await phone.pressButton('Send');
-  await phone.pressButton('Yes, it was replaced');
+  await phone.pressButton('It was replaced');
+  await phone.pressButton('Send');
   await phone.pressButton('Yes, it’s right');
 
   await phone.pressButton('Water');

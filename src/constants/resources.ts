@@ -35,6 +35,7 @@ export type Resource =
   | 'requests'
   | 'serviceItems'
   | 'sharing'
+  | 'tariffs'
   | 'town';
 
 /** A change is refetched after a random delay in this range, with those that arrive meanwhile. */
@@ -111,6 +112,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'report:changed': { priority: 'direct', related: ['moderation', 'home'] },
   'request:status': { priority: 'direct', records: ['requests'], related: ['home'] },
   'service:changed': { priority: 'town', records: ['serviceItems'], related: ['home'] },
+  'tariff:changed': { priority: 'town', records: ['tariffs'], related: ['audit'] },
   'town:changed': { priority: 'town', related: ['town', 'profile', 'home', 'audit'] },
 };
 

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import {
   createCameraBodyStreamNameRegExp,
   createHouseBodyPlotAreaRegExpOne,
+  createMeterReadingBodyValueRegExp,
+  createTariffBodyRateRegExp,
   updateProfileBodyPhoneRegExpOne,
 } from '@/http/generated/validation';
 
@@ -15,6 +17,8 @@ export type FormSchema = z.ZodObject;
 /** The message of each pattern that typed text can violate. Pickers cannot violate theirs. */
 const PATTERN_MESSAGE_KEYS = new Map<string, 'notNumber' | 'phone' | 'streamName'>([
   [String(createHouseBodyPlotAreaRegExpOne), 'notNumber'],
+  [String(createMeterReadingBodyValueRegExp), 'notNumber'],
+  [String(createTariffBodyRateRegExp), 'notNumber'],
   [String(updateProfileBodyPhoneRegExpOne), 'phone'],
   [String(createCameraBodyStreamNameRegExp), 'streamName'],
 ]);

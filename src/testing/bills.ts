@@ -15,6 +15,7 @@ export function createBill(overrides: Partial<BillDetailResponse> = {}): BillDet
     paidAmount: 0,
     isPastDue: false,
     calculation: null,
+    history: [],
     orderId: null,
     dueDate: '2027-05-20',
     status: 'unpaid',

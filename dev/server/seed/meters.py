@@ -5,8 +5,8 @@ from dev.server.sample_town import TIMEZONE, SampleTown, add_record, get_day
 from sadyba.core.db.database import db
 from sadyba.core.time.clock import get_day_start
 from sadyba.core.time.months import get_period
+from sadyba.features.meters.history import MeterHistory
 from sadyba.features.meters.models import Meter, MeterReading, MeterReminder, MeterUtility
-from sadyba.features.meters.readings import copy_to_meter
 
 INITIAL_VALUES = {MeterUtility.WATER: 412, MeterUtility.GAS: 5230, MeterUtility.POWER: 14_806}
 INITIAL_NIGHT_VALUE = 6112
@@ -38,10 +38,11 @@ def add_meter(sample: SampleTown, login: str, utility: MeterUtility, months: lis
             serial_number=f"0{INITIAL_VALUES[utility] * 37 + sum(login.encode()) * 1009}",
             has_night_zone=night_value is not None,
             first_period=get_period(months[0]),
-            last_value=value,
-            last_night_value=night_value,
+            initial_value=value,
+            initial_night_value=night_value,
         )
     )
+    history = MeterHistory(meter, [])
     for month in months:
         consumption = Decimal(str(MONTHLY_CONSUMPTION[utility][month.month - 1]))
         value += consumption
@@ -53,13 +54,11 @@ def add_meter(sample: SampleTown, login: str, utility: MeterUtility, months: lis
             period=get_period(month),
             value=value,
             night_value=night_value,
-            previous_value=meter.last_value,
-            previous_night_value=meter.last_night_value,
             submitted_by=sample.users[login].id,
             created_at=get_day_start(min(month.replace(day=26), get_day(0)), TIMEZONE),
         )
+        history.put_reading(reading)
         db.session.add(reading)
-        copy_to_meter(reading, meter)
 
 
 def seed_feature(sample: SampleTown) -> None:

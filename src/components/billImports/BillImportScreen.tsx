@@ -2,10 +2,13 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BatchComparison } from '@/components/billing/BatchComparison';
+import { BatchSummary } from '@/components/billing/BatchSummary';
 import { BillDateFields } from '@/components/bills/BillDateFields';
 import { FileCard } from '@/components/spreadsheets/FileCard';
 import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { ImportPreviewView } from '@/components/spreadsheets/ImportPreviewView';
+import { OverwriteSwitch } from '@/components/spreadsheets/OverwriteSwitch';
 import { Button } from '@/components/ui/actions/Button';
 import { Card } from '@/components/ui/content/Card';
 import { IconTile } from '@/components/ui/content/IconTile';
@@ -17,8 +20,6 @@ import { useBillImport } from '@/hooks/billImports/useBillImport';
 import { useCalendar } from '@/hooks/useCalendar';
 import { BillColumnType, type BillImportResponse } from '@/http/generated/api.schemas';
 
-import { BillImportSummary } from './BillImportSummary';
-
 export function BillImportScreen() {
   const { t } = useTranslation();
   const calendar = useCalendar();
@@ -27,12 +28,12 @@ export function BillImportScreen() {
   const { file, pickFile } = spreadsheetImport;
   const columnTypes = Object.values(BillColumnType).map((value) => ({
     value,
-    label: t(`bills.import.columnTypes.${value}`),
+    label: t(`billing.import.columnTypes.${value}`),
   }));
 
-  function getPublishLabel({ newBillCount, correctionCount }: BillImportResponse): string | null {
-    const count = newBillCount + correctionCount;
-    return count > 0 ? t('bills.import.publish', { count }) : null;
+  function getPublishLabel(preview: BillImportResponse): string | null {
+    const count = preview.newBillCount + preview.correctionCount + preview.creditCount;
+    return count > 0 ? t('billing.import.publish', { count }) : null;
   }
 
   function replaceFile(): void {
@@ -42,7 +43,7 @@ export function BillImportScreen() {
 
   return (
     <StackScreen
-      title={t('bills.import.title')}
+      title={t('billing.import.title')}
       footer={
         <ImportButton spreadsheetImport={spreadsheetImport} getPublishLabel={getPublishLabel} />
       }
@@ -51,7 +52,7 @@ export function BillImportScreen() {
         <ScrollContent>
           <FileCard
             name={file.name}
-            meta={t('bills.import.dates', {
+            meta={t('billing.import.dates', {
               month: calendar.formatMonth(dates.period),
               date: calendar.formatDate(dates.dueDate),
             })}
@@ -60,21 +61,33 @@ export function BillImportScreen() {
           <ImportPreviewView
             spreadsheetImport={spreadsheetImport}
             columnTypes={columnTypes}
-            renderSummary={(preview) => <BillImportSummary preview={preview} />}
+            renderSummary={(preview) => <BatchSummary preview={preview} />}
+            renderDetails={(preview) => (
+              <>
+                <OverwriteSwitch
+                  title={t('billing.import.overwrite')}
+                  meta={t('billing.preview.conflicts', { billCount: preview.conflictCount })}
+                  conflictCount={preview.conflictCount}
+                  isOn={spreadsheetImport.overwrite}
+                  onChange={spreadsheetImport.setOverwrite}
+                />
+                <BatchComparison preview={preview} />
+              </>
+            )}
           />
         </ScrollContent>
       ) : (
         <ScrollContent>
           <Card className="gap-2 p-5">
             <IconTile icon={FileSpreadsheet} tone="success" />
-            <Text variant="heading">{t('bills.import.introTitle')}</Text>
-            <Text color="muted">{t('bills.import.introMessage')}</Text>
+            <Text variant="heading">{t('billing.import.introTitle')}</Text>
+            <Text color="muted">{t('billing.import.introMessage')}</Text>
           </Card>
           <BillDateFields dates={dates} onChange={setDates} />
         </ScrollContent>
       )}
       {isChangingSource && (
-        <Sheet title={t('bills.import.sourceTitle')} onClose={() => setIsChangingSource(false)}>
+        <Sheet title={t('billing.import.sourceTitle')} onClose={() => setIsChangingSource(false)}>
           <BillDateFields dates={dates} onChange={setDates} />
           <Button
             label={t('spreadsheets.chooseAnotherFile')}

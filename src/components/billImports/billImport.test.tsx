@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import type { BillImportResponse } from '@/http/generated/api.schemas';
@@ -27,6 +27,13 @@ const PREVIEW: BillImportResponse = {
   unchangedCount: 0,
   correctionCount: 0,
   corrections: [],
+  batchId: null,
+  creditCount: 0,
+  creditAmount: 0,
+  conflictCount: 0,
+  services: [],
+  unusualHouseCount: 0,
+  unusualHouses: [],
 };
 
 async function renderPreview(reply: object = PREVIEW, file = FILE) {
@@ -87,6 +94,14 @@ test('choosing another sheet resets the changed column types', async () => {
   await pressButton('May');
 
   expect([getLastFormField('sheetName'), getLastFormField('columnMapping')]).toEqual(['May', '{}']);
+});
+
+test('changes made by hand are replaced only after the switch is turned on', async () => {
+  await renderPreview({ ...PREVIEW, conflictCount: 1 });
+
+  await userEvent.press(await screen.findByRole('switch', { name: /Use the file’s amounts/ }));
+
+  expect(getLastFormField('overwrite')).toBe('true');
 });
 
 test('a socket event does not upload the file again', async () => {

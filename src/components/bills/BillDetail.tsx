@@ -22,6 +22,7 @@ import {
   PAYMENT_STATUS_TONES,
   UTILITY_TILES,
 } from './billAppearance';
+import { BillCalculation } from './BillCalculation';
 
 export function BillDetail({ bill }: { bill: Bill }) {
   const { t } = useTranslation();
@@ -80,6 +81,7 @@ export function BillDetail({ bill }: { bill: Bill }) {
           <DetailRow label={t('bills.fields.account')} value={bill.accountNumber} />
         )}
       </RowGroup>
+      <BillCalculation bill={bill} />
       <RowGroup label={t('bills.detail.payments')}>
         {bill.payments?.map((payment) => (
           <Row

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Tags from 'lucide-react-native/icons/tags';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -29,6 +31,12 @@ export function TownBillLinks({ period, reviewCount }: { period: string; reviewC
         title={t('ledger.exports.title')}
         onPress={() => router.push({ pathname: '/ledger-exports', params: { period } })}
       />
+      <Row
+        icon={Calculator}
+        title={t('billing.batch.listTitle')}
+        onPress={() => router.push('/bills/batches')}
+      />
+      <Row icon={Tags} title={t('billing.tariffs.title')} onPress={() => router.push('/tariffs')} />
       <Row icon={Gauge} title={t('bills.meters')} onPress={() => router.push('/meters')} />
     </RowGroup>
   );

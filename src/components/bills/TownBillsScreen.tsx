@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -42,8 +43,15 @@ export function TownBillsScreen() {
           footer={
             <View className="flex-row gap-2">
               <Button
-                label={t('bills.import.title')}
+                label={t('billing.run.title')}
                 className="flex-1"
+                onPress={() => router.push('/bills/run')}
+                requiresNetwork
+              />
+              <IconButton
+                icon={FileUp}
+                label={t('billing.import.title')}
+                className="size-[52px] rounded-xl"
                 onPress={() => router.push('/bills/import')}
                 requiresNetwork
               />

@@ -29,6 +29,21 @@ export function EditMeterSheet({ meter, onClose }: { meter: MeterResponse; onClo
         label={t('meters.meter.serialNumber')}
         autoCorrect={false}
       />
+      <TextField
+        control={form.control}
+        name="initialValue"
+        label={t(`meters.meter.${meter.hasNightZone ? 'initialDayValue' : 'initialValue'}`)}
+        hint={t('meters.meter.initialValueHint')}
+        inputMode="decimal"
+      />
+      {meter.hasNightZone && (
+        <TextField
+          control={form.control}
+          name="initialNightValue"
+          label={t('meters.meter.initialNightValue')}
+          inputMode="decimal"
+        />
+      )}
     </FormSheet>
   );
 }

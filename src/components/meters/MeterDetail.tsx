@@ -9,6 +9,7 @@ import { PagedList } from '@/components/ui/lists/PagedList';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useCanEditMeters, useMeterReadings } from '@/hooks/meters/useMeters';
+import { useIsOffice } from '@/hooks/useSession';
 import type { MeterResponse } from '@/http/generated/api.schemas';
 import { invalidateResources } from '@/http/queryClient';
 
@@ -21,15 +22,16 @@ import { ReadingRow } from './ReadingRow';
 export function MeterDetail({ meter }: { meter: MeterResponse }) {
   const { t } = useTranslation();
   const canEdit = useCanEditMeters();
+  const isOffice = useIsOffice();
   const readings = useMeterReadings(meter.id);
   return (
     <StackScreen
       title={t('meters.meter.title')}
       action={canEdit && <MeterMenuButton meter={meter} />}
       footer={
-        meter.isDue && (
+        (meter.isDue || isOffice) && (
           <Button
-            label={t('meters.reading.submit')}
+            label={t(meter.isDue ? 'meters.reading.submit' : 'meters.reading.add')}
             requiresNetwork
             onPress={() => router.push(`/meters/${meter.id}/readings/new`)}
           />

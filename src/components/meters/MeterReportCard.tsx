@@ -7,7 +7,7 @@ import { MonthStepper } from '@/components/ui/actions/MonthStepper';
 import { Card } from '@/components/ui/content/Card';
 import { ProgressBar } from '@/components/ui/content/ProgressBar';
 import { Text } from '@/components/ui/content/Text';
-import { useExportReadings } from '@/hooks/meters/useMeterReport';
+import { useShareExport } from '@/hooks/files/useShareExport';
 import type { MeterReportResponse } from '@/http/generated/api.schemas';
 
 interface MeterReportCardProps {
@@ -24,7 +24,7 @@ export function MeterReportCard({
   onChangePeriod,
 }: MeterReportCardProps) {
   const { t } = useTranslation();
-  const exportReadings = useExportReadings();
+  const exportReadings = useShareExport();
   const total = report?.houseCount ?? 0;
   const submitted = total - (report?.missingHouseCount ?? 0);
   return (
@@ -46,7 +46,14 @@ export function MeterReportCard({
           isDisabled={total === 0}
           isLoading={exportReadings.isPending}
           requiresNetwork
-          onPress={() => exportReadings.mutate(period)}
+          onPress={() =>
+            exportReadings.mutate({
+              path: '/meter-report/export',
+              params: { period },
+              name: `meter-readings-${period}`,
+              format: 'xlsx',
+            })
+          }
           className="mt-1"
         />
       </View>

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/actions/IconButton';
+import { MenuButton } from '@/components/ui/actions/MenuButton';
 import { SegmentedControl } from '@/components/ui/actions/SegmentedControl';
 import { PagedList } from '@/components/ui/lists/PagedList';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
@@ -32,9 +33,25 @@ export function MeterReportScreen() {
     requiresNetwork: true,
     onPress: () => router.push('/meters/new'),
   };
+  const menuItems = [
+    createAction,
+    {
+      label: t('meters.import.meters.title'),
+      icon: FileUp,
+      onPress: () => router.push('/meters/import'),
+    },
+    {
+      label: t('meters.import.readings.title'),
+      icon: FileUp,
+      onPress: () => router.push({ pathname: '/meters/import-readings', params: { period } }),
+    },
+  ];
 
   return (
-    <StackScreen title={t('meters.title')} action={<IconButton {...createAction} />}>
+    <StackScreen
+      title={t('meters.title')}
+      action={<MenuButton title={t('meters.title')} items={menuItems} isLoading={false} />}
+    >
       <PagedList
         query={submissions}
         renderItem={(submission) => <SubmissionRow submission={submission} />}

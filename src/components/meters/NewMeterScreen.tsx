@@ -10,13 +10,13 @@ import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useNewMeterForm } from '@/hooks/meters/useMeters';
 import { useResetHiddenField } from '@/hooks/useResetHiddenField';
-import { useIsManager } from '@/hooks/useSession';
+import { useIsOffice } from '@/hooks/useSession';
 import { MeterUtility } from '@/http/generated/api.schemas';
 import { createMeterBodyNameMaxOne } from '@/http/generated/validation';
 
 export function NewMeterScreen() {
   const { t } = useTranslation();
-  const isManager = useIsManager();
+  const isOffice = useIsOffice();
   const form = useNewMeterForm(useLocalSearchParams<{ houseId?: string }>().houseId);
   const { control } = form;
   const [utility, hasNightZone] = useWatch({ control, name: ['utility', 'hasNightZone'] });
@@ -26,7 +26,7 @@ export function NewMeterScreen() {
 
   return (
     <FormScreen form={form} title={t('meters.meter.create')} submitLabel={t('common.save')}>
-      {isManager && <HouseField control={control} name="houseId" label={t('meters.meter.house')} />}
+      {isOffice && <HouseField control={control} name="houseId" label={t('meters.meter.house')} />}
       <ChoiceField
         control={control}
         name="utility"

@@ -7,28 +7,34 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { computeConsumption, formatValue } from '@/domain/meters/readings';
 import type { ReadingValues } from '@/hooks/meters/useReadingForm';
 
+const REPLACEMENT_NAMES = {
+  value: ['oldFinalValue', 'newInitialValue'],
+  nightValue: ['oldFinalNightValue', 'newInitialNightValue'],
+} as const;
+
 interface ReadingFieldProps {
   control: Control<ReadingValues>;
   name: 'value' | 'nightValue';
   label: string;
   unit: string;
   previousValue: number | null;
-  isMeterReplaced: boolean;
 }
 
 /** One zone's input, with its previous value and the consumption computed from the input. */
-export function ReadingField({
-  unit,
-  previousValue,
-  isMeterReplaced,
-  ...props
-}: ReadingFieldProps) {
+export function ReadingField({ unit, previousValue, ...props }: ReadingFieldProps) {
   const { t } = useTranslation();
-  const text = useWatch({ control: props.control, name: props.name });
-  const consumption = computeConsumption(text, isMeterReplaced ? 0 : previousValue);
+  const [oldFinalName, newInitialName] = REPLACEMENT_NAMES[props.name];
+  const [text, dialChange, oldFinalText, newInitialText] = useWatch({
+    control: props.control,
+    name: [props.name, 'dialChange', oldFinalName, newInitialName],
+  });
+  const change = { dialChange, oldFinalText, newInitialText };
   const figures = [
     { label: t('meters.reading.previous'), value: previousValue },
-    { label: t('meters.reading.consumption'), value: consumption },
+    {
+      label: t('meters.reading.consumption'),
+      value: computeConsumption(text, previousValue, change),
+    },
   ];
   return (
     <View className="gap-1 pb-1">

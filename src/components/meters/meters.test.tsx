@@ -22,7 +22,13 @@ const READING: MeterReadingResponse = {
   previousNightValue: null,
   consumption: 12.5,
   nightConsumption: null,
+  isRollover: false,
   isMeterReplaced: false,
+  oldFinalValue: null,
+  oldFinalNightValue: null,
+  newInitialValue: null,
+  newInitialNightValue: null,
+  isBilled: false,
   photos: [],
   correctedAt: null,
   createdAt: '2027-04-26T09:00:00Z',
@@ -38,6 +44,9 @@ const METER: MeterResponse = {
   hasNightZone: false,
   active: true,
   isDue: true,
+  duePeriod: '2027-05',
+  initialValue: 100,
+  initialNightValue: null,
   lastPeriod: READING.period,
   lastValue: READING.value,
   lastNightValue: null,
@@ -59,11 +68,22 @@ beforeEach(() => {
 test.each([
   ['100,3', 100.1, 0.2],
   ['100.3', 100, 0.3],
+  ['1 150', 1000, 150],
   ['99', 100, null],
   ['', 0, null],
   ['5', null, null],
 ])('computeConsumption(%p, %p) is %p', (text, previousValue, expected) => {
   expect(computeConsumption(text, previousValue)).toBe(expected);
+});
+
+test('consumption counts through a rollover', () => {
+  expect(computeConsumption('00120', 99850, { dialChange: 'rollover' })).toBe(270);
+});
+
+test('consumption adds both meters of a replacement', () => {
+  const change = { dialChange: 'replaced', oldFinalText: '4180', newInitialText: '3' } as const;
+
+  expect(computeConsumption('35', 4100, change)).toBe(112);
 });
 
 describe('reading form', () => {
@@ -99,6 +119,25 @@ describe('reading form', () => {
     await renderScreen(NewReadingScreen, { params });
 
     expect(await screen.findByRole('radio', { name: 'April 2027' })).toBeVisible();
+  });
+
+  test('sends the missing previous month first, with grouped digits', async () => {
+    mockApi({ 'GET /meters/meter-1': { ...METER, lastPeriod: '2027-03', duePeriod: '2027-04' } });
+    await renderScreen(NewReadingScreen, { params });
+
+    await submitReading('1 150');
+
+    expect(listCalls(SUBMIT_ROUTE)[0]?.body).toMatchObject({ value: '1 150', period: '2027-04' });
+  });
+
+  test('resends a lower value as a rollover', async () => {
+    mockApi({ [SUBMIT_ROUTE]: createErrorReply(422, 'reading_below_previous', 'Lower?') });
+    await renderScreen(NewReadingScreen, { params });
+    await submitReading('5');
+
+    await pressButton('Its dial passed zero');
+
+    expect(listCalls(SUBMIT_ROUTE).map(({ body }) => body.isRollover)).toEqual([false, true]);
   });
 
   test('applies a confirmation to one request only', async () => {

@@ -19,6 +19,8 @@ interface ImportPreviewViewProps<Preview extends ImportPreview> {
   columnTypes: Option<string>[];
   /** The feature's own figures, shown above the problems. */
   renderSummary: (preview: Preview) => ReactNode;
+  /** Shown below the problems. */
+  renderDetails?: (preview: Preview) => ReactNode;
 }
 
 /** The preview of a picked file in each of its states. Place it in a ScrollContent. */
@@ -26,6 +28,7 @@ export function ImportPreviewView<Preview extends ImportPreview>({
   spreadsheetImport: { previewQuery, pickFile, selectSheet, setColumnType },
   columnTypes,
   renderSummary,
+  renderDetails,
 }: ImportPreviewViewProps<Preview>) {
   const { t } = useTranslation();
   if (previewQuery.error && !isTemporaryError(previewQuery.error)) {
@@ -48,6 +51,7 @@ export function ImportPreviewView<Preview extends ImportPreview>({
           {renderSummary(preview)}
           <ProblemList preview={preview} severity="error" />
           <ProblemList preview={preview} severity="notice" />
+          {renderDetails?.(preview)}
           <ColumnList
             columns={preview.columns}
             columnTypes={columnTypes}

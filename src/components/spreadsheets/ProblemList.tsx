@@ -8,7 +8,7 @@ import type { ProblemSeverity } from '@/http/generated/api.schemas';
 
 import { CollapsedRows } from './CollapsedRows';
 
-const APPEARANCES = {
+export const PROBLEM_APPEARANCES = {
   error: { icon: TriangleAlert, tone: 'danger' },
   notice: { icon: Info, tone: 'warning' },
 } as const;
@@ -28,7 +28,7 @@ export function ProblemList({ preview, severity }: ProblemListProps) {
         .map(({ row, message, hint }, index) => (
           <Row
             key={index}
-            {...APPEARANCES[severity]}
+            {...PROBLEM_APPEARANCES[severity]}
             title={t('spreadsheets.problemTitle', { row, message })}
             meta={hint}
           />

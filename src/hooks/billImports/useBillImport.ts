@@ -19,7 +19,7 @@ export function useBillImport() {
     fields: dates,
     invalidates: BILL_RESOURCES,
     onPublished: () => {
-      showToast(t('bills.import.done'));
+      showToast(t('billing.batch.published'));
       goBack();
     },
   });

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatValueInput } from '@/domain/meters/readings';
+import { BILL_RESOURCES } from '@/hooks/bills/useBills';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { useUser } from '@/hooks/useSession';
+import { useIsOffice, useUser } from '@/hooks/useSession';
 import {
   createMeter,
   deleteMeter,
+  deleteMeterReading,
   getMeter,
   listMeterReadings,
   listMeters,
@@ -23,7 +26,7 @@ const MAX_METERS_PER_HOUSE = 50;
 
 export function useCanEditMeters(): boolean {
   const { role } = useUser();
-  return role === 'owner' || role === 'manager';
+  return useIsOffice() || role === 'owner';
 }
 
 /** Without `houseId`, lists the meters of the user's own house. */
@@ -76,9 +79,14 @@ export function useEditMeterForm(meter: MeterResponse, onSuccess: () => void) {
   const { t } = useTranslation();
   return useApiForm({
     schema: updateMeterBody,
-    defaultValues: { name: meter.name ?? '', serialNumber: meter.serialNumber ?? '' },
+    defaultValues: {
+      name: meter.name ?? '',
+      serialNumber: meter.serialNumber ?? '',
+      initialValue: formatValueInput(meter.initialValue),
+      initialNightValue: formatValueInput(meter.initialNightValue),
+    },
     submit: (_values, changes) => updateMeter(meter.id, changes),
-    invalidates: ['meters'],
+    invalidates: ['meters', ...BILL_RESOURCES],
     successMessage: t('common.saved'),
     onSuccess,
   });
@@ -100,5 +108,14 @@ export function useDeleteMeter(meterId: string) {
     invalidates: ['meters'],
     successMessage: t('meters.meter.deleted'),
     onSuccess: goBack,
+  });
+}
+
+export function useDeleteReading(readingId: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => deleteMeterReading(readingId),
+    invalidates: ['meters', ...BILL_RESOURCES],
+    successMessage: t('meters.reading.deleted'),
   });
 }

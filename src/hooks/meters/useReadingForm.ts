@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { formatValueInput, listOpenPeriods } from '@/domain/meters/readings';
+import {
+  type DialChange,
+  formatValueInput,
+  getDialChange,
+  listOpenPeriods,
+} from '@/domain/meters/readings';
+import { BILL_RESOURCES } from '@/hooks/bills/useBills';
 import { type ApiForm, useApiForm } from '@/hooks/useApiForm';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useServices } from '@/hooks/useServices';
@@ -13,29 +19,39 @@ import {
   createMeterReadingBodyValueRegExp,
 } from '@/http/generated/validation';
 import { type Attachment, uploadAttachments } from '@/services/attachments';
-import { getErrorMessage, i18n } from '@/services/i18n';
+import { getErrorMessage } from '@/services/i18n';
 import { goBack } from '@/services/navigation';
-import { showConfirmation } from '@/stores/useDialogStore';
+import { showConfirmation, showMenu } from '@/stores/useDialogStore';
 
 export interface ReadingValues {
   period: string;
   value: string;
   nightValue: string;
-  isMeterReplaced: boolean;
+  dialChange: DialChange;
+  oldFinalValue: string;
+  oldFinalNightValue: string;
+  newInitialValue: string;
+  newInitialNightValue: string;
   isConfirmed: boolean;
   photos: Attachment[];
 }
 
-/** Shows `error` in a confirmation dialog, whose confirm button calls `onConfirm`. */
-function showRefusal(textKey: 'below' | 'unusual', error: unknown, onConfirm: () => void): void {
-  showConfirmation({
-    title: i18n.t(`meters.reading.${textKey}Title`),
-    message: getErrorMessage(error),
-    confirmLabel: i18n.t(`meters.reading.${textKey}Confirm`),
-    cancelLabel: i18n.t('meters.reading.edit'),
-    requiresNetwork: true,
-    onConfirm,
-  });
+const REPLACEMENT_NAMES = [
+  'oldFinalValue',
+  'oldFinalNightValue',
+  'newInitialValue',
+  'newInitialNightValue',
+] as const;
+
+/** Returns the request's fields for `dialChange`, which clear those of any other choice. */
+function buildDialFields(dialChange: DialChange) {
+  const isMeterReplaced = dialChange === 'replaced';
+  const clearedNames = isMeterReplaced ? [] : REPLACEMENT_NAMES;
+  return {
+    ...Object.fromEntries(clearedNames.map((name) => [name, null])),
+    isMeterReplaced,
+    isRollover: dialChange === 'rollover',
+  };
 }
 
 /** Submits a reading of `meter`, or corrects `reading`. */
@@ -54,36 +70,68 @@ export function useReadingForm(meter: MeterResponse, reading?: MeterReadingRespo
       ...(meter.hasNightZone && { nightValue: valueSchema }),
     }),
     defaultValues: {
-      period: reading?.period ?? currentPeriod,
+      period: reading?.period ?? meter.duePeriod ?? currentPeriod,
       value: formatValueInput(reading?.value),
       nightValue: formatValueInput(reading?.nightValue),
-      isMeterReplaced: reading?.isMeterReplaced ?? false,
+      dialChange: getDialChange(reading),
+      oldFinalValue: formatValueInput(reading?.oldFinalValue),
+      oldFinalNightValue: formatValueInput(reading?.oldFinalNightValue),
+      newInitialValue: formatValueInput(reading?.newInitialValue),
+      newInitialNightValue: formatValueInput(reading?.newInitialNightValue),
       isConfirmed: false,
       photos: reading?.photos ?? [],
     },
-    submit: async ({ photos, ...values }, { photos: changedPhotos, ...changes }) => {
+    submit: async (allValues, allChanges) => {
+      const { photos, dialChange, ...values } = allValues;
+      const { photos: changedPhotos, dialChange: changedDial, ...changes } = allChanges;
       const fileIds = await uploadAttachments(files, photos, values.clientId);
-      return reading
-        ? patchMeterReading(reading.id, { ...changes, ...(changedPhotos && { fileIds }) })
-        : createMeterReading(meter.id, { ...values, fileIds });
+      const dialFields = buildDialFields(dialChange);
+      if (!reading) {
+        return createMeterReading(meter.id, { ...values, ...dialFields, fileIds });
+      }
+      return patchMeterReading(reading.id, {
+        ...changes,
+        ...(changedDial && dialFields),
+        ...(changedPhotos && { fileIds }),
+      });
     },
-    invalidates: ['meters'],
+    invalidates: ['meters', ...BILL_RESOURCES],
     successMessage: reading ? t('common.saved') : t('meters.reading.submitted'),
     onSuccess: goBack,
     handleError: (error) => {
       if (hasErrorCode(error, 'reading_below_previous')) {
-        showRefusal('below', error, () => {
-          form.setValue('isMeterReplaced', true);
-          form.submitForm();
-        });
+        showMenu(getErrorMessage(error), [
+          { label: t('meters.reading.belowReplaced'), onPress: () => setDialChange('replaced') },
+          {
+            label: t('meters.reading.belowRollover'),
+            requiresNetwork: true,
+            onPress: () => {
+              setDialChange('rollover');
+              form.submitForm();
+            },
+          },
+          { label: t('meters.reading.edit'), onPress: () => form.setFocus('value') },
+        ]);
         return true;
       }
       if (hasErrorCode(error, 'unusual_consumption')) {
-        showRefusal('unusual', error, () => form.submitConfirmed({ isConfirmed: true }));
+        showConfirmation({
+          title: t('meters.reading.unusualTitle'),
+          message: getErrorMessage(error),
+          confirmLabel: t('meters.reading.unusualConfirm'),
+          cancelLabel: t('meters.reading.edit'),
+          requiresNetwork: true,
+          onConfirm: () => form.submitConfirmed({ isConfirmed: true }),
+        });
         return true;
       }
       return false;
     },
   });
+
+  function setDialChange(dialChange: DialChange): void {
+    form.setValue('dialChange', dialChange, { shouldDirty: true });
+  }
+
   return form;
 }

@@ -33,6 +33,7 @@ interface ImportForm {
   file: Blob;
   dryRun: boolean;
   columnMapping: string;
+  overwrite?: boolean;
   sheetName?: string;
 }
 
@@ -41,6 +42,8 @@ interface ImportSource {
   sheetName?: string;
   /** The column types that the user has changed, by column index. */
   columnMapping: Record<number, string>;
+  /** The user's choice to replace what people entered. It lasts for one file and sheet. */
+  overwrite?: boolean;
 }
 
 interface SpreadsheetImportOptions<Preview, Fields> {
@@ -67,11 +70,15 @@ export function useSpreadsheetImport<Preview extends ImportPreview, Fields exten
   const [source, setSource] = useState<ImportSource>();
   const pickFile = useSpreadsheetPicker((file) => setSource({ file, columnMapping: {} }));
 
-  async function sendSource({ file, sheetName, columnMapping }: ImportSource, dryRun: boolean) {
+  async function sendSource(
+    { file, sheetName, columnMapping, overwrite }: ImportSource,
+    dryRun: boolean,
+  ) {
     const form = {
       file: await files.createUploadPart(file),
       dryRun,
       sheetName,
+      overwrite,
       columnMapping: JSON.stringify(columnMapping),
     };
     return sendForm({ ...form, ...fields }, { timeout: UPLOAD_TIMEOUT_MS });
@@ -97,6 +104,8 @@ export function useSpreadsheetImport<Preview extends ImportPreview, Fields exten
     previewQuery,
     isPublishing: publication.isPending,
     pickFile,
+    overwrite: source?.overwrite ?? false,
+    setOverwrite: (overwrite: boolean) => setSource(source && { ...source, overwrite }),
     selectSheet: (sheetName: string) =>
       setSource(source && { file: source.file, sheetName, columnMapping: {} }),
     setColumnType: (index: number, columnType: string) =>

@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import alarms from './alarms.json';
 import audit from './audit.json';
+import billing from './billing.json';
 import bills from './bills.json';
 import bookings from './bookings.json';
 import cameras from './cameras.json';
@@ -39,6 +40,7 @@ export const en = {
   accounts,
   alarms,
   audit,
+  billing,
   bills,
   bookings,
   cameras,

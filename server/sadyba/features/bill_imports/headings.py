@@ -1,28 +1,24 @@
 """The column headings and service names that are certain, in Ukrainian, Russian and English."""
 
 import re
-from functools import lru_cache
+from collections.abc import Iterable
 
 from sadyba.core.schemas import MAX_NAME_LENGTH
 from sadyba.core.text.normalization import truncate_text
 from sadyba.features.bill_imports.schemas import BillColumnType
 from sadyba.features.ledger.models import Utility
+from sadyba.features.towns.house_columns import HOUSE_COLUMN_TYPES
 from sadyba.spreadsheets import headings
 from sadyba.spreadsheets.columns import TableFormat
 from sadyba.spreadsheets.dates import MONTH_WORD
 
+# The utility, and the label of an `other`.
+Service = tuple[Utility, str | None]
+
 UTILITY_NAMES = {
-    BillColumnType.WATER: (
-        r"((холодн|гаряч|горяч)\w+ )?(вод[аиуы]|водопостачання|водоснабжение)"
-        r"( (та |і |и )?(водовідведення|водоотведение))?|[хг]в[пс]|water( supply)?"
-    ),
-    BillColumnType.POWER: (
-        r"[еэ]лектро ?([еэ]нерг[іи][яюїи]|постачання|снабжение)|електрик[аиу]|электричество"
-        r"|[еэ]л ?[еэ]н(ерг[іи]я)?|[еэ] [еэ]|світло|свет|electricity|power"
-    ),
-    BillColumnType.GAS: (
-        r"(природн\w+ )?газ[уа]?( природн\w+)?|газопостачання|газоснабжение|(natural )?gas"
-    ),
+    BillColumnType.WATER: headings.WATER_HEADING,
+    BillColumnType.POWER: headings.POWER_HEADING,
+    BillColumnType.GAS: headings.GAS_HEADING,
     BillColumnType.WASTE: (
         r"((вивезення|вивіз|вывоз) )?(сміття|тпв|(побутов\w+ )?відход(и|ів)|мусора?|т[бк]о)"
         r"|(waste|garbage|trash|rubbish)( removal| collection)?"
@@ -50,16 +46,14 @@ MEASUREMENT = (
     r"|кількість|площа|объ[её]м|количество|площадь|((previous|current) )?reading|tariff|rate"
     r"|usage|quantity|area"
 )
-UNIT = r"квт( год| ч)?|kwh|[мm] ?[23]|куб( м)?|кв м|гкал"
-NOT_A_CHARGE = rf"({BALANCE})( на (початок|кінець|начало|конец)( \w+)?)?|{MEASUREMENT}|{UNIT}"
-DESCRIPTION = (
-    r"п ?і ?б|ф ?и ?о|прізвище|фамилия|власник|владелец|собственник|платник|плательщик|примітк[аи]"
-    r"|примечание|коментар|комментарий|(full )?name|owner|payer|e ?mail|notes?|comment"
+NOT_A_CHARGE = (
+    rf"({BALANCE})( на (початок|кінець|начало|конец)( \w+)?)?|{MEASUREMENT}|{headings.UNIT_WORD}"
 )
 IGNORED_HEADING = (
-    rf"({NOT_A_CHARGE})( ({ANY_UTILITY}))?( ({UNIT}))?|({ANY_UTILITY}) ({NOT_A_CHARGE})"
+    rf"({NOT_A_CHARGE})( ({ANY_UTILITY}))?( ({headings.UNIT_WORD}))?"
+    rf"|({ANY_UTILITY}) ({NOT_A_CHARGE})"
     rf"|{headings.TOTAL_WORD}|({headings.TOTAL_WORD} )?(до [со]плати|к оплате|due|to pay|payable)"
-    rf"|{DESCRIPTION}"
+    rf"|{headings.DESCRIPTION_HEADING}"
 )
 OTHER_PREFIX = re.compile(r"^(інше|прочее|other)\s*[:–—-]\s*(?=\S)", re.IGNORECASE)
 
@@ -79,28 +73,42 @@ recognize_heading = headings.build_recognizer(
     FILLER,
 )
 
-BILL_FORMAT = TableFormat(
-    name="bills",
-    column_types=BillColumnType,
-    recognize=recognize_heading,
-    merged_types=(
-        BillColumnType.HOUSE,
-        BillColumnType.STREET,
-        BillColumnType.ACCOUNT,
-        BillColumnType.UTILITY,
-    ),
-    repeatable_types=(BillColumnType.OTHER,),
-)
+
+def strip_filler(heading: str) -> str:
+    return headings.remove_words(FILLER, heading)
 
 
-def build_label(name: str) -> str:
-    return truncate_text(OTHER_PREFIX.sub("", name), MAX_NAME_LENGTH)
+class ServiceNames:
+    """Recognizes the built-in utilities and `labels`, the services that the town has named."""
 
+    def __init__(self, labels: Iterable[str]) -> None:
+        self.labels = {strip_filler(headings.normalize_heading(label)): label for label in labels}
+        self.labels.pop("", None)
 
-@lru_cache(maxsize=256)
-def recognize_utility(name: str) -> tuple[Utility, str | None] | None:
-    """Return the utility and the label that a cell names. `Інше: охорона` is a labelled `other`."""
-    column_type = recognize_heading(headings.normalize_heading(name))
-    if OTHER_PREFIX.match(name) or column_type is BillColumnType.OTHER:
-        return Utility.OTHER, build_label(name)
-    return (Utility(column_type), None) if column_type and column_type in UTILITY_NAMES else None
+    def recognize_heading(self, heading: str) -> BillColumnType | None:
+        if strip_filler(heading) in self.labels:
+            return BillColumnType.OTHER
+        return recognize_heading(heading)
+
+    def build_label(self, name: str) -> str:
+        """Return the tariff's own spelling if `name` has one, so that it is billed once."""
+        label = truncate_text(OTHER_PREFIX.sub("", name), MAX_NAME_LENGTH)
+        return self.labels.get(strip_filler(headings.normalize_heading(label)), label)
+
+    def recognize_service(self, name: str) -> Service | None:
+        """Return what a cell names. `Інше: охорона` is a labelled `other`."""
+        column_type = self.recognize_heading(headings.normalize_heading(name))
+        if OTHER_PREFIX.match(name) or column_type is BillColumnType.OTHER:
+            return Utility.OTHER, self.build_label(name)
+        return (
+            (Utility(column_type), None) if column_type and column_type in UTILITY_NAMES else None
+        )
+
+    def build_format(self) -> TableFormat[BillColumnType]:
+        return TableFormat(
+            name="bills",
+            column_types=BillColumnType,
+            recognize=self.recognize_heading,
+            merged_types=(*map(BillColumnType, HOUSE_COLUMN_TYPES), BillColumnType.UTILITY),
+            repeatable_types=(BillColumnType.OTHER,),
+        )

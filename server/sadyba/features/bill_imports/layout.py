@@ -6,6 +6,7 @@ from flask_babel import gettext as _
 
 from sadyba.features.bill_imports.headings import UTILITY_NAMES
 from sadyba.features.bill_imports.schemas import BillColumnType
+from sadyba.features.towns.house_columns import check_house_columns
 from sadyba.spreadsheets.columns import Column, sum_column
 from sadyba.spreadsheets.problems import ImportProblem, build_error
 from sadyba.spreadsheets.tables import Table
@@ -16,9 +17,6 @@ BillColumn = Column[BillColumnType]
 
 @dataclass(frozen=True)
 class Layout:
-    house: BillColumn | None
-    street: BillColumn | None
-    account: BillColumn | None
     # Set if the table has one row a bill.
     utility: BillColumn | None
     # The amount column with `utility`; otherwise one column a utility.
@@ -30,9 +28,6 @@ class Layout:
 def build_layout(table: BillTable) -> Layout:
     utility = table.find_column(BillColumnType.UTILITY)
     return Layout(
-        house=table.find_column(BillColumnType.HOUSE),
-        street=table.find_column(BillColumnType.STREET),
-        account=table.find_column(BillColumnType.ACCOUNT),
         utility=utility,
         charges=table.list_columns(*([BillColumnType.AMOUNT] if utility else UTILITY_NAMES)),
         row_total=None if utility else table.find_column(BillColumnType.AMOUNT),
@@ -43,10 +38,7 @@ def check_layout(table: BillTable, layout: Layout) -> list[ImportProblem]:
     """Return the errors that make the rows unreadable."""
     row = table.header_row_number
     hint = _("Choose what each column means")
-    problems = []
-    if not layout.house and not layout.account:
-        message = _("No column with the house or account number")
-        problems.append(build_error(row, "house_column_missing", message, hint))
+    problems = check_house_columns(table)
     if not layout.charges:
         message = _("No column with a utility's charge")
         problems.append(build_error(row, "charge_column_missing", message, hint))

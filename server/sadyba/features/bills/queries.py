@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import and_, case, func, select, union
+from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor
 from sadyba.core.db.pagination import Page, SortKeys, fetch_page
@@ -24,6 +25,8 @@ from sadyba.features.payments.queries import select_payment_records
 from sadyba.features.towns.models import House
 
 MAX_LISTED_PAYMENTS = 20
+HISTORY_BILL_COUNT = 5
+EarlierBill = aliased(Bill)
 
 
 def select_bills(actor: Actor) -> AnySelect:
@@ -66,6 +69,22 @@ def list_bills(actor: Actor, query: BillListQuery) -> Page[BillResponse]:
     return fetch_page(Page[BillResponse], statement, [Bill.period, *sort_keys], query)
 
 
+def select_earlier_bills() -> AnySelect:
+    return (
+        select(EarlierBill.period, EarlierBill.amount)
+        .where(EarlierBill.household_id == Bill.household_id, EarlierBill.period < Bill.period)
+        .where(
+            EarlierBill.utility == Bill.utility, EarlierBill.label.is_not_distinct_from(Bill.label)
+        )
+        .where(
+            EarlierBill.voided_at.is_(None), EarlierBill.order_id.is_(None), Bill.order_id.is_(None)
+        )
+        .order_by(EarlierBill.period.desc())
+        .limit(HISTORY_BILL_COUNT)
+        .correlate(Bill)
+    )
+
+
 def get_bill(actor: Actor, bill_id: UUID) -> BillDetailResponse:
     pays_bill = Allocation.debit_id == bill_id
     payment_ids = union(
@@ -85,6 +104,7 @@ def get_bill(actor: Actor, bill_id: UUID) -> BillDetailResponse:
         .add_columns(
             House.account_number,
             Bill.calculation,
+            build_json_array(select_earlier_bills()).label("history"),
             Bill.order_id,
             Bill.voided_at,
             User.display_name.label("voided_by_name"),

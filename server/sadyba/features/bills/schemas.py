@@ -61,18 +61,22 @@ class BillPayment(PaymentRecord):
     applied_amount: Annotated[int, Field(description="The part that pays this bill.")]
 
 
+class MonthAmount(Schema):
+    period: str
+    amount: int
+
+
 class BillDetailResponse(BillResponse):
     calculation: list[CalculationTerm] | None
+    history: Annotated[
+        list[MonthAmount],
+        Field(description="The household's last five earlier bills for the service, latest first."),
+    ]
     order_id: UUID | None
     account_number: str | None
     voided_at: datetime | None
     voided_by_name: str | None
     payments: Annotated[list[BillPayment], Field(description="The latest 20, newest first.")]
-
-
-class MonthAmount(Schema):
-    period: str
-    amount: int
 
 
 class BillOverviewResponse(BillSummary):

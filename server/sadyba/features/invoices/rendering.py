@@ -1,10 +1,14 @@
 """Lays out invoices and statements as documents."""
 
-from flask_babel import format_decimal
 from flask_babel import gettext as _
 
 from sadyba.core.access import Actor
-from sadyba.core.text.formatting import format_money, format_numeric_day, format_period
+from sadyba.core.text.formatting import (
+    format_money,
+    format_numeric_day,
+    format_period,
+    format_quantity,
+)
 from sadyba.documents.pdf import Document, SummaryBlock, TableBlock, TableColumn
 from sadyba.features.invoices.schemas import InvoiceLine, InvoiceResponse
 from sadyba.features.ledger.adjustments import get_reason_name
@@ -13,6 +17,7 @@ from sadyba.features.ledger.models import AdjustmentReason, PaymentMethod
 from sadyba.features.ledger.postings import get_method_name
 from sadyba.features.ledger.schemas import (
     CalculationTerm,
+    CalculationUnit,
     EntryType,
     StatementEntry,
     StatementQuery,
@@ -30,12 +35,23 @@ def describe_balance(balance: int) -> tuple[str, str]:
     return _("Overpayment") if balance < 0 else _("To pay"), format_money(abs(balance))
 
 
+def get_unit_name(unit: CalculationUnit) -> str:
+    return {
+        CalculationUnit.KWH: _("kWh"),
+        CalculationUnit.M3: _("m³"),
+        CalculationUnit.M2: _("m²"),
+        CalculationUnit.PERSON: _("pers."),
+    }[unit]
+
+
 def describe_term(term: CalculationTerm) -> str:
-    quantity, rate = (
-        format_decimal(term.quantity, "#,##0.######"),
-        format_decimal(term.rate, "#,##0.00####"),
-    )
-    return " ".join(filter(None, (quantity, term.unit, "×", rate)))
+    rate = format_quantity(term.rate, "#,##0.00####")
+    if term.unit is None:
+        return rate
+    text = f"{format_quantity(term.quantity)} {get_unit_name(term.unit)} × {rate}"
+    if term.previous_value is None or term.value is None:
+        return text
+    return f"{text} ({format_quantity(term.previous_value)} – {format_quantity(term.value)})"
 
 
 def build_line_cells(line: InvoiceLine) -> list[str]:

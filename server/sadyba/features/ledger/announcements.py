@@ -97,6 +97,30 @@ def build_new_bill_contents(bill_ids: Iterable[UUID]) -> dict[UUID, Notification
     }
 
 
+def list_present_house_ids(bill_ids: Iterable[UUID]) -> Sequence[UUID]:
+    """Return the houses whose present household has one of the bills `bill_ids`."""
+    statement = (
+        select(House.id)
+        .join(Bill, Bill.house_id == House.id)
+        .where(match_ids(Bill.id, bill_ids), Bill.household_id == House.household_id)
+    )
+    return db.session.scalars(statement.distinct()).all()
+
+
+def build_correction_contents(bill_ids: Iterable[UUID]) -> dict[UUID, NotificationContent]:
+    content = NotificationContent(
+        NotificationCategory.BILLS,
+        BILLS_PATH,
+        lambda: _("Bill corrected"),
+        lambda: _("The management has changed an amount. Check it before you pay."),
+    )
+    return dict.fromkeys(list_present_house_ids(bill_ids), content)
+
+
+def announce_corrections(town_id: UUID, bill_ids: Iterable[UUID]) -> None:
+    notify_houses(town_id, build_correction_contents(bill_ids))
+
+
 def notify_household(
     record: HouseholdRecord,
     path: str,

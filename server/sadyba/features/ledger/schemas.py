@@ -10,12 +10,32 @@ from sadyba.core.schemas import MAX_AMOUNT_KOPECKS, CreateSchema, Day, OptionalN
 from sadyba.features.ledger.models import AdjustmentReason, PaymentMethod, Utility
 
 
+class CalculationUnit(StrEnum):
+    KWH = "kwh"
+    M3 = "m3"
+    M2 = "m2"
+    PERSON = "person"
+
+
+class MeterZone(StrEnum):
+    DAY = "day"
+    NIGHT = "night"
+
+
 class CalculationTerm(Schema):
     """One product of a bill's arithmetic, such as 150 kWh × 4.32."""
 
     quantity: Decimal
-    unit: str | None
+    unit: Annotated[CalculationUnit | None, Field(description="Null for a fixed charge.")]
     rate: Annotated[Decimal, Field(description="In hryvnias.")]
+    # The meter and the readings behind `quantity`.
+    zone: MeterZone | None = None
+    meter_name: str | None = None
+    previous_value: Decimal | None = None
+    value: Decimal | None = None
+    is_dial_changed: Annotated[
+        bool, Field(description="The meter was replaced or passed zero between the two values.")
+    ] = False
 
 
 class BalanceHolder(StrEnum):

@@ -6,7 +6,8 @@ from flask_babel import gettext as _
 
 from sadyba.core.access import Actor
 from sadyba.core.db.queries import AnySelect, fetch_rows
-from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
+from sadyba.features.meters.announcements import get_meter_type_name
+from sadyba.features.meters.models import Meter, MeterReading
 from sadyba.features.meters.plausibility import get_unit_name
 from sadyba.features.meters.reports import select_reported_meters
 from sadyba.features.towns.models import House
@@ -14,28 +15,25 @@ from sadyba.spreadsheets.workbooks import ExportCell, build_workbook
 
 
 def select_export_rows(actor: Actor, period: str) -> AnySelect:
-    return (
-        select_reported_meters(
-            actor,
-            period,
-            House.address,
-            House.account_number,
-            Meter.utility,
-            Meter.name,
-            Meter.serial_number,
-            Meter.has_night_zone,
-            MeterReading.previous_value,
-            MeterReading.value,
-            MeterReading.consumption,
-            MeterReading.previous_night_value,
-            MeterReading.night_value,
-            MeterReading.night_consumption,
-            MeterReading.is_meter_replaced,
-            MeterReading.corrected_at,
-        )
-        .join(House, House.id == Meter.house_id)
-        .order_by(House.sort_key, Meter.created_at, Meter.id)
-    )
+    return select_reported_meters(
+        actor,
+        period,
+        House.address,
+        House.account_number,
+        Meter.utility,
+        Meter.name,
+        Meter.serial_number,
+        Meter.has_night_zone,
+        MeterReading.previous_value,
+        MeterReading.value,
+        MeterReading.consumption,
+        MeterReading.previous_night_value,
+        MeterReading.night_value,
+        MeterReading.night_consumption,
+        MeterReading.is_rollover,
+        MeterReading.is_meter_replaced,
+        MeterReading.corrected_at,
+    ).order_by(House.sort_key, Meter.created_at, Meter.id)
 
 
 def build_header() -> list[ExportCell]:
@@ -54,19 +52,10 @@ def build_header() -> list[ExportCell]:
     ]
 
 
-def get_meter_type_name(utility: MeterUtility) -> str:
-    match utility:
-        case MeterUtility.WATER:
-            return _("Water meter")
-        case MeterUtility.GAS:
-            return _("Gas meter")
-        case MeterUtility.POWER:
-            return _("Power meter")
-
-
 def build_remark(row: dict[str, Any]) -> str:
     remarks = [
         (row["value"] is None, _("Not submitted")),
+        (row["is_rollover"], _("The dial passed zero")),
         (row["is_meter_replaced"], _("Meter replaced")),
         (row["corrected_at"], _("Corrected by a manager")),
     ]

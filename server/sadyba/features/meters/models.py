@@ -4,10 +4,11 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy import ARRAY, ForeignKey, Index, Numeric, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import Base, HouseholdRecord, TownRecord
+from sadyba.features.tariffs.models import Rate
 
 Quantity = Annotated[Decimal, mapped_column(Numeric(12, 3))]
 
@@ -32,6 +33,12 @@ class Meter(TownRecord):
     active: Mapped[bool] = mapped_column(default=True)
     # The first period for which a reading is due.
     first_period: Mapped[str]
+    # Set while the meter is out of use: the first period for which no reading is due.
+    retired_period: Mapped[str | None]
+    # The periods that it spent out of use before it was put back.
+    skipped_periods: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    initial_value: Mapped[Quantity | None]
+    initial_night_value: Mapped[Quantity | None]
     # Copied from the latest reading. Before the first one, the values are the initial ones.
     last_period: Mapped[str | None]
     last_value: Mapped[Quantity | None]
@@ -51,21 +58,36 @@ class MeterReading(HouseholdRecord):
     period: Mapped[str]
     value: Mapped[Quantity]
     night_value: Mapped[Quantity | None]
+    # The dial passed its highest value and started again from zero.
+    is_rollover: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # By default, the old meter ended at the previous reading and the new one started at zero.
+    is_meter_replaced: Mapped[bool] = mapped_column(default=False)
+    old_final_value: Mapped[Quantity | None]
+    old_final_night_value: Mapped[Quantity | None]
+    new_initial_value: Mapped[Quantity | None]
+    new_initial_night_value: Mapped[Quantity | None]
+    # history.py derives these four.
     previous_value: Mapped[Quantity | None]
     previous_night_value: Mapped[Quantity | None]
-    # A new meter counts from zero.
-    is_meter_replaced: Mapped[bool] = mapped_column(default=False)
-    consumption: Mapped[Quantity | None] = mapped_column(
-        Computed("value - CASE WHEN is_meter_replaced THEN 0 ELSE previous_value END", True)
-    )
-    night_consumption: Mapped[Quantity | None] = mapped_column(
-        Computed(
-            "night_value - CASE WHEN is_meter_replaced THEN 0 ELSE previous_night_value END", True
-        )
-    )
+    consumption: Mapped[Quantity | None]
+    night_consumption: Mapped[Quantity | None]
     submitted_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # Set by a manager's correction, after which the household cannot change the reading.
+    # Set by the office's correction, after which the household cannot change the reading.
     corrected_at: Mapped[datetime | None]
+
+
+class BilledReading(Base):
+    """A reading whose consumption a billing run has charged, with the rates of that bill."""
+
+    __tablename__ = "billed_readings"
+
+    reading_id: Mapped[UUID] = mapped_column(
+        ForeignKey("meter_readings.id", ondelete="CASCADE"), primary_key=True
+    )
+    bill_id: Mapped[UUID] = mapped_column(ForeignKey("bills.id"), index=True)
+    batch_id: Mapped[UUID] = mapped_column(index=True)
+    rate: Mapped[Rate]
+    night_rate: Mapped[Rate]
 
 
 class MeterReminder(Base):

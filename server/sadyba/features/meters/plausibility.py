@@ -1,19 +1,16 @@
-"""Checks submitted values against a meter's other readings."""
+"""Checks a reading's values against each other and against the meter's usual consumption."""
 
 from decimal import Decimal
 from statistics import mean
 
-from flask_babel import format_decimal
 from flask_babel import gettext as _
-from sqlalchemy import select
 
-from sadyba.core.db.database import db
-from sadyba.core.errors import ConflictError, InvalidFieldError
+from sadyba.core.errors import InvalidFieldError
+from sadyba.core.text.formatting import format_quantity
 from sadyba.core.time.months import count_months_between
+from sadyba.features.meters.history import MeterHistory
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
-from sadyba.features.meters.schemas import MeterReadingValues
 
-HISTORY_READING_COUNT = 6
 UNUSUAL_CONSUMPTION_FACTOR = 3
 # In m³ or kWh. The assumed average without a history, and the minimum monthly threshold.
 TYPICAL_MONTHLY_CONSUMPTION = {
@@ -27,78 +24,51 @@ def get_unit_name(utility: MeterUtility) -> str:
     return _("kWh") if utility is MeterUtility.POWER else _("m³")
 
 
-def check_zones(meter: Meter, values: MeterReadingValues) -> None:
-    if meter.has_night_zone and values.night_value is None:
+def check_zones(meter: Meter, reading: MeterReading) -> None:
+    if meter.has_night_zone and reading.night_value is None:
         raise InvalidFieldError("nightValue", _("Fill in this field."))
-    if not meter.has_night_zone and values.night_value is not None:
+    if not meter.has_night_zone and reading.night_value is not None:
         raise InvalidFieldError("nightValue", _("This meter has no night zone."))
 
 
-def compute_zone_consumption(
-    field: str, value: Decimal | None, previous_value: Decimal | None
-) -> Decimal:
-    """Return zero if either value is unknown. Raise InvalidFieldError if `value` decreased."""
-    if value is None or previous_value is None:
-        return Decimal(0)
-    if value < previous_value:
-        message = _(
-            "This is below the previous reading, %(value)s. Was the meter replaced?",
-            value=format_decimal(previous_value),
-        )
-        raise InvalidFieldError(field, message, "reading_below_previous")
-    return value - previous_value
-
-
-def compute_consumption(reading: MeterReading, values: MeterReadingValues) -> Decimal:
-    if values.is_meter_replaced:
-        return values.value + (values.night_value or 0)
-    day = compute_zone_consumption("value", values.value, reading.previous_value)
-    night = compute_zone_consumption("nightValue", values.night_value, reading.previous_night_value)
-    return day + night
-
-
-def compute_consumption_threshold(meter: Meter, period: str) -> Decimal:
-    """Return the highest consumption that needs no confirmation in a reading for `period`."""
-    history = db.session.scalars(
-        select(MeterReading)
-        .where(MeterReading.meter_id == meter.id, MeterReading.period < period)
-        .order_by(MeterReading.period.desc())
-        .limit(HISTORY_READING_COUNT)
-    ).all()
-    consumptions = [
-        reading.consumption + (reading.night_consumption or 0)
-        for reading in history
-        if reading.consumption is not None
+def check_replacement(reading: MeterReading) -> None:
+    if reading.is_meter_replaced and reading.is_rollover:
+        message = _("Choose one: the meter was replaced, or its dial passed zero.")
+        raise InvalidFieldError("isRollover", message)
+    zones = [
+        ("value", reading.value, reading.new_initial_value),
+        ("nightValue", reading.night_value, reading.new_initial_night_value),
     ]
-    typical_consumption = TYPICAL_MONTHLY_CONSUMPTION[meter.utility]
+    for field, value, initial_value in zones:
+        if value is not None and initial_value is not None and value < initial_value:
+            message = _(
+                "This is below the new meter's first value, %(value)s.",
+                value=format_quantity(initial_value),
+            )
+            raise InvalidFieldError(field, message)
+
+
+def get_total_consumption(reading: MeterReading) -> Decimal:
+    return (reading.consumption or Decimal(0)) + (reading.night_consumption or 0)
+
+
+def compute_consumption_threshold(history: MeterHistory, period: str) -> Decimal:
+    """Return the highest consumption that needs no confirmation in a reading for `period`."""
+    earlier = history.list_earlier(period)
+    consumptions = [get_total_consumption(item) for item in earlier if item.consumption is not None]
+    typical_consumption = TYPICAL_MONTHLY_CONSUMPTION[history.meter.utility]
     average_consumption = mean(consumptions) if consumptions else typical_consumption
     monthly_threshold = max(average_consumption * UNUSUAL_CONSUMPTION_FACTOR, typical_consumption)
-    month_count = count_months_between(history[0].period, period) if history else 1
+    month_count = count_months_between(earlier[-1].period, period) if earlier else 1
     return monthly_threshold * month_count
 
 
-def check_reading_values(meter: Meter, reading: MeterReading, values: MeterReadingValues) -> None:
-    """Check `values` against the period and the previous values of `reading`."""
-    check_zones(meter, values)
-    consumption = compute_consumption(reading, values)
-    if values.is_confirmed or consumption <= compute_consumption_threshold(meter, reading.period):
-        return
-    message = _(
+def describe_unusual_consumption(history: MeterHistory, reading: MeterReading) -> str | None:
+    consumption = get_total_consumption(reading)
+    if consumption <= compute_consumption_threshold(history, reading.period):
+        return None
+    return _(
         "That comes to %(amount)s %(unit)s, far more than usual. Is the reading right?",
-        amount=format_decimal(consumption),
-        unit=get_unit_name(meter.utility),
+        amount=format_quantity(consumption),
+        unit=get_unit_name(history.meter.utility),
     )
-    raise ConflictError("unusual_consumption", message)
-
-
-def check_upper_bounds(next_reading: MeterReading, values: MeterReadingValues) -> None:
-    zones = [
-        ("value", values.value, next_reading.value),
-        ("nightValue", values.night_value, next_reading.night_value),
-    ]
-    for field, value, next_value in zones:
-        if value is not None and next_value is not None and value > next_value:
-            message = _(
-                "This is above the next reading, %(value)s.", value=format_decimal(next_value)
-            )
-            raise InvalidFieldError(field, message, "reading_above_next")

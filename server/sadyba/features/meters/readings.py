@@ -1,157 +1,188 @@
-"""Records and corrects meter readings."""
+"""Records, corrects and deletes meter readings."""
 
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select
 
-from sadyba.core.access import Actor
+from sadyba.core.access import OFFICE, Actor
+from sadyba.core.db.audit import record_change
 from sadyba.core.db.database import db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.db.queries import build_household_scope, load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.time.clock import get_now
-from sadyba.core.time.months import get_current_period, shift_period
+from sadyba.core.time.months import get_current_period
 from sadyba.features.files.attachments import detach_files, set_attachments
 from sadyba.features.files.models import AttachmentTarget, File
+from sadyba.features.meters import announcements, billing, plausibility
+from sadyba.features.meters.history import MeterHistory, load_history
 from sadyba.features.meters.models import Meter, MeterReading
-from sadyba.features.meters.operations import METERS_PATH, load_meter, publish_meter_change
-from sadyba.features.meters.plausibility import check_reading_values, check_upper_bounds
+from sadyba.features.meters.operations import check_household_may_edit, lock_meter
+from sadyba.features.meters.queries import list_open_periods
 from sadyba.features.meters.schemas import (
     MeterReadingChanges,
     MeterReadingCreate,
     MeterReadingUpdate,
+    MeterReadingValues,
+    MeterReplacement,
 )
 from sadyba.features.notifications.audiences import match_household
-from sadyba.features.notifications.models import NotificationCategory
-from sadyba.features.notifications.operations import NotificationContent, notify_users
+from sadyba.features.notifications.operations import notify_users
 from sadyba.features.towns.models import House
+
+STORED_FIELDS = MeterReadingValues.model_fields.keys() - {"is_confirmed"}
 
 
 def load_meter_reading(actor: Actor, reading_id: UUID) -> MeterReading:
-    scope = build_household_scope(MeterReading, actor)
+    scope = build_household_scope(MeterReading, actor, OFFICE)
     return load_record(MeterReading, MeterReading.id == reading_id, scope)
 
 
-def list_open_periods(actor: Actor) -> list[str]:
-    """Return the periods that accept readings: the previous month and the current one."""
-    current_period = get_current_period(actor.timezone)
-    return [shift_period(current_period, -1), current_period]
+def lock_reading(actor: Actor, reading_id: UUID) -> tuple[MeterHistory, MeterReading]:
+    meter = lock_meter(actor, load_meter_reading(actor, reading_id).meter_id)
+    # Reloaded, because the lock also guards the meter's readings.
+    reading = load_meter_reading(actor, reading_id)
+    return load_history(meter, reading.period), reading
 
 
-def check_accepts_reading(actor: Actor, meter: Meter, period: str) -> None:
-    if period not in list_open_periods(actor):
-        raise InvalidFieldError("period", _("Readings are accepted for this month and the last."))
-    if not meter.active:
-        raise ConflictError("meter_inactive", _("This meter is no longer in use."))
-    if meter.last_period and meter.last_period >= period:
-        message = _("This meter already has a reading for this month or a later one.")
-        raise ConflictError("reading_exists", message)
+def check_not_future(actor: Actor, period: str) -> None:
+    if period > get_current_period(actor.timezone):
+        raise InvalidFieldError("period", _("This month hasn't started yet."))
 
 
-def copy_to_meter(reading: MeterReading, meter: Meter) -> None:
-    meter.last_period = reading.period
-    meter.last_value = reading.value
-    meter.last_night_value = reading.night_value
+def check_accepts_reading(actor: Actor, history: MeterHistory, period: str) -> None:
+    check_not_future(actor, period)
+    if not actor.is_office:
+        if period not in list_open_periods(actor):
+            message = _("Readings are accepted for this month and the last.")
+            raise InvalidFieldError("period", message)
+        if not history.meter.active:
+            raise ConflictError("meter_inactive", _("This meter is no longer in use."))
+        if history.find_next(period):
+            message = _("A later month has a reading. Ask the management company to add this one.")
+            raise ConflictError("reading_exists", message)
+    if history.find_reading(period):
+        raise ConflictError("reading_exists", _("This meter already has a reading for this month."))
+
+
+def build_reading(
+    actor: Actor, meter: Meter, house: House, period: str, reading_id: UUID
+) -> MeterReading:
+    return MeterReading(
+        id=reading_id,
+        town_id=meter.town_id,
+        house_id=house.id,
+        household_id=house.household_id,
+        meter_id=meter.id,
+        period=period,
+        submitted_by=actor.id,
+    )
+
+
+def apply_values(history: MeterHistory, reading: MeterReading, values: MeterReadingValues) -> None:
+    """Store `values` in `reading`, or raise InvalidFieldError."""
+    for name in STORED_FIELDS:
+        setattr(reading, name, getattr(values, name))
+    if any(getattr(values, name) is not None for name in MeterReplacement.model_fields):
+        reading.is_meter_replaced = True
+    plausibility.check_zones(history.meter, reading)
+    plausibility.check_replacement(reading)
+    history.put_reading(reading)
+
+
+def require_confirmation(history: MeterHistory, reading: MeterReading, is_confirmed: bool) -> None:
+    if not is_confirmed and (
+        message := plausibility.describe_unusual_consumption(history, reading)
+    ):
+        raise ConflictError("unusual_consumption", message)
 
 
 def attach_photos(actor: Actor, reading: MeterReading, file_ids: list[UUID]) -> None:
     set_attachments(actor, AttachmentTarget.METER_READING, reading.id, file_ids, images_only=True)
 
 
+def list_affected_bill_ids(history: MeterHistory, reading: MeterReading) -> set[UUID]:
+    readings = (reading, history.find_next(reading.period))
+    return billing.list_bill_ids(item.id for item in readings if item)
+
+
+def announce_correction(
+    actor: Actor, meter: Meter, reading: MeterReading, before: dict[str, object], is_deleted: bool
+) -> None:
+    after = {} if is_deleted else announcements.get_audited_values(reading)
+    record_change(actor, announcements.build_reading_change(meter, reading, before, after))
+    audience = match_household(reading.house_id, reading.household_id)
+    notify_users(reading.town_id, audience, announcements.CORRECTION_CONTENT)
+
+
 def create_reading(actor: Actor, meter_id: UUID, fields: MeterReadingCreate) -> UUID:
-    meter = load_meter(actor, meter_id, lock=True)
+    meter = lock_meter(actor, meter_id)
     claim = claim_record_id(MeterReading, actor, fields.client_id)
     if claim.is_retry:
         return claim.record_id
     period = fields.period or get_current_period(actor.timezone)
-    check_accepts_reading(actor, meter, period)
-    reading = MeterReading(
-        id=claim.record_id,
-        town_id=meter.town_id,
-        house_id=meter.house_id,
-        household_id=db.session.get_one(House, meter.house_id).household_id,
-        meter_id=meter.id,
-        period=period,
-        value=fields.value,
-        night_value=fields.night_value,
-        previous_value=meter.last_value,
-        previous_night_value=meter.last_night_value,
-        is_meter_replaced=fields.is_meter_replaced,
-        submitted_by=actor.id,
-    )
-    check_reading_values(meter, reading, fields)
+    history = load_history(meter, period)
+    check_accepts_reading(actor, history, period)
+    house = db.session.get_one(House, meter.house_id)
+    reading = build_reading(actor, meter, house, period, claim.record_id)
+    apply_values(history, reading, fields)
+    require_confirmation(history, reading, fields.is_confirmed)
     db.session.add(reading)
-    copy_to_meter(reading, meter)
     attach_photos(actor, reading, fields.file_ids)
-    publish_meter_change(meter)
+    if next_reading := history.find_next(period):
+        billing.join_next_bills([(reading, next_reading)])
+        billing.reprice_bills(actor, list_affected_bill_ids(history, reading))
+    if actor.is_office:
+        after = announcements.get_audited_values(reading)
+        record_change(actor, announcements.build_reading_change(meter, reading, {}, after))
+    announcements.publish_meter_change(meter)
     return reading.id
 
 
-def check_household_may_edit(actor: Actor, meter: Meter, reading: MeterReading) -> None:
-    is_latest = reading.period == meter.last_period
-    is_open = reading.period in list_open_periods(actor)
-    if reading.corrected_at or not (is_latest and is_open):
-        message = _("Only the management company can change this reading now.")
-        raise ConflictError("reading_locked", message)
-
-
-def find_next_reading(reading: MeterReading) -> MeterReading | None:
-    return db.session.scalar(
-        select(MeterReading)
-        .where(MeterReading.meter_id == reading.meter_id, MeterReading.period > reading.period)
-        .order_by(MeterReading.period)
-        .limit(1)
-    )
-
-
-def notify_correction(reading: MeterReading) -> None:
-    content = NotificationContent(
-        NotificationCategory.BILLS,
-        METERS_PATH,
-        lambda: _("A meter reading was corrected"),
-        lambda: _("The management company changed one of your readings. Take a look."),
-    )
-    notify_users(reading.town_id, match_household(reading.house_id, reading.household_id), content)
+def write_reading(
+    actor: Actor, history: MeterHistory, reading: MeterReading, fields: MeterReadingUpdate
+) -> None:
+    if not actor.is_office:
+        check_household_may_edit(actor, history.meter, reading)
+    before = announcements.get_audited_values(reading)
+    apply_values(history, reading, fields)
+    is_changed = announcements.get_audited_values(reading) != before
+    require_confirmation(history, reading, fields.is_confirmed or not is_changed)
+    if fields.file_ids is not None:
+        attach_photos(actor, reading, fields.file_ids)
+    if actor.is_office and is_changed:
+        reading.corrected_at = get_now()
+        announce_correction(actor, history.meter, reading, before, is_deleted=False)
+        billing.reprice_bills(actor, list_affected_bill_ids(history, reading))
+    announcements.publish_meter_change(history.meter)
 
 
 def update_reading(actor: Actor, reading_id: UUID, fields: MeterReadingUpdate) -> None:
-    meter = load_meter(actor, load_meter_reading(actor, reading_id).meter_id, lock=True)
-    # Reloaded, because the meter's lock also guards its readings.
-    reading = load_meter_reading(actor, reading_id)
-    if not actor.is_manager:
-        check_household_may_edit(actor, meter, reading)
-    next_reading = find_next_reading(reading)
-    if next_reading and not next_reading.is_meter_replaced:
-        check_upper_bounds(next_reading, fields)
-    check_reading_values(meter, reading, fields)
-
-    new_values = (fields.value, fields.night_value, fields.is_meter_replaced)
-    is_changed = new_values != (reading.value, reading.night_value, reading.is_meter_replaced)
-    reading.value, reading.night_value, reading.is_meter_replaced = new_values
-    if next_reading:
-        next_reading.previous_value = reading.value
-        next_reading.previous_night_value = reading.night_value
-    else:
-        copy_to_meter(reading, meter)
-    if fields.file_ids is not None:
-        attach_photos(actor, reading, fields.file_ids)
-    if actor.is_manager and is_changed:
-        reading.corrected_at = get_now()
-        notify_correction(reading)
-    publish_meter_change(meter)
+    write_reading(actor, *lock_reading(actor, reading_id), fields)
 
 
 def patch_reading(actor: Actor, reading_id: UUID, changes: MeterReadingChanges) -> None:
-    load_meter(actor, load_meter_reading(actor, reading_id).meter_id, lock=True)
-    reading = load_meter_reading(actor, reading_id)
-    stored_fields = MeterReadingUpdate.model_construct(
-        value=reading.value,
-        night_value=reading.night_value,
-        is_meter_replaced=reading.is_meter_replaced,
-    )
-    sent_fields = {name: value for name, value in changes if value is not None}
-    update_reading(actor, reading_id, stored_fields.model_copy(update=sent_fields))
+    history, reading = lock_reading(actor, reading_id)
+    fields = {name: getattr(reading, name) for name in STORED_FIELDS}
+    fields |= {name: value for name, value in changes if value is not None}
+    for name in MeterReplacement.model_fields:
+        if changes.is_meter_replaced is False:
+            fields[name] = None
+        elif name in changes.model_fields_set:
+            fields[name] = getattr(changes, name)
+    write_reading(actor, history, reading, MeterReadingUpdate.model_construct(**fields))
+
+
+def delete_reading(actor: Actor, reading_id: UUID) -> None:
+    history, reading = lock_reading(actor, reading_id)
+    bill_ids = list_affected_bill_ids(history, reading)
+    history.remove_reading(reading)
+    before = announcements.get_audited_values(reading)
+    announce_correction(actor, history.meter, reading, before, is_deleted=True)
+    detach_files(File.target_id == reading.id)
+    db.session.delete(reading)
+    billing.reprice_bills(actor, bill_ids)
+    announcements.publish_meter_change(history.meter)
 
 
 def erase_member_meter_photos(user_id: UUID) -> None:

@@ -13,8 +13,8 @@ from sadyba.core.db.database import db
 from sadyba.core.time.clock import get_today
 from sadyba.core.time.months import get_period
 from sadyba.features.accounts.models import User
+from sadyba.features.meters.announcements import METERS_PATH
 from sadyba.features.meters.models import Meter, MeterReminder
-from sadyba.features.meters.operations import METERS_PATH
 from sadyba.features.meters.schemas import MeterSettings
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users

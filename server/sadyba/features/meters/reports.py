@@ -1,4 +1,4 @@
-"""The manager's view of one period: which houses have submitted their readings."""
+"""The office's view of one period: which houses have submitted their readings."""
 
 from typing import Any
 
@@ -15,6 +15,7 @@ from sadyba.core.db.pagination import Page, SortKeys, fetch_page
 from sadyba.core.db.queries import AnySelect, require_row
 from sadyba.core.time.months import get_current_period
 from sadyba.features.meters.models import Meter, MeterReading
+from sadyba.features.meters.queries import match_due_meters
 from sadyba.features.meters.schemas import (
     MeterPeriodQuery,
     MeterReportResponse,
@@ -35,11 +36,11 @@ def select_reported_meters(
 ) -> AnySelect:
     """Select `columns` for each meter that has a reading in `period` or owes one."""
     is_reading = and_(MeterReading.meter_id == Meter.id, MeterReading.period == period)
-    is_due = and_(Meter.active, Meter.first_period <= period)
     return (
         select(*columns)
         .outerjoin_from(Meter, MeterReading, is_reading)
-        .where(Meter.town_id == actor.town_id, or_(IS_SUBMITTED, is_due))
+        .join(House, House.id == Meter.house_id)
+        .where(Meter.town_id == actor.town_id, or_(IS_SUBMITTED, match_due_meters(period)))
     )
 
 
@@ -68,7 +69,6 @@ def list_submissions(
             func.count().label("meter_count"),
             func.coalesce(missing_utilities, func.json_build_array()).label("missing_utilities"),
         )
-        .join(House, House.id == Meter.house_id)
         .where(House.town_id == actor.town_id)
         .group_by(House.sort_key, House.id)
     )

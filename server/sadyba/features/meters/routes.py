@@ -2,7 +2,7 @@ from uuid import UUID
 
 from flask import Response
 
-from sadyba.core.access import HOUSEHOLD, MANAGERS, OWNERS, Actor
+from sadyba.core.access import HOUSEHOLD, OFFICE, OWNERS, Actor
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.meters import export, operations, queries, readings, reminders, reports
@@ -24,8 +24,8 @@ from sadyba.features.meters.schemas import (
 )
 from sadyba.spreadsheets.workbooks import send_workbook
 
-READERS = HOUSEHOLD | MANAGERS
-EDITORS = OWNERS | MANAGERS
+READERS = HOUSEHOLD | OFFICE
+EDITORS = OWNERS | OFFICE
 
 routes = Router("meters")
 
@@ -78,7 +78,7 @@ def create_meter_reading(
 def update_meter_reading(
     actor: Actor, reading_id: UUID, json: MeterReadingUpdate
 ) -> MeterReadingResponse:
-    """A manager corrects any reading; a household only its latest, while the period is open."""
+    """The office corrects any reading, and its bill. A household, its latest unbilled one."""
     readings.update_reading(actor, reading_id, json)
     return queries.get_reading(actor, reading_id)
 
@@ -92,12 +92,20 @@ def patch_meter_reading(
     return queries.get_reading(actor, reading_id)
 
 
-@routes.get("/meter-report", access=MANAGERS)
+@routes.delete(
+    "/meter-readings/<uuid:reading_id>", access=OFFICE, scope=readings.load_meter_reading
+)
+def delete_meter_reading(actor: Actor, reading_id: UUID) -> None:
+    """Its consumption passes to the next reading, and the bills of both are corrected."""
+    readings.delete_reading(actor, reading_id)
+
+
+@routes.get("/meter-report", access=OFFICE)
 def get_meter_report(actor: Actor, query: MeterPeriodQuery) -> MeterReportResponse:
     return reports.get_report(actor, query)
 
 
-@routes.get("/meter-report/houses", access=MANAGERS)
+@routes.get("/meter-report/houses", access=OFFICE)
 def list_meter_submissions(
     actor: Actor, query: MeterSubmissionListQuery
 ) -> Page[MeterSubmissionResponse]:
@@ -105,9 +113,9 @@ def list_meter_submissions(
     return reports.list_submissions(actor, query)
 
 
-@routes.get("/meter-report/export", access=MANAGERS)
+@routes.get("/meter-report/export", access=OFFICE)
 def export_meter_readings(actor: Actor, query: MeterPeriodQuery) -> Response:
-    """An XLSX workbook in the manager's language."""
+    """An XLSX workbook in the caller's language."""
     period = reports.resolve_period(actor, query)
     content = export.export_readings(actor, period)
     return send_workbook(content, f"meter-readings-{period}.xlsx")
@@ -118,7 +126,7 @@ def get_meter_settings(actor: Actor) -> MeterSettings:
     return reminders.get_settings(actor)
 
 
-@routes.put("/meter-settings", access=MANAGERS)
+@routes.put("/meter-settings", access=OFFICE)
 def update_meter_settings(actor: Actor, json: MeterSettings) -> MeterSettings:
     reminders.update_settings(actor, json)
     return reminders.get_settings(actor)

@@ -19,7 +19,7 @@ from sadyba.core.time.months import Period
 from sadyba.features.files.schemas import FileResponse
 from sadyba.features.meters.models import MeterUtility
 
-METER_VALUE_PATTERN = r"^[0-9]{1,9}([.,][0-9]{1,3})?$"
+METER_VALUE_PATTERN = "^([0-9][ \u00a0]?){1,9}([.,][0-9]{1,3})?$"
 
 
 def parse_meter_value(value: object) -> Decimal:
@@ -44,7 +44,7 @@ class MeterListQuery(PageQuery):
 
 
 class MeterCreate(CreateSchema):
-    house_id: UUID | None = Field(default=None, description="Required from a manager.")
+    house_id: UUID | None = Field(default=None, description="Required from the office.")
     utility: MeterUtility
     name: OptionalName = None
     serial_number: OptionalName = None
@@ -57,17 +57,31 @@ class MeterUpdate(Schema):
     name: OptionalName = None
     serial_number: OptionalName = None
     active: bool | None = None
+    initial_value: OptionalMeterValue = None
+    initial_night_value: OptionalMeterValue = None
 
 
-class MeterReadingValues(Schema):
+class MeterReplacement(Schema):
+    """Where the old meter ended and the new one started. Any of these implies a replacement."""
+
+    old_final_value: OptionalMeterValue = None
+    old_final_night_value: OptionalMeterValue = None
+    new_initial_value: OptionalMeterValue = None
+    new_initial_night_value: OptionalMeterValue = None
+
+
+class MeterReadingValues(MeterReplacement):
     value: MeterValue
     night_value: OptionalMeterValue = None
+    is_rollover: bool = Field(default=False, description="The dial passed zero.")
     is_meter_replaced: bool = False
     is_confirmed: bool = Field(default=False, description="Answers `unusual_consumption`.")
 
 
 class MeterReadingCreate(CreateSchema, MeterReadingValues):
-    period: Period | None = Field(default=None, description="This month (the default) or the last.")
+    period: Period | None = Field(
+        default=None, description="This month by default. A household may also send the last one."
+    )
     file_ids: PhotoIds = Field(default_factory=list)
 
 
@@ -75,11 +89,12 @@ class MeterReadingUpdate(MeterReadingValues):
     file_ids: PhotoIds | None = Field(default=None, description="Null keeps the photos.")
 
 
-class MeterReadingChanges(Schema):
-    """An omitted or null field keeps its stored value."""
+class MeterReadingChanges(MeterReplacement):
+    """An omitted field keeps its stored value. So does a null one, except a replacement's."""
 
     value: MeterValue | None = None
     night_value: OptionalMeterValue = None
+    is_rollover: bool | None = None
     is_meter_replaced: bool | None = None
     is_confirmed: bool = Field(default=False, description="Overrides `unusual_consumption`.")
     file_ids: PhotoIds | None = None
@@ -95,7 +110,13 @@ class MeterReadingResponse(Schema):
     previous_night_value: float | None
     consumption: float | None
     night_consumption: float | None
+    is_rollover: bool
     is_meter_replaced: bool
+    old_final_value: float | None
+    old_final_night_value: float | None
+    new_initial_value: float | None
+    new_initial_night_value: float | None
+    is_billed: bool = Field(description="A billing run has charged its consumption.")
     photos: list[FileResponse]
     corrected_at: datetime | None
     created_at: datetime
@@ -111,6 +132,9 @@ class MeterResponse(Schema):
     has_night_zone: bool
     active: bool
     is_due: bool = Field(description="True while an active meter has no reading for this month.")
+    due_period: str | None = Field(description="The earliest open month that has no reading yet.")
+    initial_value: float | None
+    initial_night_value: float | None
     last_period: str | None
     last_value: float | None
     last_night_value: float | None

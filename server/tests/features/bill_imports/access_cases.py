@@ -1,6 +1,6 @@
 from io import BytesIO
 
-from tests.support.access import AccessCase
+from tests.support.access import OFFICE_STAFF, AccessCase
 
 
 def build_import_request(_record):
@@ -8,4 +8,4 @@ def build_import_request(_record):
     return {"data": {"file": file, "period": "2027-04", "dueDate": "2027-05-20"}}
 
 
-CASES = [AccessCase("importBills", ("manager",), build_request=build_import_request)]
+CASES = [AccessCase("importBills", OFFICE_STAFF, build_request=build_import_request)]

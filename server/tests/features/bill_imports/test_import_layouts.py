@@ -143,7 +143,7 @@ def test_prefixed_utility_name_is_a_labelled_other(manager):
 def test_second_sheet_is_reported(manager):
     rows = [["house", "gas"], [12, 5]]
 
-    problems = list_problems(manager, build_xlsx({"March": rows, "April": rows}))
+    problems = list_problems(manager, build_xlsx({"April": rows, "March": rows}))
 
     assert problems == [(1, "notice", "several_sheets")]
 

@@ -9,7 +9,7 @@ PERIOD = "2027-04"
 
 @pytest.fixture
 def bill(house):
-    calculation = [{"quantity": "75.5", "unit": "kWh", "rate": "2.16"}]
+    calculation = [{"quantity": "75.5", "unit": "kwh", "rate": "2.16"}]
     return BillFactory(house=house, period=PERIOD, amount=163_08, calculation=calculation)
 
 
@@ -45,7 +45,7 @@ def test_invoice_adds_what_is_owed_for_other_months(manager, owner, house, bill)
 def test_printed_invoice_shows_the_arithmetic_and_the_total(owner, house, bill):
     text = read_invoice(owner, house)
 
-    assert "Electricity 75.5 kWh × 2.16" in text
+    assert "Electricity 75,5 kWh × 2,16" in text
     assert "To pay 163,08 ₴" in text
 
 

@@ -2,10 +2,10 @@ from zoneinfo import ZoneInfo
 
 from sadyba.core.time.months import get_current_period
 from tests.features.meters.factories import MeterFactory, MeterReadingFactory
-from tests.support.access import HOUSE_12, MEMBERS, AccessCase
+from tests.support.access import HOUSE_12, MEMBERS, OFFICE_STAFF, AccessCase
 
-READERS = (*HOUSE_12, "manager")
-EDITORS = ("owner", "manager")
+READERS = (*HOUSE_12, *OFFICE_STAFF)
+EDITORS = ("owner", *OFFICE_STAFF)
 
 
 def create_meter(community):
@@ -45,13 +45,14 @@ CASES = [
     AccessCase("createMeterReading", READERS, create_meter, build_request=build_reading_request),
     AccessCase("updateMeterReading", READERS, create_reading, build_request=build_reading_request),
     AccessCase("patchMeterReading", READERS, create_reading, build_request=build_reading_request),
-    AccessCase("getMeterReport", ("manager",)),
-    AccessCase("listMeterSubmissions", ("manager",), create_metered_house),
-    AccessCase("exportMeterReadings", ("manager",)),
-    AccessCase("getMeterSettings", MEMBERS),
+    AccessCase("deleteMeterReading", OFFICE_STAFF, create_reading),
+    AccessCase("getMeterReport", OFFICE_STAFF),
+    AccessCase("listMeterSubmissions", OFFICE_STAFF, create_metered_house),
+    AccessCase("exportMeterReadings", OFFICE_STAFF),
+    AccessCase("getMeterSettings", (*MEMBERS, "accountant")),
     AccessCase(
         "updateMeterSettings",
-        ("manager",),
+        OFFICE_STAFF,
         build_request=lambda _record: {"json": {"reminderDay": 25}},
     ),
 ]

@@ -1,4 +1,4 @@
-from factory import LazyAttribute
+from factory import LazyAttribute, SelfAttribute
 
 from sadyba.features.meters.models import Meter, MeterReading, MeterUtility
 from tests.support.factories import HouseholdRecordFactory, RecordFactory
@@ -17,6 +17,10 @@ class MeterFactory(RecordFactory):
     house_id = LazyAttribute(lambda meter: meter.house.id)
     utility = MeterUtility.WATER
     first_period = "2020-01"
+    last_value = None
+    last_night_value = None
+    initial_value = SelfAttribute("last_value")
+    initial_night_value = SelfAttribute("last_night_value")
 
 
 class MeterReadingFactory(HouseholdRecordFactory):

@@ -217,8 +217,9 @@ def test_repeated_correction_notifies_the_house_once(owner, manager, may_reading
     assert [item["path"] for item in owner.list_items("/notifications")] == ["/meters"]
 
 
-def test_meter_event_reaches_only_the_household_and_managers(owner, house, meter, socket_events):
+def test_meter_event_reaches_only_the_household_and_the_office(owner, house, meter, socket_events):
     submit_reading(owner, meter, "105")
 
-    rooms = [f"household:{house.household_id}", f"town:{house.town_id}:manager"]
+    office_rooms = [f"town:{house.town_id}:{role}" for role in ("accountant", "manager")]
+    rooms = [f"household:{house.household_id}", *office_rooms]
     assert socket_events == [("meter:changed", {"meterId": str(meter.id)}, rooms)]

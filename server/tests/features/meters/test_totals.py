@@ -58,13 +58,13 @@ def test_second_meter_makes_a_submitted_house_missing(owner, manager, meter):
     assert get_counts(manager, "2027-06") == (1, 1)
 
 
-def test_deactivated_meter_counts_only_where_it_has_a_reading(owner, manager, meter):
+def test_deactivated_meter_is_not_counted_in_later_months(owner, manager, meter):
     submit_reading(owner, meter, "1")
 
     owner.patch(f"/meters/{meter.id}", {"active": False})
 
     counts = [get_counts(manager, period) for period in ("2027-04", "2027-06", "2027-07")]
-    assert counts == [(0, 0), (1, 0), (0, 0)]
+    assert counts == [(1, 1), (1, 0), (0, 0)]
 
 
 def test_deleted_meter_is_not_counted(owner, manager, meter):

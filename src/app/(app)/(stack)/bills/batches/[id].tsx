@@ -1,0 +1,1 @@
+export { BillBatchScreen as default } from '@/components/billing/BillBatchScreen';

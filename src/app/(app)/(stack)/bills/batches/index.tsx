@@ -1,0 +1,1 @@
+export { BillBatchesScreen as default } from '@/components/billing/BillBatchesScreen';

@@ -1,0 +1,1 @@
+export { BillingRunScreen as default } from '@/components/billing/BillingRunScreen';

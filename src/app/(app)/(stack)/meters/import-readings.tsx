@@ -1,0 +1,1 @@
+export { ReadingImportScreen as default } from '@/components/meters/ReadingImportScreen';

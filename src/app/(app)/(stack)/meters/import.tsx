@@ -1,0 +1,1 @@
+export { MeterImportScreen as default } from '@/components/meters/MeterImportScreen';

@@ -1,0 +1,1 @@
+export { EditTariffScreen as default } from '@/components/tariffs/EditTariffScreen';

@@ -1,0 +1,1 @@
+export { NewTariffScreen as default } from '@/components/tariffs/NewTariffScreen';
