@@ -71,7 +71,7 @@ def render_cause(incident: SecurityEvent) -> str:
 
 def render_description(incident: SecurityEvent) -> str:
     cause = render_cause(incident)
-    return f"{cause} {_('Zone %(zone)s.', zone=incident.zone)}" if incident.zone else cause
+    return cause + " " + _("Zone %(zone)s.", zone=incident.zone) if incident.zone else cause
 
 
 def build_content(incident: SecurityEvent, render_body: Callable[[], str]) -> NotificationContent:
