@@ -1,5 +1,6 @@
 import asyncio
 import resource
+import sys
 from urllib.parse import urlsplit
 
 import click
@@ -11,6 +12,8 @@ from sadyba.features.alarms.sia.receiver import Receiver
 
 # Each connection is an open file, and many systems allow 1,024 by default.
 OPEN_FILE_LIMIT = 65_536
+# An incident's thread waits this long for the GIL after each statement. The default is 5 ms.
+SWITCH_INTERVAL_SECONDS = 0.0002
 
 sia_commands = AppGroup("sia", help="Receive the alarm hubs' SIA DC-09 messages.")
 
@@ -48,5 +51,6 @@ def listen_for_hubs(script_info: ScriptInfo, bind: str) -> None:
     """Receive hubs' messages until the process is stopped."""
     host, port = parse_address(bind)
     increase_open_file_limit()
+    sys.setswitchinterval(SWITCH_INTERVAL_SECONDS)
     listener = Listener(Receiver(script_info.load_app()), get_offline_timeout().total_seconds())
     asyncio.run(run_listener(listener, host, port))

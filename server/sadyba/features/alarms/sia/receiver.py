@@ -25,7 +25,7 @@ MAX_FRAME_AGE = timedelta(seconds=40)
 MAX_CLOCK_LEAD = timedelta(seconds=20)
 SUPPORTED_TOKENS = {Token.SIA, Token.CONTACT_ID, Token.LINK_TEST}
 INCIDENT_THREAD_COUNT = 4
-ROUTINE_THREAD_COUNT = 3
+ROUTINE_THREAD_COUNT = 2
 
 ArgumentT = TypeVar("ArgumentT")
 ResultT = TypeVar("ResultT")
