@@ -8,12 +8,18 @@ from uuid import UUID
 
 import click
 from flask.cli import AppGroup, with_appcontext
+from flask_babel import force_locale
 from pydantic import ValidationError
+from sqlalchemy import select
 
 from sadyba.core.db.database import db
 from sadyba.core.db.transaction import commit_transaction
+from sadyba.core.errors import ConflictError
 from sadyba.core.http.openapi import build_openapi_document
+from sadyba.core.text.i18n import Language
 from sadyba.features.accounts.invites import create_manager_invite
+from sadyba.features.accounts.models import Account
+from sadyba.features.households import members
 from sadyba.features.towns import operations
 from sadyba.features.towns.models import Town
 from sadyba.features.towns.schemas import TownConfiguration
@@ -97,6 +103,22 @@ def invite_manager(town_id: UUID) -> None:
     invite = create_manager_invite(get_town(town_id).id)
     commit_transaction()
     click.echo(json.dumps({"managerInviteCode": invite.code}))
+
+
+@towns_commands.command("delete-account")
+@click.argument("email")
+@click.confirmation_option(prompt="Delete this account in every town?")
+def delete_account(email: str) -> None:
+    """Delete the account of EMAIL at its owner's request, as they can in the app."""
+    account_id = db.session.scalar(select(Account.id).where(Account.email == email.lower()))
+    if account_id is None:
+        raise click.BadParameter(f"no account has the address {email}", param_hint="EMAIL")
+    try:
+        with force_locale(Language.EN):
+            members.delete_account(account_id)
+    except ConflictError as error:
+        raise click.ClickException(f"{error.code}: {error.message}") from None
+    commit_transaction()
 
 
 @click.command("openapi")

@@ -112,3 +112,23 @@ def test_invalid_station_is_explained_without_its_key(
 
     assert expected_message in result.output
     assert "01234567" not in result.output
+
+
+def test_delete_account_ends_its_access(run_towns_command, resident):
+    result = run_towns_command("delete-account", resident.user.email.upper(), "--yes")
+
+    assert result.exit_code == 0
+    assert resident.get("/me").json["code"] == "no_memberships"
+
+
+def test_delete_account_refuses_the_last_manager(run_towns_command, manager):
+    result = run_towns_command("delete-account", manager.user.email, "--yes")
+
+    assert "last_manager" in result.stderr
+    assert manager.get("/me").status_code == 200
+
+
+def test_delete_account_names_an_unknown_address(run_towns_command):
+    result = run_towns_command("delete-account", "nobody@sadyba.test", "--yes")
+
+    assert "no account has the address nobody@sadyba.test" in result.stderr

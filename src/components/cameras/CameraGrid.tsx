@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TileRow } from '@/components/ui/content/TileRow';
 import { PagedList } from '@/components/ui/lists/PagedList';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { GRID_COLUMN_COUNT, useCameraRows } from '@/hooks/cameras/useCameras';
@@ -22,14 +23,14 @@ export function CameraGrid() {
       layout="cards"
       getSectionLabel={({ zone }) => t(`cameras.zones.${zone}`)}
       renderItem={({ cameras }) => (
-        <View className="flex-row gap-2">
+        <TileRow>
           {cameras.map((camera) => (
             <View key={camera.id} className="flex-1">
               <CameraTile camera={camera} />
             </View>
           ))}
           {cameras.length < GRID_COLUMN_COUNT && <View className="flex-1" />}
-        </View>
+        </TileRow>
       )}
       skeleton={<CameraGridSkeleton />}
       empty={

@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TileRow } from '@/components/ui/content/TileRow';
 import { useVisitors } from '@/hooks/gate/useGateLists';
 
 import { EmergencyTile } from './EmergencyTile';
@@ -15,7 +16,7 @@ export function GateActions() {
   const visitorCount = useVisitors().data?.length;
   return (
     <View className="gap-2">
-      <View className="flex-row gap-2">
+      <TileRow>
         <GateTile
           icon={BellRing}
           tone="info"
@@ -29,15 +30,15 @@ export function GateActions() {
           count={visitorCount}
           onPress={() => router.push('/pass-entries/inside')}
         />
-      </View>
-      <View className="flex-row gap-2">
+      </TileRow>
+      <TileRow>
         <GateTile
           icon={NotebookPen}
           label={t('gate.entry.title')}
           onPress={() => router.push('/pass-entries/new')}
         />
         <EmergencyTile />
-      </View>
+      </TileRow>
     </View>
   );
 }

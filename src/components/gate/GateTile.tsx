@@ -14,7 +14,7 @@ interface GateTileProps {
   onPress: () => void;
 }
 
-/** A large target for a guard's thumb. Place two in a `flex-row gap-2` view. */
+/** A large target for a guard's thumb. Place two in a TileRow. */
 export function GateTile({ icon, label, tone = 'neutral', count, onPress }: GateTileProps) {
   return (
     <Card onPress={onPress} className="min-h-[104px] flex-1 justify-between gap-2 p-3.5">

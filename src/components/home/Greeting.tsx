@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/content/Text';
-import { MIN_REGULAR_WIDTH } from '@/constants/theme';
 import { useHasSeveralMemberships } from '@/hooks/accounts/useMemberships';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
 import { joinMeta } from '@/utils/text';
@@ -22,7 +21,7 @@ export function Greeting() {
   const hasSwitcher = useHasSeveralMemberships();
   const hour = useCalendar().getMoment(useNow()).hour();
   const [firstName] = displayName.split(' ');
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   const sizeClassName = isNarrow ? 'text-[21px] leading-[28px]' : 'text-[28px] leading-[36px]';
 
   return (

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/actions/Button';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { useInstantPass } from '@/hooks/passes/useInstantPass';
 import { showConfirmation } from '@/stores/useDialogStore';
 import { showToast } from '@/stores/useToastStore';
@@ -34,7 +34,7 @@ export function QuickPassButtons() {
   }
 
   return (
-    <View className="flex-row gap-2">
+    <TileRow>
       {QUICK_KINDS.map(({ kind, icon }) => (
         <Button
           key={kind}
@@ -47,6 +47,6 @@ export function QuickPassButtons() {
           className="flex-1 rounded-2xl"
         />
       ))}
-    </View>
+    </TileRow>
   );
 }

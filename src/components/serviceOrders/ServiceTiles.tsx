@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/content/Text';
 import { SkeletonBlock } from '@/components/ui/states/SkeletonBlock';
 import { useServicesOverview } from '@/hooks/serviceOrders/useCatalogue';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsManager } from '@/hooks/useSession';
 
 import { getHouseholdNotes, getManagerNotes } from './tileNotes';
@@ -27,6 +28,7 @@ const TILES = [
 export function ServiceTiles() {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const hasLargeText = useHasLargeText();
   const isManager = useIsManager();
   const { data: overview, isLoading } = useServicesOverview();
   const notes =
@@ -36,7 +38,11 @@ export function ServiceTiles() {
   return (
     <View className="flex-row flex-wrap gap-2">
       {TILES.map(({ name, icon, path }) => (
-        <Card key={name} onPress={() => router.push(path)} className="grow basis-2/5 p-3.5">
+        <Card
+          key={name}
+          onPress={() => router.push(path)}
+          className={hasLargeText ? 'w-full p-3.5' : 'grow basis-2/5 p-3.5'}
+        >
           <IconTile icon={icon} />
           <Text variant="label" className="mt-3">
             {t(`serviceOrders.tiles.${isManager ? 'manager' : 'household'}.${name}`)}

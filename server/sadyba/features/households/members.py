@@ -10,10 +10,10 @@ from sadyba.core.db.audit import record_change, record_changes
 from sadyba.core.db.database import db
 from sadyba.core.db.queries import load_record
 from sadyba.core.db.transaction import commit_transaction
-from sadyba.core.errors import ConflictError
+from sadyba.core.errors import ConflictError, UnauthorizedError
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.audit import describe_departure, describe_role_change
-from sadyba.features.accounts.authentication import build_refusal, require_actor
+from sadyba.features.accounts.authentication import require_actor
 from sadyba.features.accounts.events import publish_member_change
 from sadyba.features.accounts.invites import revoke_invites
 from sadyba.features.accounts.memberships import (
@@ -169,23 +169,23 @@ def list_town_ids(account_id: UUID) -> list[UUID]:
     return sorted(db.session.scalars(statement))
 
 
-def lock_account_and_towns(actor: Actor) -> Account:
+def lock_account_and_towns(account_id: UUID) -> Account:
     """Start over if the account joined another town before its lock was taken."""
     while True:
         commit_transaction()
-        town_ids = list_town_ids(actor.account_id)
+        town_ids = list_town_ids(account_id)
         for town_id in town_ids:
             lock_town_memberships(town_id)
-        accounts = lock_accounts(Account.id == actor.account_id)
+        accounts = lock_accounts(Account.id == account_id)
         if not accounts:
-            raise build_refusal(actor.session_id)
-        if list_town_ids(actor.account_id) == town_ids:
+            raise UnauthorizedError
+        if list_town_ids(account_id) == town_ids:
             return accounts[0]
 
 
-def delete_account(actor: Actor) -> None:
+def delete_account(account_id: UUID) -> None:
     """End every membership, and erase the person's data in those that had ended before, too."""
-    account = lock_account_and_towns(actor)
+    account = lock_account_and_towns(account_id)
     email = account.email
     is_own = User.account_id == account.id
     users = db.session.scalars(select(User).where(is_own)).all()

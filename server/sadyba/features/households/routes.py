@@ -121,4 +121,4 @@ def assign_owner(actor: Actor, user_id: UUID) -> None:
 @routes.delete("/me", access=ALL_ROLES, is_account_route=True)
 def delete_account(actor: Actor) -> None:
     """Ends every membership. Answers 409 `owner_has_members` or `last_manager` for any of them."""
-    members.delete_account(actor)
+    members.delete_account(actor.account_id)

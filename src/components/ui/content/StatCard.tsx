@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -26,9 +25,8 @@ export function StatCard({
   noteColor = 'muted',
   onPress,
 }: StatCardProps) {
-  const hasLargeText = useHasLargeText();
   return (
-    <Card onPress={onPress} className={hasLargeText ? 'shrink grow p-3.5' : 'flex-1 p-3.5'}>
+    <Card onPress={onPress} className="flex-1 p-3.5">
       <View className="mb-1.5 flex-row items-center gap-2">
         <Icon icon={icon} size={16} color="muted" />
         <Text variant="meta" color="muted" className="flex-1">
