@@ -36,7 +36,7 @@ export interface SceneContext {
 export interface Scene {
   name: string;
   login: Login | null;
-  path: string | ((town: Town) => Promise<string>);
+  path: string | ((town: Town) => string | Promise<string>);
   /** Runs the interactions that precede the screenshot. It is skipped for `states`. */
   prepare?: (context: SceneContext) => Promise<void>;
   /** Captured besides the filled screen. `empty` opens a town without sample records. */
