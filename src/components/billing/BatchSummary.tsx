@@ -3,9 +3,9 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { StatCard } from '@/components/ui/content/StatCard';
+import { TileRow } from '@/components/ui/content/TileRow';
 import { Notice } from '@/components/ui/states/Notice';
 import type { BillImportResponse, BillingRunResponse } from '@/http/generated/api.schemas';
 import { formatMoney, groupDigits } from '@/utils/money';
@@ -18,7 +18,7 @@ export function BatchSummary({ preview }: { preview: BatchPreview }) {
   const { unchangedCount, creditCount } = preview;
   return (
     <>
-      <View className="flex-row gap-2">
+      <TileRow>
         <StatCard
           icon={ReceiptText}
           label={t('billing.import.newBills')}
@@ -31,7 +31,7 @@ export function BatchSummary({ preview }: { preview: BatchPreview }) {
           value={formatMoney(preview.totalAmount)}
           note={t('billing.preview.newAmount', { amount: formatMoney(preview.newAmount) })}
         />
-      </View>
+      </TileRow>
       {unchangedCount > 0 && (
         <Notice
           icon={CopyCheck}
