@@ -19,30 +19,7 @@ const MIGRATIONS = [
      created_at TEXT NOT NULL,
      failure_message TEXT
    );`,
-  // Converts each cached query to an entry of TanStack's persister, and the pass list to its synced form.
-  // Cached requests are dropped, because they have no deadline.
-  `UPDATE cached_queries
-     SET data = json_object('items', json(data), 'syncToken', NULL, 'loadedAt', 0)
-     WHERE query_key = '["passes","active"]' AND json_valid(data);
-   UPDATE cached_queries
-     SET query_key = replace(query_key, '["passes","entries",', '["passEntries","list",');
-   CREATE TABLE cache_entries (
-     user_id TEXT NOT NULL,
-     key TEXT NOT NULL,
-     value TEXT NOT NULL,
-     PRIMARY KEY (user_id, key)
-   );
-   INSERT INTO cache_entries
-     SELECT user_id, 'tanstack-query-' || query_key, json_object(
-       'buster', '1',
-       'queryHash', query_key,
-       'queryKey', json(query_key),
-       'state', json_object('data', json(data), 'dataUpdatedAt', updated_at)
-     )
-     FROM cached_queries
-     WHERE json_valid(data) AND query_key NOT LIKE '["requests"%';
-   DROP TABLE cached_queries;`,
-  // Converts each queued entry to a gate record, and gives the cached walk-ins their `reason`.
+  // Converts each queued entry to a gate record. The cache is dropped, because its responses changed shape.
   `UPDATE queue_items
      SET kind = 'gateRecord', payload = json_set(
        json_remove(payload, '$.enteredAt'),
@@ -50,13 +27,18 @@ const MIGRATIONS = [
        '$.recordedAt', json_extract(payload, '$.enteredAt'),
        '$.guardId', user_id,
        '$.townId', (
-         SELECT json_extract(value, '$.state.data.townId') FROM cache_entries
-         WHERE cache_entries.user_id = queue_items.user_id AND key = 'tanstack-query-["profile"]'
+         SELECT json_extract(data, '$.townId') FROM cached_queries
+         WHERE cached_queries.user_id = queue_items.user_id AND query_key = '["profile"]'
        )
      )
      WHERE kind = 'passEntry';
-   UPDATE cache_entries
-     SET value = replace(value, '"passType":null', '"passType":null,"reason":"app_approval"');`,
+   DROP TABLE cached_queries;
+   CREATE TABLE cache_entries (
+     user_id TEXT NOT NULL,
+     key TEXT NOT NULL,
+     value TEXT NOT NULL,
+     PRIMARY KEY (user_id, key)
+   );`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

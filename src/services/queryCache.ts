@@ -19,7 +19,7 @@ import { reportError } from './crashReports';
 import type { SqlDatabase } from './types';
 
 /** Increment it when a persisted response changes shape. Entries of other versions are deleted. */
-const CACHE_VERSION = '3';
+const CACHE_VERSION = '1';
 const MAX_PERSISTED_PAGES = 5;
 /** Takes the place of a membership's id in the rows of account-scoped queries. */
 export const ACCOUNT_CACHE_ID = 'account';

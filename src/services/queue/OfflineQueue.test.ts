@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { createVersion1Database } from '@/testing/version1Database';
 import { createFakeServices } from '@/testing/fakeServices';
 import { type ApiCall, createErrorReply, listCalls, mockApi } from '@/testing/mockApi';
 import { registerCleanup } from '@/testing/resetApp';
@@ -70,19 +71,10 @@ test('a panic does not wait for a message that is still sending', async () => {
   await waitFor(() => expect(queue.store.getState().items).toMatchObject([{ kind: 'message' }]));
 });
 
-/** Opens the queue on a database as the first release left it, holding one item. Never edit the SQL. */
 async function openVersion1Queue(kind: string, channel: string, payloadJson: string) {
   const services = createFakeServices();
-  const database = await services.openDatabase();
-  await database.execAsync(`
-    CREATE TABLE cached_queries (user_id TEXT NOT NULL, query_key TEXT NOT NULL, data TEXT NOT NULL,
-      updated_at INTEGER NOT NULL, PRIMARY KEY (user_id, query_key));
-    CREATE TABLE queue_items (sequence INTEGER PRIMARY KEY AUTOINCREMENT, user_id TEXT NOT NULL,
-      client_id TEXT NOT NULL UNIQUE, kind TEXT NOT NULL, channel TEXT NOT NULL,
-      payload TEXT NOT NULL, created_at TEXT NOT NULL, failure_message TEXT);
-    INSERT INTO queue_items VALUES
-      (1, 'owner', 'c1', '${kind}', '${channel}', '${payloadJson}', '2027-01-10T09:00:00Z', NULL);
-    PRAGMA user_version = 1;`);
+  const payload = JSON.parse(payloadJson);
+  await createVersion1Database(services, { userId: 'owner', kind, channel, payload });
   return openQueue(services);
 }
 

@@ -4,6 +4,7 @@ import { createFakeServices } from '@/testing/fakeServices';
 import { listCalls, mockApi, NETWORK_FAILURE } from '@/testing/mockApi';
 import { buildPass } from '@/testing/passes';
 import { createUser, launchApp } from '@/testing/session';
+import { createVersion1Database } from '@/testing/version1Database';
 
 import { isEndedPass } from '../gateLists';
 
@@ -73,22 +74,31 @@ test('an exit is sent to the entry that was queued before it', async () => {
   ]);
 });
 
-test('an entry that version 1 stranded is sent by the next guard', async () => {
+/** The guard of `townId` left an unsent entry in version 1. Then a guard of `town` signs in. */
+async function launchAfterUpdate(townId: string | null) {
   const services = createFakeServices();
-  const database = await services.openDatabase();
-  await database.execAsync(`
-    CREATE TABLE cached_queries (user_id, query_key, data, updated_at);
-    CREATE TABLE queue_items (sequence INTEGER PRIMARY KEY, user_id, client_id, kind, channel,
-      payload, created_at, failure_message);
-    INSERT INTO queue_items VALUES (1, 'former-guard', 'c1', 'passEntry', 'gate',
-      '{"passId":"pass-1","enteredAt":"2027-01-10T09:00:00Z","guestName":"Olha"}', '', NULL);
-    PRAGMA user_version = 1;`);
+  await createVersion1Database(services, {
+    userId: 'former-guard',
+    cachedQueries: townId ? { '["profile"]': { townId } } : {},
+    kind: 'passEntry',
+    channel: 'gate',
+    payload: { passId: 'pass-1', enteredAt: '2027-01-10T09:00:00Z', guestName: 'Olha' },
+  });
   mockApi({ [ENTRY_ROUTE]: {} });
-
   const manager = await launchApp(services, 'guard');
   await manager.queue?.flushQueue();
+}
+
+test.each(['town', null])('the next guard sends an entry of version 1 from %p', async (townId) => {
+  await launchAfterUpdate(townId);
 
   expect(listCalls(ENTRY_ROUTE)).toMatchObject([
     { body: { clientId: 'c1', guardId: 'former-guard', enteredAt: '2027-01-10T09:00:00Z' } },
   ]);
+});
+
+test('an entry of version 1 is not sent by a guard of another town', async () => {
+  await launchAfterUpdate('other-town');
+
+  expect(listCalls(ENTRY_ROUTE)).toEqual([]);
 });
