@@ -9,8 +9,9 @@ import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { QueryView } from '@/components/ui/states/QueryView';
 import { RowsSkeleton } from '@/components/ui/states/RowsSkeleton';
 import {
+  useChangeCategory,
   useNotificationSettings,
-  useUpdateMutedCategories,
+  usePendingCategoryChanges,
 } from '@/hooks/notifications/useNotifications';
 import { useUser } from '@/hooks/useSession';
 import {
@@ -41,10 +42,13 @@ export function NotificationSettingsScreen() {
   const urgentCategories = URGENT_CATEGORIES.filter((category) => categories.includes(category));
   const optionalCategories = categories.filter((category) => !URGENT_CATEGORIES.includes(category));
   const settings = useNotificationSettings();
-  const update = useUpdateMutedCategories();
+  const { mutate: changeCategory } = useChangeCategory();
+  const pendingChanges = usePendingCategoryChanges();
 
   function renderSwitches({ mutedCategories }: NotificationSettings) {
-    const muted = update.isPending ? update.variables : mutedCategories;
+    const isMuted = (category: NotificationCategory) =>
+      pendingChanges.findLast((change) => change.category === category)?.isMuted ??
+      mutedCategories.includes(category);
     return (
       <RowGroup>
         {urgentCategories.map((category) => (
@@ -60,13 +64,9 @@ export function NotificationSettingsScreen() {
             key={category}
             icon={CATEGORY_ICONS[category]}
             title={t(`notifications.categories.${category}`)}
-            isOn={!muted.includes(category)}
+            isOn={!isMuted(category)}
             isDisabled={isOffline}
-            onChange={(isOn) =>
-              update.mutate(
-                isOn ? muted.filter((other) => other !== category) : [...muted, category],
-              )
-            }
+            onChange={(isOn) => changeCategory({ category, isMuted: !isOn })}
           />
         ))}
       </RowGroup>

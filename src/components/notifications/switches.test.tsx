@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import type {
+  NotificationCategory,
+  NotificationSettingsUpdate,
+} from '@/http/generated/api.schemas';
 import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { advanceTime, renderScreen } from '@/testing/renderScreen';
@@ -8,11 +12,13 @@ import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 test('two quick switches both stay off when the first request is the slower', async () => {
   const delaysMs = [2000, 100];
+  const mutedCategories: NotificationCategory[] = [];
   mockApi({
     'GET /me/notification-settings': { mutedCategories: [] },
-    'PUT /me/notification-settings': async ({ body }) => {
+    'PATCH /me/notification-settings': async ({ body }) => {
       await new Promise((resolve) => setTimeout(resolve, delaysMs.shift()));
-      return body;
+      mutedCategories.push(...((body as NotificationSettingsUpdate).mute ?? []));
+      return { mutedCategories: [...mutedCategories] };
     },
   });
   await renderScreen(NotificationSettingsScreen);

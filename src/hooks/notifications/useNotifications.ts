@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -9,7 +9,7 @@ import {
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
-  updateNotificationSettings,
+  patchNotificationSettings,
 } from '@/http/generated/api';
 import type { NotificationCategory } from '@/http/generated/api.schemas';
 import { queryClient } from '@/http/queryClient';
@@ -44,17 +44,31 @@ export function useNotificationSettings() {
   return useScreenQuery({ queryKey: SETTINGS_KEY, queryFn: () => getNotificationSettings() });
 }
 
-/** Sends one change at a time. Otherwise an earlier list could be saved, or shown, last. */
-export function useUpdateMutedCategories() {
+interface CategoryChange {
+  category: NotificationCategory;
+  isMuted: boolean;
+}
+
+/** Sends one change at a time. Otherwise an earlier one could be saved, or shown, last. */
+export function useChangeCategory() {
   return useMutation({
+    mutationKey: SETTINGS_KEY,
     scope: { id: 'mutedCategories' },
-    mutationFn: (mutedCategories: NotificationCategory[]) =>
-      updateNotificationSettings({ mutedCategories }),
+    mutationFn: ({ category, isMuted }: CategoryChange) =>
+      patchNotificationSettings(isMuted ? { mute: [category] } : { unmute: [category] }),
     onSuccess: async (settings) => {
       await queryClient.cancelQueries({ queryKey: SETTINGS_KEY });
       queryClient.setQueryData(SETTINGS_KEY, settings);
     },
     onError: (error) => showErrorToast(error),
+  });
+}
+
+/** The changes that the server has not confirmed yet, oldest first. */
+export function usePendingCategoryChanges(): CategoryChange[] {
+  return useMutationState({
+    filters: { mutationKey: SETTINGS_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as CategoryChange,
   });
 }
 

@@ -12,17 +12,21 @@ import { i18n } from '@/services/i18n';
 import { useIsPushRefused } from './useNotifications';
 
 const REGISTRATION_KEY = ['pushRegistration'];
-/** A guard's app stays open for days, and the server can delete a dead token meanwhile. */
-const GUARD_REFETCH_INTERVAL_MS = 5 * 60_000;
+/** The staff's apps stay open for days, and a guard's token can come or go meanwhile. */
+const STAFF_REFETCH_INTERVAL_MS = 5 * 60_000;
 
 export type PushProblem = 'noGateway' | 'refused' | 'noToken';
 
+function useIsSecurityStaff(): boolean {
+  return ['guard', 'manager'].includes(useUser().role);
+}
+
 export function usePushStatus() {
-  const isGuard = useUser().role === 'guard';
+  const isStaff = useIsSecurityStaff();
   return useQuery({
     queryKey: ['notificationSettings', 'pushStatus'],
     queryFn: () => getPushStatus(),
-    refetchInterval: isGuard && GUARD_REFETCH_INTERVAL_MS,
+    refetchInterval: isStaff && STAFF_REFETCH_INTERVAL_MS,
   });
 }
 
@@ -44,11 +48,11 @@ export function useRegisterPushToken() {
 
 /** Returns why a push cannot reach this phone, or null. Only staff can mend a missing gateway. */
 export function usePushProblem(): PushProblem | null {
-  const { role } = useUser();
+  const isStaff = useIsSecurityStaff();
   const status = usePushStatus().data;
   const isRefused = useIsPushRefused();
   const isRegistering = useIsMutating({ mutationKey: REGISTRATION_KEY }) > 0;
-  if (status?.hasGateway === false && (role === 'guard' || role === 'manager')) {
+  if (status?.hasGateway === false && isStaff) {
     return 'noGateway';
   }
   if (isRefused) {

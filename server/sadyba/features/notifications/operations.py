@@ -1,4 +1,4 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Collection, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
@@ -27,7 +27,6 @@ from sadyba.features.notifications.models import (
 )
 from sadyba.features.notifications.pushes import build_delivery_id, enqueue_push
 from sadyba.features.notifications.queries import has_push_token
-from sadyba.features.notifications.schemas import NotificationSettings
 from sadyba.features.towns.models import House
 from sadyba.integrations.push_gateway import PushStyle
 
@@ -209,12 +208,13 @@ def mark_path_read(actor: Actor, path: str) -> None:
     mark_entries_read(actor, InboxEntry.notification_id.in_(notification_ids))
 
 
-def update_settings(actor: Actor, settings: NotificationSettings) -> None:
-    if URGENT_CATEGORIES.intersection(settings.muted_categories):
+def update_muted_categories(
+    actor: Actor, mute: Collection[NotificationCategory], unmute: Collection[NotificationCategory]
+) -> None:
+    """A category in both `mute` and `unmute` is muted. One in neither stays as it is."""
+    if URGENT_CATEGORIES.intersection(mute):
         raise InvalidFieldError("mutedCategories", _("Security notifications can't be turned off."))
     acquire_lock(f"notification_settings:{actor.id}")
-    db.session.execute(delete(MutedCategory).where(MutedCategory.user_id == actor.id))
-    db.session.add_all(
-        MutedCategory(user_id=actor.id, category=category)
-        for category in set(settings.muted_categories)
-    )
+    is_changed = MutedCategory.category.in_([*mute, *unmute])
+    db.session.execute(delete(MutedCategory).where(MutedCategory.user_id == actor.id, is_changed))
+    db.session.add_all(MutedCategory(user_id=actor.id, category=category) for category in set(mute))

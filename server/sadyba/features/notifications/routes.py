@@ -4,10 +4,12 @@ from sadyba.core.access import ALL_ROLES, GUARDS, Actor
 from sadyba.core.db.pagination import Page, PageQuery
 from sadyba.core.http.router import Router
 from sadyba.features.notifications import operations, queries
+from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.schemas import (
     NotificationPath,
     NotificationResponse,
     NotificationSettings,
+    NotificationSettingsUpdate,
     PushStatusResponse,
     UnreadPathsResponse,
 )
@@ -49,7 +51,16 @@ def get_notification_settings(actor: Actor) -> NotificationSettings:
 @routes.put("/me/notification-settings", access=ALL_ROLES)
 def update_notification_settings(actor: Actor, json: NotificationSettings) -> NotificationSettings:
     """A muted category sends no push; its notifications still appear in the inbox."""
-    operations.update_settings(actor, json)
+    operations.update_muted_categories(actor, json.muted_categories, list(NotificationCategory))
+    return queries.get_settings(actor)
+
+
+@routes.patch("/me/notification-settings", access=ALL_ROLES)
+def patch_notification_settings(
+    actor: Actor, json: NotificationSettingsUpdate
+) -> NotificationSettings:
+    """Changes only the named categories, so an app keeps those that it does not know."""
+    operations.update_muted_categories(actor, json.mute, json.unmute)
     return queries.get_settings(actor)
 
 

@@ -18,10 +18,16 @@ class NotificationResponse(Schema):
     created_at: datetime
 
 
+Categories = Annotated[list[NotificationCategory], Field(max_length=len(NotificationCategory))]
+
+
 class NotificationSettings(Schema):
-    muted_categories: Annotated[
-        list[NotificationCategory], Field(max_length=len(NotificationCategory))
-    ]
+    muted_categories: Categories
+
+
+class NotificationSettingsUpdate(Schema):
+    mute: Categories = Field(default_factory=list)
+    unmute: Categories = Field(default_factory=list)
 
 
 class PushStatusResponse(Schema):

@@ -25,6 +25,11 @@ CASES = [
     ),
     AccessCase("getNotificationSettings", EVERYONE),
     AccessCase(
+        "patchNotificationSettings",
+        EVERYONE,
+        build_request=lambda _record: {"json": {"mute": ["news"]}},
+    ),
+    AccessCase(
         "updateNotificationSettings",
         EVERYONE,
         build_request=lambda _record: {"json": {"mutedCategories": []}},

@@ -100,6 +100,14 @@ def test_settings_replace_the_muted_categories(owner):
     assert owner.get("/me/notification-settings").json == {"mutedCategories": ["bills", "polls"]}
 
 
+def test_patch_changes_only_the_named_categories(owner):
+    owner.put("/me/notification-settings", {"mutedCategories": ["news", "bills"]})
+
+    response = owner.patch("/me/notification-settings", {"mute": ["polls"], "unmute": ["news"]})
+
+    assert response.json == {"mutedCategories": ["bills", "polls"]}
+
+
 def test_muting_security_returns_422(owner):
     response = owner.put("/me/notification-settings", {"mutedCategories": ["security"]})
 
