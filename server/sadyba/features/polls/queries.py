@@ -54,7 +54,10 @@ def select_options() -> ColumnElement[Any]:
 
 
 def select_eligible_count(town_id: UUID) -> ColumnElement[int]:
-    house_count = select_count(House.town_id == town_id, House.archived_at.is_(None))
+    # A house's vote stands after the house is archived, so that house still counts.
+    voter_keys = select(Vote.voter_key).where(Vote.poll_id == Poll.id).correlate(Poll)
+    is_eligible = or_(House.archived_at.is_(None), House.id.in_(voter_keys))
+    house_count = select_count(House.town_id == town_id, is_eligible)
     resident_count = (
         select(func.count(User.account_id.distinct()))
         .where(User.town_id == town_id, User.role.in_(sorted(HOUSEHOLD)), IS_MEMBER)

@@ -138,6 +138,7 @@ def test_joining_is_published_to_the_household_and_managers(
 
     [rooms] = [event.rooms for event in socket_events if event.name == "member:changed"]
     assert set(rooms) == {
+        get_role_room(house.town_id, Role.ACCOUNTANT),
         get_role_room(house.town_id, Role.MANAGER),
         get_household_room(house.household_id),
     }

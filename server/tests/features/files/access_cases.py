@@ -1,12 +1,12 @@
 from io import BytesIO
 
 from tests.features.files.factories import PDF_CONTENT
-from tests.support.access import MEMBERS_AND_GUARD, AccessCase
+from tests.support.access import EVERYONE, AccessCase
 
 CASES = [
     AccessCase(
         "uploadFile",
-        (*MEMBERS_AND_GUARD, "technician"),
+        EVERYONE,
         build_request=lambda _record: {"data": {"file": (BytesIO(PDF_CONTENT), "act.pdf")}},
     ),
 ]

@@ -33,6 +33,18 @@ def test_quorum_is_rounded_up_and_ignores_archived_houses(manager, town):
     assert create_poll(manager, perHouse=True, quorumPercent=50)["quorumCount"] == 2
 
 
+def test_house_archived_after_its_vote_stays_eligible(manager, house, owner, neighbour):
+    poll = create_poll(manager, perHouse=True)
+    cast_vote(owner, poll)
+    cast_vote(neighbour, poll)
+
+    manager.post(f"/houses/{house.id}/transfer")
+    assert manager.post(f"/houses/{house.id}/archive").status_code == 200
+
+    result = get_poll(manager, poll)
+    assert (result["voteCount"], result["eligibleCount"]) == (2, 2)
+
+
 def test_later_houses_do_not_change_the_quorum_of_a_closed_poll(manager, town):
     poll = create_poll(manager, perHouse=True, quorumPercent=100)
     update_status(manager, poll, "closed")

@@ -1,6 +1,5 @@
 from datetime import UTC, datetime
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
@@ -174,10 +173,15 @@ def test_previous_households_orders_are_hidden(house, manager, create_order):
     assert sell_house(manager, house).list_items("/service-orders") == []
 
 
+def test_summary_omits_the_previous_households_orders(house, manager, create_order):
+    create_order(day_offset=1)
+
+    assert get_summary(sell_house(manager, house)).open_count == 0
+
+
 def test_summary_has_the_households_open_orders_and_next_slot(owner, create_order):
     create_order(status="confirmed", day_offset=-1)
     create_order(status="cancelled", day_offset=1)
-    create_order(household_id=uuid4(), day_offset=1)
     create_order(day_offset=2)
 
     summary = get_summary(owner)

@@ -1,12 +1,11 @@
 """Requests that a manager takes by phone, and faults that a guard reports."""
 
-from uuid import uuid4
-
 import pytest
 
 from sadyba.core.db.database import db
 from sadyba.core.time.clock import get_now
 from tests.features.files.factories import upload_photo
+from tests.features.households.factories import sell_house
 from tests.features.notifications.factories import list_notification_titles
 from tests.features.service_requests.factories import (
     create_request,
@@ -80,8 +79,7 @@ def test_archived_house_returns_409(manager, house):
 
 
 def test_staff_see_that_the_household_has_left(service_request, manager, house):
-    house.household_id = uuid4()
-    db.session.commit()
+    sell_house(manager, house)
 
     body = manager.get(service_request.path).json
 

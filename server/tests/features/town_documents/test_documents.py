@@ -1,9 +1,7 @@
-from uuid import uuid4
-
 import pytest
 
-from sadyba.core.db.database import db
 from tests.features.files.factories import upload_pdf, upload_photo
+from tests.features.households.factories import sell_house
 from tests.features.notifications.factories import list_notification_titles
 from tests.features.town_documents.factories import build_document_fields, create_document
 
@@ -15,11 +13,6 @@ def replace_file(manager, document, **fields):
 
 def create_post(client, document):
     return client.post("/posts", {"title": "A", "body": "B", "documentId": document.id})
-
-
-def sell_house(house):
-    house.household_id = uuid4()
-    db.session.commit()
 
 
 def test_replaced_version_stays_readable(manager, owner):
@@ -91,18 +84,18 @@ def test_house_document_sends_no_event_to_the_town(manager, house, town, socket_
 
 
 @pytest.mark.parametrize("path", ["/documents/{0.id}", "/files/{0.file_id}"])
-def test_next_household_cannot_read_a_house_document(manager, house, owner, path):
+def test_next_household_cannot_read_a_house_document(manager, house, path):
     document = create_document(manager, houseId=house.id)
 
-    sell_house(house)
+    buyer = sell_house(manager, house)
 
-    assert owner.get(path.format(document)).status_code == 404
+    assert buyer.get(path.format(document)).status_code == 404
 
 
 def test_manager_keeps_a_document_after_the_sale(manager, house):
     document = create_document(manager, houseId=house.id)
 
-    sell_house(house)
+    sell_house(manager, house)
 
     assert manager.get(f"/documents/{document.id}").json["isForFormerHousehold"]
 
