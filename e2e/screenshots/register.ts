@@ -3,6 +3,7 @@ import { defineScreenshots } from '../support/screenshots';
 defineScreenshots('register', [
   { name: 'log', login: 'manager', path: '/audit-log', states: ['loading', 'empty', 'error'] },
   { name: 'accountant-bills', login: 'accountant', path: '/money' },
+  { name: 'accountant-meters', login: 'accountant', path: '/readings' },
   { name: 'accountant-houses', login: 'accountant', path: '/register' },
   {
     name: 'accountant-house',
