@@ -9,6 +9,7 @@ from sadyba.spreadsheets.cells import Row, format_cell, has_digit, list_texts
 from sadyba.spreadsheets.headings import TOTAL_WORD, ColumnTypeT, Recognizer, normalize_heading
 
 HEADER_SEARCH_ROW_COUNT = 50
+NUMBER = re.compile(r"-?\d[\d\s.,]*")
 # "Разом", "Всього по вулиці" or "Total houses: 4", but not the note "Разом із гаражем".
 TOTAL_LABEL = re.compile(
     rf"{TOTAL_WORD}($|[,.]| (по|за|нараховано|начислено|for)\b|.*:)", re.IGNORECASE
@@ -53,8 +54,20 @@ def score_sheet(rows: list[Row], recognize: Recognizer[ColumnTypeT]) -> tuple[in
     return max(score_rows(rows, recognize), default=(-1, 0))
 
 
-def is_two_tier_header(upper: Row, lower: Row, recognize: Recognizer[ColumnTypeT]) -> bool:
-    """Detect group headings in `upper` over subheadings in `lower`."""
+def has_numbers_below(row: Row, rows: list[Row]) -> bool:
+    """Detect that a text in `row` heads a column of numbers, as a unit or a tariff zone does."""
+    later_rows = [later for later in rows[:HEADER_SEARCH_ROW_COUNT] if later.number > row.number]
+    return any(
+        cell != "" and NUMBER.fullmatch(format_cell(later_cell))
+        for later in later_rows
+        for cell, later_cell in zip(row.cells, later.cells, strict=False)
+    )
+
+
+def is_two_tier_header(
+    upper: Row, lower: Row, rows: list[Row], recognize: Recognizer[ColumnTypeT]
+) -> bool:
+    """Detect group headings in `upper` over subheadings in `lower`, two of the sheet's `rows`."""
     first_index = next(index for index, cell in enumerate(upper.cells) if cell != "")
     return (
         lower.number == upper.number + 1
@@ -63,6 +76,8 @@ def is_two_tier_header(upper: Row, lower: Row, recognize: Recognizer[ColumnTypeT
         and count_types(upper, recognize) > 0
         and not count_numbers(upper)
         and not count_numbers(lower)
+        # Otherwise `lower` is a record whose first cell is empty.
+        and (count_types(lower, recognize) > 0 or has_numbers_below(lower, rows))
     )
 
 
@@ -91,7 +106,7 @@ def find_header(rows: list[Row], recognize: Recognizer[ColumnTypeT]) -> Header:
     if is_data_row(rows[index], rows[:index], recognize):
         return Header([], [])
     for upper, lower in pairwise(rows[max(index - 1, 0) : index + 2]):
-        if is_two_tier_header(upper, lower, recognize):
+        if is_two_tier_header(upper, lower, rows, recognize):
             return Header([upper, lower], join_header_tiers(upper, lower))
     return Header([rows[index]], [format_cell(cell) for cell in rows[index].cells])
 

@@ -54,6 +54,16 @@ def test_row_numbers_count_empty_rows(content):
     assert [row.number for row in read_content(content).rows] == [4, 5]
 
 
+def test_first_record_with_an_empty_first_cell_is_not_a_subheading():
+    table = read_content("Будинок;Власник\n;Ївга Коваль\n14;Мар’яна")
+
+    assert list_values(table) == [["", "Ївга Коваль"], ["14", "Мар’яна"]]
+
+
+def test_units_over_numbers_are_subheadings():
+    assert [row.number for row in read_content("Будинок;Газ\n;грн\n12;\n14;7,50").rows] == [3, 4]
+
+
 def test_sheet_name_selects_the_sheet():
     content = build_xlsx({"March": ROWS, "April": ROWS[:2]})
 

@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -12,10 +13,13 @@ from sadyba.core.text.normalization import normalize_plate
 from sadyba.features.passes.schemas import PassEntryCreate, Plate
 from sadyba.spreadsheets.previews import ImportColumn, ImportForm, ImportPreview
 
+# Digits, Latin letters with the diacritics of European plates, Cyrillic letters and separators.
+PLATE_PATTERN = re.compile(r"[0-9A-Za-zÀ-ÖØ-öø-ž\u0400-\u04ff\s.·:‐-—-]+")
+
 
 def check_plate(plate: str) -> str:
-    if not normalize_plate(plate):
-        raise build_value_error(_("A plate needs letters or digits."))
+    if not (PLATE_PATTERN.fullmatch(plate) and normalize_plate(plate)):
+        raise build_value_error(_("A plate has only Latin or Cyrillic letters and digits."))
     return plate
 
 

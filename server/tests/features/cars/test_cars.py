@@ -25,8 +25,14 @@ def test_concurrent_registrations_store_one_car(owner):
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
 
 
-def test_plate_without_letters_or_digits_returns_422(owner):
-    assert "plate" in owner.post("/cars", {"plate": "--"}).json["fields"]
+@pytest.mark.parametrize("plate", ["--", "70 µm", "25 °C", "5%"])
+def test_text_that_is_not_a_plate_returns_422(owner, plate):
+    assert "plate" in owner.post("/cars", {"plate": plate}).json["fields"]
+
+
+@pytest.mark.parametrize("plate", ["123-45 КІ", "MÜ·AB 123", "ЇЖАК"])
+def test_old_foreign_and_custom_plates_are_accepted(owner, plate):
+    assert owner.post("/cars", {"plate": plate}).status_code == 201
 
 
 def test_car_over_the_limit_returns_409(owner, house):
@@ -129,6 +135,7 @@ def test_repeated_import_adds_nothing(manager):
         (",AA 1234 BB", "house_missing"),
         ("12,AA1234BB KA5678IE", "invalid_plate"),
         ("12,немає", "invalid_plate"),
+        ("12,70 µm", "invalid_value"),
     ],
 )
 def test_preview_names_the_problem(manager, town, row, code):
@@ -144,3 +151,9 @@ def test_import_with_an_error_adds_no_car(manager):
     response = import_cars(manager, "House,Plate\n12,AA 1 BB\n99,AA 2 BB")
 
     assert (response.json["code"], list_plates(manager)) == ("import_has_errors", [])
+
+
+def test_first_row_without_a_house_is_not_part_of_the_header(manager):
+    preview = import_cars(manager, "House,Plate\n,AA 1 BB\n12,AA 2 BB", dryRun="true").json
+
+    assert [problem["code"] for problem in preview["problems"]] == ["house_missing"]
