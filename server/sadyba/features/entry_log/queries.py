@@ -43,11 +43,13 @@ def list_guard_ids(actor: Actor, words: list[str]) -> list[UUID]:
 
 def match_search(actor: Actor, search: str) -> ColumnElement[bool]:
     words = normalize_search_text(search).split() or [""]
+    guard_ids = list_guard_ids(actor, words)
     return or_(
         match_plate(PassEntry.search_plate, search),
         and_(*(PassEntry.search_name.contains(word, autoescape=True) for word in words)),
         match_house_address(actor, PassEntry.house_id, search),
-        PassEntry.guard_id.in_(list_guard_ids(actor, words)),
+        PassEntry.guard_id.in_(guard_ids),
+        PassEntry.exit_guard_id.in_(guard_ids),
     )
 
 

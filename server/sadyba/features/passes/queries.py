@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, false, or_, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, or_, select, true
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
@@ -21,7 +21,7 @@ from sadyba.features.passes.schemas import (
 from sadyba.features.towns.house_matching import load_house_matcher
 from sadyba.features.towns.models import House
 
-EXIT_GUARD = aliased(User)
+ExitGuard = aliased(User, name="exit_guards")
 
 
 def match_active_passes() -> ColumnElement[bool]:
@@ -138,7 +138,7 @@ def select_entries(actor: Actor) -> AnySelect:
             User.display_name.label("guard_name"),
             PassEntry.entered_at,
             PassEntry.exited_at,
-            case((EXIT_GUARD.id.is_not(None), EXIT_GUARD.display_name)).label("exit_guard_name"),
+            ExitGuard.display_name.label("exit_guard_name"),
             PassEntry.is_exit_only,
             PassEntry.is_inside,
             PassEntry.is_offline,
@@ -147,7 +147,7 @@ def select_entries(actor: Actor) -> AnySelect:
         )
         .outerjoin_from(PassEntry, House)
         .join(User, User.id == PassEntry.guard_id)
-        .outerjoin(EXIT_GUARD, EXIT_GUARD.id == PassEntry.exit_guard_id)
+        .outerjoin(ExitGuard, ExitGuard.id == PassEntry.exit_guard_id)
         .where(build_entry_scope(actor))
     )
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import aliased
 
 from sadyba.core.access import Actor, Role
@@ -92,7 +92,7 @@ def select_orders(actor: Actor) -> AnySelect:
                 "user_phone"
             ),
             ServiceOrder.assignee_id,
-            case((Assignee.id.is_not(None), Assignee.display_name)).label("assignee_name"),
+            Assignee.display_name.label("assignee_name"),
             (ServiceOrder.slot_start + COMPLETION_PERIOD).label("due_at"),
             ServiceOrder.slot_start,
             ServiceOrder.comment,

@@ -3,14 +3,15 @@ from uuid import UUID
 from flask_babel import gettext as _
 from sqlalchemy import func, select, update
 
-from sadyba.core.access import MANAGERS, Actor, require_role
+from sadyba.core.access import MANAGERS, Actor, Role, require_role
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.idempotency import claim_record_id
 from sadyba.core.errors import ConflictError, InvalidFieldError
 from sadyba.core.text.normalization import normalize_search_text, truncate_text
 from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.assignments import check_assignee
-from sadyba.features.accounts.models import User
+from sadyba.features.accounts.models import User, UserSession
+from sadyba.features.accounts.sessions import close_sockets
 from sadyba.features.service_requests import announcements
 from sadyba.features.service_requests.deadlines import get_allowed_duration
 from sadyba.features.service_requests.jobs import (
@@ -93,6 +94,14 @@ def create_request(actor: Actor, fields: RequestCreate) -> UUID:
     return request.id
 
 
+def set_assignee(request: ServiceRequest, assignee_id: UUID | None) -> None:
+    """Disconnect the previous technician, whose socket then cannot rejoin the request's room."""
+    if request.assignee_id:
+        is_technician = (User.id == request.assignee_id, User.role == Role.TECHNICIAN)
+        close_sockets(UserSession.account_id.in_(select(User.account_id).where(*is_technician)))
+    request.assignee_id = assignee_id
+
+
 def assign_request(actor: Actor, request_id: UUID, assignee_id: UUID | None) -> None:
     request = load_request(actor, request_id, lock=True)
     previous_id = request.assignee_id
@@ -102,7 +111,7 @@ def assign_request(actor: Actor, request_id: UUID, assignee_id: UUID | None) -> 
     reject_linked_request(request)
     if assignee_id:
         check_assignee(request.town_id, assignee_id)
-    request.assignee_id = assignee_id
+    set_assignee(request, assignee_id)
     request.updated_at = get_now()
     announcements.announce_assignment(request, actor, previous_id)
     publish_linked_changes(request)
@@ -121,7 +130,8 @@ def add_to_job(request: ServiceRequest, job: ServiceRequest, actor: Actor) -> No
     for linked_request in (request, *load_linked_requests(request)):
         linked_request.parent_id = job.id
         announcements.publish_request_change(linked_request)
-    request.assignee_id = request.due_reason = None
+    set_assignee(request, None)
+    request.due_reason = None
     if request.status is RequestStatus.NEW:
         change_status(request, actor, RequestStatus.IN_PROGRESS)
     announcements.publish_request_change(job)

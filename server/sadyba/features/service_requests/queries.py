@@ -14,7 +14,6 @@ from sadyba.features.accounts.assignments import select_house_phone
 from sadyba.features.accounts.models import User
 from sadyba.features.files.queries import select_attachments
 from sadyba.features.service_requests.models import (
-    NOW,
     RequestPriority,
     RequestRead,
     RequestStatus,
@@ -46,7 +45,6 @@ Linked = aliased(ServiceRequest, name="linked_requests")
 LinkedHouse = aliased(House, name="linked_houses")
 
 IS_OWN_JOB = Job.id == func.coalesce(ServiceRequest.parent_id, ServiceRequest.id)
-IS_OVERDUE = and_(ServiceRequest.is_open, Job.due_at <= func.coalesce(Job.paused_at, NOW))
 IS_URGENT = ServiceRequest.priority == RequestPriority.URGENT
 HAS_HOUSEHOLD_LEFT = or_(
     House.household_id.is_distinct_from(ServiceRequest.household_id),
@@ -84,11 +82,9 @@ REQUESTS = (
         ServiceRequest.category,
         ServiceRequest.title,
         ServiceRequest.description,
-        ServiceRequest.current_status.label("status"),
-        IS_OVERDUE.label("is_late"),
         ServiceRequest.parent_id,
         Job.assignee_id,
-        case((Assignee.id.is_not(None), Assignee.display_name)).label("assignee_name"),
+        Assignee.display_name.label("assignee_name"),
         Job.priority,
         Job.due_at,
         Job.paused_at,
@@ -117,6 +113,11 @@ STAFF_REQUESTS = REQUESTS.add_columns(
 )
 
 
+def match_overdue() -> ColumnElement[bool]:
+    """Match an open request whose job is late. The enclosing statement must join Job."""
+    return and_(ServiceRequest.is_open, Job.due_at <= func.coalesce(Job.paused_at, get_now()))
+
+
 def match_long_unanswered() -> ColumnElement[bool]:
     return ServiceRequest.unanswered_since <= get_now() - REPLY_TIMEOUT
 
@@ -141,6 +142,8 @@ def select_unread_count(actor: Actor) -> ColumnElement[int]:
 def select_requests(actor: Actor) -> AnySelect:
     statement = STAFF_REQUESTS if is_staff(actor) else REQUESTS
     return statement.add_columns(
+        ServiceRequest.current_status.label("status"),
+        match_overdue().label("is_late"),
         select_unread_count(actor).label("unread_count"),
         match_long_unanswered().is_(True).label("is_long_unanswered"),
     ).where(build_request_scope(actor))

@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Date, Float, case, cast, extract, func, select
+from sqlalchemy import Date, Float, cast, extract, func, select
 
 from sadyba.core.access import Actor
 from sadyba.core.db.queries import AnySelect, fetch_rows, require_row
@@ -13,7 +13,7 @@ from sadyba.core.schemas import Schema
 from sadyba.core.time.clock import get_day_start
 from sadyba.core.time.months import Period, get_current_period, shift_period
 from sadyba.features.service_requests.models import RequestCategory, ServiceRequest
-from sadyba.features.service_requests.queries import IS_OVERDUE, IS_OWN_JOB, Assignee, Job
+from sadyba.features.service_requests.queries import IS_OWN_JOB, Assignee, Job, match_overdue
 
 
 class RequestReportQuery(Schema):
@@ -73,7 +73,7 @@ def select_figures(actor: Actor, period: str) -> AnySelect:
             func.count(ServiceRequest.resolved_at).label("resolved_count"),
             func.count().filter(ServiceRequest.resolved_at <= Job.due_at).label("on_time_count"),
             func.count()
-            .filter((ServiceRequest.resolved_at > Job.due_at) | IS_OVERDUE)
+            .filter((ServiceRequest.resolved_at > Job.due_at) | match_overdue())
             .label("late_count"),
             func.percentile_cont(0.5)
             .within_group(cast(hours, Float))
@@ -105,7 +105,7 @@ def get_report(actor: Actor, query: RequestReportQuery) -> RequestReportResponse
     assignees = (
         ranked_figures.add_columns(
             Assignee.id.label("assignee_id"),
-            case((Assignee.id.is_not(None), Assignee.display_name)).label("assignee_name"),
+            Assignee.display_name.label("assignee_name"),
         )
         .outerjoin(Assignee, Assignee.id == Job.assignee_id)
         .group_by(Assignee.id)

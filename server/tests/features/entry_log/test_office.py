@@ -41,6 +41,13 @@ def test_search_finds_the_entry(manager, entry, search):
     assert list_ids(manager, search=search) == [str(entry.id)]
 
 
+def test_search_finds_the_guard_who_logged_the_exit(manager, guard, entry):
+    guard.patch("/me", {"displayName": "Петро Гнатюк"})
+    guard.post(f"/pass-entries/{entry.id}/exit", {})
+
+    assert list_ids(manager, search="гнатюк") == [str(entry.id)]
+
+
 @pytest.mark.parametrize("search", ["%", "_", "9999"])
 def test_search_finds_nothing(manager, entry, search):
     assert list_ids(manager, search=search) == []

@@ -1,12 +1,16 @@
+import pytest
+
 from tests.features.files.factories import upload_photo
 from tests.features.service_requests.factories import (
     assign_request,
     create_request,
     get_field,
+    link_request,
     list_numbers,
     send_message,
     set_status,
 )
+from tests.support.live_server import wait_until
 
 
 def test_technician_lists_only_their_own_work(assigned_request, neighbour, technician):
@@ -53,3 +57,30 @@ def test_unassigned_technician_loses_access(assigned_request, manager, technicia
     assign_request(manager, assigned_request, None)
 
     assert technician.get(f"{assigned_request.path}/messages").status_code == 404
+
+
+def test_unassigned_technician_loses_the_files(assigned_request, owner, manager, technician):
+    file_id = upload_photo(owner)
+    send_message(owner, assigned_request, fileIds=[file_id])
+    assert technician.get(f"/files/{file_id}").status_code == 200
+
+    assign_request(manager, assigned_request, None)
+
+    assert technician.get(f"/files/{file_id}").status_code == 404
+
+
+@pytest.mark.parametrize("cause", ["unassigned", "linked", "removed"])
+def test_technician_who_loses_a_request_is_disconnected_from_its_room(
+    assigned_request, neighbour, manager, technician, connect_socket, cause
+):
+    socket = connect_socket(technician)
+    assert socket.call("join", f"request:{assigned_request.id}") == {"ok": True}
+
+    if cause == "unassigned":
+        assign_request(manager, assigned_request, None)
+    elif cause == "linked":
+        link_request(manager, assigned_request, create_request(neighbour))
+    else:
+        manager.delete(f"/members/{technician.id}")
+
+    assert wait_until(lambda: not socket.connected)
