@@ -24,6 +24,19 @@ test('a document that a manager adds reaches residents', async ({ openApp }) => 
   await expect(neighbour.getText('Service contract')).toBeHidden();
 });
 
+test('a document that was opened once opens offline', async ({ openApp }) => {
+  const phone = await openApp('owner', '/documents');
+  await phone.pressButton(/^Service contract/);
+  await phone.pressButton('Open');
+  await expect(phone.getButton('Share')).toBeVisible();
+  await phone.pressButton('Back');
+
+  await phone.setOffline(true);
+  await phone.pressButton('Open');
+
+  await expect(phone.getButton('Share')).toBeVisible();
+});
+
 test('contacts open offline after a cold start', async ({ openApp }) => {
   const phone = await openApp('guard', '/more');
   await phone.pressButton(/^Contacts/);

@@ -34,7 +34,7 @@ function readDataUrl(blob: Blob): Promise<string> {
   });
 }
 
-const downloadUrls = new Set<string>();
+const downloadUrls = new Map<string, string>();
 
 export const browserFiles: FileService = {
   pickPhotos: (maxCount) => chooseFiles('image/*', maxCount > 1),
@@ -46,7 +46,11 @@ export const browserFiles: FileService = {
   retainFile: async (file) => ({ ...file, uri: await readDataUrl(await readBlob(file)) }),
   releaseFile: async ({ uri }) => URL.revokeObjectURL(uri),
 
-  async downloadFile({ url, headers }) {
+  async downloadFile({ url, headers, cacheKey }) {
+    const cachedUrl = downloadUrls.get(cacheKey);
+    if (cachedUrl) {
+      return cachedUrl;
+    }
     const response = await fetch(url, { headers }).catch(() => {
       throw new NetworkError('unreachable');
     });
@@ -54,7 +58,7 @@ export const browserFiles: FileService = {
       throw new ApiError(response.status, 'download_failed');
     }
     const objectUrl = URL.createObjectURL(await response.blob());
-    downloadUrls.add(objectUrl);
+    downloadUrls.set(cacheKey, objectUrl);
     return objectUrl;
   },
 

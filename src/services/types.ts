@@ -62,6 +62,8 @@ export interface FileService {
     headers: Record<string, string>;
     cacheKey: string;
     name: string;
+    /** Stores the file where the system never clears it, until `clearDownloads`. */
+    isRetained?: boolean;
   }): Promise<string>;
   clearDownloads(): Promise<void>;
 }

@@ -17,7 +17,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useIsManager } from '@/hooks/useSession';
 import type { DocumentResponse } from '@/http/generated/api.schemas';
 import { isImage } from '@/services/attachments';
-import { openFileViewer } from '@/services/fileViewer';
+import { openRetainedFile } from '@/services/fileViewer';
 import { joinMeta } from '@/utils/text';
 
 import { DocumentMenuButton } from './DocumentMenuButton';
@@ -40,10 +40,10 @@ export function DocumentDetail({ document, onRefresh }: DocumentDetailProps) {
       title={t('documents.title')}
       offlineMessage={t('documents.offline')}
       action={isManager && <DocumentMenuButton document={document} />}
-      footer={<Button label={t('documents.open')} onPress={() => openFileViewer(file)} />}
+      footer={<Button label={t('documents.open')} onPress={() => openRetainedFile(file)} />}
     >
       <ScrollContent onRefresh={onRefresh}>
-        <Card className="items-center gap-3 py-6" onPress={() => openFileViewer(file)}>
+        <Card className="items-center gap-3 py-6" onPress={() => openRetainedFile(file)}>
           <IconTile {...GROUP_APPEARANCE[document.group]} isLarge />
           <View className="max-w-full gap-1">
             <Text variant="heading" className="text-center">
@@ -69,7 +69,7 @@ export function DocumentDetail({ document, onRefresh }: DocumentDetailProps) {
               title={calendar.formatDate(version.datedOn)}
               meta={version.file.name}
               metaLines={2}
-              onPress={() => openFileViewer(version.file)}
+              onPress={() => openRetainedFile(version.file)}
             />
           ))}
         </RowGroup>

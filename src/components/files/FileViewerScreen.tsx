@@ -21,8 +21,9 @@ import { ZoomableImage } from './ZoomableImage';
 export function FileViewerScreen() {
   const { t } = useTranslation();
   const { PdfView, sharing } = useServices();
-  const { name = '', mime = '' } = useLocalSearchParams<{ name?: string; mime?: string }>();
-  const download = useDownloadedFile(useRouteId(), name);
+  const params = useLocalSearchParams<{ name?: string; mime?: string; storage?: string }>();
+  const { name = '', mime = '' } = params;
+  const download = useDownloadedFile(useRouteId(), name, params.storage === 'retained');
   const [hasRenderFailed, setHasRenderFailed] = useState(false);
   const localUri = download.data;
 

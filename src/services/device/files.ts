@@ -10,6 +10,7 @@ import { type FileService, type LocalFile, PermissionDeniedError } from '../type
 
 const JPEG_QUALITY = 0.85;
 const downloadDirectory = new Directory(Paths.cache, 'downloads');
+const retainedDownloadDirectory = new Directory(Paths.document, 'downloads');
 const queueDirectory = new Directory(Paths.document, 'queue');
 
 async function downsizePhoto(asset: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
@@ -95,8 +96,9 @@ export const files: FileService = {
     }
   },
 
-  async downloadFile({ url, headers, cacheKey, name }) {
-    const directory = new Directory(downloadDirectory, cacheKey);
+  async downloadFile({ url, headers, cacheKey, name, isRetained }) {
+    const parentDirectory = isRetained ? retainedDownloadDirectory : downloadDirectory;
+    const directory = new Directory(parentDirectory, cacheKey);
     // File names are limited to 255 bytes, and the end of the name has the extension.
     const file = new File(directory, name.replace(/[\\/:*?"<>|#%[\]^]/g, '_').slice(-80));
     if (!file.exists) {
@@ -110,8 +112,8 @@ export const files: FileService = {
   },
 
   async clearDownloads() {
-    if (downloadDirectory.exists) {
-      downloadDirectory.delete();
-    }
+    [downloadDirectory, retainedDownloadDirectory]
+      .filter((directory) => directory.exists)
+      .forEach((directory) => directory.delete());
   },
 };

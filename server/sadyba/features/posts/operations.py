@@ -14,6 +14,7 @@ from sadyba.core.errors import ForbiddenError, InvalidFieldError
 from sadyba.core.messaging.jobs import enqueue_job
 from sadyba.core.messaging.realtime import get_town_room, publish_event
 from sadyba.core.time.clock import get_now
+from sadyba.features.accounts.models import User
 from sadyba.features.files.attachments import detach_files, set_attachments
 from sadyba.features.files.models import AttachmentTarget, File
 from sadyba.features.notifications.operations import (
@@ -66,6 +67,11 @@ def load_comment(actor: Actor, post_id: UUID, comment_id: UUID) -> Comment:
 def require_author(actor: Actor, record: Post | Comment) -> None:
     if record.author_id != actor.id:
         raise ForbiddenError("not_author", _("Only the author can change this."))
+
+
+def is_own_content(actor: Actor, record: Post | Comment) -> bool:
+    """Return whether any membership of the actor's account wrote `record`."""
+    return db.session.get_one(User, record.author_id).account_id == actor.account_id
 
 
 def check_document(actor: Actor, document_id: UUID | None) -> UUID | None:
@@ -131,7 +137,8 @@ def update_post(actor: Actor, post_id: UUID, changes: PostUpdate) -> None:
     apply_changes(post, changes, exclude=CONTENT_FIELDS)
     if post.hidden != was_hidden:
         announce_post_visibility(actor, post)
-    if changes.hidden:
+    # Otherwise a manager could close a report of their own post by hiding and restoring it.
+    if changes.hidden and not is_own_content(actor, post):
         call_removal_handlers(post.id, None, is_deleted=False)
     publish_post_change(post)
 
@@ -192,7 +199,7 @@ def set_comment_hidden(actor: Actor, post_id: UUID, comment_id: UUID, *, is_hidd
         comment.hidden = is_hidden
         post.comment_count += -1 if is_hidden else 1
         announce_comment_visibility(actor, post, comment)
-    if is_hidden:
+    if is_hidden and not is_own_content(actor, comment):
         call_removal_handlers(post.id, comment.id, is_deleted=False)
 
 

@@ -186,6 +186,24 @@ def test_manager_cannot_see_a_report_of_what_they_wrote_as_a_resident(owner, man
     assert manager.list_items("/reports") == manager.list_items("/notifications") == []
 
 
+def test_manager_cannot_close_a_report_by_hiding_their_own_post(owner, manager, town):
+    post = PostFactory(author=manager.user)
+    create_report(owner, post.id)
+
+    manager.patch(f"/posts/{post.id}", {"hidden": True})
+
+    assert len(list_open_reports(sign_in(UserFactory(town=town, role=Role.MANAGER)))) == 1
+
+
+def test_manager_cannot_close_a_report_by_hiding_their_own_comment(post, owner, manager, town):
+    comment = CommentFactory(post=post, author=manager.user)
+    create_report(owner, post.id, comment.id)
+
+    manager.patch(f"/posts/{post.id}/comments/{comment.id}", {"hidden": True})
+
+    assert len(list_open_reports(sign_in(UserFactory(town=town, role=Role.MANAGER)))) == 1
+
+
 def test_report_keeps_what_was_reported(post, owner, neighbour, manager):
     expected_texts = (post.title, post.body)
     create_report(owner, post.id)

@@ -6,7 +6,7 @@ from sadyba.core.time.clock import get_now
 from tests.features.notifications.factories import list_notification_titles
 from tests.features.polls.factories import cast_vote, create_poll, get_poll, update_status
 from tests.support.documents import list_page_texts
-from tests.support.factories import HouseFactory
+from tests.support.factories import HouseFactory, UserFactory
 
 
 def move_closing_time(manager, poll, day_count):
@@ -43,6 +43,12 @@ def test_house_archived_after_its_vote_stays_eligible(manager, house, owner, nei
 
     result = get_poll(manager, poll)
     assert (result["voteCount"], result["eligibleCount"]) == (2, 2)
+
+
+def test_quorum_counts_a_person_with_two_houses_once(manager, owner, town):
+    UserFactory(house=HouseFactory(town=town), account=owner.user.account)
+
+    assert create_poll(manager, perHouse=False, quorumPercent=100)["quorumCount"] == 1
 
 
 def test_later_houses_do_not_change_the_quorum_of_a_closed_poll(manager, town):
