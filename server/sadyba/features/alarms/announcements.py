@@ -6,12 +6,15 @@ from functools import partial
 from uuid import UUID
 
 from flask_babel import gettext as _
+from sqlalchemy import exists, select
 
 from sadyba.core.access import GUARDS, Role
 from sadyba.core.db.database import db
 from sadyba.core.messaging.realtime import get_household_room, get_role_room, publish_event
+from sadyba.features.accounts.models import User
+from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.alarms.models import IncidentKind, SecurityEvent, SecurityEventType
-from sadyba.features.notifications.audiences import match_household, match_roles
+from sadyba.features.notifications.audiences import Audience, match_household, match_roles
 from sadyba.features.notifications.models import NotificationCategory
 from sadyba.features.notifications.operations import NotificationContent, notify_users
 from sadyba.features.notifications.pushes import silence_pushes
@@ -84,6 +87,17 @@ def build_content(incident: SecurityEvent, render_body: Callable[[], str]) -> No
     )
 
 
+def match_guards_to_notify(incident: SecurityEvent) -> Audience:
+    """Duress skips a guard who lives in that house, unless the town has no other guard."""
+    guards = match_roles(GUARDS)
+    if incident.kind is not IncidentKind.DURESS:
+        return guards
+    account_ids = select(User.account_id).where(User.house_id == incident.house_id, IS_MEMBER)
+    other_guards = guards & User.account_id.not_in(account_ids.correlate(None))
+    has_other_guard = exists().where(User.town_id == incident.town_id, IS_MEMBER, other_guards)
+    return other_guards if db.session.scalar(select(has_other_guard)) else guards
+
+
 def notify_guards(
     incident: SecurityEvent,
     render_body: Callable[[], str],
@@ -91,7 +105,8 @@ def notify_guards(
 ) -> UUID:
     """Return the notification's id."""
     content = build_content(incident, render_body)
-    return notify_users(incident.town_id, match_roles(GUARDS), content, push_style=push_style)
+    audience = match_guards_to_notify(incident)
+    return notify_users(incident.town_id, audience, content, push_style=push_style)
 
 
 def silence_presser(incident: SecurityEvent) -> None:

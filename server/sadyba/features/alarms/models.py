@@ -166,6 +166,6 @@ class SiaReceipt(Base):
     )
     fingerprint: Mapped[bytes] = mapped_column(primary_key=True)
     sequence: Mapped[str]
-    # The codes and their addresses, such as `FA/3`.
+    # The codes and their addresses, such as `FA/3`. Empty for a link test.
     summary: Mapped[str]
     received_at: Mapped[datetime]

@@ -13,6 +13,8 @@ from sadyba.integrations.dc09.frames import Frame, InvalidFrameError, Token
 BLOCK_BYTES = 16
 KEY_LENGTHS = (16, 24, 32)
 TIMESTAMP_FORMAT = "%H:%M:%S,%m-%d-%Y"
+# An ACK has the form of a link test. Its fixed padding, of 11 characters, tells them apart.
+ACK_PADDING = "SadybaReply"
 PLAINTEXT_PATTERN = re.compile(
     r"[^|\[\]]*(?:\|(?:#?(?P<account>[0-9A-Fa-f]{3,16})?\|)?(?P<data>[^\[\]]*))?\]"
     r"(?:\[[^\[\]]*\])*_(?P<timestamp>[0-9:,-]{19})"
@@ -44,12 +46,16 @@ def parse_timestamp(text: str) -> datetime:
         raise InvalidFrameError("The timestamp is invalid") from None
 
 
+def encrypt_text(key: bytes, text: str) -> str:
+    encryptor = create_cipher(key).encryptor()
+    return (encryptor.update(text.encode("ascii")) + encryptor.finalize()).hex().upper()
+
+
 def encrypt_body(key: bytes, account: str, data: str, sent_at: datetime) -> str:
     text = (f"|#{account}|{data}" if data else "") + f"]_{format_timestamp(sent_at)}"
     padding_length = BLOCK_BYTES - len(text) % BLOCK_BYTES
     padding = "".join(secrets.choice(ascii_letters) for _index in range(padding_length))
-    encryptor = create_cipher(key).encryptor()
-    return (encryptor.update((padding + text).encode("ascii")) + encryptor.finalize()).hex().upper()
+    return encrypt_text(key, padding + text)
 
 
 def decrypt_content(frame: Frame, key: bytes) -> Content:
@@ -71,7 +77,14 @@ def decrypt_content(frame: Frame, key: bytes) -> Content:
 
 
 def build_ack(frame: Frame, key: bytes, now: datetime) -> Frame:
-    return replace(frame, token=Token.ACK, body=encrypt_body(key, frame.account, "", now))
+    body = encrypt_text(key, f"{ACK_PADDING}]_{format_timestamp(now)}")
+    return replace(frame, token=Token.ACK, body=body)
+
+
+def ends_with_ack(frame: Frame, key: bytes) -> bool:
+    """Return whether the valid body of `frame` ends with the two cipher blocks of `build_ack`."""
+    last_blocks = bytes.fromhex(frame.body)[-2 * BLOCK_BYTES :]
+    return create_cipher(key).decryptor().update(last_blocks).startswith(ACK_PADDING.encode())
 
 
 def build_nak(now: datetime) -> Frame:

@@ -43,13 +43,21 @@ class Frame:
     body: str
 
 
+def calculate_byte_crc(byte: int) -> int:
+    crc = byte
+    for _bit in range(8):
+        crc = (crc >> 1) ^ CRC_POLYNOMIAL if crc & 1 else crc >> 1
+    return crc
+
+
+CRC_TABLE = [calculate_byte_crc(byte) for byte in range(256)]
+
+
 def calculate_crc(message: bytes) -> int:
     """Return the CRC-16/ARC of `message`."""
     crc = 0
     for byte in message:
-        crc ^= byte
-        for _bit in range(8):
-            crc = (crc >> 1) ^ CRC_POLYNOMIAL if crc & 1 else crc >> 1
+        crc = (crc >> 8) ^ CRC_TABLE[(crc ^ byte) & 0xFF]
     return crc
 
 

@@ -19,6 +19,8 @@ ACCEPT_BACKLOG = 4096
 ANONYMOUS_TIMEOUT_SECONDS = 30
 MAX_ANONYMOUS_CONNECTIONS = 5000
 MAX_CONSECUTIVE_FAILURES = 50
+# Reading buffered frames does not yield, so without a delay a faulty sender would stall the rest.
+FAILURE_DELAY_SECONDS = 0.1
 
 
 class Listener:
@@ -48,8 +50,6 @@ class Listener:
         try:
             frame = parse_frame(await reader.readuntil(FRAME_END))
         except InvalidFrameError:
-            # Reading buffered data does not yield to the other connections.
-            await asyncio.sleep(0)
             return False
         reply = await self.receiver.answer_frame(frame)
         writer.write(encode_frame(reply))
@@ -70,6 +70,7 @@ class Listener:
                     )
                 else:
                     failure_count += 1
+                    await asyncio.sleep(FAILURE_DELAY_SECONDS)
 
     async def serve_connection(
         self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter

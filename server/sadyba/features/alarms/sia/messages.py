@@ -5,7 +5,8 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import timedelta
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.db.database import db
 from sadyba.core.db.transaction import commit_transaction
@@ -31,6 +32,17 @@ RETRY_PERIOD = timedelta(minutes=10)
 RECEIPT_RETENTION = timedelta(hours=25)
 # A sale gives the house a new household, which revokes the key.
 HAS_VALID_KEY = SiaAccount.household_id == House.household_id
+# Built once, because thousands of hubs reconnect together after a power cut.
+LOCK_ACCOUNTS = (
+    select(SiaAccount, House)
+    .join_from(SiaAccount, House)
+    .with_for_update(of=SiaAccount)
+    .execution_options(populate_existing=True)
+)
+LOCK_ACCOUNT_BY_NUMBER = LOCK_ACCOUNTS.where(
+    SiaAccount.number == bindparam("number"), HAS_VALID_KEY
+)
+INSERT_RECEIPT = insert(SiaReceipt).on_conflict_do_nothing().returning(SiaReceipt.house_id)
 
 logger = logging.getLogger(__name__)
 
@@ -56,27 +68,21 @@ def fetch_keys(account_numbers: Collection[str]) -> dict[str, str]:
     return {row.number: row.key for row in rows}
 
 
-def select_locked_accounts() -> Select[SiaAccount, House]:
-    statement = select(SiaAccount, House).join_from(SiaAccount, House)
-    return statement.with_for_update(of=SiaAccount).execution_options(populate_existing=True)
-
-
 def is_retry(account: SiaAccount, message: HubMessage) -> bool:
-    """A hub that got no ACK may encrypt its latest message again, under the same sequence."""
-    latest_receipt = db.session.scalar(
-        select(SiaReceipt)
+    """A hub that got no ACK may encrypt a message again, under the same sequence."""
+    previous_summary = db.session.scalar(
+        select(SiaReceipt.summary)
         .where(
             SiaReceipt.house_id == account.house_id,
             SiaReceipt.received_at > get_now() - RETRY_PERIOD,
+            SiaReceipt.sequence == message.sequence,
+            SiaReceipt.fingerprint != message.content.fingerprint,
+            SiaReceipt.summary != "",
         )
         .order_by(SiaReceipt.received_at.desc())
         .limit(1)
     )
-    return (
-        latest_receipt is not None
-        and latest_receipt.sequence == message.sequence
-        and latest_receipt.summary == summarize_events(message)
-    )
+    return previous_summary == summarize_events(message)
 
 
 def summarize_events(message: HubMessage) -> str:
@@ -85,7 +91,7 @@ def summarize_events(message: HubMessage) -> str:
 
 def record_contact(account: SiaAccount, house: House, message: HubMessage) -> None:
     now = get_now()
-    # By the hub's clock, so that a replayed link test does not extend the hub's time online.
+    # By the hub's clock, so that a delayed frame does not extend the hub's time online.
     sent_at = min(message.content.sent_at, now)
     account.first_message_at = account.first_message_at or now
     account.last_message_at = max(sent_at, account.last_message_at or sent_at)
@@ -119,51 +125,44 @@ def apply_event(account: SiaAccount, house: House, event: Event, message: HubMes
         logger.warning("Account %s sent the unknown code %s", account.number, event.code)
 
 
-def apply_events(account: SiaAccount, house: House, message: HubMessage) -> None:
-    events = [] if is_retry(account, message) else message.events
-    db.session.add(
-        SiaReceipt(
-            house_id=house.id,
-            fingerprint=message.content.fingerprint,
-            sequence=message.sequence,
-            summary=summarize_events(message),
-            received_at=get_now(),
-        )
-    )
-    for event in events:
-        apply_event(account, house, event, message)
+def claim_receipt(house: House, message: HubMessage) -> bool:
+    """Return False if a frame with the same fingerprint was applied before.
+
+    A link test gets a receipt too. Otherwise its timestamp could be appended to an old message.
+    """
+    receipt = {
+        "house_id": house.id,
+        "fingerprint": message.content.fingerprint,
+        "sequence": message.sequence,
+        "summary": summarize_events(message),
+        "received_at": get_now(),
+    }
+    return db.session.connection().scalar(INSERT_RECEIPT, receipt) is not None
 
 
 def store_message(message: HubMessage) -> bool:
     """Apply and commit `message`, once. Return False if its key has just been replaced."""
-    statement = select_locked_accounts().where(
-        SiaAccount.number == message.account_number, HAS_VALID_KEY
-    )
-    row = db.session.execute(statement).first()
+    row = db.session.execute(LOCK_ACCOUNT_BY_NUMBER, {"number": message.account_number}).first()
     if row is None or row.SiaAccount.key != message.key:
         db.session.rollback()
         return False
     account, house = row
-    if not message.events:
+    if claim_receipt(house, message):
         record_contact(account, house, message)
-    elif db.session.get(SiaReceipt, (house.id, message.content.fingerprint)) is None:
-        record_contact(account, house, message)
-        apply_events(account, house, message)
+        if message.events and not is_retry(account, message):
+            for event in message.events:
+                apply_event(account, house, event, message)
     commit_transaction()
     return True
 
 
 def mark_silent_hubs_offline() -> None:
     """Commit hub by hub, so that a town-wide power cut holds no lock for long."""
-    statement = (
-        select_locked_accounts()
-        .where(
-            ~SiaAccount.is_offline,
-            SiaAccount.last_message_at < get_now() - get_offline_timeout(),
-            House.archived_at.is_(None),
-        )
-        .limit(1)
-    )
+    statement = LOCK_ACCOUNTS.where(
+        ~SiaAccount.is_offline,
+        SiaAccount.last_message_at < get_now() - get_offline_timeout(),
+        House.archived_at.is_(None),
+    ).limit(1)
     while row := db.session.execute(statement).first():
         account, house = row
         account.is_offline = True

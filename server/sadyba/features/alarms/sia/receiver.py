@@ -16,6 +16,7 @@ from sadyba.integrations.dc09.content import (
     build_nak,
     build_unsupported_reply,
     decrypt_content,
+    ends_with_ack,
 )
 from sadyba.integrations.dc09.events import parse_events
 from sadyba.integrations.dc09.frames import Frame, InvalidFrameError, Token
@@ -35,6 +36,8 @@ logger = logging.getLogger(__name__)
 
 def authenticate_frame(frame: Frame, key: str) -> HubMessage:
     content = decrypt_content(frame, key.encode())
+    if ends_with_ack(frame, key.encode()):
+        raise InvalidFrameError("The timestamp is copied from an ACK")
     age = get_now() - content.sent_at
     if not -MAX_CLOCK_LEAD <= age <= MAX_FRAME_AGE:
         raise InvalidFrameError(f"The timestamp is {age.total_seconds():.0f} s old")

@@ -4,6 +4,9 @@ from sadyba.core.access import Role
 from sadyba.core.db.database import db
 from sadyba.core.messaging.realtime import get_household_room
 from sadyba.features.accounts.models import User
+from tests.features.notifications.factories import list_notification_titles
+from tests.support.client import sign_in
+from tests.support.factories import UserFactory
 from tests.support.recorders import run_due_jobs
 
 
@@ -54,3 +57,21 @@ def test_manager_who_lives_in_the_house_sees_no_duress(duress, manager, resident
     db.session.commit()
 
     assert manager.get("/security/open-incidents").json["items"] == []
+
+
+def test_guard_who_lives_in_the_house_is_not_notified(sia_hub, guard, house, town):
+    other_guard = sign_in(UserFactory(town=town, role=Role.GUARD))
+    UserFactory(house=house, account=guard.user.account)
+
+    sia_hub.send_data("Nri1/HA501")
+
+    assert list_notification_titles(guard) == []
+    assert list_notification_titles(other_guard) == ["Duress · House 12"]
+
+
+def test_only_guard_is_notified_even_of_their_own_house(sia_hub, guard, house):
+    UserFactory(house=house, account=guard.user.account)
+
+    sia_hub.send_data("Nri1/HA501")
+
+    assert list_notification_titles(guard) == ["Duress · House 12"]

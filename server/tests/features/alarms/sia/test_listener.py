@@ -121,6 +121,21 @@ def test_retry_with_a_new_timestamp_opens_no_second_incident(sia_hub, guard):
     assert len(list_incidents(guard)) == 1
 
 
+def test_retry_of_several_unacknowledged_messages_opens_no_second_incident(sia_hub, guard):
+    for age_seconds in (20, 0):
+        sia_hub.send_data("Nri1/BA1", sequence=7, age_seconds=age_seconds)
+        sia_hub.send_data("Nri1/FA2", sequence=8, age_seconds=age_seconds)
+
+    assert len(list_incidents(guard)) == 2
+
+
+def test_hub_with_a_constant_sequence_can_arm_again(sia_hub, owner):
+    for age_seconds, code in [(20, "CL"), (10, "OP"), (0, "CL")]:
+        sia_hub.send_data(f"Nri1/{code}1", sequence=1, age_seconds=age_seconds)
+
+    assert get_mode(owner) == "armed"
+
+
 def test_replay_under_another_sequence_does_not_disarm(sia_hub, owner, time_machine):
     time_machine.move_to(get_now(), tick=False)
     sia_hub.send_data("Nri1/OP501", sequence=1)
@@ -174,6 +189,17 @@ def test_oversized_frame_closes_the_connection(sia_hub):
         connection.sendall(b"\n" + b"A" * 5000)
 
         assert connection.recv(1) == b""
+
+
+def test_refused_frame_delays_only_its_own_connection(sia_hub, monkeypatch):
+    monkeypatch.setattr(listener, "FAILURE_DELAY_SECONDS", 1)
+    unsupported_frame = wrap_message(f'"SIA-PUL"0001L0#{sia_hub.account}[]')
+
+    with sia_hub.connect() as connection:
+        connection.sendall(unsupported_frame * 40)
+
+        assert sia_hub.send_data("Nri1/BA1") == ACK
+        assert connection.recv(4096).count(b"DUH") < 40
 
 
 def test_idle_connection_is_closed(sia_hub, monkeypatch):
