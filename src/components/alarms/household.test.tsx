@@ -16,7 +16,7 @@ import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 import { createIncident } from '@/testing/securityEvents';
 
 import { ActiveIncidentBanner } from './ActiveIncidentBanner';
-import { SecurityScreen } from './SecurityScreen';
+import { SecurityScreen } from '@/components/security/SecurityScreen';
 
 const ARMED_STATE: AlarmStateResponse = {
   houseId: 'house-12',

@@ -10,7 +10,7 @@ import { AlarmsScreen } from './AlarmsScreen';
 import { GuardWatcher } from './GuardWatcher';
 import { IncidentScreen } from './IncidentScreen';
 import { OfflineHubsScreen } from './OfflineHubsScreen';
-import { SecurityScreen } from './SecurityScreen';
+import { SecurityScreen } from '@/components/security/SecurityScreen';
 import { UrgentIncidentCards } from './UrgentIncidentCards';
 
 function mockOpenIncidents(incidents: SecurityEventResponse[], offlineHubs: object | null = null) {

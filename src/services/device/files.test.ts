@@ -23,11 +23,14 @@ test('a retained download opens without the network after the system clears the 
   expect(download).toHaveBeenCalledTimes(1);
 });
 
-test.each([true, false])('signing out deletes a download with isRetained %s', async (isRetained) => {
-  const file = new File(await files.downloadFile({ ...SOURCE, isRetained }));
-  expect(file.exists).toBe(true);
+test.each([true, false])(
+  'signing out deletes a download with isRetained %s',
+  async (isRetained) => {
+    const file = new File(await files.downloadFile({ ...SOURCE, isRetained }));
+    expect(file.exists).toBe(true);
 
-  await files.clearDownloads();
+    await files.clearDownloads();
 
-  expect(file.exists).toBe(false);
-});
+    expect(file.exists).toBe(false);
+  },
+);

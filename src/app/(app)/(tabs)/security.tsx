@@ -1,1 +1,1 @@
-export { SecurityScreen as default } from '@/components/alarms/SecurityScreen';
+export { SecurityScreen as default } from '@/components/security/SecurityScreen';

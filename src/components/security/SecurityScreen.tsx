@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useIsManager } from '@/hooks/useSession';
 
-import { ConnectionBadge } from './ConnectionBadge';
+import { ConnectionBadge } from '@/components/alarms/ConnectionBadge';
 import { HouseholdSecurityScreen } from './HouseholdSecurityScreen';
-import { OpenIncidents } from './OpenIncidents';
-import { SecurityHistory } from './SecurityHistory';
-import { SecurityTiles } from './SecurityTiles';
+import { OpenIncidents } from '@/components/alarms/OpenIncidents';
+import { SecurityHistory } from '@/components/alarms/SecurityHistory';
+import { SecurityTiles } from '@/components/alarms/SecurityTiles';
 
 export function SecurityScreen() {
   const { t } = useTranslation();

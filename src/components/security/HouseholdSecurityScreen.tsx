@@ -6,11 +6,11 @@ import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { Notice } from '@/components/ui/states/Notice';
 import { useAlarmState } from '@/hooks/alarms/useAlarm';
 
-import { AlarmCard } from './AlarmCard';
-import { PanicButton } from './PanicButton';
-import { PolledIncidentBanner } from './PolledIncidentBanner';
-import { SecurityHistory } from './SecurityHistory';
-import { SecurityTiles } from './SecurityTiles';
+import { AlarmCard } from '@/components/alarms/AlarmCard';
+import { PanicButton } from '@/components/alarms/PanicButton';
+import { PolledIncidentBanner } from '@/components/alarms/PolledIncidentBanner';
+import { SecurityHistory } from '@/components/alarms/SecurityHistory';
+import { SecurityTiles } from '@/components/alarms/SecurityTiles';
 
 export function HouseholdSecurityScreen() {
   const { t } = useTranslation();
