@@ -68,6 +68,7 @@ export interface EventRule {
 export const EVENT_RULES: Record<string, EventRule> = {
   'alarm:state': { priority: 'immediate', related: ['alarm', 'incidents', 'home'] },
   'attendance:changed': { priority: 'town', counters: ['events', 'home'] },
+  'bank-account:changed': { priority: 'town', related: ['bills', 'home', 'audit'] },
   'bill:status': { priority: 'town', related: ['bills', 'houses', 'home', 'audit'] },
   'booking:changed': { priority: 'town', records: ['bookings'] },
   'borrow:changed': { priority: 'town', related: ['sharing', 'home'] },

@@ -13,6 +13,7 @@ export const ENUM_FALLBACKS = {
   AdjustmentReason: 'other',
   AlarmMode: 'unknown',
   BalanceColumnType: 'ignored',
+  BankTransactionStatus: 'posted',
   BillColumnType: 'ignored',
   BillStatus: 'unpaid',
   BookingKind: 'slot',
@@ -61,5 +62,7 @@ export const ENUM_FALLBACKS = {
   ServiceOrderStatus: 'new',
   SharedItemKind: 'tool',
   SiaStatus: 'offline',
+  StatementColumnType: 'ignored',
+  UnmatchedReason: 'uncertain_house',
   Utility: 'other',
 } as const satisfies EnumFallbacks;

@@ -1,5 +1,6 @@
 """Renders documents as A4 PDFs in the app's typeface. Text stays text, whatever it looks like."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
@@ -19,6 +20,7 @@ from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, PageBreak, Paragraph, SimpleDocTemplate, Table
+from segno import make_qr
 
 from sadyba.core.concurrency import run_in_thread
 from sadyba.core.db.transaction import commit_transaction
@@ -28,12 +30,16 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR, SEMIBOLD = "Geist-Regular", "Geist-SemiBold"
 FOREGROUND, MUTED, BORDER = HexColor("#1A1714"), HexColor("#6B645B"), HexColor("#CFC7BA")
 MARGIN = 16 * mm
+# A payment link has up to 77 modules, and the National Bank asks for 0.5 mm or more each.
+QR_SIZE = 46 * mm
+QR_MASK = 2
 # SimpleDocTemplate pads its frame by 6 points on each side.
 CONTENT_WIDTH = A4[0] - 2 * MARGIN - 12
 
 BODY = ParagraphStyle("body", fontName=REGULAR, fontSize=10, leading=14, textColor=FOREGROUND)
 STRONG = ParagraphStyle("strong", BODY, fontName=SEMIBOLD)
 CAPTION = ParagraphStyle("caption", BODY, fontSize=9, leading=12, textColor=MUTED)
+DETAIL_LABEL = ParagraphStyle("detail_label", CAPTION, spaceBefore=4)
 TITLE = ParagraphStyle("title", STRONG, fontSize=20, leading=25, spaceBefore=4, spaceAfter=2)
 HEADING = ParagraphStyle("heading", STRONG, fontSize=13, leading=17, spaceBefore=18, keepWithNext=1)
 PROSE = ParagraphStyle("prose", BODY, spaceBefore=10)
@@ -70,7 +76,16 @@ class SummaryBlock:
     rows: Sequence[tuple[str, str]]
 
 
-Block = TextBlock | TableBlock | SummaryBlock
+@dataclass(frozen=True)
+class QrCodeBlock:
+    """A QR code of `content`, with `heading` and the labelled `details` beside it."""
+
+    content: str
+    heading: str
+    details: Sequence[tuple[str, str]]
+
+
+Block = TextBlock | TableBlock | SummaryBlock | QrCodeBlock
 
 
 @dataclass(frozen=True)
@@ -91,6 +106,23 @@ class SerializedCanvas(Canvas):
     def save(self) -> None:
         with self.save_lock:
             super().save()
+
+
+class QrCode(Flowable):
+    def __init__(self, content: str) -> None:
+        super().__init__()
+        # Choosing the best of the eight masks takes most of the encoding time. Any is valid.
+        self.matrix = make_qr(content, error="m", mask=QR_MASK).matrix
+        self.width = self.height = QR_SIZE
+
+    def draw(self) -> None:
+        module_size = QR_SIZE / len(self.matrix)
+        self.canv.transform(module_size, 0, 0, -module_size, 0, QR_SIZE)
+        path = self.canv.beginPath()
+        for row_index, row in enumerate(self.matrix):
+            for run in re.finditer(b"\x01+", row):
+                path.rect(run.start(), row_index, len(run[0]), 1)
+        self.canv.drawPath(path, stroke=0, fill=1)
 
 
 @cache
@@ -157,6 +189,18 @@ def render_summary(block: SummaryBlock) -> Table:
     return build_table(rows, [CONTENT_WIDTH * 0.35, CONTENT_WIDTH * 0.25], [rule], hAlign="RIGHT")
 
 
+def render_qr_code(block: QrCodeBlock) -> Table:
+    details = [build_paragraph(block.heading, STRONG)]
+    for label, value in block.details:
+        details += [build_paragraph(label, DETAIL_LABEL), build_paragraph(value, BODY)]
+    widths = [QR_SIZE + 6 * mm, CONTENT_WIDTH - QR_SIZE - 6 * mm]
+    commands = [
+        ("LINEABOVE", (0, 0), (-1, 0), 0.5, BORDER),
+        ("TOPPADDING", (0, 0), (-1, 0), 6 * mm),
+    ]
+    return build_table([[QrCode(block.content), details]], widths, commands)
+
+
 def render_block(block: Block) -> Flowable:
     match block:
         case TextBlock():
@@ -165,6 +209,8 @@ def render_block(block: Block) -> Flowable:
             return render_table(block)
         case SummaryBlock():
             return render_summary(block)
+        case QrCodeBlock():
+            return render_qr_code(block)
 
 
 def encode_pdf(documents: Sequence[Document]) -> bytes:

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import PackageX from 'lucide-react-native/icons/package-x';
@@ -35,6 +36,13 @@ function listWaitingQueues({ dispatch, requests, queues }: HomeResponse) {
       icon: Wallet,
       tone: 'warning',
       path: '/payment-reviews',
+    },
+    {
+      name: 'bankCredits',
+      count: queues?.unmatchedCreditCount,
+      icon: Landmark,
+      tone: 'warning',
+      path: '/bank-statements',
     },
     {
       name: 'lateReturns',

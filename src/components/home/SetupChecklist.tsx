@@ -15,6 +15,7 @@ const STEPS: { name: keyof Setup; path: string; isOptional?: boolean }[] = [
   { name: 'hasPhones', path: '/town' },
   { name: 'hasHouses', path: '/houses' },
   { name: 'hasOwners', path: '/houses' },
+  { name: 'hasBankAccount', path: '/bank-account' },
   { name: 'hasBills', path: '/bills' },
   { name: 'hasGuards', path: '/staff', isOptional: true },
   { name: 'hasServices', path: '/catalogue', isOptional: true },

@@ -32,12 +32,14 @@ const QUEUES: QueueSummary = {
   orders: { openCount: 0, newCount: 0, lateCount: 0, proposalCount: 0, nextSlotStart: null },
   sharing: { itemCount: 0, availableCount: 0, requestedCount: 0, lateCount: 0 },
   paymentReviewCount: 0,
+  unmatchedCreditCount: 0,
   openReportCount: 0,
 };
 const SETUP: SetupChecklist = {
   hasPhones: true,
   hasHouses: true,
   hasOwners: true,
+  hasBankAccount: true,
   hasBills: true,
   hasGuards: false,
   hasServices: false,

@@ -10,6 +10,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Gauge from 'lucide-react-native/icons/gauge';
 import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -33,6 +34,7 @@ export const MANAGE_SECTIONS = [
     tone: 'success',
     links: [
       { name: 'bills', path: '/bills', icon: ReceiptText },
+      { name: 'bankAccount', path: '/bank-account', icon: Landmark },
       { name: 'meters', path: '/meters', icon: Gauge },
       { name: 'outages', path: '/outages', icon: ZapOff },
     ],

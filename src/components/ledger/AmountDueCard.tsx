@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BankAppButton } from '@/components/bankAccounts/BankAppButton';
 import { AmountCard } from '@/components/bills/AmountCard';
 import { PayBillsSheet } from '@/components/payments/PayBillsSheet';
 import { PayButton } from '@/components/payments/PayButton';
@@ -58,15 +60,22 @@ export function AmountDueCard({ overview }: { overview: BillOverviewResponse }) 
       return <Notice icon={CircleCheck} tone="success" message={t('ledger.overview.allPaid')} />;
     }
     if (!canPayOnline) {
-      return <Notice icon={Info} message={t('ledger.overview.noOnlinePayment')} />;
+      return overview.canPayByTransfer ? (
+        <BankAppButton amount={dueAmount} />
+      ) : (
+        <Notice icon={Info} message={t('ledger.overview.noOnlinePayment')} />
+      );
     }
     // The notice above the button has already warned of an open checkout.
     const isConfirmed = pendingPayments.length > 0;
     return (
-      <PayButton
-        label={getPayLabel()}
-        request={{ billIds: dueBillIds, amount: dueAmount, isConfirmed }}
-      />
+      <View className="gap-2">
+        <PayButton
+          label={getPayLabel()}
+          request={{ billIds: dueBillIds, amount: dueAmount, isConfirmed }}
+        />
+        {overview.canPayByTransfer && <BankAppButton amount={dueAmount} variant="outline" />}
+      </View>
     );
   }
 
@@ -84,6 +93,14 @@ export function AmountDueCard({ overview }: { overview: BillOverviewResponse }) 
               isCompact
               onPress={() => setIsChoosing(true)}
               requiresNetwork
+            />
+          )}
+          {overview.canPayByTransfer && (
+            <Button
+              label={t('bank.transfer.title')}
+              variant="plain"
+              isCompact
+              onPress={() => router.push('/bills/transfer')}
             />
           )}
           <Button

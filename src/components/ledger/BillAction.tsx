@@ -3,12 +3,12 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import { useTranslation } from 'react-i18next';
 
 import { ManualPaymentButton } from '@/components/payments/ManualPaymentButton';
-import { PayButton } from '@/components/payments/PayButton';
 import { Button } from '@/components/ui/actions/Button';
 import { getUnpaidAmount, isBillOpen } from '@/domain/bills/billRules';
 import { useIsOffice } from '@/hooks/useSession';
 import type { BillResponse } from '@/http/generated/api.schemas';
-import { formatMoney } from '@/utils/money';
+
+import { HouseholdBillAction } from './HouseholdBillAction';
 
 /** The footer of a bill that is open or has a payment. */
 export function BillAction({ bill }: { bill: BillResponse }) {
@@ -30,16 +30,5 @@ export function BillAction({ bill }: { bill: BillResponse }) {
       <ManualPaymentButton account={{ houseId: bill.houseId }} billId={bill.id} amount={amount} />
     );
   }
-  const isPending = bill.status === 'pending';
-  return (
-    <PayButton
-      label={
-        isPending
-          ? t('payments.payAgain.action')
-          : t('bills.payAmount', { amount: formatMoney(amount) })
-      }
-      variant={isPending ? 'outline' : 'primary'}
-      request={{ billIds: [bill.id] }}
-    />
-  );
+  return <HouseholdBillAction bill={bill} />;
 }

@@ -17,6 +17,9 @@ const EVERY_ROLE = Object.values(Role);
 /** The roles that may open each route, by the path of its file in `src/app/(app)/`. */
 export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/audit-log': MANAGERS,
+  '(stack)/bank-account': OFFICE,
+  '(stack)/bank-statements/import': OFFICE,
+  '(stack)/bank-statements/index': OFFICE,
   '(stack)/bills/[id]/edit': OFFICE,
   '(stack)/bills/[id]/index': HOUSEHOLD_AND_OFFICE,
   '(stack)/bills/batches/[id]': OFFICE,
@@ -25,6 +28,7 @@ export const SCREEN_ROLES: Record<string, Role[]> = {
   '(stack)/bills/import': OFFICE,
   '(stack)/bills/index': HOUSEHOLD_AND_OFFICE,
   '(stack)/bills/new': OFFICE,
+  '(stack)/bills/transfer': HOUSEHOLD,
   '(stack)/bills/run': OFFICE,
   '(stack)/blocked-authors': HOUSEHOLD,
   '(stack)/borrows/[id]': HOUSEHOLD_AND_MANAGERS,

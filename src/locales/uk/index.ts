@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import alarms from './alarms.json';
 import audit from './audit.json';
+import bank from './bank.json';
 import billing from './billing.json';
 import bills from './bills.json';
 import bookings from './bookings.json';
@@ -41,6 +42,7 @@ export const uk = {
   alarms,
   audit,
   billing,
+  bank,
   bills,
   bookings,
   cameras,

@@ -94,6 +94,7 @@ class BillOverviewResponse(BillSummary):
         list[MonthAmount], Field(description="Six months up to the latest billed, oldest first.")
     ]
     can_pay_online: bool
+    can_pay_by_transfer: bool
 
 
 class BillTotalsQuery(Schema):
@@ -109,3 +110,4 @@ class BillTotalsResponse(Schema):
     pending_amount: int
     overdue_amount: int
     review_count: Annotated[int, Field(description="Payments to review, of any period.")]
+    unmatched_count: Annotated[int, Field(description="Bank credits that wait for a person.")]

@@ -9,6 +9,8 @@ from sadyba.core.db.queries import (
     require_row,
 )
 from sadyba.core.time.months import get_current_period, shift_period
+from sadyba.features.bank_accounts.queries import select_has_bank_account
+from sadyba.features.bank_statements.queries import select_unmatched_count
 from sadyba.features.bills.schemas import (
     BillOverviewResponse,
     BillTotalsQuery,
@@ -58,6 +60,7 @@ def get_overview(actor: Actor) -> BillOverviewResponse:
             build_json_array(due_bills).label("due_bills"),
             build_json_array(billed_months).label("billed_months"),
             has_page.scalar_subquery().label("can_pay_online"),
+            select_has_bank_account(actor).label("can_pay_by_transfer"),
         )
     )
     amounts = {month["period"]: month["amount"] for month in row.pop("billed_months")}
@@ -104,5 +107,6 @@ def get_month_totals(actor: Actor, query: BillTotalsQuery) -> BillTotalsResponse
         sum_kopecks(UNPAID_AMOUNT, match_pending_bills()).label("pending_amount"),
         sum_kopecks(UNPAID_AMOUNT, Bill.due_date < actor.today).label("overdue_amount"),
         select_payment_review_count(actor).label("review_count"),
+        select_unmatched_count(actor).label("unmatched_count"),
     ).where(is_town_bill, Bill.period == period)
     return BillTotalsResponse(period=period, **require_row(statement))

@@ -16,6 +16,8 @@ from sadyba.core.db.queries import (
 from sadyba.features.accounts.models import User
 from sadyba.features.accounts.queries import IS_MEMBER
 from sadyba.features.alarms.summary import select_alarm_summary
+from sadyba.features.bank_accounts.queries import select_has_bank_account
+from sadyba.features.bank_statements.queries import select_unmatched_count
 from sadyba.features.bills.summary import select_bill_summary
 from sadyba.features.bookings.models import Facility
 from sadyba.features.cameras.models import Camera
@@ -60,6 +62,7 @@ def select_setup_checklist(actor: Actor) -> ColumnElement[Any]:
         has_houses=select_has_records(actor, House),
         has_owners=select_has_records(actor, User, User.role == Role.OWNER, IS_MEMBER),
         has_guards=select_has_records(actor, User, User.role == Role.GUARD, IS_MEMBER),
+        has_bank_account=select_has_bank_account(actor),
         has_bills=select_has_records(actor, Bill),
         has_services=select_has_records(actor, ServiceItem),
         has_facilities=select_has_records(actor, Facility),
@@ -75,6 +78,7 @@ def select_queue_summary(actor: Actor) -> ColumnElement[Any]:
             orders=select_service_order_summary(actor),
             sharing=select_sharing_summary(actor),
             payment_review_count=select_payment_review_count(actor),
+            unmatched_credit_count=select_unmatched_count(actor),
             open_report_count=select_open_report_count(actor),
         )
     )

@@ -26,6 +26,7 @@ class QueueSummary(Schema):
     orders: ServiceOrderSummary
     sharing: SharingSummary
     payment_review_count: int
+    unmatched_credit_count: int
     open_report_count: int
 
 
@@ -34,6 +35,7 @@ class SetupChecklist(Schema):
     has_houses: bool
     has_owners: Annotated[bool, Field(description="An owner has joined.")]
     has_guards: bool
+    has_bank_account: bool
     has_bills: bool
     has_services: bool
     has_facilities: bool

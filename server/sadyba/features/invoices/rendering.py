@@ -9,7 +9,9 @@ from sadyba.core.text.formatting import (
     format_period,
     format_quantity,
 )
-from sadyba.documents.pdf import Document, SummaryBlock, TableBlock, TableColumn
+from sadyba.documents.pdf import Document, QrCodeBlock, SummaryBlock, TableBlock, TableColumn
+from sadyba.features.bank_accounts.models import BankAccount
+from sadyba.features.bank_accounts.queries import build_transfer_details
 from sadyba.features.invoices.schemas import InvoiceLine, InvoiceResponse
 from sadyba.features.ledger.adjustments import get_reason_name
 from sadyba.features.ledger.announcements import get_charge_name
@@ -61,7 +63,26 @@ def build_line_cells(line: InvoiceLine) -> list[str]:
     return [f"{name}\n{arithmetic}", format_numeric_day(line.due_date), *map(format_money, amounts)]
 
 
-def build_invoice_document(actor: Actor, invoice: InvoiceResponse) -> Document:
+def build_transfer_blocks(
+    account: BankAccount | None, invoice: InvoiceResponse
+) -> list[QrCodeBlock]:
+    if account is None:
+        return []
+    transfer = build_transfer_details(
+        account, invoice.house_number, invoice.account_number, invoice.balance
+    )
+    details = [
+        (_("Recipient"), transfer.recipient_name),
+        ("IBAN", transfer.iban),
+        (_("Tax code"), transfer.tax_code),
+        (_("Payment purpose"), transfer.purpose),
+    ]
+    return [QrCodeBlock(transfer.payment_link, _("Scan with your bank's app to pay"), details)]
+
+
+def build_invoice_document(
+    actor: Actor, invoice: InvoiceResponse, bank_account: BankAccount | None
+) -> Document:
     unpaid_amount = invoice.billed_amount - invoice.paid_amount
     totals = map(format_money, (invoice.billed_amount, invoice.paid_amount, unpaid_amount))
     lines = TableBlock(
@@ -90,7 +111,11 @@ def build_invoice_document(actor: Actor, invoice: InvoiceResponse) -> Document:
         issuer=f"{actor.town_name} · " + _("As of %(day)s", day=format_numeric_day(actor.today)),
         title=_("Invoice for %(month)s", month=format_period(invoice.period)),
         subtitle=describe_account(invoice.house_number, invoice.account_number),
-        blocks=[lines, SummaryBlock([*figures, describe_balance(invoice.balance)])],
+        blocks=[
+            lines,
+            SummaryBlock([*figures, describe_balance(invoice.balance)]),
+            *build_transfer_blocks(bank_account, invoice),
+        ],
     )
 
 

@@ -8,10 +8,12 @@ from sadyba.core.errors import ConflictError
 from sadyba.core.http.deadline import UPLOAD_TIMEOUT_SECONDS
 from sadyba.core.http.router import Router
 from sadyba.documents.pdf import build_pdf, send_pdf
+from sadyba.features.bank_accounts.queries import find_bank_account
 from sadyba.features.invoices import queries, rendering
 from sadyba.features.invoices.schemas import InvoiceQuery, InvoiceResponse, TownInvoicesQuery
 from sadyba.features.ledger.schemas import StatementQuery
 from sadyba.features.ledger.statements import get_statement
+from sadyba.features.towns.operations import load_house
 
 READERS = HOUSEHOLD | OFFICE
 
@@ -25,7 +27,11 @@ def get_invoice(actor: Actor, house_id: UUID, query: InvoiceQuery) -> InvoiceRes
 
 @routes.get("/houses/<uuid:house_id>/invoice/pdf", access=READERS)
 def export_invoice(actor: Actor, house_id: UUID, query: InvoiceQuery) -> Response:
-    document = rendering.build_invoice_document(actor, queries.get_invoice(actor, house_id, query))
+    invoice = queries.get_invoice(actor, house_id, query)
+    # A transfer is posted to the present household, so a closed account gets no QR code.
+    is_closed = query.household_id not in (None, load_house(actor, house_id).household_id)
+    account = None if is_closed else find_bank_account(actor.town_id)
+    document = rendering.build_invoice_document(actor, invoice, account)
     return send_pdf(build_pdf([document]), f"invoice-{query.period}.pdf")
 
 
@@ -42,5 +48,6 @@ def export_town_invoices(actor: Actor, query: TownInvoicesQuery) -> Response:
     invoices = queries.list_invoices(actor, query)
     if not invoices:
         raise ConflictError("no_invoices", _("There are no invoices to print for this month."))
-    documents = [rendering.build_invoice_document(actor, invoice) for invoice in invoices]
+    account = find_bank_account(actor.town_id)
+    documents = [rendering.build_invoice_document(actor, invoice, account) for invoice in invoices]
     return send_pdf(build_pdf(documents), f"invoices-{query.period}.pdf")

@@ -1,15 +1,13 @@
-"""Finds the house that a spreadsheet's row or a payer's text names, or reports ambiguity."""
+"""Finds the house that a spreadsheet's row names, or reports ambiguity."""
 
-import re
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
 
 from sadyba.core.db.database import db
-from sadyba.core.text.normalization import normalize_search_text
 from sadyba.features.towns.house_numbers import (
     build_address_keys,
     normalize_account_number,
@@ -17,17 +15,6 @@ from sadyba.features.towns.house_numbers import (
     normalize_street,
 )
 from sadyba.features.towns.models import House
-
-# A date or an amount is one token, so that none of its parts is read as a number.
-TOKEN = re.compile(r"\d+(?:[.,]\d+)+|\w+(?:[-/']\w+)*")
-MAX_ADDRESS_TOKEN_COUNT = 7
-HOUSE_WORD = r"(?:будин(?:ок|ку)|буд|б\.|дом|д\.|котедж|ділянк[аиу]|house)"
-LABELLED_NUMBER = re.compile(rf"\b{HOUSE_WORD}[.\s]*(?:no|#)?[.\s]*(\d[\w/-]*)( [^\W\d]\b(?!/))?")
-LABELLED_ACCOUNT = re.compile(
-    r"\b(?:о/р|ор|л/с|рах\w*|сч[её]т\w*|account)[.:\s]*(?:no|#)?[.\s]*([^\W\d]{0,3}-?\d[\w/-]*)"
-)
-# A shorter number without a label could be a year, an amount or a house number.
-MIN_UNLABELLED_ACCOUNT_LENGTH = 5
 
 HouseIndex = defaultdict[str, set[House]]
 
@@ -60,13 +47,6 @@ def combine_candidates(by_address: set[House], by_account: set[House]) -> HouseM
 
 def collect_houses(index: HouseIndex, keys: Iterable[str]) -> set[House]:
     return {house for key in keys for house in index.get(key, ())}
-
-
-def list_phrases(tokens: list[str]) -> Iterator[str]:
-    """Yield each run of 2 to MAX_ADDRESS_TOKEN_COUNT consecutive `tokens`."""
-    for length in range(2, MAX_ADDRESS_TOKEN_COUNT + 1):
-        for start in range(len(tokens) - length + 1):
-            yield " ".join(tokens[start : start + length])
 
 
 class HouseMatcher:
@@ -103,38 +83,6 @@ class HouseMatcher:
             return HouseMatch([])
         account_keys = [normalize_account_number(account_number)]
         return combine_candidates(by_address, collect_houses(self.houses_by_account, account_keys))
-
-    def find_addresses_in_text(self, text: str) -> set[House]:
-        phrase_keys = map(normalize_address, list_phrases(TOKEN.findall(text)))
-        # Without a word, a key is a bare number, which counts only after a label such as `буд.`.
-        address_keys = [key for key in phrase_keys if re.search(r"[^\W\d]{3}", key)]
-        if houses := collect_houses(self.houses_by_address, address_keys):
-            return houses
-        # `буд. 12 в …` may mean 12 or 12В, so both are candidates.
-        number_keys = [
-            normalize_address(number + suffix)
-            for number, letter in LABELLED_NUMBER.findall(text)
-            for suffix in ("", letter)
-        ]
-        houses = collect_houses(self.houses_by_number, number_keys)
-        if re.search(r"\b(вул|ул|пров|просп)", text):
-            # The text names a street, and it is not the street of these houses.
-            return {house for house in houses if not house.street}
-        return houses
-
-    def match_text(self, text: str) -> HouseMatch:
-        """Match free text, such as the purpose of a bank transfer."""
-        folded_text = normalize_search_text(text.replace("№", " "))
-        account_numbers = LABELLED_ACCOUNT.findall(folded_text) + [
-            token
-            for token in TOKEN.findall(folded_text)
-            if len(token) >= MIN_UNLABELLED_ACCOUNT_LENGTH and not re.search(r"[.,]", token)
-        ]
-        account_keys = map(normalize_account_number, account_numbers)
-        return combine_candidates(
-            self.find_addresses_in_text(folded_text),
-            collect_houses(self.houses_by_account, account_keys),
-        )
 
 
 def load_house_matcher(town_id: UUID) -> HouseMatcher:

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.features.alarms.factories import IncidentFactory
+from tests.features.bank_accounts.factories import BankAccountFactory
 from tests.features.bills.factories import BillFactory, PaymentReviewFactory
 from tests.features.bookings.factories import FacilityFactory
 from tests.features.cameras.factories import CameraFactory
@@ -18,6 +19,7 @@ SETUP_STEPS = {
     "hasPhones": lambda community: community.manager.patch("/town", PHONES),
     "hasOwners": lambda community: community.owner,
     "hasGuards": lambda community: community.guard,
+    "hasBankAccount": lambda community: BankAccountFactory(town=community.town),
     "hasBills": lambda community: BillFactory(house=community.house),
     "hasServices": lambda community: ServiceItemFactory(town=community.town),
     "hasFacilities": lambda community: FacilityFactory(town=community.town),

@@ -1,0 +1,1 @@
+export { StatementImportScreen as default } from '@/components/bankStatements/StatementImportScreen';

@@ -1,0 +1,1 @@
+export { BankTransactionsScreen as default } from '@/components/bankStatements/BankTransactionsScreen';
