@@ -61,7 +61,7 @@ def create_app(
             expose_headers=["Date", REPLAY_HEADER, UPDATE_HEADER],
             max_age=3600,
         )
-    app.wsgi_app = trust_proxies(app.wsgi_app, settings.trusted_proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = trust_proxies(app.wsgi_app, settings.trusted_proxy_count)  # type: ignore[method-assign, assignment]
 
     app.cli.add_command(towns_commands)
     app.cli.add_command(sia_commands)
