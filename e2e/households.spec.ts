@@ -1,18 +1,7 @@
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/Phone';
-import { joinTown } from './support/signIn';
+import { joinTown, readInviteCode } from './support/signIn';
 
 test.use({ townOptions: { language: 'en', features: [] } });
-
-/** Reads the code from the open invite sheet, and closes it. */
-async function readInviteCode(phone: Phone): Promise<string> {
-  const code = await phone.page
-    .getByRole('dialog')
-    .getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/)
-    .innerText();
-  await phone.pressButton('Close');
-  return code;
-}
 
 test(
   'a sign-in with an invite joins its house and uses up the invite',

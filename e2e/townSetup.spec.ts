@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
 
-import { type Browser, expect, test } from '@playwright/test';
-
-import { Phone } from './support/Phone';
+import { createEmptyTown, openInviteLink, readSlipCode, runTownsCommand } from './support/newTown';
 import { joinTown } from './support/signIn';
 import { createCsvFile } from './support/spreadsheets';
-import { API_URL, E2E_STACK, STAND_IN_URL } from './support/stack';
-import { buildEnvironment, runPython } from '../dev/stack';
+import { STAND_IN_URL } from './support/stack';
 
 const HOUSES_FILE = createCsvFile('Будинки.csv', [
   'Будинок;Особовий рахунок',
@@ -20,36 +17,11 @@ const BILLS_FILE = createCsvFile('Нарахування.csv', [
   '100012;358,10;412,00',
 ]);
 
-function runTownsCommand(...commandArguments: string[]): string {
-  return runPython(buildEnvironment(E2E_STACK), 'flask', 'towns', ...commandArguments);
-}
-
-function createEmptyTown(): { townId: string; managerInviteCode: string } {
-  const town = JSON.parse(
-    runTownsCommand('create', '--name', 'Lisova Halyna', '--timezone', 'Europe/Kyiv'),
-  );
-  const urlTemplate = `${STAND_IN_URL}/payment-page/${town.townId}/{paymentId}?amount={amount}`;
-  runTownsCommand('configure', town.townId, '--payment-url-template', urlTemplate);
-  return town;
-}
-
-async function openInviteLink(browser: Browser, code: string): Promise<Phone> {
-  const phone = await Phone.create(await browser.newPage());
-  await phone.page.goto(`/join?code=${encodeURIComponent(code)}`);
-  return phone;
-}
-
-/** Shares the invite sheet, which the preview saves as HTML, and returns the code of one slip. */
-async function readSlipCode(manager: Phone, houseNumber: string): Promise<string> {
-  const download = await manager.shareFile('Create and share PDF');
-  const html = await readFile(await download.path(), 'utf8');
-  return new RegExp(`>House ${houseNumber}<.*?class="code">(.*?)<`, 's').exec(html)?.[1] ?? '';
-}
-
 test('a town created by the CLI reaches its first paid bill', async ({ browser, request }) => {
   test.slow();
-  await expect(async () => expect(await request.get(`${API_URL}/health`)).toBeOK()).toPass();
-  const { townId, managerInviteCode } = createEmptyTown();
+  const { townId, managerInviteCode } = await createEmptyTown(request);
+  const urlTemplate = `${STAND_IN_URL}/payment-page/${townId}/{paymentId}?amount={amount}`;
+  runTownsCommand('configure', townId, '--payment-url-template', urlTemplate);
   const manager = await openInviteLink(browser, managerInviteCode);
 
   await test.step('the manager joins and imports the houses', async () => {

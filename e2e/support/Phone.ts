@@ -83,7 +83,7 @@ export class Phone {
   }
 
   /** Presses a button that shares a file, which the preview saves as a download. */
-  async shareFile(buttonName: string): Promise<Download> {
+  async shareFile(buttonName: string | RegExp): Promise<Download> {
     const [download] = await Promise.all([
       this.page.waitForEvent('download'),
       this.pressButton(buttonName),

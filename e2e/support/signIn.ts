@@ -23,3 +23,13 @@ export async function joinTown(phone: Phone, { email, name, inviteCode }: NewMem
   await phone.pressButton('Join the town');
   await expect(phone.page.getByRole('tab', { name: 'More' })).toBeVisible();
 }
+
+/** Reads the code from the open invite sheet, and closes it. */
+export async function readInviteCode(phone: Phone): Promise<string> {
+  const code = await phone.page
+    .getByRole('dialog')
+    .getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/)
+    .innerText();
+  await phone.pressButton('Close');
+  return code;
+}
