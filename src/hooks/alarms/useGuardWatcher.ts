@@ -27,23 +27,24 @@ export function useGuardWatcher() {
   const isDisconnected = useFreshness(query) === 'outdated' && isSelected;
   const [silencedKeys, setSilencedKeys] = useState<string[]>([]);
   const [opened, setOpened] = useState<{ incidentId: string; alertKeys: string[] }>();
-  const incidents = (query.data?.items ?? []).filter(
+  // A guard who lives in the town may have pressed Panic and be hiding. Their phone makes no sound,
+  // and no overlay covers their house's screens.
+  const isPhoneSilenced = !!query.data?.isSilenced;
+  const openIncidents = isPhoneSilenced && !isSelected ? [] : (query.data?.items ?? []);
+  const incidents = openIncidents.filter(
     (incident) =>
       isEmergency(incident) &&
       isUnanswered(incident) &&
       !silencedKeys.includes(getAlertKey(incident)),
   );
   const alertKeys = incidents.map(getAlertKey);
-  const hasIncidents = incidents.length > 0;
+  const isSirenOn = incidents.length > 0 && !isPhoneSilenced;
 
   useEffect(
     () => (isSelected ? deviceControl.keepScreenAwake() : undefined),
     [deviceControl, isSelected],
   );
-  useEffect(
-    () => (hasIncidents ? deviceControl.startSiren() : undefined),
-    [deviceControl, hasIncidents],
-  );
+  useEffect(() => (isSirenOn ? deviceControl.startSiren() : undefined), [deviceControl, isSirenOn]);
   useEffect(() => {
     if (isDisconnected) {
       showToast(i18n.t('alarms.connection.warningTitle'), 'error');

@@ -45,12 +45,13 @@ async function fetchOpenIncidents(
   membershipId: string,
 ): Promise<Omit<OpenIncidentsResponse, 'nextCursor'>> {
   let offlineHubs: OpenIncidentsResponse['offlineHubs'] = null;
+  let isSilenced = false;
   const items = await fetchAllItems(async (params) => {
     const page = await listOpenIncidents(params, getMembershipOptions(membershipId));
-    offlineHubs = page.offlineHubs;
+    ({ offlineHubs, isSilenced } = page);
     return page;
   });
-  return { items, offlineHubs };
+  return { items, offlineHubs, isSilenced };
 }
 
 export function useOpenIncidents() {

@@ -31,6 +31,7 @@ from sadyba.features.alarms.schemas import (
     SecurityEventListQuery,
     SecurityEventResponse,
 )
+from sadyba.features.notifications.queries import is_silenced
 from sadyba.features.towns.models import House, Town
 
 IS_OPEN = SecurityEvent.resolved_at.is_(None)
@@ -200,6 +201,7 @@ def list_open_incidents(actor: Actor, query: PageQuery) -> OpenIncidentsResponse
         items=page.items,
         next_cursor=page.next_cursor,
         offline_hubs=OfflineHubGroupResponse.model_validate(group) if group["count"] else None,
+        is_silenced=is_silenced(actor),
     )
 
 

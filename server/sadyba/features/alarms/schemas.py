@@ -142,6 +142,9 @@ class OfflineHubGroupResponse(Schema):
 
 class OpenIncidentsResponse(Page[SecurityEventResponse]):
     offline_hubs: OfflineHubGroupResponse | None
+    is_silenced: bool = Field(
+        description="The caller has pressed Panic in another membership, and may be hiding."
+    )
 
 
 class SiaCredentialsResponse(Schema):

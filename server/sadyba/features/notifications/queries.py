@@ -5,9 +5,15 @@ from sadyba.core.access import Actor, Role
 from sadyba.core.db.database import db
 from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
 from sadyba.core.db.queries import select_translation
+from sadyba.core.time.clock import get_now
 from sadyba.features.accounts.models import User, UserSession
 from sadyba.features.accounts.queries import IS_MEMBER
-from sadyba.features.notifications.models import InboxEntry, MutedCategory, Notification
+from sadyba.features.notifications.models import (
+    InboxEntry,
+    MutedCategory,
+    Notification,
+    SilencedUser,
+)
 from sadyba.features.notifications.schemas import (
     NotificationResponse,
     NotificationSettings,
@@ -60,6 +66,16 @@ def list_unread_paths(actor: Actor) -> UnreadPathsResponse:
 def get_settings(actor: Actor) -> NotificationSettings:
     statement = select(MutedCategory.category).where(MutedCategory.user_id == actor.id)
     return NotificationSettings(muted_categories=sorted(db.session.scalars(statement)))
+
+
+def is_silenced(actor: Actor) -> bool:
+    """True while any membership of the account is silenced after a press of Panic."""
+    statement = (
+        select(SilencedUser.user_id)
+        .join(User, User.id == SilencedUser.user_id)
+        .where(User.account_id == actor.account_id, SilencedUser.ends_at > get_now())
+    )
+    return db.session.scalar(statement) is not None
 
 
 def has_push_token(actor: Actor) -> bool:

@@ -46,3 +46,10 @@ def test_panic_does_not_sound_on_the_phone_of_a_guard_who_pressed_it(
 @pytest.mark.usefixtures("receive_pushes")
 def test_guard_is_reachable_on_a_device_signed_in_as_a_resident(resident_as_guard, manager):
     assert manager.get("/me/push-status").json["unreachableGuardNames"] == []
+
+
+def test_open_incidents_silence_only_the_guard_who_pressed(resident, resident_as_guard, guard):
+    resident.post("/security/panic", {})
+
+    assert resident_as_guard.get("/security/open-incidents").json["isSilenced"]
+    assert not guard.get("/security/open-incidents").json["isSilenced"]
