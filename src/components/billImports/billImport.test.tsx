@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import type { BillImportResponse } from '@/http/generated/api.schemas';
@@ -99,7 +99,7 @@ test('choosing another sheet resets the changed column types', async () => {
 test('changes made by hand are replaced only after the switch is turned on', async () => {
   await renderPreview({ ...PREVIEW, conflictCount: 1 });
 
-  await userEvent.press(await screen.findByRole('switch', { name: /Use the file’s amounts/ }));
+  await pressButton('Use the file’s amounts');
 
   expect(getLastFormField('overwrite')).toBe('true');
 });
