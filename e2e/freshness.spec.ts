@@ -3,7 +3,7 @@ import type { Town } from './support/town';
 import type { PollResponse } from '../src/http/generated/api.schemas';
 
 const HOUR_MS = 3_600_000;
-// Long enough to open the app before the instant passes.
+// Longer than the delay of the refetch that follows a change.
 const EXPIRY_DELAY_MS = 12_000;
 
 test.use({ townOptions: { language: 'en', features: [] } });
@@ -12,27 +12,27 @@ function getInstantAfter(delayMs: number): string {
   return new Date(Date.now() + delayMs).toISOString();
 }
 
-function createEvent(town: Town, startDelayMs: number, endDelayMs: number) {
+function createEvent(town: Town) {
   return town.callApi('manager', 'POST', '/events', {
     title: 'Fair',
     category: 'holiday',
     place: 'Lake',
-    startsAt: getInstantAfter(startDelayMs),
-    endsAt: getInstantAfter(endDelayMs),
+    startsAt: getInstantAfter(HOUR_MS),
+    endsAt: getInstantAfter(2 * HOUR_MS),
   });
 }
 
-function createPoll(town: Town, closingDelayMs: number) {
+function createPoll(town: Town) {
   return town.callApi<PollResponse>('manager', 'POST', '/polls', {
     question: 'What should we build?',
     options: [{ label: 'A playground' }, { label: 'A pier' }],
-    closesAt: getInstantAfter(closingDelayMs),
+    closesAt: getInstantAfter(HOUR_MS),
     status: 'open',
   });
 }
 
 test('Home follows the attendance of the next event', async ({ openApp, town }) => {
-  const event = await createEvent(town, HOUR_MS, 2 * HOUR_MS);
+  const event = await createEvent(town);
   await town.callApi('owner', 'PUT', `/events/${event.id}/attendance`, { going: true });
   const owner = await openApp('owner');
   await expect(owner.getText(/1 going/)).toBeVisible();
@@ -44,15 +44,18 @@ test('Home follows the attendance of the next event', async ({ openApp, town }) 
 });
 
 test('an event stops offering Going when it ends', async ({ openApp, town }) => {
-  const event = await createEvent(town, 2000, EXPIRY_DELAY_MS);
-  const owner = await openApp('owner', `/events/${event.id}`);
+  const event = await createEvent(town);
+  const owner = await openApp('owner', `/events/${event.id}`, (page) => page.clock.install());
   await expect(owner.getButton('I’m going')).toBeVisible();
 
-  await expect(owner.getButton('I’m going')).toBeHidden({ timeout: 3 * EXPIRY_DELAY_MS });
+  await owner.page.clock.fastForward(3 * HOUR_MS);
+
+  await expect(owner.getText('Ended')).toBeVisible();
+  await expect(owner.getButton('I’m going')).toBeHidden();
 });
 
 test('the manager’s poll follows the votes', async ({ openApp, town }) => {
-  const poll = await createPoll(town, HOUR_MS);
+  const poll = await createPoll(town);
   const manager = await openApp('manager', `/polls/${poll.id}`);
   await expect(manager.getText(/^0 of \d+ residents/)).toBeVisible();
 
@@ -64,10 +67,13 @@ test('the manager’s poll follows the votes', async ({ openApp, town }) => {
 });
 
 test('a poll shows its result at its closing time', async ({ openApp, town }) => {
-  const poll = await createPoll(town, EXPIRY_DELAY_MS);
+  const poll = await createPoll(town);
   await town.callApi('owner', 'PUT', `/polls/${poll.id}/vote`, { optionId: poll.options[1]?.id });
   const owner = await openApp('owner', `/polls/${poll.id}`);
   await expect(owner.getText('Results appear when the poll closes')).toBeVisible();
+
+  const closesAt = getInstantAfter(EXPIRY_DELAY_MS);
+  await town.callApi('manager', 'PATCH', `/polls/${poll.id}`, { closesAt });
 
   await expect(owner.getText('Result: A pier')).toBeVisible({ timeout: 3 * EXPIRY_DELAY_MS });
 });
@@ -121,11 +127,11 @@ test('a hidden post leaves an open inbox', async ({ openApp, town }) => {
   const post = await town.callApi('neighbour', 'POST', '/posts', { title: 'Fences', body: 'Buy.' });
   await town.callApi('owner', 'POST', `/posts/${post.id}/comments`, { text: 'No adverts' });
   const author = await openApp('neighbour', '/notifications');
-  await expect(author.getText(/No adverts/)).toBeVisible();
+  await expect(author.getText('New comment on your post')).toBeVisible();
 
   await town.callApi('manager', 'PATCH', `/posts/${post.id}`, { hidden: true });
 
-  await expect(author.getText(/No adverts/)).toBeHidden();
+  await expect(author.getText('New comment on your post')).toBeHidden();
 });
 
 test('the accountant’s register follows a house’s members', async ({ openApp, town }) => {

@@ -18,11 +18,11 @@ export function HomeSummary({ home }: { home: HomeResponse }) {
   return (
     <>
       <RefusedMessagesNotice />
-      {home.queues && <ManagerDashboard home={home} isSettingUp={isSettingUp} />}
-      <OutageNotices outages={outages} />
       {/* Part of a manager's checklist, but shown after the town is set up too. */}
       {setup && <PushNotice />}
       {setup && <UnreachableGuardsNotice />}
+      {home.queues && <ManagerDashboard home={home} isSettingUp={isSettingUp} />}
+      <OutageNotices outages={outages} />
       {isSettingUp && <SetupChecklist setup={setup} />}
       {bills && requests && (
         <TileRow>
