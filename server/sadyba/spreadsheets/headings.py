@@ -5,7 +5,7 @@ from collections.abc import Callable, Mapping
 from enum import StrEnum
 from typing import TypeVar
 
-from sadyba.core.text.normalization import normalize_search_text
+from sadyba.core.text.normalization import LOWERCASE_LATIN_TO_CYRILLIC, normalize_search_text
 from sadyba.spreadsheets.cells import MAX_QUOTED_LENGTH
 
 ColumnTypeT = TypeVar("ColumnTypeT", bound=StrEnum)
@@ -45,14 +45,15 @@ IDENTIFIER_HEADING = re.compile(
 )
 # Latin look-alikes inside a Cyrillic word, typed on the wrong keyboard layout.
 MIXED_SCRIPT_LETTER = re.compile(r"(?<=[а-яіїєґ])[aceiopxy]|[aceiopxy](?=[а-яіїєґ])")
-LATIN_TO_CYRILLIC = str.maketrans("aceiopxy", "асеіорху")
 SYMBOL_WORDS = str.maketrans({"№": " no ", "#": " no ", "₴": " грн ", "%": " percent "})
 
 
 def normalize_heading(heading: str) -> str:
     """Return the words of `heading` in lower case: `№ ділянки (₴)` is `no ділянки грн`."""
     text = normalize_search_text(heading[:MAX_QUOTED_LENGTH].translate(SYMBOL_WORDS))
-    text = MIXED_SCRIPT_LETTER.sub(lambda match: match[0].translate(LATIN_TO_CYRILLIC), text)
+    text = MIXED_SCRIPT_LETTER.sub(
+        lambda match: match[0].translate(LOWERCASE_LATIN_TO_CYRILLIC), text
+    )
     return " ".join(re.findall(r"[^\W_]+", text.replace("'", "")))
 
 

@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 
+import { CopyRow } from '@/components/ui/lists/CopyRow';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import { QueryScreen } from '@/components/ui/screens/QueryScreen';
 import { ScrollContent } from '@/components/ui/screens/ScrollContent';
@@ -12,7 +13,6 @@ import { useBankAccount } from '@/hooks/bankAccounts/useBankAccount';
 import { useUser } from '@/hooks/useSession';
 
 import { BankAccountForm } from './BankAccountForm';
-import { CopyRow } from './CopyRow';
 
 export function BankAccountScreen() {
   const { t } = useTranslation();

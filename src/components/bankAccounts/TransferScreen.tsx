@@ -7,25 +7,20 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '@/components/ui/content/Card';
 import { Text } from '@/components/ui/content/Text';
+import { CopyRow } from '@/components/ui/lists/CopyRow';
 import { Row } from '@/components/ui/lists/Row';
+import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { ScrollContent } from '@/components/ui/screens/ScrollContent';
+import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { ThemeScope } from '@/components/ui/screens/ThemeScope';
 import { Notice } from '@/components/ui/states/Notice';
 import { QueryView } from '@/components/ui/states/QueryView';
-
 import { PALETTES } from '@/constants/theme';
-import { BankAppButton } from './BankAppButton';
-
-import { RowGroup } from '@/components/ui/lists/RowGroup';
+import { useTransferDetails } from '@/hooks/bankAccounts/useBankAccount';
 import { formatMoney } from '@/utils/money';
 
-import { CopyRow } from './CopyRow';
-
-import { useTransferDetails } from '@/hooks/bankAccounts/useBankAccount';
-
+import { BankAppButton } from './BankAppButton';
 import { TransferAmountSheet } from './TransferAmountSheet';
-
-import { StackScreen } from '@/components/ui/screens/StackScreen';
-import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 
 const QR_SIZE = 200;
 const FIELD_NAMES = ['recipientName', 'iban', 'taxCode', 'purpose'] as const;

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
@@ -17,9 +16,8 @@ import { buildInviteLink } from '@/domain/households/inviteLinks';
 import { useRevokeInvite, useShareInvite } from '@/hooks/households/useInvites';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { InviteResponse } from '@/http/generated/api.schemas';
-import { showErrorToast } from '@/services/i18n';
+import { copyText } from '@/services/clipboard';
 import { showConfirmation } from '@/stores/useDialogStore';
-import { showToast } from '@/stores/useToastStore';
 import { formatInviteCode } from '@/utils/inviteCodes';
 import { joinMeta } from '@/utils/text';
 
@@ -35,10 +33,6 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps) {
   const calendar = useCalendar();
   const shareInvite = useShareInvite(invite);
   const revocation = useRevokeInvite(invite.id);
-
-  function copyCode(): void {
-    setStringAsync(invite.code).then(() => showToast(t('common.copied')), showErrorToast);
-  }
 
   function confirmRevocation(): void {
     onClose();
@@ -93,7 +87,7 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps) {
           variant="secondary"
           icon={Copy}
           label={t('common.copy')}
-          onPress={copyCode}
+          onPress={() => copyText(invite.code)}
           className="grow"
         />
         <Button

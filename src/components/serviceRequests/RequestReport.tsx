@@ -10,6 +10,7 @@ import { TileRow } from '@/components/ui/content/TileRow';
 import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
 import type { RequestFigures, RequestReportResponse } from '@/http/generated/api.schemas';
+import { formatDecimal } from '@/utils/decimals';
 import { joinMeta } from '@/utils/text';
 
 import { CATEGORY_APPEARANCE } from './appearance';
@@ -24,21 +25,16 @@ function formatOnTimeShare({ onTimeCount, lateCount }: RequestFigures): string |
 }
 
 export function RequestReport({ report }: { report: RequestReportResponse }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { total } = report;
-
-  function formatDecimal(value: number): string {
-    const text = String(Math.round(value * 10) / 10);
-    return i18n.language === 'uk' ? text.replace('.', ',') : text;
-  }
 
   function formatMedian({ medianResolutionHours: hours }: RequestFigures): string | undefined {
     if (hours === null) {
       return undefined;
     }
     return hours < MIN_HOURS_SHOWN_AS_DAYS
-      ? t('serviceRequests.report.hours', { value: formatDecimal(hours) })
-      : t('serviceRequests.report.days', { value: formatDecimal(hours / 24) });
+      ? t('serviceRequests.report.hours', { value: formatDecimal(hours, 1) })
+      : t('serviceRequests.report.days', { value: formatDecimal(hours / 24, 1) });
   }
 
   function getRowProps(figures: RequestFigures) {
@@ -49,7 +45,9 @@ export function RequestReport({ report }: { report: RequestReportResponse }) {
         share && t('serviceRequests.report.onTimeShare', { share }),
         formatMedian(figures),
         figures.averageRating !== null &&
-          t('serviceRequests.report.ratingValue', { value: formatDecimal(figures.averageRating) }),
+          t('serviceRequests.report.ratingValue', {
+            value: formatDecimal(figures.averageRating, 1),
+          }),
       ),
     };
   }
@@ -78,7 +76,7 @@ export function RequestReport({ report }: { report: RequestReportResponse }) {
           tone="warning"
           title={t('serviceRequests.report.rating')}
           meta={t('serviceRequests.report.ratingCount', { count: total.ratingCount })}
-          value={total.averageRating === null ? NO_VALUE : formatDecimal(total.averageRating)}
+          value={total.averageRating === null ? NO_VALUE : formatDecimal(total.averageRating, 1)}
         />
       </RowGroup>
       <RowGroup label={t('serviceRequests.report.byCategory')}>

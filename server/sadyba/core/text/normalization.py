@@ -7,6 +7,7 @@ CYRILLIC_HOMOGLYPHS = "АВЕІКМНОРСТХУ"
 LATIN_HOMOGLYPHS = "ABEIKMHOPCTXY"
 CYRILLIC_TO_LATIN = str.maketrans(CYRILLIC_HOMOGLYPHS, LATIN_HOMOGLYPHS)
 LATIN_TO_CYRILLIC = str.maketrans(LATIN_HOMOGLYPHS, CYRILLIC_HOMOGLYPHS)
+LOWERCASE_LATIN_TO_CYRILLIC = str.maketrans("aceiopxy", "асеіорху")
 APOSTROPHES = str.maketrans("’ʼ‘`´", "'''''")
 # Soft hyphens, zero-width characters, direction marks and byte-order marks, which arrive with
 # pasted text. U+200D stays between two symbols, where it joins them into one emoji.

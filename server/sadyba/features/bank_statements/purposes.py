@@ -9,7 +9,7 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from sadyba.core.text.normalization import normalize_search_text
+from sadyba.core.text.normalization import LOWERCASE_LATIN_TO_CYRILLIC, normalize_search_text
 from sadyba.features.towns.house_matching import HouseIndex, HouseMatcher, collect_houses
 from sadyba.features.towns.house_numbers import normalize_account_number, normalize_address
 from sadyba.features.towns.models import House
@@ -18,8 +18,6 @@ from sadyba.features.towns.models import House
 TOKEN = re.compile(r"\d+(?:[.,]\d+)+|\w+(?:[-/']\w+)*")
 WORD = re.compile(r"[^\W\d]{3,}")
 MAX_ADDRESS_TOKEN_COUNT = 6
-# Banks write a Latin i for the Ukrainian one, and payers mix the keyboard layouts.
-LATIN_TO_CYRILLIC = str.maketrans("aceiopxy", "асеіорху")
 HOUSE_LABEL = r"(?:будин(?:ок|ку|ки)|буд|дом|котедж[уі]?|ділянк[аиу]|діл|[бд]\.)"
 NUMBER_SIGN = r"[.:\s]*(?:номер|nо?|#)?[.\s]*"
 # Not followed by the rest of a date.
@@ -41,7 +39,8 @@ HOUSE_LETTERS = ("а", "б", "г", "д")
 
 
 def fold_text(text: str) -> str:
-    return normalize_search_text(text.replace("№", " ")).translate(LATIN_TO_CYRILLIC)
+    """Banks write a Latin i for the Ukrainian one, and payers mix the keyboard layouts."""
+    return normalize_search_text(text.replace("№", " ")).translate(LOWERCASE_LATIN_TO_CYRILLIC)
 
 
 @dataclass(frozen=True)
