@@ -22,14 +22,14 @@ export const ENUM_FALLBACKS = {
   CameraZone: 'public',
   CompanyStatus: 'pending',
   DocumentGroup: 'other',
-  CarColumnMeaning: 'ignored',
+  CarColumnType: 'ignored',
   EntryReason: 'other',
   // A guard must not admit anyone on a status that the app cannot read.
   EntryRequestStatus: 'expired',
   EntryType: 'adjustment',
   EventCategory: 'other',
   EventStatus: 'scheduled',
-  HouseColumnMeaning: 'ignored',
+  HouseColumnType: 'ignored',
   // Reads as the incident's type.
   IncidentKind: 'other',
   IncidentStatus: 'open',

@@ -49,7 +49,7 @@ class ImportColumn(Schema):
     index: int
     heading: str
     sample: Annotated[str, Field(description="The column's first value.")]
-    is_remembered: Annotated[bool, Field(description="The town chose this meaning earlier.")]
+    is_remembered: Annotated[bool, Field(description="The town chose this column type earlier.")]
 
 
 class IgnoredColumn(Schema):

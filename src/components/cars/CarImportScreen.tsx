@@ -12,12 +12,12 @@ import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useCarImport } from '@/hooks/cars/useCars';
-import { CarColumnMeaning, type CarImportResponse } from '@/http/generated/api.schemas';
+import { CarColumnType, type CarImportResponse } from '@/http/generated/api.schemas';
 
 export function CarImportScreen() {
   const { t } = useTranslation();
   const carImport = useCarImport();
-  const columnTypes = Object.values(CarColumnMeaning).map((value) => ({
+  const columnTypes = Object.values(CarColumnType).map((value) => ({
     value,
     label: t(`cars.import.columnTypes.${value}`),
   }));

@@ -14,7 +14,7 @@ import { ScrollContent } from '@/components/ui/screens/ScrollContent';
 import { StackScreen } from '@/components/ui/screens/StackScreen';
 import { useHouseImport } from '@/hooks/households/useHouseImport';
 import { useIsManager } from '@/hooks/useSession';
-import { HouseColumnMeaning, type HouseImportResponse } from '@/http/generated/api.schemas';
+import { HouseColumnType, type HouseImportResponse } from '@/http/generated/api.schemas';
 
 import { ScreenIntro } from './ScreenIntro';
 
@@ -24,7 +24,7 @@ export function HouseImportScreen() {
   const { t } = useTranslation();
   const isManager = useIsManager();
   const houseImport = useHouseImport();
-  const columnTypes = Object.values(HouseColumnMeaning).map((value) => ({
+  const columnTypes = Object.values(HouseColumnType).map((value) => ({
     value,
     label: t(`households.import.columnTypes.${value}`),
   }));

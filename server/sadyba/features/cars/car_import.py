@@ -17,7 +17,7 @@ from sadyba.features.cars.models import Car
 from sadyba.features.cars.operations import MAX_HOUSE_CARS, build_car, publish_car_changes
 from sadyba.features.cars.queries import IS_REGISTERED
 from sadyba.features.cars.schemas import (
-    CarColumnMeaning,
+    CarColumnType,
     CarFields,
     CarImportForm,
     CarImportResponse,
@@ -46,43 +46,43 @@ PLATE_HEADING = (
 DESCRIPTION_WORD = r"(марка|модель|колір|цвет|опис|make|model|colou?r|description)"
 CAR_FORMAT = TableFormat(
     name="cars",
-    column_types=CarColumnMeaning,
+    column_types=CarColumnType,
     recognize=build_recognizer(
         {
-            CarColumnMeaning.HOUSE: rf"{HOUSE_HEADING}|адреса?|address",
-            CarColumnMeaning.STREET: STREET_HEADING,
-            CarColumnMeaning.ACCOUNT: ACCOUNT_HEADING,
+            CarColumnType.HOUSE: rf"{HOUSE_HEADING}|адреса?|address",
+            CarColumnType.STREET: STREET_HEADING,
+            CarColumnType.ACCOUNT: ACCOUNT_HEADING,
             # A second car often has a column of its own, such as `Номер авто 2`.
-            CarColumnMeaning.PLATE: rf"({PLATE_HEADING})( \d)?",
-            CarColumnMeaning.DESCRIPTION: (
+            CarColumnType.PLATE: rf"({PLATE_HEADING})( \d)?",
+            CarColumnType.DESCRIPTION: (
                 rf"{DESCRIPTION_WORD}( (і |та |and )?{DESCRIPTION_WORD})*( {CAR_WORD})?"
             ),
         }
     ),
-    merged_types=(CarColumnMeaning.HOUSE, CarColumnMeaning.STREET, CarColumnMeaning.ACCOUNT),
-    repeatable_types=(CarColumnMeaning.PLATE, CarColumnMeaning.DESCRIPTION),
+    merged_types=(CarColumnType.HOUSE, CarColumnType.STREET, CarColumnType.ACCOUNT),
+    repeatable_types=(CarColumnType.PLATE, CarColumnType.DESCRIPTION),
 )
 PLATE_SEPARATOR = re.compile(r"[,;/\n]")
 # A standard plate has 8, so more than this is two plates without a separator, or a remark.
 MAX_PLATE_CHARACTER_COUNT = 12
 
-CarTable = Table[CarColumnMeaning]
+CarTable = Table[CarColumnType]
 
 
-def list_cell_texts(table: CarTable, row: Row, meaning: CarColumnMeaning) -> list[str]:
-    texts = (format_cell(get_cell(row, column)) for column in table.list_columns(meaning))
+def list_cell_texts(table: CarTable, row: Row, column_type: CarColumnType) -> list[str]:
+    texts = (format_cell(get_cell(row, column)) for column in table.list_columns(column_type))
     return [text for text in texts if text]
 
 
 def list_plates(table: CarTable, row: Row) -> list[str]:
     """Return the plates in `row`. A dash in place of a plate is none."""
-    text = ",".join(list_cell_texts(table, row, CarColumnMeaning.PLATE))
+    text = ",".join(list_cell_texts(table, row, CarColumnType.PLATE))
     return [" ".join(part.split()) for part in PLATE_SEPARATOR.split(text) if normalize_plate(part)]
 
 
 def list_column_errors(table: CarTable) -> list[ImportProblem]:
     errors = check_house_columns(table)
-    if not table.list_columns(CarColumnMeaning.PLATE):
+    if not table.list_columns(CarColumnType.PLATE):
         message, hint = _("No column has the plates"), _("Choose what each column means")
         errors.append(build_error(table.header_row_number, "plate_column_missing", message, hint))
     return errors
@@ -94,7 +94,7 @@ def parse_car(table: CarTable, row: Row, plate: str) -> CarFields | ImportProble
     if len(key) > MAX_PLATE_CHARACTER_COUNT or not any(map(str.isdigit, plate)):
         hint = _("Give plates only, separated by commas. Add a plate without digits by hand")
         return build_error(row.number, "invalid_plate", message, hint)
-    description = ", ".join(list_cell_texts(table, row, CarColumnMeaning.DESCRIPTION))
+    description = ", ".join(list_cell_texts(table, row, CarColumnType.DESCRIPTION))
     try:
         return CarFields(plate=plate, description=description)
     except ValidationError as error:

@@ -54,7 +54,7 @@ class CarPage(SyncPage[CarResponse]):
     pass
 
 
-class CarColumnMeaning(StrEnum):
+class CarColumnType(StrEnum):
     HOUSE = "house"
     STREET = "street"
     ACCOUNT = "account"
@@ -68,7 +68,7 @@ class CarImportForm(ImportForm):
 
 
 class CarImportColumn(ImportColumn):
-    meaning: CarColumnMeaning | None
+    meaning: CarColumnType | None
 
 
 class CarImportResponse(ImportPreview):

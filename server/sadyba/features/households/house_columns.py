@@ -1,6 +1,6 @@
 """The columns of a house list. A plot's area is recognized only together with its unit."""
 
-from sadyba.features.households.schemas import HouseColumnMeaning
+from sadyba.features.households.schemas import HouseColumnType
 from sadyba.spreadsheets.columns import TableFormat
 from sadyba.spreadsheets.headings import (
     ACCOUNT_HEADING,
@@ -21,28 +21,28 @@ OWNER = r"(власника?|владел(ец|ьца)|собственника?
 RESIDENTS = r"(мешканці|мешканців|проживаючих|проживає|зареєстровано|осіб|жильцов|residents?)"
 
 HEADING_PATTERNS = {
-    HouseColumnMeaning.HOUSE: rf"{HOUSE_HEADING}|номер|number",
-    HouseColumnMeaning.STREET: STREET_HEADING,
-    HouseColumnMeaning.ACCOUNT: rf"{ACCOUNT_HEADING}|accountnumber",
-    HouseColumnMeaning.HUB: r"((id|no|номер|код) )?хаб[ау]?( id| сигналізації)?"
+    HouseColumnType.HOUSE: rf"{HOUSE_HEADING}|номер|number",
+    HouseColumnType.STREET: STREET_HEADING,
+    HouseColumnType.ACCOUNT: rf"{ACCOUNT_HEADING}|accountnumber",
+    HouseColumnType.HUB: r"((id|no|номер|код) )?хаб[ау]?( id| сигналізації)?"
     r"|(alarm ?)?hub( ?id)?",
     # `plotarea` is the API's field, which is in square metres.
-    HouseColumnMeaning.PLOT_AREA: rf"{PLOT_HEADING} {SQUARE_METERS}|plotarea",
-    HouseColumnMeaning.PLOT_SOTKAS: rf"(({PLOT_HEADING}|{AREA}|кількість) )?{SOTKAS}",
-    HouseColumnMeaning.PLOT_HECTARES: rf"(({PLOT_HEADING}|{AREA}) )?{HECTARES}",
-    HouseColumnMeaning.FLOOR_AREA: rf"((загальна |общая )?{AREA} {BUILDING}|{BUILDING} ?{AREA})"
+    HouseColumnType.PLOT_AREA: rf"{PLOT_HEADING} {SQUARE_METERS}|plotarea",
+    HouseColumnType.PLOT_SOTKAS: rf"(({PLOT_HEADING}|{AREA}|кількість) )?{SOTKAS}",
+    HouseColumnType.PLOT_HECTARES: rf"(({PLOT_HEADING}|{AREA}) )?{HECTARES}",
+    HouseColumnType.FLOOR_AREA: rf"((загальна |общая )?{AREA} {BUILDING}|{BUILDING} ?{AREA})"
     rf"( {SQUARE_METERS})?|(будинок|дом) {SQUARE_METERS}",
-    HouseColumnMeaning.RESIDENT_COUNT: r"((кількість|к сть|количество|кол во|number of) )?"
+    HouseColumnType.RESIDENT_COUNT: r"((кількість|к сть|количество|кол во|number of) )?"
     rf"{RESIDENTS}( осіб| ?count)?",
-    HouseColumnMeaning.CONTACT_NAME: rf"((піб|п і б|фио) )?{OWNER}( ?name)?|піб|п і б|фио"
+    HouseColumnType.CONTACT_NAME: rf"((піб|п і б|фио) )?{OWNER}( ?name)?|піб|п і б|фио"
     r"|контактна особа",
-    HouseColumnMeaning.CONTACT_PHONE: r"(номер |контактн\w+ )?(телефон[уа]?|тел)"
+    HouseColumnType.CONTACT_PHONE: r"(номер |контактн\w+ )?(телефон[уа]?|тел)"
     rf"( {OWNER})?|({OWNER} ?)?phone( number)?",
 }
 HOUSE_FORMAT = TableFormat(
     name="houses",
-    column_types=HouseColumnMeaning,
+    column_types=HouseColumnType,
     recognize=build_recognizer(HEADING_PATTERNS, filler="в|у|in"),
-    merged_types=(HouseColumnMeaning.STREET,),
-    list_type=HouseColumnMeaning.HOUSE,
+    merged_types=(HouseColumnType.STREET,),
+    list_type=HouseColumnType.HOUSE,
 )

@@ -10,7 +10,7 @@ from pydantic import ValidationError
 from sadyba.core.concurrency import iterate_cooperatively
 from sadyba.core.http.validation import describe_problem
 from sadyba.features.households import house_columns
-from sadyba.features.households.schemas import HouseColumnMeaning, HouseFields
+from sadyba.features.households.schemas import HouseColumnType, HouseFields
 from sadyba.spreadsheets.amounts import AmbiguousAmountError, InvalidAmountError, parse_hryvnias
 from sadyba.spreadsheets.cells import Cell, Row, format_cell, is_date_cell
 from sadyba.spreadsheets.columns import Column, describe_cell
@@ -18,26 +18,26 @@ from sadyba.spreadsheets.headings import normalize_heading
 from sadyba.spreadsheets.problems import ImportProblem, build_date_error, build_error, build_notice
 from sadyba.spreadsheets.tables import Table
 
-HouseColumn = Column[HouseColumnMeaning]
+HouseColumn = Column[HouseColumnType]
 
-FIELD_NAMES: dict[HouseColumnMeaning | None, str] = {
-    HouseColumnMeaning.HOUSE: "number",
-    HouseColumnMeaning.STREET: "street",
-    HouseColumnMeaning.ACCOUNT: "accountNumber",
-    HouseColumnMeaning.HUB: "alarmHubId",
-    HouseColumnMeaning.PLOT_AREA: "plotArea",
-    HouseColumnMeaning.PLOT_SOTKAS: "plotArea",
-    HouseColumnMeaning.PLOT_HECTARES: "plotArea",
-    HouseColumnMeaning.FLOOR_AREA: "floorArea",
-    HouseColumnMeaning.RESIDENT_COUNT: "residentCount",
-    HouseColumnMeaning.CONTACT_NAME: "contactName",
-    HouseColumnMeaning.CONTACT_PHONE: "contactPhone",
+FIELD_NAMES: dict[HouseColumnType | None, str] = {
+    HouseColumnType.HOUSE: "number",
+    HouseColumnType.STREET: "street",
+    HouseColumnType.ACCOUNT: "accountNumber",
+    HouseColumnType.HUB: "alarmHubId",
+    HouseColumnType.PLOT_AREA: "plotArea",
+    HouseColumnType.PLOT_SOTKAS: "plotArea",
+    HouseColumnType.PLOT_HECTARES: "plotArea",
+    HouseColumnType.FLOOR_AREA: "floorArea",
+    HouseColumnType.RESIDENT_COUNT: "residentCount",
+    HouseColumnType.CONTACT_NAME: "contactName",
+    HouseColumnType.CONTACT_PHONE: "contactPhone",
 }
-SQUARE_METERS_BY_COLUMN: dict[HouseColumnMeaning | None, int] = {
-    HouseColumnMeaning.PLOT_AREA: 1,
-    HouseColumnMeaning.PLOT_SOTKAS: 100,
-    HouseColumnMeaning.PLOT_HECTARES: 10_000,
-    HouseColumnMeaning.FLOOR_AREA: 1,
+SQUARE_METERS_BY_COLUMN: dict[HouseColumnType | None, int] = {
+    HouseColumnType.PLOT_AREA: 1,
+    HouseColumnType.PLOT_SOTKAS: 100,
+    HouseColumnType.PLOT_HECTARES: 10_000,
+    HouseColumnType.FLOOR_AREA: 1,
 }
 SQUARE_METERS_BY_UNIT = {
     house_columns.SQUARE_METERS: 1,
@@ -93,7 +93,7 @@ def find_phone(text: str) -> str | None:
 class HouseReader:
     """Collects `rows` and `problems`. An empty cell gives no value, so it changes nothing."""
 
-    def __init__(self, table: Table[HouseColumnMeaning], *, can_read_hubs: bool) -> None:
+    def __init__(self, table: Table[HouseColumnType], *, can_read_hubs: bool) -> None:
         self.rows: list[HouseRow] = []
         self.problems = list_column_errors(table)
         if self.problems:
@@ -130,16 +130,16 @@ class HouseReader:
     def read_value(self, row: Row, column: HouseColumn) -> object:
         cell = row.cells[column.index]
         text = format_cell(cell)
-        if column.type is HouseColumnMeaning.HOUSE:
+        if column.type is HouseColumnType.HOUSE:
             return remove_number_format(text)
         if BLANK.fullmatch(text):
             return None
-        if column.type is HouseColumnMeaning.CONTACT_PHONE:
+        if column.type is HouseColumnType.CONTACT_PHONE:
             return self.read_phone(row, column)
-        if column.type is HouseColumnMeaning.HUB and YES_OR_NO.fullmatch(text):
+        if column.type is HouseColumnType.HUB and YES_OR_NO.fullmatch(text):
             self.report_value(row, column, _("This is not a hub ID. Mark the column as ignored"))
             return None
-        if column.type in (HouseColumnMeaning.ACCOUNT, HouseColumnMeaning.RESIDENT_COUNT):
+        if column.type in (HouseColumnType.ACCOUNT, HouseColumnType.RESIDENT_COUNT):
             return remove_number_format(text)
         if unit_size := SQUARE_METERS_BY_COLUMN.get(column.type):
             try:
@@ -166,9 +166,9 @@ class HouseReader:
             self.report_value(row, self.columns[str(problem["loc"][0])], describe_problem(problem))
 
 
-def list_column_errors(table: Table[HouseColumnMeaning]) -> list[ImportProblem]:
+def list_column_errors(table: Table[HouseColumnType]) -> list[ImportProblem]:
     errors = []
-    if not table.list_columns(HouseColumnMeaning.HOUSE):
+    if not table.list_columns(HouseColumnType.HOUSE):
         errors.append(
             (
                 "house_column_missing",

@@ -144,7 +144,7 @@ class InviteCreate(InviteFields, HouseTransfer):
     ] = None
 
 
-class HouseColumnMeaning(StrEnum):
+class HouseColumnType(StrEnum):
     HOUSE = "house"
     ACCOUNT = "account"
     HUB = "hub"
@@ -164,7 +164,7 @@ class HouseImportForm(ImportForm):
 
 
 class HouseImportColumn(ImportColumn):
-    meaning: HouseColumnMeaning | None
+    meaning: HouseColumnType | None
 
 
 class HouseImportResponse(ImportPreview):

@@ -54,7 +54,7 @@ def test_preview_counts_the_bills_houses_and_total(manager):
     assert preview["totalAmount"] == 420_50
 
 
-def test_preview_lists_the_columns_with_their_meanings(manager):
+def test_preview_lists_the_columns_with_their_types(manager):
     columns = preview_file(manager, "Будинок;Газ;До сплати\n12;5;7")["columns"]
 
     assert [(column["heading"], column["meaning"]) for column in columns] == [

@@ -39,7 +39,7 @@ def test_workbook_with_a_title_and_a_total_is_imported(manager):
 
 
 @pytest.mark.parametrize(
-    ("heading", "expected_meaning"),
+    ("heading", "expected_type"),
     [
         ("Номер будинку", "house"),
         ("Буд. №", "house"),
@@ -60,10 +60,10 @@ def test_workbook_with_a_title_and_a_total_is_imported(manager):
         ("Сигналізація", None),
     ],
 )
-def test_heading_is_recognized(heading, expected_meaning, manager):
+def test_heading_is_recognized(heading, expected_type, manager):
     [column] = import_csv(manager, f'"{heading}"\n7\n', dryRun="true").json["columns"]
 
-    assert column["meaning"] == expected_meaning
+    assert column["meaning"] == expected_type
 
 
 def test_column_mapping_overrides_the_heading(manager):
