@@ -17,7 +17,11 @@ DATA_STATEMENTS = [
         greatest(payments.paid_at, bills.created_at)
     FROM bills JOIN payments ON payments.id = bills.payment_id
     """,
-    "UPDATE bills SET paid_amount = amount WHERE payment_id IS NOT NULL",
+    # A table rewrite builds each index once, where an UPDATE would add every row to every index.
+    """
+    ALTER TABLE bills ALTER COLUMN paid_amount TYPE integer
+    USING CASE WHEN payment_id IS NULL THEN 0 ELSE amount END
+    """,
     """
     UPDATE payments
     SET paid_on = (paid_at AT TIME ZONE towns.timezone)::date,
