@@ -6,7 +6,13 @@ from statistics import median_high
 from typing import NamedTuple
 
 from sadyba.spreadsheets.cells import Row, format_cell, has_digit, list_texts
-from sadyba.spreadsheets.headings import TOTAL_WORD, ColumnTypeT, Recognizer, normalize_heading
+from sadyba.spreadsheets.headings import (
+    TOTAL_WORD,
+    UNIT_WORD,
+    ColumnTypeT,
+    Recognizer,
+    normalize_heading,
+)
 
 HEADER_SEARCH_ROW_COUNT = 50
 NUMBER = re.compile(r"-?\d[\d\s.,]*")
@@ -14,6 +20,8 @@ NUMBER = re.compile(r"-?\d[\d\s.,]*")
 TOTAL_LABEL = re.compile(
     rf"{TOTAL_WORD}($|[,.]| (по|за|нараховано|начислено|for)\b|.*:)", re.IGNORECASE
 )
+# The digit in "Площа, м²" does not make it an address.
+UNIT_SUFFIX = re.compile(rf" ({UNIT_WORD})$")
 SIGNATURE_LABEL = re.compile(
     r"\b(бухгалтер|директор|голова правління|підпис|виконавець|председатель|подпись|исполнитель"
     r"|accountant|director|signature)\b|^___",
@@ -96,8 +104,9 @@ def is_data_row(row: Row, earlier_rows: list[Row], recognize: Recognizer[ColumnT
     type_count = count_types(row, recognize)
     if type_count:
         return type_count == 1 and count_numbers(row) > 0
+    first_text = UNIT_SUFFIX.sub("", normalize_heading(list_texts(row)[0]))
     starts_with_number = any(list_texts(earlier)[0][0].isdigit() for earlier in earlier_rows)
-    return starts_with_number or count_numbers(row) > 0 or has_digit(list_texts(row)[0])
+    return starts_with_number or count_numbers(row) > 0 or has_digit(first_text)
 
 
 def find_header(rows: list[Row], recognize: Recognizer[ColumnTypeT]) -> Header:

@@ -118,3 +118,10 @@ def test_list_without_a_header_keeps_its_first_row(values):
     table = read_content("\n".join(values), list_type=ColumnType.HOUSE)
 
     assert list_values(table) == [[value] for value in values]
+
+
+@pytest.mark.parametrize("heading", ["Площа, м²", "Площа (м2)"])
+def test_heading_with_a_unit_is_not_the_first_row_of_a_list(heading):
+    table = read_content(f"{heading}\n120\n95", list_type=ColumnType.HOUSE)
+
+    assert table.find_column(ColumnType.HOUSE) is None

@@ -15,6 +15,18 @@ from sadyba.spreadsheets.dates import MONTH_WORD
 # The utility, and the label of an `other`.
 Service = tuple[Utility, str | None]
 
+BALANCE = (
+    r"борг|заборгованість|сальдо|залишок|переплата|аванс|баланс|[со]плачено|долг|задолженность"
+    r"|остаток|balance|debt|arrears|overdue|paid"
+)
+MEASUREMENT = (
+    r"((попередн|поточн|предыдущ|текущ)\w+ )?(показник|показники|показання|показания)|тариф|обсяг"
+    r"|кількість|площа|объ[её]м|количество|площадь|((previous|current) )?reading|tariff|rate"
+    r"|usage|quantity|area"
+)
+NOT_A_CHARGE = (
+    rf"({BALANCE})( на (початок|кінець|начало|конец)( \w+)?)?|{MEASUREMENT}|{headings.UNIT_WORD}"
+)
 UTILITY_NAMES = {
     BillColumnType.WATER: headings.WATER_HEADING,
     BillColumnType.POWER: headings.POWER_HEADING,
@@ -28,7 +40,9 @@ UTILITY_NAMES = {
         r"( будинк(у|ів)| дома| містечка| городка)?( та| і| и)?( прибудинкової)?"
         r"( території| территории)?|експлуатаційні( витрати| послуги)?|maintenance|upkeep"
     ),
-    BillColumnType.OTHER: r"(інші|прочие)( послуги| услуги)?|(інше|прочее|other)( .+)?",
+    BillColumnType.OTHER: (
+        rf"(інші|прочие)( послуги| услуги)?|(інше|прочее|other)(?!.*\b({NOT_A_CHARGE})\b)( .+)?"
+    ),
 }
 ANY_UTILITY = "|".join(UTILITY_NAMES.values())
 AMOUNT = (
@@ -37,18 +51,6 @@ AMOUNT = (
 )
 # The words that leave a heading's type as it is: "Нараховано за газ за квітень, грн" is gas.
 FILLER = rf"{AMOUNT}|грн|гривень|uah|за|for|з пдв|с ндс|місяць|месяц|{MONTH_WORD}|20\d\d( р| г)?"
-BALANCE = (
-    r"борг|заборгованість|сальдо|залишок|переплата|аванс|баланс|[со]плачено|долг|задолженность"
-    r"|остаток|balance|debt|arrears|overdue|paid"
-)
-MEASUREMENT = (
-    r"((попередн|поточн|предыдущ|текущ)\w+ )?(показник|показники|показання|показания)|тариф|обсяг"
-    r"|кількість|площа|объ[её]м|количество|площадь|((previous|current) )?reading|tariff|rate"
-    r"|usage|quantity|area"
-)
-NOT_A_CHARGE = (
-    rf"({BALANCE})( на (початок|кінець|начало|конец)( \w+)?)?|{MEASUREMENT}|{headings.UNIT_WORD}"
-)
 IGNORED_HEADING = (
     rf"({NOT_A_CHARGE})( ({ANY_UTILITY}))?( ({headings.UNIT_WORD}))?"
     rf"|({ANY_UTILITY}) ({NOT_A_CHARGE})"

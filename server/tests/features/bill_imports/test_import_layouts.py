@@ -134,6 +134,13 @@ def test_column_mapped_to_ignored_makes_no_bill(manager):
     assert charges == {("12", "gas", 5_00)}
 
 
+@pytest.mark.parametrize("heading", ["Інше (борг)", "Other, m3"])
+def test_other_heading_that_names_no_charge_needs_mapping(manager, heading):
+    preview = preview_file(manager, f"house;gas;{heading}\n12;5;6")
+
+    assert preview["columns"][2]["meaning"] is None
+
+
 def test_prefixed_utility_name_is_a_labelled_other(manager):
     charges = import_charges(manager, "Будинок;Послуга;Сума\n12;Інше: Борг за 2026 рік;6")
 
