@@ -12,6 +12,7 @@ from sadyba.core.db.database import db
 from sadyba.core.text.formatting import format_money, format_period
 from sadyba.features.bill_batches.models import BatchItem, BatchSource, BillBatch
 from sadyba.features.bill_batches.plans import BatchPlan, Charge, Credit
+from sadyba.features.bill_batches.sales import load_closed_household_ids
 from sadyba.features.bill_batches.schemas import BillBatchFields
 from sadyba.features.ledger.adjustments import NewAdjustment, add_adjustments
 from sadyba.features.ledger.announcements import (
@@ -62,10 +63,11 @@ def list_items(batch: BillBatch, plan: BatchPlan) -> list[dict[str, Any]]:
     ]
 
 
-def build_bill(batch: BillBatch, charge: Charge) -> NewCharge:
+def build_bill(batch: BillBatch, charge: Charge, household_id: UUID | None) -> NewCharge:
     return NewCharge(
         id=charge.id,
         house=charge.house,
+        household_id=household_id,
         utility=charge.utility,
         label=charge.label,
         period=batch.period,
@@ -76,17 +78,32 @@ def build_bill(batch: BillBatch, charge: Charge) -> NewCharge:
     )
 
 
-def build_adjustment(actor: Actor, batch: BillBatch, credit: Credit) -> NewAdjustment:
+def build_adjustment(
+    actor: Actor, batch: BillBatch, credit: Credit, household_id: UUID | None
+) -> NewAdjustment:
     charge = credit.charge
     return NewAdjustment(
         id=charge.id,
         house=charge.house,
+        household_id=household_id,
         amount=credit.difference,
         reason=AdjustmentReason.CREDIT,
         effective_on=actor.today,
         note=f"{get_charge_name(charge.utility, charge.label)}, {format_period(batch.period)}",
         batch_id=batch.id,
     )
+
+
+def create_entries(actor: Actor, batch: BillBatch, plan: BatchPlan) -> None:
+    """A charge that a seller had, and that is issued again, goes to the seller's account."""
+    closed_ids = load_closed_household_ids(batch.town_id, batch.period)
+    bills = [build_bill(batch, charge, closed_ids.get(charge.key)) for charge in plan.new_charges]
+    create_charges(actor, bills)
+    adjustments = [
+        build_adjustment(actor, batch, credit, closed_ids.get(credit.charge.key))
+        for credit in plan.credits
+    ]
+    add_adjustments(actor, adjustments)
 
 
 def record_batch(actor: Actor, batch: BillBatch) -> None:
@@ -131,9 +148,8 @@ def publish_batch(
         + sum(credit.difference for credit in plan.credits),
     )
     record_batch(actor, batch)
+    create_entries(actor, batch, plan)
     insert_rows(BatchItem, list_items(batch, plan))
-    create_charges(actor, [build_bill(batch, charge) for charge in plan.new_charges])
-    add_adjustments(actor, [build_adjustment(actor, batch, credit) for credit in plan.credits])
     corrected_ids = correct_charges(
         actor,
         {

@@ -12,6 +12,7 @@ from sadyba.features.bill_batches.billed_month import load_billed_month
 from sadyba.features.bill_batches.models import BatchSource
 from sadyba.features.bill_batches.plans import build_plan_fields
 from sadyba.features.bill_batches.publishing import publish_batch
+from sadyba.features.bill_batches.sales import describe_buyer_charge, list_buyer_charges
 from sadyba.features.bill_imports.headings import ServiceNames
 from sadyba.features.bill_imports.layout import BillTable, build_layout, check_layout
 from sadyba.features.bill_imports.planning import ImportPlanner
@@ -26,7 +27,7 @@ from sadyba.spreadsheets.previews import (
     build_preview_fields,
     read_form_table,
 )
-from sadyba.spreadsheets.problems import build_error, check_duplicate_columns
+from sadyba.spreadsheets.problems import build_error, build_notice, check_duplicate_columns
 from sadyba.spreadsheets.sheet_files import get_file_name
 
 
@@ -61,6 +62,10 @@ def import_bills(actor: Actor, form: BillImportForm) -> BillImportResponse:
     planner.plan_charges(reader.charges, reader.credits)
     file_name = get_file_name(form.file)
     problems = check_period(table, file_name, form.period) + reader.problems + planner.notices
+    problems += [
+        build_notice(charge.row, "house_sold", *describe_buyer_charge(charge))
+        for charge in list_buyer_charges(actor, form.period, planner.plan)
+    ]
     batch_id = None
     if not form.dry_run:
         accept_import(actor, table, problems)

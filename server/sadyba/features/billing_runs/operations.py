@@ -11,7 +11,9 @@ from sadyba.features.bill_batches.billed_month import load_billed_month
 from sadyba.features.bill_batches.models import BatchSource
 from sadyba.features.bill_batches.plans import build_plan_fields
 from sadyba.features.bill_batches.publishing import publish_batch
+from sadyba.features.bill_batches.sales import list_buyer_charges
 from sadyba.features.billing_runs.planning import ChargedUsage, RunPlanner
+from sadyba.features.billing_runs.problems import report_buyer_charge
 from sadyba.features.billing_runs.schemas import (
     BillingRunCreate,
     BillingRunProblem,
@@ -61,7 +63,8 @@ def run_billing(actor: Actor, fields: BillingRunCreate) -> BillingRunResponse:
     planner = RunPlanner(actor.town_id, fields, month)
     planner.plan_month()
     errors = [item for item in planner.problems if item.severity is ProblemSeverity.ERROR]
-    notices = [item for item in planner.problems if item.severity is ProblemSeverity.NOTICE]
+    notices = list(map(report_buyer_charge, list_buyer_charges(actor, fields.period, planner.plan)))
+    notices += [item for item in planner.problems if item.severity is ProblemSeverity.NOTICE]
     notices.sort(key=lambda notice: notice.code == LAST_NOTICE_CODE)
     batch_id = None
     if not fields.dry_run:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from decimal import Decimal
+from itertools import takewhile
 from typing import NamedTuple
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from sadyba.features.bill_batches.billed_month import BilledMonth, MonthBill
 from sadyba.features.bill_batches.plans import BatchPlan, Charge
 from sadyba.features.billing_runs import problems, queries
 from sadyba.features.billing_runs.schemas import BillingRunCreate, BillingRunProblem
+from sadyba.features.ledger.models import Utility
 from sadyba.features.ledger.schemas import CalculationTerm, CalculationUnit
 from sadyba.features.meters.billing import (
     BilledUsage,
@@ -48,14 +50,21 @@ def get_quantity(tariff: Tariff, house: House) -> Decimal | int | None:
     }[tariff.basis]
 
 
-def find_first_metered_period(tariff: Tariff, tariffs: Sequence[Tariff]) -> str:
-    """Return the month since which the service has been charged by meter without a break."""
-    first_period = tariff.valid_from
-    for earlier in reversed([item for item in tariffs if item.utility is tariff.utility]):
-        if earlier.basis is not TariffBasis.METER or not (earlier.rate or earlier.night_rate):
-            break
-        first_period = earlier.valid_from
-    return first_period
+def list_metered_tariffs(utility: Utility, tariffs: Sequence[Tariff]) -> list[Tariff]:
+    """Return the latest tariffs that charge `utility` by meter without a break, latest first."""
+    latest_first = (tariff for tariff in reversed(tariffs) if tariff.utility is utility)
+    return list(
+        takewhile(
+            lambda tariff: tariff.basis is TariffBasis.METER and (tariff.rate or tariff.night_rate),
+            latest_first,
+        )
+    )
+
+
+def is_exempt(usage: Usage, metered_tariffs: list[Tariff]) -> bool:
+    """Detect that the house was exempt in the month of `usage`."""
+    tariff = next(tariff for tariff in metered_tariffs if tariff.valid_from <= usage.period)
+    return usage.house_id in tariff.exempt_house_ids
 
 
 class RunPlanner:
@@ -81,9 +90,7 @@ class RunPlanner:
             exempt_ids = set(tariff.exempt_house_ids)
             houses = [house for house in all_houses if house.id not in exempt_ids]
             if tariff.basis is TariffBasis.METER:
-                self.plan_metered_service(
-                    tariff, houses, find_first_metered_period(tariff, tariffs)
-                )
+                self.plan_metered_service(list_metered_tariffs(tariff.utility, tariffs), houses)
             else:
                 for house in iterate_cooperatively(houses):
                     self.plan_flat_charge(tariff, house)
@@ -136,8 +143,9 @@ class RunPlanner:
         if charge := self.build_charge(tariff, house, [term]):
             self.plan.new_charges.append(charge)
 
-    def plan_metered_service(self, tariff: Tariff, houses: list[House], first_period: str) -> None:
-        period = self.fields.period
+    def plan_metered_service(self, metered_tariffs: list[Tariff], houses: list[House]) -> None:
+        tariff = metered_tariffs[0]
+        first_period, period = metered_tariffs[-1].valid_from, self.fields.period
         meters = queries.load_meters(self.town_id, tariff.utility, period)
         read_meters = queries.load_read_meters(self.town_id, period)
         usages = queries.load_unbilled_usages(self.town_id, tariff.utility, first_period, period)
@@ -146,7 +154,9 @@ class RunPlanner:
         for house in iterate_cooperatively(houses):
             bill = bills.get(house.id)
             billed = billed_usages.get(bill.id) if bill else None
-            house_usages = usages.get(house.id, [])
+            house_usages = [
+                usage for usage in usages.get(house.id, []) if not is_exempt(usage, metered_tariffs)
+            ]
             if bill and not bill.is_void:
                 self.extend_bill(tariff, house, bill, billed, house_usages)
             else:

@@ -6,6 +6,8 @@ from flask_babel import gettext as _
 
 from sadyba.core.schemas import MAX_AMOUNT_KOPECKS
 from sadyba.core.text.formatting import format_money
+from sadyba.features.bill_batches.plans import Charge
+from sadyba.features.bill_batches.sales import describe_buyer_charge
 from sadyba.features.billing_runs.schemas import BillingRunProblem
 from sadyba.features.ledger.announcements import get_charge_name
 from sadyba.features.meters.announcements import get_meter_name
@@ -66,6 +68,18 @@ def report_cancelled_bill(tariff: Tariff, house: House) -> BillingRunProblem:
     problem = _("“%(name)s” was cancelled or changed by hand", name=get_service_name(tariff))
     hint = _("It isn't added again unless you choose that")
     return build_house_problem(ProblemSeverity.NOTICE, "bill_void", house, problem, hint)
+
+
+def report_buyer_charge(charge: Charge) -> BillingRunProblem:
+    message, hint = describe_buyer_charge(charge)
+    return BillingRunProblem(
+        severity=ProblemSeverity.NOTICE,
+        code="house_sold",
+        message=message,
+        hint=hint,
+        house_id=charge.house.id,
+        house_number=charge.house.address,
+    )
 
 
 def check_meters(

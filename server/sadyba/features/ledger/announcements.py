@@ -85,10 +85,11 @@ def announce_bill(bill_id: UUID, render_title: Callable[[], str]) -> None:
 
 
 def build_new_bill_contents(bill_ids: Iterable[UUID]) -> dict[UUID, NotificationContent]:
-    """Return, for `notify_houses`, what each house has left to pay on the bills `bill_ids`."""
+    """Return, for `notify_houses`, what each present household has left to pay on `bill_ids`."""
     statement = (
         select(Bill.house_id, func.sum(Bill.amount - Bill.paid_amount), func.min(Bill.due_date))
-        .where(match_ids(Bill.id, bill_ids))
+        .join(House, House.id == Bill.house_id)
+        .where(match_ids(Bill.id, bill_ids), Bill.household_id == House.household_id)
         .group_by(Bill.house_id)
     )
     return {

@@ -1,9 +1,13 @@
 import pytest
 
 from tests.features.audit.factories import list_sentences
-from tests.features.bill_imports.factories import import_file
+from tests.features.bill_imports.factories import import_file, preview_file
+from tests.features.billing_runs.factories import list_problem_codes, run_billing
 from tests.features.bills.factories import get_house_balance, pay_house
 from tests.features.notifications.factories import list_notification_titles
+from tests.features.tariffs.factories import set_tariff
+from tests.support.client import sign_in
+from tests.support.factories import UserFactory
 
 TABLE = "house,gas,water,waste\n12,100,20,-5\n"
 
@@ -45,6 +49,43 @@ def test_undone_file_can_be_imported_again(manager, house, batch_path):
     import_file(manager, TABLE)
 
     assert get_house_balance(manager, house) == 115_00
+
+
+@pytest.mark.parametrize(("balance_holder", "expected_balance"), [("seller", 0), ("buyer", 115_00)])
+def test_month_issued_again_after_a_sale_does_not_charge_the_buyer(
+    manager, house, batch_path, balance_holder, expected_balance
+):
+    manager.post(f"/houses/{house.id}/transfer", {"balanceHolder": balance_holder})
+    manager.post(f"{batch_path}/undo")
+    buyer = sign_in(UserFactory(house=house))
+
+    import_file(manager, TABLE)
+
+    assert get_house_balance(buyer, house) == expected_balance
+    assert list_notification_titles(buyer) == []
+
+
+def test_credit_corrected_after_a_sale_stays_with_the_seller(manager, house, batch_path):
+    manager.post(f"/houses/{house.id}/transfer", {"balanceHolder": "seller"})
+
+    import_file(manager, TABLE.replace("-5", "-3"))
+
+    assert get_house_balance(manager, house) == 0
+
+
+@pytest.mark.parametrize(
+    ("period", "expected_codes"), [("2020-01", ["house_sold"]), ("2099-01", [])]
+)
+def test_previews_say_when_a_buyer_is_billed_for_the_sellers_month(
+    manager, house, batch_path, period, expected_codes
+):
+    manager.post(f"/houses/{house.id}/transfer", {"balanceHolder": "seller"})
+    set_tariff(manager, validFrom="2020-01")
+
+    import_problems = preview_file(manager, "house,gas\n12,100", period=period)["problems"]
+
+    assert [problem["code"] for problem in import_problems] == expected_codes
+    assert list_problem_codes(run_billing(manager, period, dryRun=True)) == expected_codes
 
 
 def test_undo_restores_the_amounts_that_it_corrected(manager, house, batch_path):

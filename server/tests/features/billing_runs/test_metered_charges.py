@@ -192,3 +192,14 @@ def test_undone_run_can_be_repeated_at_a_new_rate(manager, add_reading):
     run_billing(manager)
 
     assert list_amounts(manager) == [120_00]
+
+
+def test_months_of_an_exemption_are_not_charged_after_it_ends(manager, house, add_reading):
+    set_tariff(manager, "water", "meter", "10", validFrom="2027-04", exemptHouseIds=[str(house.id)])
+    set_tariff(manager, "water", "meter", "10", validFrom="2027-05", exemptHouseIds=[])
+    add_reading("2027-04", "110")
+    add_reading("2027-05", "130")
+
+    run_billing(manager)
+
+    assert list_amounts(manager) == [200_00]
