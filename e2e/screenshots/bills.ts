@@ -135,6 +135,7 @@ defineScreenshots('bills', [
     prepare: ({ phone, texts }) => phone.pressButton(texts.payments.reviews.credit),
   },
   { name: 'town', login: 'manager', path: '/bills', states: ['empty', 'loading'] },
+  { name: 'accountant', login: 'accountant', path: '/money' },
   { name: 'house', login: 'manager', path: getHouseBillsPath },
   {
     name: 'manual-payment',
