@@ -159,9 +159,12 @@ class CreditReader:
         raise InvalidCellError(column_type, "invalid_amount", _("Write the amount like 1250,50"))
 
     def read_signed_amount(self, row: Row) -> int:
-        if ColumnType.CREDIT in self.columns:
-            return self.read_kopecks(row, ColumnType.CREDIT)
-        amount = self.read_kopecks(row, ColumnType.AMOUNT)
+        column_type = ColumnType.CREDIT if ColumnType.CREDIT in self.columns else ColumnType.AMOUNT
+        if self.get_cell(row, column_type) == self.get_cell(row, ColumnType.DEBIT) == "":
+            raise InvalidCellError(
+                column_type, "invalid_amount", _("Write the amount like 1250,50")
+            )
+        amount = self.read_kopecks(row, column_type)
         direction = format_cell(self.get_cell(row, ColumnType.DIRECTION)).casefold()
         if direction.startswith(("дебет", "списання")):
             return -abs(amount)

@@ -88,7 +88,7 @@ def test_another_currency_is_refused_by_name(accountant, build_file):
 
 
 @pytest.mark.parametrize(
-    "fields", [{"day": "01/05/2026"}, {"day": "05.01.2099"}, {"amount": "1,250"}]
+    "fields", [{"day": "01/05/2026"}, {"day": "05.01.2099"}, {"amount": "1,250"}, {"amount": ""}]
 )
 def test_unreadable_row_blocks_the_import(accountant, fields):
     response = import_file(accountant, build_privat24(FIRST, Line("буд. 12", **fields)))
