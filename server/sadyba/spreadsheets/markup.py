@@ -1,4 +1,4 @@
-"""Reads what calamine leaves out of XLSX and ODS files, such as hidden rows."""
+"""Reads what calamine leaves out of XLSX, XLSB and ODS files, such as hidden rows."""
 
 import posixpath
 import re
@@ -9,6 +9,7 @@ from zipfile import ZipFile
 
 from xlsxwriter.utility import xl_cell_to_rowcol
 
+from sadyba.spreadsheets.binary_markup import iterate_sheet_relationships, read_xlsb_sheet_markup
 from sadyba.spreadsheets.cells import MAX_COLUMN_COUNT, MAX_SHEET_HEIGHT, Position, SheetMarkup
 
 TRUE_VALUES = ("1", "true")
@@ -68,17 +69,34 @@ def read_xlsx_sheet_markup(xml: bytes, is_recalculated_on_load: bool) -> SheetMa
     return markup
 
 
+def read_part_paths(archive: ZipFile, workbook_name: str) -> dict[str | None, str]:
+    """Return the path of each part of the workbook by its relationship id."""
+    relationships = fromstring(read_part(archive, f"xl/_rels/{workbook_name}.rels"))
+    return {
+        item.get("Id"): posixpath.join("xl", item.attrib["Target"]).lstrip("/")
+        for item in relationships
+    }
+
+
+def read_xlsb_markup(archive: ZipFile) -> dict[str, SheetMarkup]:
+    paths = read_part_paths(archive, "workbook.bin")
+    sheets = iterate_sheet_relationships(read_part(archive, "xl/workbook.bin"))
+    return {
+        name: read_xlsb_sheet_markup(read_part(archive, paths[relationship_id]))
+        for name, relationship_id in sheets
+    }
+
+
 def read_xlsx_markup(archive: ZipFile) -> dict[str, SheetMarkup]:
     workbook = fromstring(read_part(archive, "xl/workbook.xml"))
-    relationships = fromstring(read_part(archive, "xl/_rels/workbook.xml.rels"))
-    targets = {item.get("Id"): item.attrib["Target"] for item in relationships}
+    paths = read_part_paths(archive, "workbook.xml")
     is_recalculated_on_load = any(
         item.get("fullCalcOnLoad") in TRUE_VALUES for item in workbook.iterfind("{*}calcPr")
     )
     markups = {}
     for sheet in workbook.iterfind("{*}sheets/{*}sheet"):
         sheet_id = next((value for key, value in sheet.items() if key.endswith("}id")), None)
-        xml = read_part(archive, posixpath.join("xl", targets[sheet_id]).lstrip("/"))
+        xml = read_part(archive, paths[sheet_id])
         markups[sheet.attrib["name"]] = read_xlsx_sheet_markup(xml, is_recalculated_on_load)
     return markups
 
@@ -126,7 +144,9 @@ def is_ods(archive: ZipFile) -> bool:
 
 
 def read_archive_markup(archive: ZipFile) -> dict[str, SheetMarkup]:
-    """Return the markup of each sheet by its name. The parts of an XLSB file are not XML."""
+    """Return the markup of each sheet by its name."""
     if read_part(archive, "xl/workbook.xml"):
         return read_xlsx_markup(archive)
+    if read_part(archive, "xl/workbook.bin"):
+        return read_xlsb_markup(archive)
     return read_ods_markup(archive) if is_ods(archive) else {}

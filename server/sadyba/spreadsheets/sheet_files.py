@@ -3,6 +3,7 @@
 import csv
 import fnmatch
 import re
+import struct
 import zlib
 from io import BytesIO, StringIO
 from itertools import islice
@@ -62,6 +63,7 @@ ARCHIVE_ERRORS = (
     ParseError,
     RuntimeError,
     ValueError,
+    struct.error,
     zlib.error,
 )
 
@@ -127,6 +129,11 @@ def read_zipped_workbook(content: bytes) -> list[Sheet]:
         return sheets
     except ARCHIVE_ERRORS as error:
         raise UnreadableFileError from error
+    except BaseException as error:
+        # calamine panics on some damaged files, and PyO3's class for that cannot be imported.
+        if type(error).__name__ == "PanicException":
+            raise UnreadableFileError from error
+        raise
 
 
 def convert_xls_cell(cell: xlrd.sheet.Cell, date_mode: int) -> object:

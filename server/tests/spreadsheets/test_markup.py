@@ -1,13 +1,18 @@
 from io import BytesIO
+from pathlib import Path
+from zipfile import ZipFile
 
 import pytest
 from xlsxwriter import Workbook
 
+from sadyba.core.errors import InvalidFieldError
 from sadyba.spreadsheets.problems import check_table
 from tests.spreadsheets.formats import list_values, read_content
 from tests.support.workbooks import build_ods, build_xls, build_xlsx
 
 BUILDERS = [build_xlsx, build_xls, build_ods]
+# Written by SheetJS, because no Python library writes this format. Row 3 and column B are hidden.
+XLSB_PATH = Path(__file__).parent / "samples/hidden_cells.xlsb"
 
 
 def list_problems(content):
@@ -54,3 +59,25 @@ def test_placeholder_result_of_a_formula_is_an_error():
 
 def test_hidden_column_is_read_with_a_notice():
     assert list_problems(build_formula_workbook(40, True)) == [(1, "hidden_column")]
+
+
+def test_hidden_row_of_an_xlsb_file_is_left_out():
+    assert list_values(read_content(XLSB_PATH.read_bytes())) == [["1", "5"], ["3", "7"]]
+
+
+def test_hidden_cells_of_an_xlsb_file_have_notices():
+    assert list_problems(XLSB_PATH.read_bytes()) == [(3, "hidden_row"), (1, "hidden_column")]
+
+
+def test_xlsb_file_that_makes_calamine_panic_is_unreadable():
+    empty_workbook_properties = bytes([0x99, 0x01, 0x00])
+    content = BytesIO()
+    with ZipFile(XLSB_PATH) as source, ZipFile(content, "w") as archive:
+        for name in source.namelist():
+            is_workbook = name == "xl/workbook.bin"
+            archive.writestr(name, empty_workbook_properties if is_workbook else source.read(name))
+
+    with pytest.raises(InvalidFieldError) as error:
+        read_content(content.getvalue())
+
+    assert error.value.code == "unreadable_file"
