@@ -9,6 +9,7 @@ export type Resource =
   | 'comments'
   | 'contacts'
   | 'devices'
+  | 'dispatch'
   | 'documents'
   | 'downloads'
   | 'entryRequests'
@@ -92,7 +93,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'handover:changed': { priority: 'direct', related: ['handoverNotes'] },
   'house:changed': {
     priority: 'town',
-    related: ['houses', 'cars', 'profile', 'passes', 'requests', 'home', 'audit'],
+    related: ['houses', 'cars', 'profile', 'passes', 'requests', 'home', 'dispatch', 'audit'],
   },
   'incident:changed': { priority: 'immediate', records: ['incidents'], related: ['alarm', 'home'] },
   'member:changed': {
@@ -103,7 +104,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'meter:changed': { priority: 'direct', records: ['meters'] },
   'notification:new': { priority: 'town', related: ['notifications', 'requests', 'home'] },
   'notification:removed': { priority: 'town', related: ['notifications', 'home'] },
-  'order:changed': { priority: 'direct', records: ['orders'], related: ['home'] },
+  'order:changed': { priority: 'direct', records: ['orders'], related: ['home', 'dispatch'] },
   'outage:changed': { priority: 'town', records: ['outages'], related: ['home'] },
   'pass-entry:changed': { priority: 'direct', related: ['passEntries', 'home'] },
   'pass:changed': { priority: 'direct', records: ['passes'], related: ['home'] },
@@ -111,7 +112,7 @@ export const EVENT_RULES: Record<string, EventRule> = {
   'post:changed': { priority: 'town', records: ['posts'], related: ['moderation', 'home'] },
   'post:new': { priority: 'town', records: ['posts'], related: ['home'] },
   'report:changed': { priority: 'direct', related: ['moderation', 'home'] },
-  'request:status': { priority: 'direct', records: ['requests'], related: ['home'] },
+  'request:status': { priority: 'direct', records: ['requests'], related: ['home', 'dispatch'] },
   'service:changed': { priority: 'town', records: ['serviceItems'], related: ['home'] },
   'tariff:changed': { priority: 'town', records: ['tariffs'], related: ['audit'] },
   'town:changed': { priority: 'town', related: ['town', 'profile', 'home', 'audit'] },

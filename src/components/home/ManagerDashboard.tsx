@@ -3,10 +3,12 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/states/Notice';
+import { useDispatchSummary } from '@/hooks/home/useHome';
 import type { HomeResponse } from '@/http/generated/api.schemas';
 
 import { AttentionCard } from './AttentionCard';
 import { CollectionCard } from './CollectionCard';
+import { HomeSummaryPlaceholder } from './HomeSummaryPlaceholder';
 import { ManagerQueues } from './ManagerQueues';
 import { TodayCard } from './TodayCard';
 
@@ -18,7 +20,8 @@ interface ManagerDashboardProps {
 
 export function ManagerDashboard({ home, isSettingUp }: ManagerDashboardProps) {
   const { t } = useTranslation();
-  const { alarm, dispatch } = home;
+  const { alarm } = home;
+  const { data: dispatch, isError, refetch } = useDispatchSummary();
   return (
     <>
       {alarm.openIncidentCount > 0 && (
@@ -30,10 +33,14 @@ export function ManagerDashboard({ home, isSettingUp }: ManagerDashboardProps) {
           onPress={() => router.navigate('/security')}
         />
       )}
-      {dispatch && <AttentionCard dispatch={dispatch} />}
+      {dispatch ? (
+        <AttentionCard dispatch={dispatch} />
+      ) : (
+        <HomeSummaryPlaceholder hasFailed={isError} onRetry={refetch} />
+      )}
       {home.setup?.hasBills && <CollectionCard />}
       {dispatch && (!isSettingUp || dispatch.todayCount > 0) && <TodayCard dispatch={dispatch} />}
-      <ManagerQueues home={home} hidesEmptyState={isSettingUp} />
+      <ManagerQueues home={home} dispatch={dispatch} hidesEmptyState={isSettingUp || !dispatch} />
     </>
   );
 }

@@ -18,10 +18,10 @@ import { SectionLabel } from '@/components/ui/content/SectionLabel';
 import { Text } from '@/components/ui/content/Text';
 import { Notice } from '@/components/ui/states/Notice';
 import { TONE_COLORS } from '@/constants/theme';
-import type { HomeResponse } from '@/http/generated/api.schemas';
+import type { DispatchSummary, HomeResponse } from '@/http/generated/api.schemas';
 
 /** The queues that are not empty, most urgent first. */
-function listWaitingQueues({ dispatch, requests, queues }: HomeResponse) {
+function listWaitingQueues({ requests, queues }: HomeResponse, dispatch?: DispatchSummary) {
   const allQueues = [
     {
       name: 'unansweredRequests',
@@ -92,12 +92,13 @@ function listWaitingQueues({ dispatch, requests, queues }: HomeResponse) {
 
 interface ManagerQueuesProps {
   home: HomeResponse;
+  dispatch?: DispatchSummary;
   hidesEmptyState: boolean;
 }
 
-export function ManagerQueues({ home, hidesEmptyState }: ManagerQueuesProps) {
+export function ManagerQueues({ home, dispatch, hidesEmptyState }: ManagerQueuesProps) {
   const { t } = useTranslation();
-  const queues = listWaitingQueues(home);
+  const queues = listWaitingQueues(home, dispatch);
   if (queues.length === 0) {
     return hidesEmptyState ? null : (
       <Notice

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import type { HomeResponse, QueueSummary, SetupChecklist } from '@/http/generated/api.schemas';
+import type {
+  DispatchSummary,
+  HomeResponse,
+  QueueSummary,
+  SetupChecklist,
+} from '@/http/generated/api.schemas';
 import { pressButton } from '@/testing/interactions';
 import { createPage, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/renderScreen';
@@ -25,7 +30,6 @@ const HOME: HomeResponse = {
   pendingPollCount: 0,
   outages: [],
   queues: null,
-  dispatch: null,
   setup: null,
 };
 const QUEUES: QueueSummary = {
@@ -47,6 +51,15 @@ const SETUP: SetupChecklist = {
   hasCameras: false,
   hasFaq: false,
 };
+const DISPATCH: DispatchSummary = {
+  lateCount: 0,
+  urgentCount: 0,
+  todayCount: 0,
+  doneTodayCount: 0,
+  unassignedCount: 0,
+  priorityItems: [],
+  todayItems: [],
+};
 
 function mockHome(overrides: Partial<HomeResponse> = {}) {
   mockApi({
@@ -61,7 +74,8 @@ function mockHome(overrides: Partial<HomeResponse> = {}) {
   });
 }
 
-function renderManagerHome(overrides: Partial<HomeResponse>) {
+function renderManagerHome(overrides: Partial<HomeResponse>, dispatch = DISPATCH) {
+  mockApi({ 'GET /home/dispatch': dispatch });
   mockHome({ house: null, bills: null, queues: QUEUES, setup: SETUP, ...overrides });
   return renderScreen(HomeScreen, { role: 'manager' });
 }
@@ -138,17 +152,10 @@ test("late work opens from the top of a manager's Home", async () => {
     isLate: true,
     isUrgent: true,
   };
-  const { getPathname } = await renderManagerHome({
-    dispatch: {
-      lateCount: 1,
-      urgentCount: 0,
-      todayCount: 0,
-      doneTodayCount: 0,
-      unassignedCount: 1,
-      priorityItems: [item],
-      todayItems: [],
-    },
-  });
+  const { getPathname } = await renderManagerHome(
+    {},
+    { ...DISPATCH, lateCount: 1, priorityItems: [item] },
+  );
 
   await pressButton(/Burst pipe/);
 

@@ -51,7 +51,7 @@ export function Feed({ summary, unreadCount }: FeedProps) {
       layout="cards"
       renderItem={(post) => <PostCard post={post} />}
       skeleton={<PostSkeleton />}
-      onRefresh={() => invalidateResources(['posts', 'home'])}
+      onRefresh={() => invalidateResources(['posts', 'home', 'dispatch', 'bills'])}
       header={
         <>
           {summary}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Link from 'lucide-react-native/icons/link';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,6 +29,8 @@ export function RequestRow({ request }: { request: RequestResponse }) {
   const isTechnician = useUser().role === 'technician';
   const isStaff = useIsStaff();
   const isOpen = isRequestOpen(request);
+  // All of a technician's open work is theirs to do, and the deadline's label shows a pause.
+  const hasStatusBadge = !isTechnician || !isOpen;
   const hasRefusedMessage = useRefusedMessages().some(
     ({ payload }) => payload.requestId === request.id,
   );
@@ -49,14 +50,16 @@ export function RequestRow({ request }: { request: RequestResponse }) {
             {joinMeta(
               t('serviceRequests.number', { number: request.number }),
               isStaff && describeLocation(t, request),
+              request.linkedCount > 0 &&
+                t('serviceRequests.links.count', { count: request.linkedCount + 1 }),
               !isTechnician && calendar.formatAge(request.updatedAt),
             )}
           </Text>
-          <View className="mt-2 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+          <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
             {isOpen && request.priority === 'urgent' && (
               <Badge label={t('serviceRequests.priorities.urgent')} tone="danger" />
             )}
-            <RequestStatusBadge status={request.status} />
+            {hasStatusBadge && <RequestStatusBadge status={request.status} />}
             {isStaff && request.isLongUnanswered && (
               <Badge label={t('serviceRequests.longUnanswered')} tone="warning" />
             )}
@@ -74,21 +77,11 @@ export function RequestRow({ request }: { request: RequestResponse }) {
                 {t('serviceRequests.unreadCount', { count: request.unreadCount })}
               </Text>
             )}
+            {isOpen && <DeadlineLabel request={request} />}
+            {isOpen && !isTechnician && !!request.assigneeName && (
+              <IconLabel icon={UserRound} label={request.assigneeName} />
+            )}
           </View>
-          {isOpen && (
-            <View className="mt-2 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-              <DeadlineLabel request={request} />
-              {!isTechnician && !!request.assigneeName && (
-                <IconLabel icon={UserRound} label={request.assigneeName} />
-              )}
-              {request.linkedCount > 0 && (
-                <IconLabel
-                  icon={Link}
-                  label={t('serviceRequests.links.count', { count: request.linkedCount + 1 })}
-                />
-              )}
-            </View>
-          )}
         </View>
       </Touchable>
       {isTechnician && isOpen && <CallButton phone={request.contactPhone} className="mr-3 mt-3" />}

@@ -1,6 +1,6 @@
 import { getEventExpiry } from '@/domain/events/eventStatus';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { getBillTotals, getHome } from '@/http/generated/api';
+import { getBillTotals, getDispatchSummary, getHome } from '@/http/generated/api';
 import { PERSISTED } from '@/http/queryClient';
 
 export function useHome() {
@@ -9,6 +9,14 @@ export function useHome() {
     queryFn: () => getHome(),
     meta: PERSISTED,
     listExpiries: ({ nextEvent }) => (nextEvent ? [getEventExpiry(nextEvent)] : []),
+  });
+}
+
+export function useDispatchSummary() {
+  return useScreenQuery({
+    queryKey: ['dispatch', 'summary'],
+    queryFn: () => getDispatchSummary(),
+    meta: PERSISTED,
   });
 }
 

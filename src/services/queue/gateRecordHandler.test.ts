@@ -1,9 +1,18 @@
+import { waitFor } from '@testing-library/react-native';
+
 import type { GateRecord, VisitorEntry } from '@/domain/passes/gateRecords';
 import type { UserResponse } from '@/http/generated/api.schemas';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { createFakeServices } from '@/testing/fakeServices';
-import { listCalls, mockApi, NETWORK_FAILURE } from '@/testing/mockApi';
+import {
+  createErrorReply,
+  createPage,
+  listCalls,
+  mockApi,
+  NETWORK_FAILURE,
+} from '@/testing/mockApi';
 import { buildPass } from '@/testing/passes';
-import { createUser, launchApp } from '@/testing/session';
+import { createMembership, createUser, launchApp } from '@/testing/session';
 import { createVersion1Database } from '@/testing/version1Database';
 
 import { isEndedPass } from '../gateLists';
@@ -45,6 +54,30 @@ function listResentEntries() {
 
 test('the next guard sends an entry under the name of its maker', async () => {
   await changeShift([ENTRY], NEXT_GUARD);
+
+  expect(listResentEntries()).toMatchObject([{ body: { clientId: 'record-0', guardId: 'guard' } }]);
+});
+
+test('the next guard sends an entry that was refused because its maker was removed', async () => {
+  const house = createMembership('owner');
+  mockApi({ 'GET /me/memberships': createPage([createMembership('guard'), house]) });
+  const manager = await launchApp(createFakeServices(), 'guard');
+  await waitFor(() => expect(useSessionStore.getState().membershipIds).toHaveLength(2));
+  mockApi({
+    'GET /me/memberships': createPage([house]),
+    [ENTRY_ROUTE]: createErrorReply(403, 'membership_ended', 'No access.'),
+  });
+  await manager.queue?.enqueueItem('gateRecord', ENTRY, 'record-0');
+  await waitFor(() => expect(useSessionStore.getState().session?.userId).toBe('owner'));
+  await waitFor(() => expect(manager.queue?.store.getState().items).toEqual([]));
+  await manager.endSession();
+  mockApi({
+    'GET /me/memberships': createPage([createMembership('guard', NEXT_GUARD)]),
+    [ENTRY_ROUTE]: {},
+  });
+
+  await manager.signIn({ token: 'next-token', user: NEXT_GUARD });
+  await manager.queue?.flushQueue();
 
   expect(listResentEntries()).toMatchObject([{ body: { clientId: 'record-0', guardId: 'guard' } }]);
 });

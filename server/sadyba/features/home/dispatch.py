@@ -1,15 +1,16 @@
 """The requests and orders on a manager's Home: what is late or urgent, and today's work."""
 
+from collections.abc import Sequence
 from datetime import datetime
-from functools import lru_cache
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, and_, func, literal, select, union_all
+from sqlalchemy import Row, false, select, true, union_all
 
 from sadyba.core.access import Actor
-from sadyba.core.db.queries import AnySelect, build_json_array, build_json_object, select_count
+from sadyba.core.db.database import db
+from sadyba.core.db.queries import select_count
 from sadyba.core.schemas import Schema
 from sadyba.core.time.clock import get_day_bounds
 from sadyba.features.accounts.models import User
@@ -44,86 +45,89 @@ class DispatchSummary(Schema):
     today_items: list[WorkItem]
 
 
-def select_open_work(town_id: UUID) -> AnySelect:
-    requests = select(
+WorkRow = Row[*tuple[Any, ...]]
+
+OPEN_JOBS = (
+    select(
         ServiceRequest.id,
-        literal(False).label("is_order"),
+        false().label("is_order"),
         ServiceRequest.title,
-        ServiceRequest.house_id,
-        ServiceRequest.assignee_id,
+        House.address.label("house_number"),
+        User.display_name.label("assignee_name"),
         ServiceRequest.due_at.label("at"),
-        ServiceRequest.is_late.label("is_late"),
         IS_URGENT.label("is_urgent"),
         ServiceRequest.paused_at.is_not(None).label("is_paused"),
-    ).where(
-        ServiceRequest.town_id == town_id,
-        ServiceRequest.is_queued,
-        ServiceRequest.is_open,
-        ServiceRequest.parent_id.is_(None),
     )
-    orders = select(
+    .outerjoin_from(ServiceRequest, House, House.id == ServiceRequest.house_id)
+    .outerjoin(User, User.id == ServiceRequest.assignee_id)
+    .where(ServiceRequest.is_queued, ServiceRequest.is_open, ServiceRequest.parent_id.is_(None))
+)
+OPEN_ORDERS = (
+    select(
         ServiceOrder.id,
-        literal(True),
+        true().label("is_order"),
         ServiceOrder.service_name,
-        ServiceOrder.house_id,
-        ServiceOrder.assignee_id,
+        House.address,
+        User.display_name,
         ServiceOrder.slot_start,
-        ServiceOrder.is_late,
-        literal(False),
-        literal(False),
-    ).where(ServiceOrder.town_id == town_id, ServiceOrder.is_open)
-    return select(union_all(requests, orders).subquery())
+        false().label("is_urgent"),
+        false().label("is_paused"),
+    )
+    .join_from(ServiceOrder, House, House.id == ServiceOrder.house_id)
+    .outerjoin(User, User.id == ServiceOrder.assignee_id)
+    .where(ServiceOrder.is_open)
+)
 
 
-def select_done_count(town_id: UUID, start: datetime, end: datetime) -> ColumnElement[int]:
-    return select_count(
-        ServiceRequest.town_id == town_id,
+def fetch_open_work(town_id: UUID) -> Sequence[WorkRow]:
+    """Return the open jobs and orders, the earliest deadline or slot first."""
+    jobs = OPEN_JOBS.add_columns(ServiceRequest.is_late.label("is_late"))
+    orders = OPEN_ORDERS.add_columns(ServiceOrder.is_late.label("is_late"))
+    statement = union_all(
+        jobs.where(ServiceRequest.town_id == town_id), orders.where(ServiceOrder.town_id == town_id)
+    )
+    return db.session.execute(statement.order_by("at", "id")).all()
+
+
+def count_done_today(actor: Actor) -> int:
+    start, end = get_day_bounds(actor.today, actor.timezone)
+    count = select_count(
+        ServiceRequest.town_id == actor.town_id,
         ServiceRequest.resolved_at >= start,
         ServiceRequest.parent_id.is_(None),
     ) + select_count(
-        ServiceOrder.town_id == town_id,
+        ServiceOrder.town_id == actor.town_id,
         ServiceOrder.status == ServiceOrderStatus.DONE,
         ServiceOrder.slot_start >= start,
         ServiceOrder.slot_start < end,
     )
+    return db.session.execute(select(count)).scalar_one()
 
 
-# Building this column takes longer than running it.
-@lru_cache(maxsize=256)
-def build_summary_column(town_id: UUID, start: datetime, end: datetime) -> ColumnElement[Any]:
-    work = select_open_work(town_id).cte("open_work")
-    is_priority = work.c.is_late | work.c.is_urgent
-    is_today = and_(~is_priority, ~work.c.is_paused, work.c.at < end)
+def list_first_items(rows: list[WorkRow]) -> list[WorkItem]:
+    return [WorkItem.model_validate(row._asdict()) for row in rows[:MAX_LISTED_ITEMS]]
 
-    def select_items(condition: ColumnElement[bool]) -> ColumnElement[Any]:
-        assignee_name = select(User.display_name).where(User.id == work.c.assignee_id)
-        house_number = select(House.address).where(House.id == work.c.house_id)
-        return build_json_array(
-            select(
-                work,
-                assignee_name.scalar_subquery().label("assignee_name"),
-                house_number.scalar_subquery().label("house_number"),
-            )
-            .where(condition)
-            .order_by(work.c.is_late.desc(), work.c.is_urgent.desc(), work.c.at, work.c.id)
-            .limit(MAX_LISTED_ITEMS)
-            .correlate(None)
-        )
 
-    return build_json_object(
-        select(
-            func.count().filter(work.c.is_late).label("late_count"),
-            func.count().filter(work.c.is_urgent, ~work.c.is_late).label("urgent_count"),
-            func.count().filter(is_today).label("today_count"),
-            func.count()
-            .filter(work.c.assignee_id.is_(None), ~work.c.is_order)
-            .label("unassigned_count"),
-            select_done_count(town_id, start, end).label("done_today_count"),
-            select_items(is_priority).label("priority_items"),
-            select_items(is_today).label("today_items"),
-        ).select_from(work)
+def get_dispatch_summary(actor: Actor) -> DispatchSummary:
+    _start, day_end = get_day_bounds(actor.today, actor.timezone)
+    rows = fetch_open_work(actor.town_id)
+    late_rows: list[WorkRow] = []
+    urgent_rows: list[WorkRow] = []
+    today_rows: list[WorkRow] = []
+    for row in rows:
+        if row.is_late:
+            late_rows.append(row)
+        elif row.is_urgent:
+            urgent_rows.append(row)
+        elif row.at < day_end and not row.is_paused:
+            today_rows.append(row)
+    late_rows.sort(key=lambda row: not row.is_urgent)
+    return DispatchSummary(
+        late_count=len(late_rows),
+        urgent_count=len(urgent_rows),
+        today_count=len(today_rows),
+        done_today_count=count_done_today(actor),
+        unassigned_count=sum(row.assignee_name is None and not row.is_order for row in rows),
+        priority_items=list_first_items(late_rows + urgent_rows),
+        today_items=list_first_items(today_rows),
     )
-
-
-def select_dispatch_summary(actor: Actor) -> ColumnElement[Any]:
-    return build_summary_column(actor.town_id, *get_day_bounds(actor.today, actor.timezone))

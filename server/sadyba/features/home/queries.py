@@ -23,7 +23,6 @@ from sadyba.features.bookings.models import Facility
 from sadyba.features.cameras.models import Camera
 from sadyba.features.events.summary import select_next_event_summary
 from sadyba.features.faq.models import FaqItem
-from sadyba.features.home.dispatch import select_dispatch_summary
 from sadyba.features.home.schemas import (
     HomeResponse,
     SecurityOverviewResponse,
@@ -99,7 +98,6 @@ def get_home(actor: Actor) -> HomeResponse:
         columns["pending_poll_count"] = select_pending_poll_count(actor)
     if actor.is_manager:
         columns["queues"] = select_queue_summary(actor)
-        columns["dispatch"] = select_dispatch_summary(actor)
         columns["setup"] = select_setup_checklist(actor)
     house = {"id": actor.house_id, "number": actor.house_number} if actor.house_id else None
     summaries = require_row(select_columns(**columns))

@@ -7,7 +7,6 @@ from sadyba.core.schemas import Schema
 from sadyba.features.alarms.summary import AlarmSummaryResponse
 from sadyba.features.bills.summary import BillSummary
 from sadyba.features.events.schemas import EventResponse
-from sadyba.features.home.dispatch import DispatchSummary
 from sadyba.features.outages.schemas import OutageResponse
 from sadyba.features.passes.summary import PassSummary
 from sadyba.features.service_orders.summary import ServiceOrderSummary
@@ -57,7 +56,6 @@ class HomeResponse(Schema):
     pending_poll_count: int = 0
     outages: list[OutageResponse] = Field(default_factory=list)
     queues: QueueSummary | None = None
-    dispatch: DispatchSummary | None = None
     setup: SetupChecklist | None = None
 
 

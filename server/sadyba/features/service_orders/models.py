@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Computed, DateTime, ForeignKey, Index, and_, bindparam, text
+from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, and_, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,10 +11,6 @@ from sadyba.core.time.clock import get_now
 
 # An order is late if it is still open this long after the start of its slot.
 COMPLETION_PERIOD = timedelta(hours=4)
-
-
-def get_late_slot_limit() -> datetime:
-    return get_now() - COMPLETION_PERIOD
 
 
 class ServiceIcon(StrEnum):
@@ -102,11 +98,9 @@ class ServiceOrder(HouseholdRecord):
 
     @hybrid_property
     def is_late(self) -> bool:
-        return self.is_open and self.slot_start <= get_late_slot_limit()
+        return self.is_open and self.slot_start <= get_now() - COMPLETION_PERIOD
 
     @is_late.inplace.expression
     @classmethod
     def match_late(cls) -> ColumnElement[bool]:
-        # Read on each execution, so that a statement that uses it can be built once.
-        limit = bindparam(None, callable_=get_late_slot_limit, type_=DateTime(timezone=True))
-        return and_(cls.is_open, cls.slot_start <= limit)
+        return and_(cls.is_open, cls.slot_start <= get_now() - COMPLETION_PERIOD)

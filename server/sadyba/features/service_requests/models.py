@@ -7,12 +7,10 @@ from sqlalchemy import (
     CheckConstraint,
     ColumnElement,
     Computed,
-    DateTime,
     ForeignKey,
     Index,
     UniqueConstraint,
     and_,
-    bindparam,
     case,
     func,
     text,
@@ -22,9 +20,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.db.database import Base, TownRecord
 from sadyba.core.time.clock import get_now
-
-# Read on each execution, so that a statement that uses it can be built once.
-NOW = bindparam(None, callable_=get_now, type_=DateTime(timezone=True))
 
 
 class RequestCategory(StrEnum):
@@ -137,7 +132,7 @@ class ServiceRequest(TownRecord):
     @is_late.inplace.expression
     @classmethod
     def match_late(cls) -> ColumnElement[bool]:
-        is_overdue = cls.due_at <= func.coalesce(cls.paused_at, NOW)
+        is_overdue = cls.due_at <= func.coalesce(cls.paused_at, get_now())
         return and_(cls.is_queued, cls.is_open, cls.parent_id.is_(None), is_overdue)
 
     @hybrid_property
@@ -147,7 +142,7 @@ class ServiceRequest(TownRecord):
     @is_closed.inplace.expression
     @classmethod
     def match_closed(cls) -> ColumnElement[bool]:
-        return and_(cls.closes_at.is_not(None), cls.closes_at <= NOW)
+        return and_(cls.closes_at.is_not(None), cls.closes_at <= get_now())
 
     @hybrid_property
     def current_status(self) -> RequestStatus:

@@ -26,7 +26,7 @@ def dispatch(time_machine, community):
         ServiceOrderFactory(
             service=service, house=community.house, user=owner.user, day_offset=day_offset
         )
-    return manager.get("/home").json["dispatch"]
+    return manager.get("/home/dispatch").json
 
 
 def test_late_work_precedes_urgent_work(dispatch):
@@ -48,4 +48,4 @@ def test_todays_order_is_listed_with_its_house(dispatch):
 def test_work_becomes_late_between_two_reads_of_one_day(dispatch, manager, time_machine):
     time_machine.shift(timedelta(hours=11))
 
-    assert manager.get("/home").json["dispatch"]["lateCount"] == dispatch["lateCount"] + 2
+    assert manager.get("/home/dispatch").json["lateCount"] == dispatch["lateCount"] + 2
