@@ -121,7 +121,7 @@ test("a manager's queue opens with one tap", async () => {
 test('a new town shows the checklist instead of the queues', async () => {
   await renderManagerHome({ setup: { ...SETUP, hasOwners: false, hasBills: false } });
 
-  expect(await screen.findByText('2 of 9 done')).toBeVisible();
+  expect(await screen.findByText('3 of 10 done')).toBeVisible();
   expect(screen.queryByText('Waiting for you')).toBeNull();
 });
 
