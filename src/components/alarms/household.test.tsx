@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
+import { SecurityScreen } from '@/components/security/SecurityScreen';
 import { httpClient } from '@/http/client';
 import type { AlarmStateResponse } from '@/http/generated/api.schemas';
 import { pressButton } from '@/testing/interactions';
@@ -16,7 +17,6 @@ import { advanceTime, renderScreen, setOffline } from '@/testing/renderScreen';
 import { createIncident } from '@/testing/securityEvents';
 
 import { ActiveIncidentBanner } from './ActiveIncidentBanner';
-import { SecurityScreen } from '@/components/security/SecurityScreen';
 
 const ARMED_STATE: AlarmStateResponse = {
   houseId: 'house-12',

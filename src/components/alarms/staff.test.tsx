@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SecurityScreen } from '@/components/security/SecurityScreen';
 import type { SecurityEventResponse } from '@/http/generated/api.schemas';
 import { pressButton, typeText } from '@/testing/interactions';
 import { type ApiCall, createErrorReply, createPage, listCalls, mockApi } from '@/testing/mockApi';
@@ -10,7 +11,6 @@ import { AlarmsScreen } from './AlarmsScreen';
 import { GuardWatcher } from './GuardWatcher';
 import { IncidentScreen } from './IncidentScreen';
 import { OfflineHubsScreen } from './OfflineHubsScreen';
-import { SecurityScreen } from '@/components/security/SecurityScreen';
 import { UrgentIncidentCards } from './UrgentIncidentCards';
 
 function mockOpenIncidents(incidents: SecurityEventResponse[], offlineHubs: object | null = null) {

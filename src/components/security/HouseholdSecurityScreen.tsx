@@ -1,16 +1,15 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useTranslation } from 'react-i18next';
 
-import { WaitingVisitors } from '@/components/entryRequests/WaitingVisitors';
-import { TabScreen } from '@/components/ui/screens/TabScreen';
-import { Notice } from '@/components/ui/states/Notice';
-import { useAlarmState } from '@/hooks/alarms/useAlarm';
-
 import { AlarmCard } from '@/components/alarms/AlarmCard';
 import { PanicButton } from '@/components/alarms/PanicButton';
 import { PolledIncidentBanner } from '@/components/alarms/PolledIncidentBanner';
 import { SecurityHistory } from '@/components/alarms/SecurityHistory';
 import { SecurityTiles } from '@/components/alarms/SecurityTiles';
+import { WaitingVisitors } from '@/components/entryRequests/WaitingVisitors';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
+import { Notice } from '@/components/ui/states/Notice';
+import { useAlarmState } from '@/hooks/alarms/useAlarm';
 
 export function HouseholdSecurityScreen() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui/screens/TabScreen';
-import { useIsManager } from '@/hooks/useSession';
-
 import { ConnectionBadge } from '@/components/alarms/ConnectionBadge';
-import { HouseholdSecurityScreen } from './HouseholdSecurityScreen';
 import { OpenIncidents } from '@/components/alarms/OpenIncidents';
 import { SecurityHistory } from '@/components/alarms/SecurityHistory';
 import { SecurityTiles } from '@/components/alarms/SecurityTiles';
+import { TabScreen } from '@/components/ui/screens/TabScreen';
+import { useIsManager } from '@/hooks/useSession';
+
+import { HouseholdSecurityScreen } from './HouseholdSecurityScreen';
 
 export function SecurityScreen() {
   const { t } = useTranslation();

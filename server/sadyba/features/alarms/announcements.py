@@ -1,6 +1,6 @@
 """Tells a household and the town's staff about an incident."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
@@ -109,11 +109,22 @@ def notify_guards(
     return notify_users(incident.town_id, audience, content, push_style=push_style)
 
 
+def list_possible_pressers(incident: SecurityEvent) -> Sequence[UUID]:
+    """A hub does not say who pressed its panic button, so it may be any member of the house."""
+    if incident.actor_id:
+        return [incident.actor_id]
+    is_in_household = match_household(incident.house_id, incident.household_id)
+    return db.session.scalars(
+        select(User.id).where(is_in_household, IS_MEMBER).order_by(User.id)
+    ).all()
+
+
 def silence_presser(incident: SecurityEvent) -> None:
     """Whoever pressed Panic may be hiding, so no push of any kind may sound on their phones."""
-    if incident.type is SecurityEventType.PANIC and incident.actor_id:
+    if incident.type is SecurityEventType.PANIC and incident.kind is not IncidentKind.MEDICAL:
         duration = RESOLVED_PANIC_SILENCE if incident.resolved_at else OPEN_PANIC_SILENCE
-        silence_pushes(incident.actor_id, duration)
+        for user_id in list_possible_pressers(incident):
+            silence_pushes(user_id, duration)
 
 
 def notify_household(

@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select, true, union
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from sadyba.core.access import HOUSEHOLD, Actor
 from sadyba.core.db.pagination import Page, PageQuery, SortKeys, fetch_page
@@ -41,6 +41,16 @@ IS_CURRENT_HUB = and_(
     AlarmState.house_id == House.id, AlarmState.hub_id.is_not_distinct_from(House.alarm_hub_id)
 )
 IS_NOT_DURESS = SecurityEvent.kind.is_distinct_from(IncidentKind.DURESS)
+OtherEvent = aliased(SecurityEvent, name="other_events")
+HAS_OPEN_DURESS = (
+    exists()
+    .where(
+        OtherEvent.household_id == SecurityEvent.household_id,
+        OtherEvent.kind == IncidentKind.DURESS,
+        OtherEvent.resolved_at.is_(None),
+    )
+    .correlate(SecurityEvent)
+)
 
 INCIDENT_STATUS = case(
     (~IS_OPEN, IncidentStatus.RESOLVED.value),
@@ -168,9 +178,9 @@ def select_events(actor: Actor) -> AnySelect:
     if actor.role in HOUSEHOLD:
         return statement
     is_other_member = User.id.is_distinct_from(SecurityEvent.actor_id)
-    # A call would ring in the house, so duress comes without phone numbers.
+    # A call would ring in the house, so none of its incidents has phone numbers during duress.
     contacts = select_household_contacts(
-        SecurityEvent, IS_OPEN & IS_NOT_DURESS, is_other_member, name_key="name"
+        SecurityEvent, IS_OPEN & ~HAS_OPEN_DURESS, is_other_member, name_key="name"
     )
     return statement.add_columns(contacts.label("contacts"))
 

@@ -2,8 +2,12 @@ from datetime import timedelta
 
 import pytest
 
+from sadyba.core.db.transaction import commit_transaction
 from sadyba.core.messaging import jobs
 from sadyba.core.time.clock import get_now
+from sadyba.features.alarms.hub_reports import build_hub_event
+from sadyba.features.alarms.incidents import open_incident
+from sadyba.features.alarms.models import IncidentKind, SecurityEventType
 from sadyba.features.alarms.tasks import repeat_emergency_pushes
 from tests.features.alarms.factories import send_hub_report
 from tests.features.notifications.factories import register_token, send_notification
@@ -73,6 +77,21 @@ def test_news_of_a_panic_is_silent_for_the_presser(list_channels, owner, guard):
     respond_to_panic(guard, press_panic(owner))
 
     assert list_channels(owner) == ["silent", "silent"]
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected_channel"), [(None, "silent"), (IncidentKind.MEDICAL, "alarms")]
+)
+def test_panic_button_of_a_hub_is_silent_in_the_house_unless_medical(
+    list_channels, house, owner, guard, kind, expected_channel
+):
+    incident = build_hub_event(house, SecurityEventType.PANIC, get_now())
+    incident.kind = kind
+
+    open_incident(incident)
+    commit_transaction()
+
+    assert (list_channels(owner), list_channels(guard)) == ([expected_channel], ["alarms"])
 
 
 def test_every_other_push_is_silent_for_the_presser(list_channels, house, owner):

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import timedelta
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sadyba.core.db.database import db
@@ -19,7 +19,8 @@ from sadyba.features.alarms.hub_reports import (
     lock_gateway_hub,
 )
 from sadyba.features.alarms.incidents import open_incident
-from sadyba.features.alarms.models import AlarmMode, SiaAccount, SiaReceipt
+from sadyba.features.alarms.models import AlarmMode, SecurityEvent, SiaAccount, SiaReceipt
+from sadyba.features.alarms.queries import IS_OPEN
 from sadyba.features.alarms.sia import codes
 from sadyba.features.alarms.sia.accounts import get_offline_timeout
 from sadyba.features.towns.models import House
@@ -68,12 +69,27 @@ def fetch_keys(account_numbers: Collection[str]) -> dict[str, str]:
     return {row.number: row.key for row in rows}
 
 
-def is_retry(account: SiaAccount, message: HubMessage) -> bool:
-    """A hub that got no ACK may encrypt a message again, under the same sequence."""
+def has_open_incident(house: House, event: Event) -> bool:
+    event_type, kind = codes.INCIDENTS[event.code]
+    same_incident = exists().where(
+        SecurityEvent.household_id == house.household_id,
+        SecurityEvent.type == event_type,
+        SecurityEvent.kind.is_not_distinct_from(kind),
+        SecurityEvent.zone.is_not_distinct_from(event.address),
+        IS_OPEN,
+    )
+    return bool(db.session.scalar(select(same_incident)))
+
+
+def is_retry(house: House, message: HubMessage) -> bool:
+    """A hub that got no ACK may encrypt a message again, under the same sequence.
+
+    Some hubs never change the sequence, so an alarm counts as new once its incident is resolved.
+    """
     previous_summary = db.session.scalar(
         select(SiaReceipt.summary)
         .where(
-            SiaReceipt.house_id == account.house_id,
+            SiaReceipt.house_id == house.id,
             SiaReceipt.received_at > get_now() - RETRY_PERIOD,
             SiaReceipt.sequence == message.sequence,
             SiaReceipt.fingerprint != message.content.fingerprint,
@@ -82,7 +98,9 @@ def is_retry(account: SiaAccount, message: HubMessage) -> bool:
         .order_by(SiaReceipt.received_at.desc())
         .limit(1)
     )
-    return previous_summary == summarize_events(message)
+    return previous_summary == summarize_events(message) and all(
+        has_open_incident(house, event) for event in message.events if event.code in codes.INCIDENTS
+    )
 
 
 def summarize_events(message: HubMessage) -> str:
@@ -149,7 +167,7 @@ def store_message(message: HubMessage) -> bool:
     account, house = row
     if claim_receipt(house, message):
         record_contact(account, house, message)
-        if message.events and not is_retry(account, message):
+        if message.events and not is_retry(house, message):
             for event in message.events:
                 apply_event(account, house, event, message)
     commit_transaction()

@@ -50,6 +50,18 @@ def test_guard_gets_no_number_to_call(community, duress):
     assert duress["contacts"] == []
 
 
+@pytest.mark.parametrize(("data", "has_contacts"), [("BA1", True), ("BA1/HA501", False)])
+def test_other_incident_has_no_number_to_call_during_duress(
+    sia_hub, guard, house, data, has_contacts
+):
+    UserFactory(house=house, phone="+380501234567")
+
+    sia_hub.send_data(f"Nri1/{data}")
+
+    incidents = guard.get("/security/open-incidents").json["items"]
+    assert any(incident["contacts"] for incident in incidents) is has_contacts
+
+
 def test_manager_who_lives_in_the_house_sees_no_duress(duress, manager, resident):
     assert len(manager.get("/security/open-incidents").json["items"]) == 1
     users = {user.role: user for user in db.session.query(User)}

@@ -129,6 +129,16 @@ def test_retry_of_several_unacknowledged_messages_opens_no_second_incident(sia_h
     assert len(list_incidents(guard)) == 2
 
 
+def test_alarm_under_the_same_sequence_is_new_once_the_first_is_resolved(sia_hub, guard):
+    sia_hub.send_data("Nri1/BA1", sequence=7, age_seconds=20)
+    [incident] = list_incidents(guard)
+    guard.post(f"/security/events/{incident['id']}/resolve", {"note": "Nobody there"})
+
+    sia_hub.send_data("Nri1/BA1", sequence=7)
+
+    assert len(list_incidents(guard)) == 1
+
+
 def test_hub_with_a_constant_sequence_can_arm_again(sia_hub, owner):
     for age_seconds, code in [(20, "CL"), (10, "OP"), (0, "CL")]:
         sia_hub.send_data(f"Nri1/{code}1", sequence=1, age_seconds=age_seconds)
