@@ -31,6 +31,7 @@ export function BillingRunScreen() {
   const count = newBillCount + correctionCount;
   const readyLabel =
     count > 0 ? t('billing.import.publish', { count }) : t('spreadsheets.noChanges');
+  const hasNoTariffs = previewQuery.data?.problems[0]?.code === 'no_tariffs';
   const openTariffs = () => router.push('/tariffs');
 
   return (
@@ -38,13 +39,15 @@ export function BillingRunScreen() {
       title={t('billing.run.title')}
       action={<IconButton icon={Tags} label={t('billing.tariffs.title')} onPress={openTariffs} />}
       footer={
-        <Button
-          label={errorCount > 0 ? t('spreadsheets.fixErrors', { count: errorCount }) : readyLabel}
-          isDisabled={errorCount > 0 || count === 0 || previewQuery.isFetching}
-          isLoading={publication.isPending || previewQuery.isFetching}
-          requiresNetwork
-          onPress={() => publication.mutate()}
-        />
+        !hasNoTariffs && (
+          <Button
+            label={errorCount > 0 ? t('spreadsheets.fixErrors', { count: errorCount }) : readyLabel}
+            isDisabled={errorCount > 0 || count === 0 || previewQuery.isFetching}
+            isLoading={publication.isPending || previewQuery.isFetching}
+            requiresNetwork
+            onPress={() => publication.mutate()}
+          />
+        )
       }
     >
       <ScrollContent onRefresh={previewQuery.refetch}>
@@ -60,7 +63,7 @@ export function BillingRunScreen() {
         </RowGroup>
         <QueryView query={previewQuery}>
           {(preview) =>
-            preview.problems[0]?.code === 'no_tariffs' ? (
+            hasNoTariffs ? (
               <EmptyState
                 icon={Tags}
                 title={t('billing.run.noTariffsTitle')}

@@ -85,12 +85,13 @@ export function AmountDueCard({ overview }: { overview: BillOverviewResponse }) 
       <PendingPaymentNotice payments={pendingPayments} />
       <View className="-mb-3 gap-1">
         {renderAction()}
-        <View className="flex-row flex-wrap justify-evenly">
+        <View className="-mx-3 flex-row flex-wrap justify-evenly">
           {canPayOnline && hasChoice && (
             <Button
               label={t('ledger.overview.chooseBills')}
               variant="plain"
               isCompact
+              className="px-2"
               onPress={() => setIsChoosing(true)}
               requiresNetwork
             />
@@ -100,6 +101,7 @@ export function AmountDueCard({ overview }: { overview: BillOverviewResponse }) 
               label={t('bank.transfer.title')}
               variant="plain"
               isCompact
+              className="px-2"
               onPress={() => router.push('/bills/transfer')}
             />
           )}
@@ -107,6 +109,7 @@ export function AmountDueCard({ overview }: { overview: BillOverviewResponse }) 
             label={t('ledger.statement.title')}
             variant="plain"
             isCompact
+            className="px-2"
             onPress={() => openStatement()}
           />
         </View>
