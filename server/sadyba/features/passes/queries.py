@@ -18,7 +18,7 @@ from sadyba.features.passes.schemas import (
     PassPage,
     PassResponse,
 )
-from sadyba.features.towns.house_matching import load_house_matcher
+from sadyba.features.towns.house_matching import find_houses
 from sadyba.features.towns.models import House
 
 ExitGuard = aliased(User, name="exit_guards")
@@ -106,10 +106,7 @@ def match_house_address(
     actor: Actor, house_id: SQLColumnExpression[UUID | None], search: str
 ) -> ColumnElement[bool]:
     """Match the houses that `search` names in full, with or without the street."""
-    if not any(map(str.isdigit, search)):
-        return false()
-    houses = load_house_matcher(actor.town_id).match_fields(search).candidates
-    return house_id.in_([house.id for house in houses])
+    return house_id.in_([house.id for house in find_houses(actor.town_id, search)])
 
 
 def build_entry_scope(actor: Actor) -> ColumnElement[bool]:

@@ -1,11 +1,12 @@
 """Finds the house that a spreadsheet's row names, or reports ambiguity."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from sadyba.core.db.database import db
 from sadyba.features.towns.house_numbers import (
@@ -83,6 +84,14 @@ class HouseMatcher:
             return HouseMatch([])
         account_keys = [normalize_account_number(account_number)]
         return combine_candidates(by_address, collect_houses(self.houses_by_account, account_keys))
+
+
+def find_houses(town_id: UUID, address: str) -> list[House]:
+    """Match one `address`, and load only the houses whose number's first digits are in it."""
+    numbers = re.findall(r"\d+", normalize_address(address))
+    has_number = func.substring(House.normalized_number, r"\d+").in_(numbers)
+    houses = db.session.scalars(select(House).where(House.town_id == town_id, has_number))
+    return HouseMatcher(houses).match_fields(address).candidates
 
 
 def load_house_matcher(town_id: UUID) -> HouseMatcher:
