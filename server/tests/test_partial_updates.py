@@ -4,8 +4,8 @@ import pytest
 
 from tests.support.routes import CASES, ROUTES, build_path_parameters, create_record
 
-# Its only field is required.
-EXCLUDED_OPERATIONS = {"updateComment"}
+# Each has one field, which is required.
+EXCLUDED_OPERATIONS = {"updateComment", "updateBillBatch"}
 PATCH_CASES = [
     case
     for case in CASES

@@ -57,11 +57,11 @@ def test_shared_item_photo_is_readable_by_the_town(community, manager):
     assert list_readers(community, file_id) == MEMBERS
 
 
-def test_meter_photo_is_readable_by_the_house_and_managers(community, owner, house):
+def test_meter_photo_is_readable_by_the_house_and_the_office(community, owner, house):
     file_id = upload_photo(owner)
     submit_reading(owner, MeterFactory(house=house), 10, fileIds=[file_id])
 
-    assert list_readers(community, file_id) == (*HOUSE_12, "manager")
+    assert list_readers(community, file_id) == (*HOUSE_12, "manager", "accountant")
 
 
 def test_every_attachment_target_has_a_scope():

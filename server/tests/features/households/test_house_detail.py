@@ -60,7 +60,7 @@ def test_restoring_the_previous_hub_keeps_the_alarm_unknown(armed_house, owner, 
 def test_importing_another_hub_publishes_the_alarm_state(armed_house, manager, socket_events):
     manager.upload_file(b"House,Hub\n12,hub-2\n", "houses.csv", "/houses/import")
 
-    assert [event.name for event in socket_events] == ["alarm:state"]
+    assert [event.name for event in socket_events] == ["alarm:state", "house:changed"]
 
 
 def test_saving_the_same_hub_keeps_the_alarm_mode(armed_house, owner, manager):
