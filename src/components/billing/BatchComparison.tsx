@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getBillName, UTILITY_TILES } from '@/components/bills/billAppearance';
 import { CollapsedRows } from '@/components/spreadsheets/CollapsedRows';
 import { Row } from '@/components/ui/lists/Row';
-import { formatChange } from '@/domain/billing/arithmetic';
+import { formatChange } from '@/domain/bills/arithmetic';
 import { formatMoney } from '@/utils/money';
 import { joinMeta } from '@/utils/text';
 

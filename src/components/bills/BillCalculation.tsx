@@ -1,11 +1,13 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BarChart } from '@/components/ui/content/BarChart';
 import { DetailRow } from '@/components/ui/content/DetailRow';
 import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
 import { RowGroup } from '@/components/ui/lists/RowGroup';
-import { formatChange, formatQuantity, formatRate } from '@/domain/billing/arithmetic';
+import { formatChange, formatQuantity, formatRate } from '@/domain/bills/arithmetic';
 import type { Bill } from '@/hooks/bills/useBills';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { BillDetailResponse } from '@/http/generated/api.schemas';
@@ -61,6 +63,9 @@ export function BillCalculation({ bill }: { bill: Bill }) {
           </Text>
         )}
         {terms.map(renderReadings)}
+        {terms.length > 0 && (
+          <Row title={t('billing.tariffs.title')} onPress={() => router.push('/tariffs')} />
+        )}
       </RowGroup>
       <RowGroup label={t('billing.calculation.history')}>
         {previous && (

@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/theme';
-import { formatRate } from '@/domain/billing/arithmetic';
+import { formatRate } from '@/domain/bills/arithmetic';
 import type { TariffResponse, TariffStatus } from '@/http/generated/api.schemas';
 import { i18n } from '@/services/i18n';
 
