@@ -56,6 +56,7 @@ def upgrade() -> None:
                 "uncertain_house",
                 "archived_house",
                 "house_sold",
+                "before_opening",
                 "possible_duplicate",
                 "undone",
                 name="unmatchedreason",

@@ -25,6 +25,11 @@ export function AssignmentActions({ transaction }: { transaction: BankTransactio
   } = transaction;
   const assignment = useAssignTransaction(id);
   const ignoring = useIgnoreTransaction(id);
+  const isClearMatch =
+    suggestions.length === 1 &&
+    !similarPaymentId &&
+    !closedAccountId &&
+    transaction.reason !== 'before_opening';
   const buttonProps = {
     isCompact: true,
     requiresNetwork: true,
@@ -54,11 +59,7 @@ export function AssignmentActions({ transaction }: { transaction: BankTransactio
           <Button
             {...buttonProps}
             label={t('bank.review.assign', { number })}
-            variant={
-              suggestions.length === 1 && !similarPaymentId && !closedAccountId
-                ? 'primary'
-                : 'outline'
-            }
+            variant={isClearMatch ? 'primary' : 'outline'}
             onPress={() => assignment.mutate([{ houseId, amount }])}
           />
           {!!closedAccountId && (

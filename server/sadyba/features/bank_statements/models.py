@@ -33,6 +33,7 @@ class UnmatchedReason(StrEnum):
     UNCERTAIN_HOUSE = "uncertain_house"
     ARCHIVED_HOUSE = "archived_house"
     HOUSE_SOLD = "house_sold"
+    BEFORE_OPENING = "before_opening"
     POSSIBLE_DUPLICATE = "possible_duplicate"
     UNDONE = "undone"
 

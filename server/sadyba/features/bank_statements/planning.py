@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import date, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 
 from sadyba.core.access import Actor
 from sadyba.core.concurrency import iterate_cooperatively
@@ -22,8 +22,14 @@ from sadyba.features.bank_statements.models import (
 from sadyba.features.bank_statements.payers import PayerIndex, build_payer_key
 from sadyba.features.bank_statements.purposes import PurposeMatch, PurposeMatcher
 from sadyba.features.bank_statements.rows import Credit
-from sadyba.features.ledger.balances import IS_RECEIVED
-from sadyba.features.ledger.models import ClosedAccount, Payment, PaymentMethod
+from sadyba.features.ledger.balances import IS_ACTIVE_ADJUSTMENT, IS_RECEIVED
+from sadyba.features.ledger.models import (
+    Adjustment,
+    AdjustmentReason,
+    ClosedAccount,
+    Payment,
+    PaymentMethod,
+)
 from sadyba.features.towns.models import House
 
 # The office often dates a payment by the day on which it saw the receipt.
@@ -70,6 +76,17 @@ def load_manual_payments(town_id: UUID, first_day: date) -> dict[tuple[UUID, int
     return payments
 
 
+def load_opening_days(town_id: UUID) -> dict[UUID, date]:
+    """Return the day of each house's opening balance, which includes all earlier payments."""
+    statement = select(Adjustment.house_id, func.max(Adjustment.effective_on)).where(
+        Adjustment.town_id == town_id,
+        Adjustment.reason == AdjustmentReason.OPENING_BALANCE,
+        IS_ACTIVE_ADJUSTMENT,
+    )
+    rows = db.session.execute(statement.group_by(Adjustment.house_id))
+    return {row.house_id: row.max for row in rows}
+
+
 class ImportPlanner:
     def __init__(self, actor: Actor, credit_rows: Sequence[Credit]) -> None:
         self.credit_rows, self.timezone = credit_rows, actor.timezone
@@ -78,6 +95,9 @@ class ImportPlanner:
         self.matcher = PurposeMatcher(houses)
         self.payers = PayerIndex(actor.town_id, houses, credit_rows)
         self.manual_payments = load_manual_payments(actor.town_id, first_day)
+        self.opening_days = load_opening_days(actor.town_id)
+        # A house that opened with a balance of zero has no adjustment.
+        self.town_opening_day = min(self.opening_days.values(), default=date.min)
         ignored_keys = select(IgnoredPayer.payer_key).where(IgnoredPayer.town_id == actor.town_id)
         self.ignored_payer_keys = set(db.session.scalars(ignored_keys))
         self.closed_accounts = db.session.scalars(
@@ -117,6 +137,8 @@ class ImportPlanner:
             decision.reason = UnmatchedReason.POSSIBLE_DUPLICATE
         elif decision.closed_account_id:
             decision.reason = UnmatchedReason.HOUSE_SOLD
+        elif credit.paid_on < self.opening_days.get(house.id, self.town_opening_day):
+            decision.reason = UnmatchedReason.BEFORE_OPENING
         elif house.archived_at:
             decision.reason = UnmatchedReason.ARCHIVED_HOUSE
         else:

@@ -11,7 +11,7 @@ from tests.features.bank_statements.factories import (
     import_lines,
     list_transactions,
 )
-from tests.features.bills.factories import get_house_balance, pay_house
+from tests.features.bills.factories import add_adjustment, get_house_balance, pay_house
 from tests.support.client import run_concurrently
 
 pytestmark = pytest.mark.usefixtures("bank_account", "house")
@@ -138,6 +138,26 @@ def test_credit_from_before_a_sale_waits(manager, house, owner):
     import_lines(manager, FIRST)
 
     assert list_transactions(manager)[0]["reason"] == "house_sold"
+
+
+def test_credit_from_before_the_opening_balance_waits(manager, house):
+    add_adjustment(manager, house, "opening_balance", 100_00, effectiveOn="2026-01-06")
+
+    import_lines(manager, FIRST)
+
+    assert list_transactions(manager)[0]["reason"] == "before_opening"
+
+
+def test_house_without_an_opening_balance_opened_with_the_town(manager, second_house):
+    add_adjustment(manager, second_house, "opening_balance", 100_00, effectiveOn="2026-01-06")
+
+    assert import_lines(manager, FIRST)["postedCount"] == 0
+
+
+def test_credit_on_the_day_of_the_opening_balance_is_posted(manager, house):
+    add_adjustment(manager, house, "opening_balance", 100_00, effectiveOn="2026-01-05")
+
+    assert import_lines(manager, FIRST)["postedCount"] == 1
 
 
 def test_import_is_audited(manager):
