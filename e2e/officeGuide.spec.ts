@@ -224,6 +224,20 @@ test('an empty town reaches a paid month and a shift at the gate', async ({ brow
     await expect(guard.getText('No visitors inside')).toBeVisible();
     await leaveScreen(guard, 'Inside now');
 
+    await guard.pressButton('Visitor without a pass');
+    await guard.pressButton('House: Choose');
+    await guard.getInput('House number or street').fill('12');
+    await chooseHouse(guard, '12, Lypova');
+    await guard.getInput('Guest’s name').fill('Flower delivery');
+    await guard.pressButton('Ask the household');
+    await owner.pressButton('Let in');
+    await expect(guard.getText(/The visit is in the entry log/)).toBeVisible();
+    await guard.pressButton('Done');
+
+    await guard.pressButton('Emergency services');
+    await guard.pressButton('Don’t know');
+    await expect(guard.getButton(/2.*Inside now/)).toBeVisible();
+
     await guard.pressButton('Shift handover');
     await guard.pressButton('Write a note');
     await guard.getInput('Note for the next shift').fill('The key to the barrier is in the desk');
