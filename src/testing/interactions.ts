@@ -2,12 +2,17 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+/** Android's native switch names its value `on`. */
+export function isSwitchOn({ props }: { props: { value?: boolean; on?: boolean } }): boolean {
+  return !!(props.value ?? props.on);
+}
+
 /** Waits for a button, tab, choice or switch with `name`, and presses it. */
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole(/button|tab|radio|checkbox|switch/, { name });
   const isSwitch = button.props.accessibilityRole === 'switch';
   await act(async () =>
-    isSwitch ? fireEvent(button, 'valueChange', !button.props.value) : fireEvent.press(button),
+    isSwitch ? fireEvent(button, 'valueChange', !isSwitchOn(button)) : fireEvent.press(button),
   );
 }
 

@@ -235,6 +235,10 @@ describe('town details', () => {
     timezone: 'Europe/Kyiv',
     officePhone: null,
     guardPhone: null,
+    address: null,
+    directions: null,
+    normalRequestHours: 72,
+    urgentRequestHours: 4,
   };
   beforeEach(() => mockApi({ 'GET /town': town, 'PATCH /town': town }));
 

@@ -4,7 +4,7 @@ import type {
   NotificationCategory,
   NotificationSettingsUpdate,
 } from '@/http/generated/api.schemas';
-import { pressButton } from '@/testing/interactions';
+import { isSwitchOn, pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { advanceTime, renderScreen } from '@/testing/renderScreen';
 
@@ -28,5 +28,5 @@ test('two quick switches both stay off when the first request is the slower', as
   await pressButton(/^Events/);
   await advanceTime(5000);
 
-  expect(screen.getAllByRole('switch').filter(({ props }) => !props.value)).toHaveLength(2);
+  expect(screen.getAllByRole('switch').filter((element) => !isSwitchOn(element))).toHaveLength(2);
 });

@@ -17,6 +17,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           accessibilityHint={rowProps.meta ?? undefined}
           value={isOn}
