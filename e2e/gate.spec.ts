@@ -49,7 +49,7 @@ test('a guard sees a car as soon as the household registers it', async ({ openAp
   await owner.getInput('Car plate').fill('КА 7015 ОМ');
   await owner.pressButton('Save');
 
-  await expect(guard.getText('House 12’s car')).toBeVisible();
+  await expect(guard.getText('Car of house 12')).toBeVisible();
 });
 
 test('a phone whose clock is a day ahead admits a valid pass offline', async ({

@@ -63,7 +63,7 @@ test('recognizes a resident’s car offline', async () => {
   await setOffline(true);
   await typeText(SEARCH_LABEL, '7о15');
 
-  expect(screen.getByText('House 12’s car')).toBeVisible();
+  expect(screen.getByText('Car of house 12')).toBeVisible();
 });
 
 test('refuses a pass outside its hours', async () => {

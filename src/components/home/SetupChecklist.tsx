@@ -15,7 +15,7 @@ const STEPS: { name: keyof Setup; path: string; isOptional?: boolean }[] = [
   { name: 'hasPhones', path: '/town' },
   { name: 'hasHouses', path: '/houses' },
   { name: 'hasOwners', path: '/houses' },
-  { name: 'hasBankAccount', path: '/bank-account' },
+  { name: 'hasBankAccount', path: '/bank-account', isOptional: true },
   { name: 'hasBills', path: '/bills' },
   { name: 'hasGuards', path: '/staff', isOptional: true },
   { name: 'hasServices', path: '/catalogue', isOptional: true },
@@ -24,7 +24,7 @@ const STEPS: { name: keyof Setup; path: string; isOptional?: boolean }[] = [
   { name: 'hasFaq', path: '/faq', isOptional: true },
 ];
 
-/** Guards, cameras and facilities are optional steps: a town is set up without them. */
+/** A town is set up without the optional steps: one with a payment page may have no bank account. */
 export function isTownSetUp(setup: Setup): boolean {
   return STEPS.every((step) => step.isOptional || setup[step.name]);
 }
