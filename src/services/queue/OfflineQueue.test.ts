@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createVersion1Database } from '@/testing/version1Database';
 import { createFakeServices } from '@/testing/fakeServices';
 import { type ApiCall, createErrorReply, listCalls, mockApi } from '@/testing/mockApi';
 import { registerCleanup } from '@/testing/resetApp';
+import { createVersion1Database } from '@/testing/version1Database';
 
 import { migrateDatabase } from '../database';
 import { OfflineQueue } from './OfflineQueue';
