@@ -4,4 +4,5 @@ pytest_plugins = [
     "tests.support.recorders",
     "tests.support.stub_servers",
     "tests.support.live_server",
+    "tests.support.migrations",
 ]

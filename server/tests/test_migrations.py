@@ -7,7 +7,7 @@ from sadyba.features.accounts.authentication import select_actors
 from sadyba.features.accounts.models import User
 from tests.support.databases import create_temporary_database
 from tests.support.migrations import (
-    DUMP_DIRECTORY,
+    RELEASED_REVISIONS,
     restore_released_database,
     run_migration_command,
 )
@@ -36,24 +36,19 @@ def load_record_ids(engine):
         return {record.id for model in models for record in session.scalars(select(model))}
 
 
-@pytest.fixture(params=sorted(DUMP_DIRECTORY.glob("*.sql.gz")), ids=lambda path: path.name)
-def released_database(request, settings):
-    """The engine of a database as a released revision stored it. `settings` names that database."""
-    with restore_released_database(settings, request.param.name.removesuffix(".sql.gz")) as engine:
-        yield engine
+@pytest.mark.parametrize("revision", RELEASED_REVISIONS)
+def test_data_of_a_released_revision_loads_after_the_upgrade(revision, settings):
+    with restore_released_database(settings, revision) as engine:
+        stored_ids = list_stored_ids(engine)
+
+        assert run_migration_command(settings, "upgrade") == 0
+
+        assert stored_ids
+        assert load_record_ids(engine) == stored_ids
 
 
-def test_data_of_a_released_revision_loads_after_the_upgrade(released_database, settings):
-    stored_ids = list_stored_ids(released_database)
-
-    assert run_migration_command(settings, "upgrade") == 0
-
-    assert stored_ids
-    assert load_record_ids(released_database) == stored_ids
-
-
-def test_sessions_of_a_released_revision_keep_their_users(released_database, settings):
-    with released_database.begin() as connection:
+def test_sessions_of_a_released_revision_keep_their_users(legacy_database, settings):
+    with legacy_database.begin() as connection:
         connection.execute(
             text(
                 "INSERT INTO sessions (id, user_id, created_at, last_used_at)"
@@ -70,7 +65,7 @@ def test_sessions_of_a_released_revision_keep_their_users(released_database, set
     assert run_migration_command(settings, "upgrade") == 0
 
     assert sessions
-    with Session(released_database) as session:
+    with Session(legacy_database) as session:
         for session_id, *user_fields in sessions:
             actor = session.execute(select_actors(session_id)).one()
             assert [
@@ -86,9 +81,9 @@ def test_sessions_of_a_released_revision_keep_their_users(released_database, set
     ("stored_name", "expected_name"), [("Олена", "Олена"), ("Deleted account", None)]
 )
 def test_removed_user_keeps_a_name_but_not_a_stored_translation(
-    released_database, settings, stored_name, expected_name
+    legacy_database, settings, stored_name, expected_name
 ):
-    with released_database.begin() as connection:
+    with legacy_database.begin() as connection:
         connection.execute(
             text("UPDATE users SET removed_at = now(), email = NULL, display_name = :name"),
             {"name": stored_name},
@@ -96,5 +91,5 @@ def test_removed_user_keeps_a_name_but_not_a_stored_translation(
 
     assert run_migration_command(settings, "upgrade") == 0
 
-    with Session(released_database) as session:
+    with Session(legacy_database) as session:
         assert set(session.scalars(select(User.former_name))) == {expected_name}

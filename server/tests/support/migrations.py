@@ -5,12 +5,14 @@ from contextlib import contextmanager
 from pathlib import Path
 
 import psycopg
+import pytest
 from sqlalchemy import NullPool, create_engine, make_url
 
 from tests.support.databases import create_temporary_database
 from tests.support.live_server import run_module
 
 DUMP_DIRECTORY = Path(__file__).parents[1] / "dumps"
+RELEASED_REVISIONS = sorted(path.name.partition(".")[0] for path in DUMP_DIRECTORY.glob("*.sql.gz"))
 
 
 def run_migration_command(settings, *arguments):
@@ -31,3 +33,10 @@ def restore_released_database(settings, revision):
         yield create_engine(
             make_url(database_url).set(drivername="postgresql+psycopg"), poolclass=NullPool
         )
+
+
+@pytest.fixture(params=["0001", "0002"])
+def legacy_database(request, settings):
+    """The engine of a database from before release 0.3.0. `settings` names that database."""
+    with restore_released_database(settings, request.param) as engine:
+        yield engine

@@ -2,9 +2,7 @@
 
 from sqlalchemy import text
 
-from tests.test_migrations import released_database, run_migration_command
-
-__all__ = ["released_database"]
+from tests.support.migrations import run_migration_command
 
 AGE_RECORDS = """
     UPDATE service_requests SET created_at = created_at - interval '5 years',
@@ -28,14 +26,14 @@ CHECKS = {
 }
 
 
-def test_old_work_is_upgraded(released_database, settings):
-    with released_database.begin() as connection:
+def test_old_work_is_upgraded(legacy_database, settings):
+    with legacy_database.begin() as connection:
         assert connection.scalar(text("SELECT count(*) FROM service_requests WHERE is_open"))
         connection.execute(text(AGE_RECORDS))
 
     assert run_migration_command(settings, "upgrade") == 0
 
-    with released_database.connect() as connection:
+    with legacy_database.connect() as connection:
         counts = {
             name: connection.scalar(text(f"SELECT count(*) FROM {rows}"))
             for name, rows in CHECKS.items()
