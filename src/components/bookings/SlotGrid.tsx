@@ -2,7 +2,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { SectionLabel } from '@/components/ui/content/SectionLabel';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { groupSlotsByDayPart } from '@/domain/bookings/slots';

@@ -12,7 +12,6 @@ import { showConfirmation } from '@/stores/useDialogStore';
 
 import { DocumentVersionSheet } from './DocumentVersionSheet';
 
-
 export function DocumentMenuButton({ document }: { document: DocumentResponse }) {
   const { t } = useTranslation();
   const [isReplacing, setIsReplacing] = useState(false);

@@ -6,7 +6,6 @@ import type { DocumentResponse } from '@/http/generated/api.schemas';
 
 import { DocumentFields } from './DocumentFields';
 
-
 export function EditDocumentForm({ document }: { document: DocumentResponse }) {
   const { t } = useTranslation();
   const form = useEditDocumentForm(document);

@@ -1,4 +1,3 @@
-
 import { EventCard } from '@/components/events/EventCard';
 import { PushNotice } from '@/components/notifications/PushNotice';
 import { UnreachableGuardsNotice } from '@/components/notifications/UnreachableGuardsNotice';
