@@ -37,7 +37,7 @@ test('the buyer of a house sees none of the previous household', async ({ openAp
   await manager.pressButton(/Transfer to a new owner/);
   await manager.pressButton('Transfer the house');
 
-  await expect(seller.getButton('Continue with e-mail')).toBeVisible();
+  await expect(seller.getText(/^Your house has passed to a new owner/)).toBeVisible();
   await expect(manager.getText('Nobody has joined yet')).toBeVisible();
 
   await manager.pressButton('Invite the owner');
@@ -61,7 +61,7 @@ test('a removed member is signed out live', async ({ openApp }) => {
   await owner.page.getByRole('dialog', { name: 'Remove Andrii Koval?' }).waitFor();
   await owner.pressButton('Remove');
 
-  await expect(resident.getButton('Continue with e-mail')).toBeVisible();
+  await expect(resident.getText('You’ve been signed out')).toBeVisible();
   await expect(owner.getText('Andrii Koval')).toBeHidden();
 });
 
