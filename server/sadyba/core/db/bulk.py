@@ -27,9 +27,16 @@ from sadyba.core.db.database import Base, Record, db
 
 Rows = Sequence[Mapping[str, Any]]
 
+# Encoding one statement's rows blocks the event loop, and with it any panic.
+CHUNK_ROW_COUNT = 2000
+
 
 def match_ids(id_column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
     return id_column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def split_rows(rows: Rows) -> list[Rows]:
+    return [rows[start : start + CHUNK_ROW_COUNT] for start in range(0, len(rows), CHUNK_ROW_COUNT)]
 
 
 def build_row_source(model: type[Base], rows: Rows) -> TableValuedAlias:
@@ -40,15 +47,15 @@ def build_row_source(model: type[Base], rows: Rows) -> TableValuedAlias:
 
 
 def insert_rows(model: type[Base], rows: Rows) -> None:
-    if rows:
-        source = select(build_row_source(model, rows))
+    for chunk in split_rows(rows):
+        source = select(build_row_source(model, chunk))
         db.session.execute(insert(model).from_select(list(rows[0]), source))
 
 
 def update_rows(model: type[Record], rows: Rows) -> None:
     """Write each of `rows` to the record with its `id`. Loaded entities are not refreshed."""
-    if rows:
-        source = build_row_source(model, rows)
+    for chunk in split_rows(rows):
+        source = build_row_source(model, chunk)
         values = {name: source.c[name] for name in rows[0] if name != "id"}
         statement = update(model).where(model.id == source.c.id).values(values)
         db.session.execute(statement.execution_options(synchronize_session=False))

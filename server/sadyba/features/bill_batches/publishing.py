@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from flask_babel import gettext as _
 
 from sadyba.core.access import Actor
+from sadyba.core.concurrency import iterate_cooperatively
 from sadyba.core.db.audit import AuditChange, record_change
 from sadyba.core.db.bulk import insert_rows
 from sadyba.core.db.database import db
@@ -54,7 +55,10 @@ def build_item(
 
 def list_items(batch: BillBatch, plan: BatchPlan) -> list[dict[str, Any]]:
     return [
-        *(build_item(batch, charge, charge.id) for charge in plan.new_charges),
+        *(
+            build_item(batch, charge, charge.id)
+            for charge in iterate_cooperatively(plan.new_charges)
+        ),
         *(
             build_item(batch, charge, bill.id, bill.amount, bill.calculation)
             for charge, bill in plan.corrections
@@ -97,7 +101,10 @@ def build_adjustment(
 def create_entries(actor: Actor, batch: BillBatch, plan: BatchPlan) -> None:
     """A charge that a seller had, and that is issued again, goes to the seller's account."""
     closed_ids = load_closed_household_ids(batch.town_id, batch.period)
-    bills = [build_bill(batch, charge, closed_ids.get(charge.key)) for charge in plan.new_charges]
+    bills = [
+        build_bill(batch, charge, closed_ids.get(charge.key))
+        for charge in iterate_cooperatively(plan.new_charges)
+    ]
     create_charges(actor, bills)
     adjustments = [
         build_adjustment(actor, batch, credit, closed_ids.get(credit.charge.key))

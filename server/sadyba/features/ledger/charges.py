@@ -13,6 +13,7 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy import select
 
 from sadyba.core.access import Actor
+from sadyba.core.concurrency import iterate_cooperatively
 from sadyba.core.db.audit import AuditChange, record_changes
 from sadyba.core.db.bulk import Rows, insert_rows, match_ids, update_rows
 from sadyba.core.db.database import db
@@ -78,7 +79,7 @@ def create_charges(actor: Actor, charges: Sequence[NewCharge]) -> None:
     now = get_now()
     rows = []
     charges_by_household: defaultdict[UUID, list[NewCharge]] = defaultdict(list)
-    for charge in charges:
+    for charge in iterate_cooperatively(charges):
         charges_by_household[charge.get_household_id()].append(charge)
         rows.append(
             {
