@@ -81,6 +81,7 @@ def test_month_totals_split_the_bills_by_status(manager, house):
         "pendingAmount": 300,
         "overdueAmount": 20,
         "reviewCount": 0,
+        "unmatchedCount": 0,
     }
 
 
