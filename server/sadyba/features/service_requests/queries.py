@@ -206,17 +206,19 @@ def list_requests(actor: Actor, query: RequestListQuery) -> Page[RequestResponse
 
 
 def select_linked_requests() -> ColumnElement[Any]:
+    # A new alias, because one keeps the time at which `current_status` was first read.
+    linked = aliased(ServiceRequest, name="linked_requests")
     return build_json_array(
         select(
-            Linked.id,
-            Linked.number,
-            Linked.title,
+            linked.id,
+            linked.number,
+            linked.title,
             LinkedHouse.address.label("house_number"),
-            Linked.current_status.label("status"),
+            linked.current_status.label("status"),
         )
-        .outerjoin_from(Linked, LinkedHouse, LinkedHouse.id == Linked.house_id)
-        .where(or_(Linked.id == Job.id, Linked.parent_id == Job.id), Linked.id != ServiceRequest.id)
-        .order_by(Linked.parent_id.is_not(None), Linked.number)
+        .outerjoin_from(linked, LinkedHouse, LinkedHouse.id == linked.house_id)
+        .where(or_(linked.id == Job.id, linked.parent_id == Job.id), linked.id != ServiceRequest.id)
+        .order_by(linked.parent_id.is_not(None), linked.number)
         .correlate(ServiceRequest, Job)
     )
 

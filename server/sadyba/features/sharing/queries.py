@@ -95,11 +95,13 @@ def select_has_conflict() -> ColumnElement[bool]:
 
 def match_awaiting_return() -> ColumnElement[bool]:
     """Match the open borrows that are due to start while an earlier borrower has the item."""
-    late_holders = select(OtherBorrow.id).where(
-        OtherBorrow.item_id == Borrow.item_id,
-        OtherBorrow.id != Borrow.id,
-        OtherBorrow.is_late,
-        or_(Borrow.is_pending, OtherBorrow.start < Borrow.start),
+    # A new alias, because one keeps the time at which `is_late` was first read.
+    holder = aliased(Borrow, name="holders")
+    late_holders = select(holder.id).where(
+        holder.item_id == Borrow.item_id,
+        holder.id != Borrow.id,
+        holder.is_late,
+        or_(Borrow.is_pending, holder.start < Borrow.start),
     )
     return and_(Borrow.is_open, Borrow.start <= get_now() + START_TOLERANCE, late_holders.exists())
 

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from sadyba.core.db.database import db
@@ -25,6 +27,18 @@ def test_overdue_item_cannot_be_lent_now(
     request = create_borrow(user=neighbour.user, start_hours=start_hours)
 
     assert set_status(manager, request, "approved").json.get("code") == expected_code
+
+
+def test_item_that_falls_overdue_after_an_earlier_read_cannot_be_lent(
+    create_borrow, manager, neighbour, time_machine
+):
+    create_borrow(start_hours=0, status=BorrowStatus.APPROVED)
+    request = create_borrow(user=neighbour.user, start_hours=5)
+    manager.list_items("/borrows")
+
+    time_machine.shift(timedelta(hours=5))
+
+    assert set_status(manager, request, "approved").json["code"] == "item_not_returned"
 
 
 def test_item_can_be_lent_once_the_return_is_recorded(late_borrow, create_borrow, manager):
