@@ -13,6 +13,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadyba.core.access import Actor
+from sadyba.core.concurrency import iterate_cooperatively
 from sadyba.core.db.bulk import Rows, insert_rows
 from sadyba.core.db.database import TownRecord, db
 from sadyba.core.text.i18n import Language
@@ -97,11 +98,11 @@ def build_entry_rows(town_id: UUID, actor_id: UUID | None, changes: Iterable[Aud
     """An import records thousands at once, so each language is selected only once."""
     rows = [
         (change, {"town_id": town_id, "actor_id": actor_id, **build_row(change)})
-        for change in changes
+        for change in iterate_cooperatively(changes)
     ]
     for language in Language:
         with force_locale(language):
-            for change, row in rows:
+            for change, row in iterate_cooperatively(rows):
                 row["text"][language.value] = change.render_text()
     return [row for _change, row in rows]
 

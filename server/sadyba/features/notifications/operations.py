@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, delete, insert, literal, select, upd
 
 from sadyba.config import get_settings
 from sadyba.core.access import Actor
+from sadyba.core.concurrency import iterate_cooperatively
 from sadyba.core.db.database import acquire_lock, db
 from sadyba.core.db.queries import load_record
 from sadyba.core.errors import ConflictError, InvalidFieldError
@@ -113,7 +114,7 @@ def notify_houses(town_id: UUID, contents_by_house_id: dict[UUID, NotificationCo
         return
     notifications = {
         house_id: build_notification(town_id, contents_by_house_id[house_id])
-        for house_id in {house_id for _user_id, house_id in members}
+        for house_id in iterate_cooperatively({house_id for _user_id, house_id in members})
     }
     db.session.add_all(notifications.values())
     db.session.flush()
